@@ -1,0 +1,61 @@
+import expo from "eslint-config-expo/flat.js"
+import { defineConfig, globalIgnores } from "eslint/config"
+import typescript from "typescript-eslint"
+
+const TESTS = ["**/*.test.{ts,tsx}", "**/testing/**", "e2e/**"]
+
+/** Imports run one way, from the first layer to the last. */
+function oneWay(source, layers) {
+	return layers.map((layer, index) => ({
+		files: [`${source}/${layer}/**`],
+		ignores: TESTS,
+		rules: {
+			"no-restricted-imports": [
+				"error",
+				{
+					patterns: [
+						{ group: ["../*"], message: "Import from @/ instead." },
+						...layers
+							.slice(0, index)
+							.map(above => ({ group: [`@/${above}/*`], message: `${layer} cannot depend on ${above}.` }))
+					]
+				}
+			]
+		}
+	}))
+}
+
+export default defineConfig(
+	globalIgnores(["**/dist/", "**/.expo/", "**/.cache/", "test-results/", "packages/mobile/{ios,android}/", "**/uniwind-types.d.ts"]),
+	{
+		files: ["packages/mobile/**"],
+		extends: [expo],
+		// The compiler checks imports, and these rules would parse every dependency to do it again.
+		rules: Object.fromEntries(
+			[
+				"no-unresolved",
+				"namespace",
+				"named",
+				"default",
+				"export",
+				"no-named-as-default",
+				"no-named-as-default-member",
+				"no-duplicates"
+			].map(rule => [`import/${rule}`, "off"])
+		)
+	},
+	{
+		files: ["**/*.{ts,tsx}"],
+		extends: [typescript.configs.strict],
+		rules: {
+			curly: "error",
+			eqeqeq: "error",
+			"@typescript-eslint/consistent-type-definitions": ["error", "type"],
+			"@typescript-eslint/no-unused-vars": ["error", { ignoreRestSiblings: true, argsIgnorePattern: "^_" }],
+			"@typescript-eslint/explicit-module-boundary-types": "error"
+		}
+	},
+	{ files: TESTS, rules: { "@typescript-eslint/explicit-module-boundary-types": "off" } },
+	oneWay("packages/server/src", ["cli", "http", "features", "platform"]),
+	oneWay("packages/mobile/src", ["navigation", "features", "components", "lib"])
+)

@@ -1,0 +1,73 @@
+import { z } from "zod"
+import { itemName } from "../rules/names"
+import { lineOfText } from "../rules/text"
+import { id, instant, level, pageQuery, person } from "./common"
+
+export const itemKind = z.enum(["folder", "file"])
+
+/** Folders that every organisation has. They cannot be moved or deleted. */
+export const builtIn = z.enum(["root", "shared", "vouchers", "member_vouchers", "cards"])
+
+/** The folders above an item that the caller may view, from the root down. */
+const path = z.array(z.object({ id, name: z.string() }))
+
+const item = z.object({
+	id,
+	name: z.string(),
+	level,
+	updatedAt: instant,
+	/** True for an item restored to the root, which keeps the rights of the folder it came from until it is moved. */
+	keepsOldRights: z.boolean()
+})
+
+export const version = z.object({
+	id,
+	fileId: id,
+	number: z.number(),
+	size: z.number(),
+	mime: z.string(),
+	sha256: z.string(),
+	createdBy: person,
+	createdAt: instant,
+	/** The number of the version whose contents this one brought back. */
+	restoredFrom: z.number().nullable()
+})
+
+export const folderEntry = item.extend({ kind: z.literal("folder"), builtIn: builtIn.nullable() })
+export const fileEntry = item.extend({
+	kind: z.literal("file"),
+	size: z.number(),
+	mime: z.string(),
+	owner: person,
+	currentVersionId: id,
+	voucherId: id.nullable()
+})
+export const entry = z.discriminatedUnion("kind", [folderEntry, fileEntry])
+
+export const folder = folderEntry.extend({ parentId: id.nullable(), path })
+export const storedFile = fileEntry.extend({ folderId: id, currentVersion: version })
+export const fileDetail = storedFile.extend({ path })
+
+/** Folders come before files in every order. */
+export const childrenQuery = pageQuery.extend({
+	sort: z.enum(["name", "updatedAt", "size"]).default("name"),
+	direction: z.enum(["asc", "desc"]).default("asc"),
+	kind: itemKind.optional()
+})
+export const searchQuery = pageQuery.extend({ q: lineOfText(255).min(1, "required"), kind: itemKind.optional() })
+
+export const createFolderBody = z.object({ parentId: id, name: itemName })
+export const updateFolderBody = z.object({ parentId: id.optional(), name: itemName.optional() })
+export const updateFileBody = z.object({ folderId: id.optional(), name: itemName.optional() })
+
+export type ItemKind = z.infer<typeof itemKind>
+export type BuiltIn = z.infer<typeof builtIn>
+export type Version = z.infer<typeof version>
+export type FolderEntry = z.infer<typeof folderEntry>
+export type FileEntry = z.infer<typeof fileEntry>
+export type Entry = z.infer<typeof entry>
+export type Folder = z.infer<typeof folder>
+export type StoredFile = z.infer<typeof storedFile>
+export type FileDetail = z.infer<typeof fileDetail>
+export type ChildrenQuery = z.infer<typeof childrenQuery>
+export type SearchQuery = z.infer<typeof searchQuery>

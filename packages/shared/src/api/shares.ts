@@ -1,0 +1,22 @@
+import { z } from "zod"
+import { linesOfText } from "../rules/text"
+import { id, instant, person } from "./common"
+import { fileEntry } from "./files"
+
+export const createShareBody = z.object({ fileId: id, userId: id, note: linesOfText(500).optional() })
+
+/** A share is a pointer and grants nothing, so the sender is told whether the colleague can follow it. */
+export const shareSent = z.object({ id, recipientHasAccess: z.boolean() })
+
+export const share = z.object({
+	id,
+	from: person,
+	sharedAt: instant,
+	accessible: z.boolean(),
+	file: fileEntry.optional(),
+	note: z.string().nullish()
+})
+
+export type CreateShareBody = z.infer<typeof createShareBody>
+export type ShareSent = z.infer<typeof shareSent>
+export type Share = z.infer<typeof share>

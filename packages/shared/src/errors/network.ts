@@ -1,0 +1,3 @@
+export const networkErrors = {} as const
+
+export const networkProblems = {} as const

@@ -1,0 +1,3 @@
+export const previewErrors = {} as const
+
+export const previewProblems = {} as const

@@ -1,0 +1,3 @@
+export const restorationErrors = {} as const
+
+export const restorationProblems = {} as const

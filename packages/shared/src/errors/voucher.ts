@@ -1,0 +1,3 @@
+export const voucherErrors = {} as const
+
+export const voucherProblems = {} as const

@@ -1,0 +1,16 @@
+/** From least to most. The database stores a level as its place in this list. */
+export const LEVELS = ["none", "view", "edit", "manage"] as const
+
+export type Level = (typeof LEVELS)[number]
+
+export function rankOf(level: Level): number {
+	return LEVELS.indexOf(level)
+}
+
+export function levelOf(rank: number): Level {
+	return LEVELS[rank] ?? "none"
+}
+
+export function allows(held: Level, needed: Level): boolean {
+	return rankOf(held) >= rankOf(needed)
+}
