@@ -1,7 +1,7 @@
 import { z } from "zod"
 import { itemName } from "../rules/names"
 import { lineOfText } from "../rules/text"
-import { id, instant, level, pageQuery, person } from "./common"
+import { id, instant, level, pageQuery, person, withReason } from "./common"
 
 export const itemKind = z.enum(["folder", "file"])
 
@@ -60,6 +60,12 @@ export const createFolderBody = z.object({ parentId: id, name: itemName })
 export const updateFolderBody = z.object({ parentId: id.optional(), name: itemName.optional() })
 export const updateFileBody = z.object({ folderId: id.optional(), name: itemName.optional() })
 
+export const uploadFields = withReason.extend({ name: itemName.optional() })
+
+/** With `requireReason`, deleting a voucher or a folder that holds one is refused unless a reason is given. */
+export const deleteQuery = withReason.extend({ requireReason: z.stringbool().optional() })
+
+export type DeleteQuery = z.infer<typeof deleteQuery>
 export type ItemKind = z.infer<typeof itemKind>
 export type BuiltIn = z.infer<typeof builtIn>
 export type Version = z.infer<typeof version>

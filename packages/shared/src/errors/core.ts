@@ -14,6 +14,8 @@ export const coreErrors = {
 	built_in: [409, "This is built in, and cannot be moved or deleted."],
 	wrong_state: [409, "This cannot be done in its present state. Reload and look again."],
 	move_into_itself: [409, "A folder cannot be moved into itself, or into a folder that takes its rights from it."],
+	key_reused: [409, "This Idempotency-Key was already used for something else."],
+	group_in_use: [409, "Folder rights or network rules still name this group. Remove those first."],
 	too_deep: [409, "Folders cannot be nested more than 64 deep."],
 	too_large: [413, "This is too large. A file can be up to 2 GB."],
 	range_not_satisfiable: [416, "The requested range lies outside the file."],

@@ -1,0 +1,42 @@
+import type { FileDetail, Folder, StoredFile } from "@bcs/shared/api/files"
+import { takeRightWhile } from "es-toolkit"
+import { sql } from "kysely"
+import { recordView } from "@/features/audit/recordAudit"
+import { visibleItems, type Reader } from "@/features/rights/access"
+import type { RequestContext } from "@/platform/context"
+import { requireItem, toFileEntry, toFolderEntry, type FoundItem } from "./items.queries"
+import { selectVersions, toVersion } from "./versions.queries"
+
+/** The way down from the root as the caller knows it. A hidden ancestor is left out with everything above it. */
+export async function pathTo(reader: Reader, item: Pick<FoundItem, "id" | "lineage">): Promise<Folder["path"]> {
+	const above = item.lineage.filter(id => id !== item.id)
+	const rows = await visibleItems(reader, { inTrash: true }).select(["item.id", "item.name"]).where(sql<boolean>`item.id = any(${above})`).execute()
+	const names = new Map(rows.map(row => [row.id, row.name]))
+
+	return [...above.slice(0, 1), ...takeRightWhile(above.slice(1), id => names.has(id))].map(id => ({ id, name: names.get(id) ?? "" }))
+}
+
+export async function describeFolder(reader: Reader, id: string): Promise<Folder> {
+	const folder = await requireItem(reader, "folder", id, "view")
+	const path = await pathTo(reader, folder)
+
+	return { ...toFolderEntry(folder), parentId: path.at(-1)?.id ?? null, path }
+}
+
+export async function toStoredFile(reader: Reader, file: FoundItem): Promise<StoredFile> {
+	const version = await selectVersions(reader.db).where("version.id", "=", file.currentVersionId).executeTakeFirstOrThrow()
+
+	return { ...toFileEntry(file), folderId: file.parentId ?? "", currentVersion: toVersion(version) }
+}
+
+export async function describeFile(reader: Reader, id: string): Promise<StoredFile> {
+	return toStoredFile(reader, await requireItem(reader, "file", id, "view"))
+}
+
+export async function viewFile(context: RequestContext, id: string): Promise<FileDetail> {
+	const file = await requireItem(context, "file", id, "view")
+
+	await recordView(context, { type: "file", id }, { name: file.name })
+
+	return { ...(await toStoredFile(context, file)), path: await pathTo(context, file) }
+}

@@ -1,0 +1,35 @@
+import type { ItemKind } from "@bcs/shared/api/files"
+import { numberedName } from "@bcs/shared/rules/names"
+import { foldForSearch } from "@bcs/shared/rules/text"
+import { range } from "es-toolkit"
+import type { Db } from "@/platform/database/db"
+
+/** A name with the forms that it is searched and sorted by. Padding makes "scan 2" sort before "scan 10". */
+export function nameColumns(name: string): { name: string; searchName: string; sortName: string } {
+	const searchName = foldForSearch(name)
+	const padded = searchName.replace(/\d+/g, digits => digits.padStart(8, "0"))
+
+	return { name, searchName, sortName: Array.from(padded).slice(0, 200).join("") }
+}
+
+/** The name itself if no live item of the folder has it, else "name (2)" or the first free number after that. */
+export async function freeName(db: Db, folderId: string, name: string, kind: ItemKind): Promise<string> {
+	for (let first = 1, count = 4; ; first += count, count *= 4) {
+		const candidates = range(first, first + count).map(number => (number === 1 ? name : numberedName(name, number, kind)))
+
+		const rows = await db
+			.selectFrom("items")
+			.select("name")
+			.where("parentId", "=", folderId)
+			.where("deletedAt", "is", null)
+			.where(eb => eb("name", "=", eb.fn.any(eb.val(candidates))))
+			.execute()
+
+		const taken = new Set(rows.map(row => row.name))
+		const free = candidates.find(candidate => !taken.has(candidate))
+
+		if (free !== undefined) {
+			return free
+		}
+	}
+}

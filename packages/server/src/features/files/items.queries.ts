@@ -1,0 +1,82 @@
+import type { Entry, FileEntry, FolderEntry, ItemKind } from "@bcs/shared/api/files"
+import { ApiError } from "@bcs/shared/errors"
+import { levelOf, rankOf, type Level } from "@bcs/shared/rules/rights"
+import { sql, type Selectable, type SelectQueryBuilder } from "kysely"
+import { demand, isLive, rankIn, visibleItems, type ItemQuery, type ItemTables, type Reader } from "@/features/rights/access"
+import type { Viewer } from "@/platform/context"
+import type { Tables } from "@/platform/database/db"
+import { prepared } from "@/platform/database/prepared"
+
+const COLUMNS = ["id", "kind", "name", "parentId", "builtIn", "ownerId", "rightsFromId", "currentVersionId", "size", "mime", "voucherId", "updatedAt"] as const
+
+export type EntryRow = Pick<Selectable<Tables["items"]>, (typeof COLUMNS)[number]> & { rank: number; ownerName: string | null }
+
+/** An item that passed the access check. `lineage` is that of the folder it lies in. */
+export type FoundItem = EntryRow & { scopeId: string; lineage: string[]; live: boolean }
+
+export function selectEntries(query: ItemQuery, viewer: Viewer): SelectQueryBuilder<ItemTables, "item" | "rights" | "place", EntryRow> {
+	return query.select([
+		...COLUMNS.map(column => `item.${column}` as const),
+		rankIn(viewer).as("rank"),
+		sql<string | null>`(select display_name from users where users.id = item.owner_id)`.as("ownerName")
+	])
+}
+
+export async function findItem(reader: Reader, kind: ItemKind, id: string, options: { inTrash?: boolean } = {}): Promise<FoundItem | undefined> {
+	return selectEntries(visibleItems(reader, options), reader.caller)
+		.select(["rights.scopeId", "place.lineage", (options.inTrash ? isLive.$castTo<boolean>() : sql<boolean>`true`).as("live")])
+		.where("item.id", "=", id)
+		.where("item.kind", "=", kind)
+		.modifyEnd(prepared)
+		.executeTakeFirst()
+}
+
+/** The item, if the caller holds the level on it. Deleted items count only with `inTrash`. */
+export async function requireItem(reader: Reader, kind: ItemKind, id: string, level: Level, options: { inTrash?: boolean } = {}): Promise<FoundItem> {
+	const item = demand(await findItem(reader, kind, id, options), level)
+
+	// Cards' images lie outside Files, and change only through their cards.
+	if (level !== "view" && item.lineage[0] !== reader.caller.rootFolderId) {
+		throw new ApiError("forbidden")
+	}
+
+	return item
+}
+
+function commonFields(row: EntryRow): Pick<Entry, "id" | "name" | "level" | "updatedAt" | "keepsOldRights"> {
+	return {
+		id: row.id,
+		name: row.name,
+		// Only the root is shown with no grant.
+		level: levelOf(Math.max(row.rank, rankOf("view"))),
+		updatedAt: row.updatedAt,
+		keepsOldRights: row.rightsFromId !== null
+	}
+}
+
+export function toFolderEntry(row: EntryRow): FolderEntry {
+	return { kind: "folder", ...commonFields(row), builtIn: row.builtIn }
+}
+
+export function toFileEntry(row: EntryRow): FileEntry {
+	return {
+		kind: "file",
+		...commonFields(row),
+		size: row.size,
+		mime: row.mime ?? "",
+		owner: { id: row.ownerId ?? "", displayName: row.ownerName ?? "" },
+		currentVersionId: row.currentVersionId ?? "",
+		voucherId: row.voucherId
+	}
+}
+
+export function toEntry(row: EntryRow): Entry {
+	return row.kind === "folder" ? toFolderEntry(row) : toFileEntry(row)
+}
+
+/** The files among these that the caller can read, for lists of pointers such as shares and cards' links. */
+export async function readableFiles(reader: Reader, ids: string[]): Promise<Map<string, FileEntry>> {
+	const rows = await selectEntries(visibleItems(reader), reader.caller).where(sql<boolean>`item.id = any(${ids})`).execute()
+
+	return new Map(rows.map(row => [row.id, toFileEntry(row)]))
+}

@@ -1,0 +1,99 @@
+import type { ItemKind } from "@bcs/shared/api/files"
+import { ApiError } from "@bcs/shared/errors"
+import { MAX_FOLDER_DEPTH } from "@bcs/shared/rules/limits"
+import { sql } from "kysely"
+import { recordAudit } from "@/features/audit/recordAudit"
+import { demand } from "@/features/rights/access"
+import { accountingSees, anyoneGains } from "@/features/rights/exposure"
+import { liveVouchersIn } from "@/features/vouchers/voucherEvents"
+import { violates } from "@/platform/database/connect"
+import type { TreeChange } from "./changeTree"
+import { depthOf } from "./createFolder"
+import { nameColumns } from "./itemNames"
+import { requireItem, type FoundItem } from "./items.queries"
+import { requireDetachable } from "./requireDetachable"
+
+async function requireRoomIn({ db }: TreeChange, folder: FoundItem, destination: FoundItem): Promise<void> {
+	// A folder restored to the root inherits from where it came from, so rights can form a loop where places do not.
+	const { rows } = await sql<{ loops: boolean; height: number }>`
+		with recursive above as (
+			select ${destination.id}::uuid as id
+			union
+			select unnest(array[items.parent_id, items.rights_from_id]) from above join items on items.id = above.id
+		)
+		select exists (select from above where id = ${folder.id}) as loops,
+			(select max(cardinality(lineage)) from folders where lineage @> array[${folder.id}::uuid]) - ${folder.lineage.length} as height`.execute(db)
+
+	if (rows[0]?.loops) {
+		throw new ApiError("move_into_itself")
+	}
+
+	if (depthOf(destination) + (rows[0]?.height ?? 0) > MAX_FOLDER_DEPTH) {
+		throw new ApiError("too_deep")
+	}
+}
+
+/** Whether the move raises anyone's level, or takes a voucher out of Accounting's sight. */
+async function changesWhoSees({ db }: TreeChange, item: FoundItem, destination: FoundItem): Promise<boolean> {
+	if (item.scopeId === item.id || item.scopeId === destination.scopeId) {
+		return false
+	}
+
+	const from = sql`${item.scopeId}::uuid`
+	const to = sql`${destination.scopeId}::uuid`
+
+	const { rows } = await sql`
+		select where ${anyoneGains(from, to)} or (
+			${accountingSees(from)} and not ${accountingSees(to)} and exists (
+				select from ${liveVouchersIn(item)} voucher join folders on folders.id = voucher.parent_id
+				where ${item.kind} = 'file' or folders.scope_id = ${from}
+			)
+		)`.execute(db)
+
+	return rows.length > 0
+}
+
+async function requireDestination(change: TreeChange, item: FoundItem, folderId: string): Promise<FoundItem> {
+	const destination = await requireItem(change, "folder", folderId, "edit")
+
+	await requireDetachable(change, item)
+
+	if (item.kind === "folder") {
+		await requireRoomIn(change, item, destination)
+	}
+
+	if (await changesWhoSees(change, item, destination)) {
+		demand(item, "manage")
+	}
+
+	return destination
+}
+
+/** Renames an item, moves it, or both at once. */
+export async function updateItem(change: TreeChange, kind: ItemKind, id: string, wanted: { name?: string; folderId?: string }): Promise<void> {
+	const item = await requireItem(change, kind, id, "edit")
+	const { name = item.name, folderId = item.parentId } = wanted
+	const destination = folderId && folderId !== item.parentId ? await requireDestination(change, item, folderId) : null
+
+	if (item.builtIn && name !== item.name) {
+		demand(item, "manage")
+	}
+
+	try {
+		await change.db
+			.updateTable("items")
+			.set({ ...nameColumns(name), ...(destination && { parentId: destination.id, rightsFromId: null }) })
+			.where("id", "=", id)
+			.execute()
+	} catch (error) {
+		throw violates(error, "items_name") ? new ApiError("name_taken") : error
+	}
+
+	if (name !== item.name) {
+		await recordAudit(change, "rename", { type: kind, id }, { name, before: item.name, after: name })
+	}
+
+	if (destination) {
+		await recordAudit(change, "move", { type: kind, id }, { name, fromFolderId: item.parentId, toFolderId: destination.id, to: destination.name })
+	}
+}

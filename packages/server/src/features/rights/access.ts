@@ -1,0 +1,73 @@
+import { ApiError } from "@bcs/shared/errors"
+import { rankOf, type Level } from "@bcs/shared/rules/rights"
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from "kysely"
+import type { Viewer } from "@/platform/context"
+import type { Db, Tables } from "@/platform/database/db"
+
+export type Reader = { db: Db; caller: Viewer }
+
+/** `rights` is the folder whose grants decide for the item. `place` is the folder it lies in, or itself for a root. */
+export type ItemTables = Tables & { item: Tables["items"]; rights: Tables["folders"]; place: Tables["folders"] }
+export type ItemQuery = SelectQueryBuilder<ItemTables, "item" | "rights" | "place", object>
+
+/** The highest of a member's own and group grants on a scope folder. */
+export function rankIn(viewer: Viewer, scopeColumn: string = "rights.scopeId"): RawBuilder<number> {
+	if (viewer.role === "admin") {
+		return sql`${sql.lit(rankOf("manage"))}`
+	}
+
+	return sql`(
+		select coalesce(max(rank), 0) from folder_grants
+		where folder_id = ${sql.ref(scopeColumn)} and principal_id = any(${viewer.principalIds})
+	)`
+}
+
+/** The same rule as a condition, in a form that lets the planner start from the member's grants. */
+export function holds(viewer: Viewer, level: Level, scopeColumn: string = "rights.scopeId"): RawBuilder<SqlBool> {
+	if (viewer.role === "admin") {
+		return sql`true`
+	}
+
+	return sql`${sql.ref(scopeColumn)} in (
+		select folder_id from folder_grants where principal_id = any(${viewer.principalIds}) and rank >= ${sql.lit(rankOf(level))}
+	)`
+}
+
+/** Whether a folder or any of its real ancestors is deleted. */
+export function underDeletion(lineageColumn: string = "place.lineage"): RawBuilder<SqlBool> {
+	return sql`exists (
+		select from items above where above.id = any(${sql.ref(lineageColumn)}) and above.kind = 'folder' and above.deleted_at is not null offset 0
+	)`
+}
+
+export const isLive = sql<SqlBool>`(item.deleted_at is null and not ${underDeletion()})`
+
+/** The organisation's items, with no check of rights. Start from `visibleItems` wherever a member will see the result. */
+export function itemsOf(db: Db, orgId: string): ItemQuery {
+	return db
+		.selectFrom("items as item")
+		.innerJoin("folders as rights", "rights.id", "item.rightsFolderId")
+		.innerJoin("folders as place", join => join.on("place.id", "=", sql`coalesce(item.parent_id, item.id)`))
+		.where("item.orgId", "=", orgId)
+		.where("item.purgedAt", "is", null)
+}
+
+/** The one access check: the items that the caller may view. Everyone may list the root. */
+export function visibleItems({ db, caller }: Reader, { inTrash = false }: { inTrash?: boolean } = {}): ItemQuery {
+	const query = itemsOf(db, caller.orgId).where(sql<SqlBool>`(item.built_in = 'root' or ${holds(caller, "view")})`)
+
+	return inTrash ? query : query.where(isLive)
+}
+
+/** What a member cannot view does not exist for them. What they can view but not do is forbidden. */
+export function demand<Found extends { rank: number }>(found: Found | undefined, level: Level): Found {
+	if (!found) {
+		throw new ApiError("not_found")
+	}
+
+	if (level !== "view" && found.rank < rankOf(level)) {
+		throw new ApiError("forbidden")
+	}
+
+	return found
+}

@@ -1,0 +1,30 @@
+import type { Role } from "@bcs/shared/api/accounts"
+import type { Services } from "./services"
+
+/** Who does something, as the audit log and the journal record it. The operator and jobs have no member, device or address. */
+export type Actor = { orgId: string; userId: string | null; deviceId: string | null; ip: string | null }
+
+/** Whose rights a query runs with. */
+export type Viewer = {
+	orgId: string
+	userId: string
+	role: Role
+	/** The member's own id and the ids of their groups. */
+	principalIds: string[]
+	rootFolderId: string
+}
+
+/** A member who has passed the gate. */
+export type Caller = Viewer & { deviceId: string; ip: string | null; tokenHash: Buffer }
+
+export type Context<Who extends Actor = Actor> = Services & { caller: Who }
+export type RequestContext = Context<Caller>
+
+export function asOperator(services: Services, orgId: string): Context {
+	return { ...services, caller: { orgId, userId: null, deviceId: null, ip: null } }
+}
+
+/** Runs `work` with a context whose `db` is a transaction. Inside one already, it joins that one. */
+export function inTransaction<Given extends Services, Result>(context: Given, work: (context: Given) => Promise<Result>): Promise<Result> {
+	return context.db.isTransaction ? work(context) : context.db.transaction().execute(db => work({ ...context, db }))
+}

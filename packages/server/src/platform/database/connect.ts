@@ -1,0 +1,29 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely"
+import pg from "pg"
+import type { Logger } from "pino"
+import type { Db } from "./db"
+import { PreparingClient } from "./prepared"
+
+const types = new pg.TypeOverrides()
+
+types.setTypeParser(pg.types.builtins.INT8, Number)
+types.setTypeParser(pg.types.builtins.DATE, text => text)
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, text => new Date(text).toISOString())
+
+export function openPool(url: string, max: number, log: Logger): pg.Pool {
+	const pool = new pg.Pool({ connectionString: url, max, types, Client: PreparingClient, options: "-c timezone=UTC -c jit=off" })
+
+	// A connection that breaks emits an error, idle or not, and with no listener that would end the process.
+	pool.on("error", () => undefined)
+	pool.on("connect", client => client.on("error", error => log.warn({ err: error }, "a database connection broke")))
+
+	return pool
+}
+
+export function queryBuilderOn(pool: pg.Pool): Db {
+	return new Kysely({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })] })
+}
+
+export function violates(error: unknown, constraint: string): boolean {
+	return error instanceof pg.DatabaseError && error.constraint === constraint
+}

@@ -1,0 +1,14 @@
+import type { Kysely } from "kysely"
+import type { AccountTables } from "./tables/accounts"
+import type { CardTables } from "./tables/cards"
+import type { FileTables } from "./tables/files"
+import type { NetworkTables } from "./tables/networks"
+import type { OperationTables } from "./tables/operation"
+import type { PreviewTables } from "./tables/previews"
+import type { RestorationTables } from "./tables/restoration"
+import type { VoucherTables } from "./tables/vouchers"
+
+export type Tables = AccountTables & FileTables & NetworkTables & VoucherTables & CardTables & OperationTables & PreviewTables & RestorationTables
+
+/** The pool, or a transaction on it. Names are camelCase here and snake_case in SQL. */
+export type Db = Kysely<Tables>

@@ -1,0 +1,20 @@
+import accounts from "./migrations/0001_accounts"
+import files from "./migrations/0002_files"
+import networks from "./migrations/0003_networks"
+import vouchers from "./migrations/0004_vouchers"
+import cards from "./migrations/0005_cards"
+import operation from "./migrations/0006_operation"
+import previews from "./migrations/0007_previews"
+import restoration from "./migrations/0008_restoration"
+
+/** Run in the order of their names. A released migration is never edited. */
+export const migrations: Record<string, string> = {
+	"0001_accounts": accounts,
+	"0002_files": files,
+	"0003_networks": networks,
+	"0004_vouchers": vouchers,
+	"0005_cards": cards,
+	"0006_operation": operation,
+	"0007_previews": previews,
+	"0008_restoration": restoration
+}

@@ -1,0 +1,60 @@
+import type pg from "pg"
+import { pino, type Logger } from "pino"
+import { createContents, type Contents } from "./blobs/contents"
+import { openObjectStore, type ObjectStore } from "./blobs/objectStore"
+import type { Config } from "./config/config"
+import { openPool, queryBuilderOn } from "./database/connect"
+import type { Db } from "./database/db"
+import { migrate } from "./database/migrate"
+import { prepareRequestRole } from "./database/requestRole"
+
+export type ReadyConfig = Config & { databaseUrl: string; masterKey: Buffer }
+
+export type Services = {
+	config: ReadyConfig
+	log: Logger
+	/** The restricted role. Requests and jobs use this one. */
+	db: Db
+	pool: pg.Pool
+	/** The role that owns the tables: for migrations, the queue and backups. */
+	ownerPool: pg.Pool
+	store: ObjectStore
+	contents: Contents
+	/** The only clock. Queries are given its time and never ask the database for one. */
+	now: () => Date
+	close: () => Promise<void>
+}
+
+export async function openServices(config: ReadyConfig, now: () => Date = () => new Date()): Promise<Services> {
+	const log = pino({ level: config.logLevel })
+	const ownerPool = openPool(config.databaseUrl, 8, log)
+
+	await migrate(ownerPool, log)
+
+	const pool = openPool(await prepareRequestRole(queryBuilderOn(ownerPool), config.databaseUrl, config.masterKey), 16, log)
+	const db = queryBuilderOn(pool)
+	const store = await openObjectStore(config)
+
+	const contents = createContents({
+		store,
+		masterKey: config.masterKey,
+		async wrappedKeyOf(orgId) {
+			return (await db.selectFrom("organisations").select("wrappedKey").where("id", "=", orgId).executeTakeFirstOrThrow()).wrappedKey
+		}
+	})
+
+	return {
+		config,
+		log,
+		db,
+		pool,
+		ownerPool,
+		store,
+		contents,
+		now,
+		async close() {
+			await contents.close()
+			await Promise.all([pool.end(), ownerPool.end()])
+		}
+	}
+}

@@ -1,0 +1,80 @@
+import { z } from "zod"
+import { id, instant, pageQuery, person, plainDate } from "./common"
+
+export const auditAction = z.enum([
+	"sign_in",
+	"sign_in_refused",
+	"sign_out",
+	"refused",
+	"view",
+	"download",
+	"upload",
+	"create_folder",
+	"rename",
+	"move",
+	"delete",
+	"share",
+	"restore",
+	"version_restore",
+	"rewind",
+	"purge",
+	"grant_change",
+	"device_request",
+	"device_approve",
+	"device_reject",
+	"device_revoke",
+	"device_rename",
+	"ip_rule_add",
+	"ip_rule_change",
+	"ip_rule_delete",
+	"ip_enforcement",
+	"recovery_codes",
+	"network_recovery",
+	"voucher_create",
+	"voucher_edit",
+	"card_create",
+	"card_edit",
+	"card_link",
+	"card_unlink",
+	"member_invite",
+	"member_join",
+	"member_change",
+	"password_change",
+	"password_reset",
+	"group_create",
+	"group_change",
+	"group_delete",
+	"setting_change",
+	"export",
+	"support_request",
+	"backup_restore"
+])
+
+export const auditEntry = z.object({
+	id: z.number(),
+	userId: id.nullable(),
+	/** Null for the operator's commands and for scheduled jobs. */
+	user: person.nullable(),
+	deviceId: id.nullable(),
+	deviceName: z.string().nullable(),
+	ip: z.string(),
+	action: auditAction,
+	targetType: z.string(),
+	targetId: z.string(),
+	/** `name` is what the target was called then. A change has `before` and `after`, and a refusal has `code`. */
+	detail: z.record(z.string(), z.unknown()),
+	at: instant
+})
+
+export const auditFilter = z.object({
+	userId: id.optional(),
+	action: auditAction.optional(),
+	dateFrom: plainDate.optional(),
+	dateTo: plainDate.optional()
+})
+export const auditQuery = pageQuery.extend(auditFilter.shape)
+
+export type AuditAction = z.infer<typeof auditAction>
+export type AuditEntry = z.infer<typeof auditEntry>
+export type AuditFilter = z.infer<typeof auditFilter>
+export type AuditQuery = z.infer<typeof auditQuery>

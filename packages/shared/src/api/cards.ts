@@ -1,0 +1,63 @@
+import { z } from "zod"
+import { lineOfText, linesOfText } from "../rules/text"
+import { id, instant, pageQuery, person } from "./common"
+import { fileEntry } from "./files"
+
+const narrow = lineOfText(254).normalize("NFKC")
+
+export const cardFields = z.object({
+	personName: lineOfText(200).min(1, "required"),
+	company: lineOfText(200),
+	department: lineOfText(200),
+	title: lineOfText(200),
+	email: narrow.refine(text => text === "" || z.regexes.html5Email.test(text), "email_malformed"),
+	phone: narrow.overwrite(text => text.replace(/[ー‐‑–—―−]/g, "-"))
+})
+
+const optionalFields = {
+	department: cardFields.shape.department.nullish(),
+	title: cardFields.shape.title.nullish(),
+	email: cardFields.shape.email.nullish(),
+	phone: cardFields.shape.phone.nullish()
+}
+
+export const createCardBody = cardFields.extend({ ...optionalFields, company: cardFields.shape.company.default("") })
+export const updateCardBody = cardFields.partial().extend(optionalFields)
+export const cardsQuery = pageQuery.extend({ q: lineOfText(200).optional() })
+
+export const card = z.object({
+	id,
+	/** Empty on a photographed card until recognition or a member fills it. */
+	personName: z.string(),
+	company: z.string(),
+	department: z.string().nullable(),
+	title: z.string().nullable(),
+	email: z.string().nullable(),
+	phone: z.string().nullable(),
+	imageFileId: id.nullable(),
+	imageVersionId: id.nullable(),
+	ocrStatus: z.enum(["none", "queued", "done", "failed"]),
+	createdBy: person,
+	createdAt: instant
+})
+
+export const linkFileBody = z.object({ fileId: id, note: linesOfText(500).nullish() })
+export const cardLinkParams = z.object({ id, linkId: id })
+
+/** A link to a file that the caller cannot read tells nothing about the file. */
+export const cardLink = z.object({
+	id,
+	accessible: z.boolean(),
+	addedBy: person,
+	fileId: id.optional(),
+	file: fileEntry.optional(),
+	note: z.string().nullish()
+})
+
+export type CardFields = z.infer<typeof cardFields>
+export type CreateCardBody = z.infer<typeof createCardBody>
+export type UpdateCardBody = z.infer<typeof updateCardBody>
+export type CardsQuery = z.infer<typeof cardsQuery>
+export type Card = z.infer<typeof card>
+export type LinkFileBody = z.infer<typeof linkFileBody>
+export type CardLink = z.infer<typeof cardLink>

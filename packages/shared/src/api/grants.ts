@@ -1,0 +1,34 @@
+import { z } from "zod"
+import { id, level, pageOf, person, principalType } from "./common"
+
+export const grant = z.object({ principalType, principalId: id, name: z.string(), level })
+
+export const folderGrants = pageOf(grant).extend({
+	/** What decides while the folder has no grant of its own. */
+	inherited: z.array(grant)
+})
+
+export const setGrantBody = z.object({
+	principalType,
+	principalId: id,
+	level,
+	/** A folder's first grant ends its inheritance. This keeps the inherited grants as its own. */
+	copyInherited: z.boolean().default(false)
+})
+export const grantParams = z.object({ id, principalId: id })
+
+/** One member who can open a folder, and why. */
+export const opener = z.object({ user: person, level, isAdmin: z.boolean(), through: z.array(grant) })
+
+/** What a grant would do, before it is made. */
+export const grantEffect = z.object({
+	losing: z.array(person),
+	/** The groups through which the member would still hold more than the level chosen. */
+	outrankedBy: z.array(grant)
+})
+
+export type Grant = z.infer<typeof grant>
+export type FolderGrants = z.infer<typeof folderGrants>
+export type SetGrantBody = z.infer<typeof setGrantBody>
+export type Opener = z.infer<typeof opener>
+export type GrantEffect = z.infer<typeof grantEffect>

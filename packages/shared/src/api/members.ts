@@ -1,0 +1,40 @@
+import { z } from "zod"
+import { lineOfText } from "../rules/text"
+import { displayName, email, role, user } from "./accounts"
+import { id, pageQuery, person } from "./common"
+
+export const member = user.extend({ groupIds: z.array(id) })
+export const colleague = person.extend({ email: z.string() })
+export const membersQuery = pageQuery.extend({ q: lineOfText(200).optional() })
+
+export const inviteBody = z.object({ email, role: role.default("member") })
+export const invitation = user.extend({ invitationToken: z.string(), invitationUrl: z.string(), mailed: z.boolean() })
+
+export const updateMemberBody = z.object({
+	role: role.optional(),
+	status: z.enum(["active", "disabled"]).optional(),
+	displayName: displayName.optional()
+})
+
+/** Where the link is mailed, the administrator does not get to see it. */
+export const passwordReset = z.object({ mailed: z.boolean(), resetUrl: z.string().nullable() })
+
+export const groupName = lineOfText(100).min(1, "required")
+export const group = z.object({ id, name: z.string(), builtIn: z.enum(["everyone", "accounting"]).nullable(), memberIds: z.array(id) })
+export const createGroupBody = z.object({ name: groupName, memberIds: z.array(id).max(10_000).default([]) })
+export const updateGroupBody = z.object({ name: groupName.optional(), memberIds: z.array(id).max(10_000).optional() })
+
+/** What a new organisation has done so far of what keeps it safe and useful. */
+export const firstSteps = z.object({ secondWayIn: z.boolean(), membersInvited: z.boolean(), accountingFilled: z.boolean() })
+
+export type Member = z.infer<typeof member>
+export type Colleague = z.infer<typeof colleague>
+export type MembersQuery = z.infer<typeof membersQuery>
+export type InviteBody = z.infer<typeof inviteBody>
+export type Invitation = z.infer<typeof invitation>
+export type UpdateMemberBody = z.infer<typeof updateMemberBody>
+export type PasswordReset = z.infer<typeof passwordReset>
+export type Group = z.infer<typeof group>
+export type CreateGroupBody = z.infer<typeof createGroupBody>
+export type UpdateGroupBody = z.infer<typeof updateGroupBody>
+export type FirstSteps = z.infer<typeof firstSteps>
