@@ -36,5 +36,6 @@ export const coreProblems = {
 	email_malformed: "Enter an email address such as name@example.co.jp.",
 	password_short: "A password needs 12 characters or more.",
 	password_wrong: "The password is wrong.",
+	too_many_files: "Too many files were sent at once.",
 	reason_required: "Give a reason: it is kept in the voucher's history."
 } as const

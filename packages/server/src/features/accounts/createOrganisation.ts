@@ -1,0 +1,70 @@
+import { randomUUID } from "node:crypto"
+import type { Language } from "@bcs/shared/api/accounts"
+import { changeTree } from "@/features/files/changeTree"
+import { insertItem } from "@/features/files/insertItem"
+import { inviteMember } from "@/features/members/inviteMember"
+import { writeGrants } from "@/features/rights/writeGrants"
+import { newOrganisationKey } from "@/platform/blobs/keys"
+import { asOperator } from "@/platform/context"
+import type { Services } from "@/platform/services"
+import { issueLink } from "./links"
+import { WORDING } from "./wording"
+
+export type NewOrganisation = { name: string; adminEmail: string; language?: Language }
+export type CreatedOrganisation = { orgId: string; invitationToken: string; invitationUrl: string }
+
+/** An organisation with its built-in groups and folders. Nobody is in it yet. */
+export async function insertOrganisation(services: Services, name: string, language: Language): Promise<string> {
+	const orgId = randomUUID()
+	const words = WORDING[language]
+
+	const ids = {
+		rootFolderId: randomUUID(),
+		sharedFolderId: randomUUID(),
+		vouchersFolderId: randomUUID(),
+		cardsFolderId: randomUUID(),
+		everyoneGroupId: randomUUID(),
+		accountingGroupId: randomUUID()
+	}
+
+	await changeTree(asOperator(services, orgId), "exclusive", async change => {
+		const wrappedKey = newOrganisationKey(services.config.masterKey, orgId)
+
+		await change.db.insertInto("organisations").values({ id: orgId, name, language, wrappedKey, createdAt: change.now(), ...ids }).execute()
+
+		for (const builtIn of ["everyone", "accounting"] as const) {
+			await change.db.insertInto("groups").values({ id: ids[`${builtIn}GroupId`], orgId, name: words[builtIn], builtIn }).execute()
+		}
+
+		for (const builtIn of ["root", "cards", "shared", "vouchers"] as const) {
+			const parentId = builtIn === "root" || builtIn === "cards" ? null : ids.rootFolderId
+
+			await insertItem(change, { id: ids[`${builtIn}FolderId`], kind: "folder", parentId, name: words[builtIn], builtIn })
+		}
+
+		await writeGrants(change, ids.sharedFolderId, [{ principalType: "group", principalId: ids.everyoneGroupId, level: "edit" }])
+		await writeGrants(change, ids.cardsFolderId, [{ principalType: "group", principalId: ids.everyoneGroupId, level: "view" }])
+		await writeGrants(change, ids.vouchersFolderId, [{ principalType: "group", principalId: ids.accountingGroupId, level: "edit" }])
+	})
+
+	return orgId
+}
+
+/** The operator's way to start a company: its first administrator gets an invitation. */
+export function createOrganisation(services: Services, { name, adminEmail, language = "ja" }: NewOrganisation): Promise<CreatedOrganisation> {
+	return services.db.transaction().execute(async db => {
+		const orgId = await insertOrganisation({ ...services, db }, name, language)
+		const { invitationToken, invitationUrl } = await inviteMember(asOperator({ ...services, db }, orgId), { email: adminEmail, role: "admin" })
+
+		return { orgId, invitationToken, invitationUrl }
+	})
+}
+
+export async function hasOrganisation({ db }: Services): Promise<boolean> {
+	return (await db.selectFrom("organisations").select("id").limit(1).executeTakeFirst()) !== undefined
+}
+
+/** A fresh link that creates the first organisation, or null once there is one. */
+export async function issueSetupLink(services: Services): Promise<string | null> {
+	return (await hasOrganisation(services)) ? null : (await issueLink(services, "setup")).url
+}

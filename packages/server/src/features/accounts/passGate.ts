@@ -1,0 +1,66 @@
+import { ApiError } from "@bcs/shared/errors"
+import { refusalFor } from "@bcs/shared/rules/gate"
+import { differenceInSeconds, subHours } from "date-fns"
+import type { FastifyRequest } from "fastify"
+import type { AuditTarget } from "@/features/audit/recordAudit"
+import { recordRefusal } from "@/features/audit/recordRefusal"
+import { networkAllows } from "@/features/networks/networkAllows"
+import { principalIds } from "@/features/rights/viewerOf"
+import type { RequestContext } from "@/platform/context"
+import { prepared } from "@/platform/database/prepared"
+import type { Services } from "@/platform/services"
+
+export const SESSION_IDLE_HOURS = 30 * 24
+
+type Attempt = Pick<FastifyRequest, "method" | "url">
+
+export function requestTarget({ method, url }: Attempt): AuditTarget {
+	return { type: "request", id: `${method} ${url.replace(/\?.*/s, "").slice(0, 200)}` }
+}
+
+async function noteActivity({ db, caller, now }: RequestContext): Promise<void> {
+	await db.updateTable("sessions").set({ lastUsedAt: now(), lastIp: caller.ip }).where("tokenHash", "=", caller.tokenHash).execute()
+	await db.updateTable("devices").set({ lastIp: caller.ip }).where("id", "=", caller.deviceId).execute()
+}
+
+/** The three checks. They read fresh state in one query, so a revocation or a changed rule holds at once in every process. */
+export async function passGate(services: Services, tokenHash: Buffer, ip: string | null, attempt: Attempt): Promise<RequestContext> {
+	const now = services.now()
+
+	const session = await services.db
+		.selectFrom("sessions")
+		.innerJoin("devices", "devices.id", "sessions.deviceId")
+		.innerJoin("users", "users.id", "devices.userId")
+		.innerJoin("organisations", "organisations.id", "users.orgId")
+		.select(["sessions.orgId", "sessions.deviceId", "sessions.ended", "sessions.lastUsedAt", "sessions.lastIp"])
+		.select(["devices.userId", "devices.status as deviceStatus", "devices.name as deviceName", "devices.requestedAt"])
+		.select(["users.role", "users.status as userStatus", "organisations.rootFolderId"])
+		.select([principalIds.as("principalIds"), networkAllows(ip, now).as("networkAllowed")])
+		.where("sessions.tokenHash", "=", tokenHash)
+		.where("sessions.lastUsedAt", ">", subHours(now, SESSION_IDLE_HOURS))
+		.modifyEnd(prepared)
+		.executeTakeFirstOrThrow(() => new ApiError("unauthenticated"))
+
+	const { orgId, userId, deviceId, role, rootFolderId, deviceStatus, deviceName, requestedAt } = session
+	const context = { ...services, caller: { orgId, userId, deviceId, role, rootFolderId, principalIds: session.principalIds, ip, tokenHash } }
+	const refusal = refusalFor(session)
+
+	// An ended session gives its reason for as long as the reason holds.
+	if (session.ended && (refusal === null || refusal === "ip_blocked")) {
+		throw new ApiError("unauthenticated")
+	}
+
+	if (refusal) {
+		await recordRefusal(context, "refused", refusal, requestTarget(attempt))
+
+		const aboutDevice = refusal === "device_not_approved" && deviceStatus !== "approved"
+
+		throw new ApiError(refusal, aboutDevice ? { deviceStatus, deviceName, requestedAt } : refusal === "ip_blocked" ? { ip } : {})
+	}
+
+	if (session.lastIp !== ip || differenceInSeconds(now, session.lastUsedAt) >= 60) {
+		await noteActivity(context)
+	}
+
+	return context
+}

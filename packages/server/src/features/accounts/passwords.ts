@@ -1,0 +1,38 @@
+import type { ChangePasswordBody } from "@bcs/shared/api/accounts"
+import { invalidField } from "@bcs/shared/errors"
+import { hash, verify } from "@node-rs/argon2"
+import { recordAudit } from "@/features/audit/recordAudit"
+import { inTransaction, type RequestContext } from "@/platform/context"
+import { endSessions } from "./sessions"
+import { throttled } from "./throttle"
+
+/** The library's defaults are argon2id with 19 MiB and two passes. */
+export function hashPassword(password: string): Promise<string> {
+	return hash(password)
+}
+
+/** With no account to check against, it does the same work, so that the time taken tells nothing. */
+export async function passwordMatches(passwordHash: string | null | undefined, password: string): Promise<boolean> {
+	return passwordHash ? verify(passwordHash, password) : hash(password).then(() => false)
+}
+
+/** Ends the member's other sessions, and any reset link still out. */
+export async function changePassword(context: RequestContext, { currentPassword, newPassword }: ChangePasswordBody): Promise<void> {
+	const { userId, ip, tokenHash } = context.caller
+	const user = await context.db.selectFrom("users").select(["email", "passwordHash"]).where("id", "=", userId).executeTakeFirstOrThrow()
+
+	await throttled(context, user.email, ip, async () => {
+		if (!(await passwordMatches(user.passwordHash, currentPassword))) {
+			throw invalidField("currentPassword", "password_wrong")
+		}
+	})
+
+	const passwordHash = await hashPassword(newPassword)
+
+	await inTransaction(context, async change => {
+		await change.db.updateTable("users").set({ passwordHash }).where("id", "=", userId).execute()
+		await change.db.deleteFrom("links").where("userId", "=", userId).execute()
+		await endSessions(change.db, { userId }, tokenHash)
+		await recordAudit(change, "password_change", { type: "user", id: userId }, { name: user.email })
+	})
+}

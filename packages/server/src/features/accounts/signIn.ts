@@ -1,0 +1,72 @@
+import type { SignedIn, SignInBody } from "@bcs/shared/api/accounts"
+import { ApiError } from "@bcs/shared/errors"
+import { recordAudit } from "@/features/audit/recordAudit"
+import { recordRefusal } from "@/features/audit/recordRefusal"
+import { registerDevice } from "@/features/devices/registerDevice"
+import { networkAllows } from "@/features/networks/networkAllows"
+import { inTransaction } from "@/platform/context"
+import { hashSecret, newToken } from "@/platform/secrets"
+import type { Services } from "@/platform/services"
+import { passwordMatches } from "./passwords"
+import { throttled } from "./throttle"
+
+function wrongCredentials(): ApiError {
+	return new ApiError("unauthenticated", {}, "The email address or the password is wrong.")
+}
+
+/** Checks the password, then the member, then the network, and only then records the device. */
+export async function signIn(services: Services, body: SignInBody, ip: string | null): Promise<SignedIn> {
+	const account = await services.db
+		.selectFrom("users")
+		.innerJoin("organisations", "organisations.id", "users.orgId")
+		.select(["users.id", "users.orgId", "users.status", "users.role", "users.passwordHash"])
+		.select(networkAllows(ip, services.now()).as("networkAllowed"))
+		.where("users.email", "=", body.email)
+		.where("users.passwordHash", "is not", null)
+		.executeTakeFirst()
+
+	async function auditRefusal(code: string): Promise<void> {
+		if (account) {
+			const caller = { orgId: account.orgId, userId: account.id, deviceId: null, ip }
+
+			await recordRefusal({ ...services, caller }, "sign_in_refused", code, { type: "user", id: account.id })
+		}
+	}
+
+	const user = await throttled(services, body.email, ip, async () => {
+		if (!(await passwordMatches(account?.passwordHash, body.password)) || !account) {
+			await auditRefusal("wrong_password")
+
+			throw wrongCredentials()
+		}
+
+		return account
+	})
+
+	if (user.status !== "active" || !user.networkAllowed) {
+		const refusal = user.status !== "active" ? new ApiError("user_disabled") : new ApiError("ip_blocked", { ip })
+
+		await auditRefusal(refusal.code)
+
+		throw refusal
+	}
+
+	return inTransaction(services, async transaction => {
+		// A reset that ran while the password was being checked must not leave this session behind.
+		await transaction.db
+			.selectFrom("users")
+			.select("id")
+			.where(eb => eb.and({ id: user.id, passwordHash: user.passwordHash }))
+			.forShare()
+			.executeTakeFirstOrThrow(wrongCredentials)
+
+		const device = await registerDevice(transaction, user, body, ip)
+		const change = { ...transaction, caller: { orgId: user.orgId, userId: user.id, deviceId: device.id, ip } }
+		const token = newToken()
+
+		await change.db.insertInto("sessions").values({ tokenHash: hashSecret(token), orgId: user.orgId, deviceId: device.id, lastUsedAt: change.now() }).execute()
+		await recordAudit(change, "sign_in", { type: "device", id: device.id }, { name: device.name, deviceStatus: device.status })
+
+		return { token, deviceId: device.id, deviceStatus: device.status, userId: user.id }
+	})
+}

@@ -1,0 +1,3 @@
+import type { Routes } from "@/platform/routing"
+
+export const cardRoutes: Routes = {}

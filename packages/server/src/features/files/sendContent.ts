@@ -1,0 +1,56 @@
+import { ApiError } from "@bcs/shared/errors"
+import type { FastifyReply, FastifyRequest } from "fastify"
+import parseRange from "range-parser"
+import { recordAudit } from "@/features/audit/recordAudit"
+import { attachmentHeaders } from "@/platform/attachment"
+import { refuseIfDeleted, requireVersion } from "./versions.queries"
+
+/** One range of bytes is honoured. Anything else that is no error gets the whole file, as HTTP allows. */
+function requestedRange({ headers }: FastifyRequest, reply: FastifyReply, size: number, etag: string): parseRange.Range | undefined {
+	if (!headers.range?.startsWith("bytes=") || (headers["if-range"] ?? etag) !== etag) {
+		return undefined
+	}
+
+	// A suffix longer than the file means all of it, which the parser takes for unsatisfiable.
+	if (Number(/^bytes=-(\d+)$/.exec(headers.range)?.[1]) >= size) {
+		return size > 0 ? { start: 0, end: size - 1 } : undefined
+	}
+
+	const ranges = parseRange(size, headers.range, { combine: true })
+
+	if (ranges === -1) {
+		reply.header("content-range", `bytes */${size}`)
+
+		throw new ApiError("range_not_satisfiable")
+	}
+
+	return ranges !== -2 && ranges.length === 1 ? ranges[0] : undefined
+}
+
+export async function sendContent(request: FastifyRequest, reply: FastifyReply, versionId: string): Promise<FastifyReply> {
+	const { context } = request
+	const { version, file } = await requireVersion(context, versionId, "view", { inTrash: true })
+
+	refuseIfDeleted(context, file)
+
+	const etag = `"${version.sha256}"`
+	const range = requestedRange(request, reply, version.size, etag)
+
+	await recordAudit(context, "download", { type: "file", id: file.id }, { name: file.name, version: version.number, range })
+
+	const body = await context.contents.read(context.caller.orgId, version, range)
+
+	if (range) {
+		reply.code(206).header("content-range", `bytes ${range.start}-${range.end}/${version.size}`)
+	}
+
+	return reply
+		.headers({
+			...attachmentHeaders(file.name, version.mime),
+			"content-length": range ? range.end - range.start + 1 : version.size,
+			"accept-ranges": "bytes",
+			"x-content-sha256": version.sha256,
+			etag
+		})
+		.send(body)
+}

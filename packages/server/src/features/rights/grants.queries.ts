@@ -1,0 +1,62 @@
+import type { Page, PageQuery } from "@bcs/shared/api/common"
+import type { FolderGrants, Grant, Opener } from "@bcs/shared/api/grants"
+import { LEVELS, levelOf, rankOf } from "@bcs/shared/rules/rights"
+import { sql } from "kysely"
+import { z } from "zod"
+import { requireItem } from "@/features/files/items.queries"
+import type { RequestContext } from "@/platform/context"
+import { cursorText, mapPage, readCursor, toPage } from "@/platform/database/paging"
+import { principalIds } from "./viewerOf"
+
+type Person = { id: string; displayName: string; email: string; role: string; principalIds: string[] }
+
+export async function grantsOn({ db }: RequestContext, folderId: string): Promise<Grant[]> {
+	const rows = await db
+		.selectFrom("folderGrants")
+		.leftJoin("users", "users.id", "folderGrants.userId")
+		.leftJoin("groups", "groups.id", "folderGrants.groupId")
+		.select(["principalId", "rank", "groupId", sql<string>`coalesce(users.display_name, groups.name)`.as("name")])
+		.where("folderId", "=", folderId)
+		.orderBy(sql`group_id is null`)
+		.orderBy("name")
+		.execute()
+
+	return rows.map(({ principalId, rank, groupId, name }) => ({ principalType: groupId ? "group" : "user", principalId, name, level: levelOf(rank) }))
+}
+
+export async function listGrants(context: RequestContext, folderId: string): Promise<FolderGrants> {
+	const { scopeId } = await requireItem(context, "folder", folderId, "manage")
+	const deciding = await grantsOn(context, scopeId)
+
+	return { items: scopeId === folderId ? deciding : [], inherited: scopeId === folderId ? [] : deciding, nextCursor: null }
+}
+
+export function activeMembers({ db, caller }: RequestContext): Promise<Person[]> {
+	return db
+		.selectFrom("users")
+		.select(["id", "displayName", "email", "role", principalIds.as("principalIds")])
+		.where(eb => eb.and({ orgId: caller.orgId, status: "active" }))
+		.orderBy("email")
+		.execute()
+}
+
+/** Spells out for a manager what the access check makes of these grants for one member. */
+export function explain(member: Person, grants: Grant[]): Opener {
+	const through = grants.filter(grant => member.principalIds.includes(grant.principalId))
+	const isAdmin = member.role === "admin"
+	const level = isAdmin ? "manage" : (LEVELS.findLast(candidate => through.some(grant => grant.level === candidate)) ?? "none")
+
+	return { user: { id: member.id, displayName: member.displayName }, level, isAdmin, through }
+}
+
+export async function listOpeners(context: RequestContext, folderId: string, { cursor, limit }: PageQuery): Promise<Page<Opener>> {
+	const grants = await grantsOn(context, (await requireItem(context, "folder", folderId, "manage")).scopeId)
+	const [after] = readCursor(cursor, z.tuple([cursorText])) ?? [""]
+
+	const rows = (await activeMembers(context))
+		.filter(member => member.email > after)
+		.map(member => ({ email: member.email, opener: explain(member, grants) }))
+		.filter(({ opener }) => rankOf(opener.level) > 0)
+
+	return mapPage(toPage(rows, limit, row => [row.email]), row => row.opener)
+}

@@ -1,0 +1,75 @@
+import { ApiError } from "@bcs/shared/errors"
+import compress from "@fastify/compress"
+import helmet from "@fastify/helmet"
+import multipart from "@fastify/multipart"
+import swagger from "@fastify/swagger"
+import Fastify, { type FastifyBaseLogger } from "fastify"
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod"
+import { addressReader } from "@/features/networks/callerAddress"
+import type { Api } from "@/platform/routing"
+import type { Services } from "@/platform/services"
+import { serveBrowserApp } from "./browserApp"
+import { replyWithError } from "./errorReplies"
+import { requireAdmin, requireMember } from "./gate"
+import { routes } from "./routes"
+
+async function serveApi(app: Api, services: Services): Promise<void> {
+	const addressOf = addressReader(services.config.trustedProxies)
+
+	await app.register(multipart)
+
+	app.addHook("onRequest", async (request, reply) => {
+		request.address = addressOf(request.raw)
+		reply.header("cache-control", "no-store")
+	})
+
+	app.get("/", { schema: { hide: true } }, (_request, reply) => reply.redirect("/app/"))
+	app.get("/openapi.json", { schema: { security: [] } }, () => app.swagger())
+	routes.forEach(feature => feature.open?.(app, services))
+
+	await app.register(async (members: Api) => {
+		requireMember(members, services)
+		routes.forEach(feature => feature.member?.(members))
+
+		await members.register(async (admins: Api) => {
+			requireAdmin(admins)
+			routes.forEach(feature => feature.admin?.(admins))
+		})
+	})
+}
+
+/** The server, not yet listening. Its routes are added when it becomes ready. */
+export function buildApp(services: Services): Api {
+	const app = Fastify({ loggerInstance: services.log as FastifyBaseLogger, disableRequestLogging: true, exposeHeadRoutes: false }).withTypeProvider<ZodTypeProvider>()
+
+	app.setValidatorCompiler(validatorCompiler)
+	app.setSerializerCompiler(serializerCompiler)
+	app.setErrorHandler(replyWithError)
+	app.setNotFoundHandler((_request, reply) => reply.code(404).send(new ApiError("not_found").toJSON()))
+
+	// Many clients name JSON on every call, also on one with no body.
+	const parseJson = app.getDefaultJsonParser("error", "error")
+
+	app.addContentTypeParser("application/json", { parseAs: "string" }, (request, body, done) =>
+		body === "" ? done(null, undefined) : parseJson(request, String(body), done)
+	)
+
+	app.register(helmet, {
+		contentSecurityPolicy: {
+			directives: { imgSrc: ["'self'", "data:", "blob:"], workerSrc: ["'self'", "blob:"], connectSrc: ["'self'", "blob:"], upgradeInsecureRequests: null }
+		}
+	})
+	app.register(compress, { globalDecompression: false, encodings: ["gzip"], threshold: 4096, zlibOptions: { level: 3 } })
+	app.register(swagger, {
+		openapi: {
+			info: { title: "Business Cloud Storage", version: "1" },
+			components: { securitySchemes: { session: { type: "http", scheme: "bearer" } } },
+			security: [{ session: [] }]
+		},
+		transform: jsonSchemaTransform
+	})
+	app.register(serveBrowserApp, { prefix: "/app" })
+	app.register((api: Api) => serveApi(api, services))
+
+	return app
+}

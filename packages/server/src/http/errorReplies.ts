@@ -1,0 +1,49 @@
+import { ApiError, invalidInput } from "@bcs/shared/errors"
+import type { FastifyError, FastifyReply, FastifyRequest } from "fastify"
+import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod"
+import { requestTarget } from "@/features/accounts/passGate"
+import { recordRefusal } from "@/features/audit/recordRefusal"
+
+const DISK_FULL = new Set(["53100", "ENOSPC"])
+const DATABASE_AWAY = /^(08|57P0|53300|ECONNREFUSED|ECONNRESET|EPIPE)/
+
+function toApiError(error: FastifyError): ApiError {
+	if (error instanceof ApiError) {
+		return error
+	}
+
+	if (hasZodFastifySchemaValidationErrors(error)) {
+		// A path with a malformed id names nothing.
+		return error.validationContext === "params"
+			? new ApiError("not_found")
+			: invalidInput(error.validation.map(issue => ({ path: issue.instancePath.split("/").filter(Boolean), message: issue.message ?? "" })))
+	}
+
+	if (error.statusCode !== undefined && error.statusCode < 500) {
+		return error.statusCode === 413 ? new ApiError("too_large", {}, error.message) : new ApiError("invalid", {}, error.message)
+	}
+
+	return new ApiError(DISK_FULL.has(error.code) ? "storage_full" : DATABASE_AWAY.test(error.code) ? "unavailable" : "internal")
+}
+
+export async function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
+	const answer = toApiError(error)
+
+	if (answer.status >= 500) {
+		request.log.error({ err: error }, "the request failed")
+	}
+
+	if (answer.code === "forbidden" && request.context) {
+		await recordRefusal(request.context, "refused", answer.code, requestTarget(request))
+	}
+
+	// A browser shows an upload's answer only once it has sent the whole body.
+	request.raw.unpipe().resume()
+
+	// A stream that failed before its first byte has left its headers behind.
+	for (const header of ["content-length", "content-disposition", "x-content-sha256", "etag"]) {
+		reply.removeHeader(header)
+	}
+
+	return reply.code(answer.status).type("application/json").send(answer.toJSON())
+}
