@@ -1,0 +1,8 @@
+/** Stored bytes are missing or are not the ones that were written. */
+export class DamagedObjectError extends Error {
+	constructor(what: string, options?: ErrorOptions) {
+		super(`A stored object is damaged: ${what}.`, options)
+
+		this.name = "DamagedObjectError"
+	}
+}

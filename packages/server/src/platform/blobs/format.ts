@@ -1,0 +1,89 @@
+import { randomBytes } from "node:crypto"
+import { decrypt, encrypt, KEY_BYTES, NONCE_BYTES, TAG_BYTES } from "./aead"
+import { DamagedObjectError } from "./damage"
+import { unwrapKey, WRAPPED_KEY_BYTES, wrapKey } from "./keys"
+
+// docs/storage-format.md describes these bytes. Stored objects must stay readable: a change needs a new version.
+const MAGIC = "BCS"
+const VERSION = 1
+
+export const HEADER_BYTES = MAGIC.length + 1 + WRAPPED_KEY_BYTES
+export const CHUNK_BYTES = 64 * 1024
+export const SEALED_CHUNK_BYTES = CHUNK_BYTES + TAG_BYTES
+
+/** Consecutive chunks of one object. */
+export type Run = { key: Uint8Array; firstChunk: number; endsObject: boolean }
+
+/** An empty object has one empty chunk, so that cutting every chunk off is noticed too. */
+export function chunkCount(size: number): number {
+	return Math.max(1, Math.ceil(size / CHUNK_BYTES))
+}
+
+export function sealedSize(size: number): number {
+	return size + chunkCount(size) * TAG_BYTES
+}
+
+export function newHeader(organisationKey: Buffer, objectKey: string): { header: Buffer; key: Buffer } {
+	const key = randomBytes(KEY_BYTES)
+	const header = Buffer.concat([Buffer.from(MAGIC), Buffer.of(VERSION), wrapKey(organisationKey, key, keyOwner(objectKey))])
+
+	return { header, key }
+}
+
+export function openHeader(organisationKey: Buffer, objectKey: string, header: Buffer): Buffer {
+	if (header.toString("latin1", 0, MAGIC.length) !== MAGIC || header[MAGIC.length] !== VERSION) {
+		throw new DamagedObjectError(`it does not begin as format version ${VERSION} does`)
+	}
+
+	const key = unwrapKey(organisationKey, header.subarray(MAGIC.length + 1, HEADER_BYTES), keyOwner(objectKey))
+
+	if (!key) {
+		throw new DamagedObjectError("its header was changed, or is another object's")
+	}
+
+	return key
+}
+
+/** Fills `target` with the sealed chunks of `plain`, and returns the part that it filled. */
+export function sealRun(run: Run, plain: Uint8Array, target: Buffer): Buffer {
+	const count = chunkCount(plain.length)
+
+	for (let index = 0; index < count; index++) {
+		const chunk = plain.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES)
+		const [ciphertext, tag] = encrypt(run.key, chunkNonce(run, index, count), chunk)
+
+		target.set(ciphertext, index * SEALED_CHUNK_BYTES)
+		target.set(tag, index * SEALED_CHUNK_BYTES + chunk.length)
+	}
+
+	return target.subarray(0, sealedSize(plain.length))
+}
+
+export function openRun(run: Run, sealed: Uint8Array): Buffer[] {
+	const count = Math.ceil(sealed.length / SEALED_CHUNK_BYTES)
+
+	return Array.from({ length: count }, (_, index) => {
+		const chunk = sealed.subarray(index * SEALED_CHUNK_BYTES, (index + 1) * SEALED_CHUNK_BYTES)
+		const plain = decrypt(run.key, chunkNonce(run, index, count), chunk)
+
+		if (!plain) {
+			throw new DamagedObjectError(`chunk ${run.firstChunk + index} was changed or moved`)
+		}
+
+		return plain
+	})
+}
+
+function keyOwner(objectKey: string): string {
+	return `object:${VERSION}:${objectKey}`
+}
+
+// A key seals one object only, so counting cannot repeat a nonce.
+function chunkNonce({ firstChunk, endsObject }: Run, index: number, count: number): Buffer {
+	const nonce = Buffer.alloc(NONCE_BYTES)
+
+	nonce.writeUInt32BE(firstChunk + index, NONCE_BYTES - 5)
+	nonce.writeUInt8(endsObject && index === count - 1 ? 1 : 0, NONCE_BYTES - 1)
+
+	return nonce
+}

@@ -1,0 +1,35 @@
+import { join } from "node:path"
+import type { Config } from "@/platform/config/config"
+import { openDiskStore } from "./diskStore"
+
+/** Both ends are inside the range, as in HTTP. */
+export type ByteRange = { start: number; end: number }
+
+export type ByteSource = AsyncIterable<Buffer> | Iterable<Buffer>
+
+/**
+ * Bytes by key, exactly as stored. A key is a relative path with forward slashes.
+ * A full store throws the ApiError "storage_full", and one that cannot be reached "unavailable".
+ */
+export type ObjectStore = {
+	/** Durable once it resolves. If it or the source throws, no bytes are left. */
+	put(key: string, source: ByteSource): Promise<void>
+	/** Throws DamagedObjectError while iterating if there is no such key. A range is cut at the object's end. */
+	get(key: string, range?: ByteRange): AsyncIterable<Buffer>
+	/** A key that is already gone is no error. */
+	remove(key: string): Promise<void>
+	/** Every key under a folder such as "a/b", or in the whole store, in no particular order. */
+	list(folder?: string): AsyncIterable<string>
+	close(): Promise<void>
+}
+
+export async function openObjectStore(config: Pick<Config, "dataDir" | "s3">): Promise<ObjectStore> {
+	if (!config.s3) {
+		return openDiskStore(join(config.dataDir, "objects"))
+	}
+
+	// The SDK is slow to load, and most installations never need it.
+	const { openS3Store } = await import("./s3Store")
+
+	return openS3Store(config.s3)
+}
