@@ -1,3 +1,8 @@
-export const restorationErrors = {} as const
+export const restorationErrors = {
+	being_purged: [409, "Its time in the trash has run out, and it is being purged. Vouchers in it can be restored in a few minutes."],
+	rewind_too_large: [413, "More than 50,000 items have changed since then. Rewind one subfolder or one member at a time."]
+} as const
 
-export const restorationProblems = {} as const
+export const restorationProblems = {
+	too_many_items: "Up to 1,000 items can be restored at once."
+} as const

@@ -1,0 +1,60 @@
+import { z } from "zod"
+import { MAX_PAGE_SIZE } from "../rules/limits"
+import { lineOfText } from "../rules/text"
+import { id, instant, level, pageQuery, person, plainDate, withReason } from "./common"
+
+export const trashKind = z.enum(["folder", "file", "card"])
+export const trashRef = z.object({ kind: trashKind, id })
+
+const namedFolder = z.object({ id, name: z.string() })
+
+/** Something in the trash. What went there inside a folder bears that folder's deletion. */
+export const trashEntry = trashRef.extend({
+	name: z.string(),
+	level,
+	deletedAt: instant,
+	deletedBy: person,
+	/** Null when it is retained: a voucher, or a folder that holds one. */
+	daysLeft: z.number().nullable(),
+	/** When it is purged. For a retained folder, when the ordinary files in it are; null once they are gone. */
+	purgeAt: instant.nullable(),
+	/** Where it was: the folders above it that the caller may view, from the root down. Empty for a card. */
+	path: z.array(namedFolder),
+	/** Its folder is in the trash or purged, so restored alone it goes to the root. */
+	folderGone: z.boolean(),
+	/** The deleted folders that, restored with it, put it back in its place. Empty when the caller cannot restore them all. */
+	foldersToRestore: z.array(namedFolder),
+	/** A file's current version, or a card's image. */
+	content: z.object({ versionId: id, size: z.number(), mime: z.string() }).nullable(),
+	voucherId: id.nullable()
+})
+
+/** `q` also finds what lies inside deleted folders. The dates are those of deletion, in Japan. */
+export const trashFilter = z.object({
+	q: lineOfText(255).optional(),
+	deletedBy: id.optional(),
+	dateFrom: plainDate.optional(),
+	dateTo: plainDate.optional()
+})
+export const trashQuery = pageQuery.extend(trashFilter.shape)
+
+export const restoreBody = withReason.extend({ items: z.array(trashRef).min(1, "required").max(MAX_PAGE_SIZE, "too_many_items") })
+
+export const restoredItem = trashRef.extend({
+	name: z.string(),
+	/** Where it is now. Null for a card. */
+	folderId: id.nullable(),
+	folderName: z.string().nullable(),
+	movedToRoot: z.boolean(),
+	renamed: z.boolean()
+})
+export const restoreReply = z.object({ items: z.array(restoredItem) })
+
+export type TrashKind = z.infer<typeof trashKind>
+export type TrashRef = z.infer<typeof trashRef>
+export type TrashEntry = z.infer<typeof trashEntry>
+export type TrashFilter = z.infer<typeof trashFilter>
+export type TrashQuery = z.infer<typeof trashQuery>
+export type RestoreBody = z.infer<typeof restoreBody>
+export type RestoredItem = z.infer<typeof restoredItem>
+export type RestoreReply = z.infer<typeof restoreReply>
