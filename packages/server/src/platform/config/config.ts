@@ -1,4 +1,8 @@
-import { MAX_FILE_BYTES } from "@bcs/shared/rules/limits"
+import { resolve } from "node:path"
+import envPaths from "env-paths"
+import { settingsSchema } from "@/platform/config/settings"
+import { readTls } from "@/platform/config/readTls"
+import { OperatorError } from "@/platform/operatorError"
 
 export type Config = {
 	dataDir: string
@@ -6,6 +10,7 @@ export type Config = {
 	port: number
 	/** With no slash at its end. */
 	publicUrl: string
+	/** The contents of the two PEM files. */
 	tls: { cert: string; key: string } | null
 	trustedProxies: string[]
 	databaseUrl: string | null
@@ -18,23 +23,38 @@ export type Config = {
 	logLevel: string
 }
 
+const PRODUCT = "business-cloud-storage"
+
+function defaultDataDir(): string {
+	// Root's home is closed to the user that PostgreSQL runs as.
+	return process.getuid?.() === 0 ? `/var/lib/${PRODUCT}` : envPaths(PRODUCT, { suffix: "" }).data
+}
+
+/** Throws with every wrong setting and its cause. Values are never repeated, as some are secrets. */
 export function readConfig(env: NodeJS.ProcessEnv): Config {
-	const port = Number(env.PORT ?? 8080)
+	const given = Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined])
+	const { data: settings, error } = settingsSchema.safeParse(Object.fromEntries(given))
+
+	if (error) {
+		throw new OperatorError(error.issues.map(issue => `${String(issue.path[0])} ${issue.message}.`).join("\n"))
+	}
+
+	const tls = settings.TLS_CERT && settings.TLS_KEY ? readTls(settings.TLS_CERT, settings.TLS_KEY) : null
 
 	return {
-		dataDir: env.DATA_DIR ?? "",
-		host: env.HOST ?? "127.0.0.1",
-		port,
-		publicUrl: env.PUBLIC_URL ?? `http://localhost:${port}`,
-		tls: null,
-		trustedProxies: env.TRUSTED_PROXIES?.split(",") ?? [],
-		databaseUrl: env.DATABASE_URL ?? null,
-		s3: null,
-		masterKey: env.MASTER_KEY ? Buffer.from(env.MASTER_KEY, "hex") : null,
-		smtpUrl: env.SMTP_URL ?? null,
-		mailFrom: env.MAIL_FROM ?? env.SUPPORT_EMAIL ?? "no-reply@localhost",
-		supportEmail: env.SUPPORT_EMAIL ?? null,
-		maxFileBytes: Number(env.MAX_FILE_BYTES ?? MAX_FILE_BYTES),
-		logLevel: env.LOG_LEVEL ?? "info"
+		dataDir: resolve(settings.DATA_DIR ?? defaultDataDir()),
+		host: settings.HOST,
+		port: settings.PORT,
+		publicUrl: settings.PUBLIC_URL ?? `${tls ? "https" : "http"}://localhost:${settings.PORT}`,
+		tls,
+		trustedProxies: settings.TRUSTED_PROXIES,
+		databaseUrl: settings.DATABASE_URL ?? null,
+		s3: settings.S3_ENDPOINT && settings.S3_BUCKET ? { endpoint: settings.S3_ENDPOINT, bucket: settings.S3_BUCKET } : null,
+		masterKey: settings.MASTER_KEY ?? null,
+		smtpUrl: settings.SMTP_URL ?? null,
+		mailFrom: settings.MAIL_FROM ?? settings.SUPPORT_EMAIL ?? "no-reply@localhost",
+		supportEmail: settings.SUPPORT_EMAIL ?? null,
+		maxFileBytes: settings.MAX_FILE_BYTES,
+		logLevel: settings.LOG_LEVEL
 	}
 }

@@ -1,0 +1,62 @@
+import { isIP } from "node:net"
+import { z } from "zod"
+import { MAX_FILE_BYTES } from "@bcs/shared/rules/limits"
+import { trustedProxiesSchema } from "@/platform/config/trustedProxies"
+
+const LOG_LEVELS = ["silent", "fatal", "error", "warn", "info", "debug", "trace"] as const
+
+const PAIRS = [
+	["TLS_CERT", "TLS_KEY"],
+	["TLS_KEY", "TLS_CERT"],
+	["S3_ENDPOINT", "S3_BUCKET"],
+	["S3_BUCKET", "S3_ENDPOINT"]
+] as const
+
+function wholeNumber(least: number, most: number) {
+	const error = `must be a whole number from ${least} to ${most}`
+
+	return z.coerce.number({ error }).int({ error }).min(least, { error }).max(most, { error })
+}
+
+function address(protocol: RegExp, example: string) {
+	return z.url({ protocol, hostname: /./, abort: true, error: `must be an address such as ${example}` })
+}
+
+export const masterKeySchema = z
+	.string()
+	.regex(/^[0-9a-f]{64}$/i, "must be 64 hex digits (openssl rand -hex 32)")
+	.transform(hex => Buffer.from(hex, "hex"))
+
+export const settingsSchema = z
+	.object({
+		DATA_DIR: z.string().optional(),
+		HOST: z
+			.string()
+			.refine(host => isIP(host) !== 0 || z.hostname().safeParse(host).success, "must be an address to listen on, with no port")
+			.default("127.0.0.1"),
+		PORT: wholeNumber(0, 65_535).default(8080),
+		PUBLIC_URL: address(/^https?$/, "https://files.example.jp")
+			.transform(url => new URL(url))
+			.refine(url => url.href === `${url.origin}/`, "must have no path, query or password")
+			.transform(url => url.origin)
+			.optional(),
+		TLS_CERT: z.string().optional(),
+		TLS_KEY: z.string().optional(),
+		TRUSTED_PROXIES: trustedProxiesSchema.default([]),
+		DATABASE_URL: address(/^postgres(ql)?$/, "postgresql://user:password@host/database").optional(),
+		S3_ENDPOINT: address(/^https?$/, "https://s3.example.jp").optional(),
+		S3_BUCKET: z.string().optional(),
+		MASTER_KEY: masterKeySchema.optional(),
+		SMTP_URL: address(/^smtps?$/, "smtps://user:password@mail.example.jp").optional(),
+		MAIL_FROM: z.string().includes("@", "must hold an email address").optional(),
+		SUPPORT_EMAIL: z.email("must be an email address").optional(),
+		MAX_FILE_BYTES: wholeNumber(1, MAX_FILE_BYTES).default(MAX_FILE_BYTES),
+		LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(", ")}`).default("info")
+	})
+	.superRefine((settings, context) => {
+		for (const [given, needed] of PAIRS) {
+			if (settings[given] && !settings[needed]) {
+				context.addIssue({ code: "custom", path: [needed], message: `must be set together with ${given}` })
+			}
+		}
+	})
