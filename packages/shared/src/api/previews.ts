@@ -1,0 +1,31 @@
+import { z } from "zod"
+
+export const WORD_MIME = "application/vnd.openxmlformats-officedocument.wordprocessingml.document"
+export const EXCEL_MIME = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
+
+// SVG is left out on purpose: it is a program's worth of parser, and can name other files.
+const DRAWN = /^(image\/(jpeg|png|apng|gif|webp|tiff|avif|hei[cf](-sequence)?)|application\/pdf)$/
+const WRITTEN = new Set([WORD_MIME, EXCEL_MIME, "application/json", "application/xml"])
+
+/** Whether a version is shown through `/preview`, through `/text`, or not at all. */
+export function previewKindOf(mime: string): "image" | "text" | null {
+	if (DRAWN.test(mime)) {
+		return "image"
+	}
+
+	return mime.startsWith("text/") || WRITTEN.has(mime) ? "text" : null
+}
+
+export const previewSize = z.enum(["page", "thumbnail"])
+
+/** The reply is an image, and its `X-Page-Count` header says how many pages there are. */
+export const previewQuery = z.object({
+	page: z.coerce.number().int().min(1).max(100_000).default(1),
+	size: previewSize.default("page")
+})
+
+export const textPreview = z.object({ text: z.string(), truncated: z.boolean() })
+
+export type PreviewSize = z.infer<typeof previewSize>
+export type PreviewQuery = z.infer<typeof previewQuery>
+export type TextPreview = z.infer<typeof textPreview>
