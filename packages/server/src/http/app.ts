@@ -40,7 +40,11 @@ async function serveApi(app: Api, services: Services): Promise<void> {
 
 /** The server, not yet listening. Its routes are added when it becomes ready. */
 export function buildApp(services: Services): Api {
-	const app = Fastify({ loggerInstance: services.log as FastifyBaseLogger, disableRequestLogging: true, exposeHeadRoutes: false }).withTypeProvider<ZodTypeProvider>()
+	const app = Fastify({
+		loggerInstance: services.log as FastifyBaseLogger,
+		disableRequestLogging: true,
+		exposeHeadRoutes: false
+	}).withTypeProvider<ZodTypeProvider>()
 
 	app.setValidatorCompiler(validatorCompiler)
 	app.setSerializerCompiler(serializerCompiler)
@@ -56,7 +60,12 @@ export function buildApp(services: Services): Api {
 
 	app.register(helmet, {
 		contentSecurityPolicy: {
-			directives: { imgSrc: ["'self'", "data:", "blob:"], workerSrc: ["'self'", "blob:"], connectSrc: ["'self'", "blob:"], upgradeInsecureRequests: null }
+			directives: {
+				imgSrc: ["'self'", "data:", "blob:"],
+				workerSrc: ["'self'", "blob:"],
+				connectSrc: ["'self'", "blob:"],
+				upgradeInsecureRequests: null
+			}
 		}
 	})
 	app.register(compress, { globalDecompression: false, encodings: ["gzip"], threshold: 4096, zlibOptions: { level: 3 } })

@@ -9,12 +9,13 @@ const FINGERPRINTED = /[.-][0-9a-f]{32}\./
 export async function serveBrowserApp(app: Api): Promise<void> {
 	await app.register(fastifyStatic, {
 		root: distPath("app"),
-		suppressWarning: true,
 		cacheControl: false,
 		setHeaders(response, path) {
 			response.setHeader("cache-control", FINGERPRINTED.test(path) ? "public, max-age=31536000, immutable" : "no-cache")
 		}
 	})
 
-	app.setNotFoundHandler((request, reply) => (/^[^?]*\.\w+(\?|$)/.test(request.url) ? reply.code(404).send() : reply.sendFile("index.html")))
+	app.setNotFoundHandler((request, reply) =>
+		/^[^?]*\.\w+(\?|$)/.test(request.url) ? reply.code(404).send() : reply.sendFile("index.html")
+	)
 }

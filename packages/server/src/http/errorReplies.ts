@@ -16,7 +16,9 @@ function toApiError(error: FastifyError): ApiError {
 		// A path with a malformed id names nothing.
 		return error.validationContext === "params"
 			? new ApiError("not_found")
-			: invalidInput(error.validation.map(issue => ({ path: issue.instancePath.split("/").filter(Boolean), message: issue.message ?? "" })))
+			: invalidInput(
+					error.validation.map(issue => ({ path: issue.instancePath.split("/").filter(Boolean), message: issue.message ?? "" }))
+				)
 	}
 
 	if (error.statusCode !== undefined && error.statusCode < 500) {

@@ -15,4 +15,20 @@ import { voucherRoutes } from "@/features/vouchers/vouchers.routes"
 import type { Routes } from "@/platform/routing"
 import { healthRoutes } from "./health.routes"
 
-export const routes: Routes[] = [healthRoutes, accountRoutes, auditRoutes, cardRoutes, deviceRoutes, fileRoutes, memberRoutes, networkRoutes, previewRoutes, rewindRoutes, rightsRoutes, shareRoutes, supportRoutes, trashRoutes, voucherRoutes]
+export const routes: Routes[] = [
+	healthRoutes,
+	accountRoutes,
+	auditRoutes,
+	cardRoutes,
+	deviceRoutes,
+	fileRoutes,
+	memberRoutes,
+	networkRoutes,
+	previewRoutes,
+	rewindRoutes,
+	rightsRoutes,
+	shareRoutes,
+	supportRoutes,
+	trashRoutes,
+	voucherRoutes
+]

@@ -54,7 +54,7 @@ export async function openServices(config: ReadyConfig, now: () => Date = () => 
 		now,
 		async close() {
 			await contents.close()
-			await Promise.all([pool.end(), ownerPool.end()])
+			await Promise.all([store.close(), pool.end(), ownerPool.end()])
 		}
 	}
 }

@@ -22,7 +22,9 @@ import { acceptInvitation, resetPassword, setUpFirstOrganisation } from "./useLi
 
 export const accountRoutes: Routes = {
 	open(app, services) {
-		app.post("/auth/sign-in", { schema: { security: [], body: signInBody, response: { 200: signedIn } } }, ({ body, address }) => signIn(services, body, address))
+		app.post("/auth/sign-in", { schema: { security: [], body: signInBody, response: { 200: signedIn } } }, ({ body, address }) =>
+			signIn(services, body, address)
+		)
 
 		app.post("/auth/sign-out", async (request, reply) => {
 			await signOut(services, bearerHash(request), request.address)
@@ -30,15 +32,23 @@ export const accountRoutes: Routes = {
 			return reply.code(204).send()
 		})
 
-		app.post("/auth/links/inspect", { schema: { security: [], body: linkBody, response: { 200: linkInfo } } }, ({ body }) => inspectLink(services, body.token))
+		app.post("/auth/links/inspect", { schema: { security: [], body: linkBody, response: { 200: linkInfo } } }, ({ body }) =>
+			inspectLink(services, body.token)
+		)
 
 		const linkReply = { security: [], response: { 200: linkUsed } }
 
-		app.post("/auth/setup", { schema: { ...linkReply, body: setupBody } }, ({ body, address }) => setUpFirstOrganisation(services, body, address))
+		app.post("/auth/setup", { schema: { ...linkReply, body: setupBody } }, ({ body, address }) =>
+			setUpFirstOrganisation(services, body, address)
+		)
 
-		app.post("/auth/invitations/accept", { schema: { ...linkReply, body: acceptInvitationBody } }, ({ body, address }) => acceptInvitation(services, body, address))
+		app.post("/auth/invitations/accept", { schema: { ...linkReply, body: acceptInvitationBody } }, ({ body, address }) =>
+			acceptInvitation(services, body, address)
+		)
 
-		app.post("/auth/password-reset", { schema: { ...linkReply, body: resetPasswordBody } }, ({ body, address }) => resetPassword(services, body, address))
+		app.post("/auth/password-reset", { schema: { ...linkReply, body: resetPasswordBody } }, ({ body, address }) =>
+			resetPassword(services, body, address)
+		)
 	},
 
 	member(app) {
@@ -52,6 +62,8 @@ export const accountRoutes: Routes = {
 	},
 
 	admin(app) {
-		app.patch("/organisation", { schema: { body: updateOrganisationBody, response: { 200: organisation } } }, ({ context, body }) => updateOrganisation(context, body))
+		app.patch("/organisation", { schema: { body: updateOrganisationBody, response: { 200: organisation } } }, ({ context, body }) =>
+			updateOrganisation(context, body)
+		)
 	}
 }

@@ -30,10 +30,16 @@ export async function insertOrganisation(services: Services, name: string, langu
 	await changeTree(asOperator(services, orgId), "exclusive", async change => {
 		const wrappedKey = newOrganisationKey(services.config.masterKey, orgId)
 
-		await change.db.insertInto("organisations").values({ id: orgId, name, language, wrappedKey, createdAt: change.now(), ...ids }).execute()
+		await change.db
+			.insertInto("organisations")
+			.values({ id: orgId, name, language, wrappedKey, createdAt: change.now(), ...ids })
+			.execute()
 
 		for (const builtIn of ["everyone", "accounting"] as const) {
-			await change.db.insertInto("groups").values({ id: ids[`${builtIn}GroupId`], orgId, name: words[builtIn], builtIn }).execute()
+			await change.db
+				.insertInto("groups")
+				.values({ id: ids[`${builtIn}GroupId`], orgId, name: words[builtIn], builtIn })
+				.execute()
 		}
 
 		for (const builtIn of ["root", "cards", "shared", "vouchers"] as const) {
@@ -51,10 +57,16 @@ export async function insertOrganisation(services: Services, name: string, langu
 }
 
 /** The operator's way to start a company: its first administrator gets an invitation. */
-export function createOrganisation(services: Services, { name, adminEmail, language = "ja" }: NewOrganisation): Promise<CreatedOrganisation> {
+export function createOrganisation(
+	services: Services,
+	{ name, adminEmail, language = "ja" }: NewOrganisation
+): Promise<CreatedOrganisation> {
 	return services.db.transaction().execute(async db => {
 		const orgId = await insertOrganisation({ ...services, db }, name, language)
-		const { invitationToken, invitationUrl } = await inviteMember(asOperator({ ...services, db }, orgId), { email: adminEmail, role: "admin" })
+		const { invitationToken, invitationUrl } = await inviteMember(asOperator({ ...services, db }, orgId), {
+			email: adminEmail,
+			role: "admin"
+		})
 
 		return { orgId, invitationToken, invitationUrl }
 	})

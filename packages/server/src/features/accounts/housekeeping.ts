@@ -11,8 +11,8 @@ export const housekeepingJob: Job<unknown> = {
 	maxAttempts: 1,
 	schedule: "41 * * * *",
 	async run({ db, now }) {
-		await db.deleteFrom("sessions").where("lastUsedAt", "<", subHours(now(), SESSION_IDLE_HOURS)).execute()
-		await db.deleteFrom("links").where("expiresAt", "<", now()).execute()
+		await db.deleteFrom("sessions").where("lastUsedAt", "<", subHours(now(), SESSION_IDLE_HOURS).toISOString()).execute()
+		await db.deleteFrom("links").where("expiresAt", "<", now().toISOString()).execute()
 		await db.deleteFrom("throttles").where("expire", "<", Date.now()).execute()
 		await db.deleteFrom("idempotencyKeys").where("createdAt", "<", subDays(now(), IDEMPOTENCY_DAYS).toISOString()).execute()
 	}

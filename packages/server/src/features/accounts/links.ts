@@ -18,8 +18,14 @@ export async function issueLink(
 ): Promise<IssuedLink> {
 	const token = newToken()
 
-	await db.deleteFrom("links").where("userId", holder ? "=" : "is", holder?.userId ?? null).execute()
-	await db.insertInto("links").values({ tokenHash: hashSecret(token), purpose, expiresAt: addHours(now(), LINK_HOURS[purpose]), ...holder }).execute()
+	await db
+		.deleteFrom("links")
+		.where("userId", holder ? "=" : "is", holder?.userId ?? null)
+		.execute()
+	await db
+		.insertInto("links")
+		.values({ tokenHash: hashSecret(token), purpose, expiresAt: addHours(now(), LINK_HOURS[purpose]), ...holder })
+		.execute()
 
 	return { token, url: `${config.publicUrl}/app/link#token=${token}` }
 }
@@ -31,7 +37,7 @@ export function inspectLink({ db, now }: Services, token: string): Promise<LinkI
 		.leftJoin("organisations", "organisations.id", "links.orgId")
 		.select(["purpose", "users.email", "organisations.name as organisationName"])
 		.where("tokenHash", "=", hashSecret(token))
-		.where("expiresAt", ">", now())
+		.where("expiresAt", ">", now().toISOString())
 		.executeTakeFirstOrThrow(() => new ApiError("link_expired"))
 }
 
@@ -40,7 +46,7 @@ export async function spendLink({ db, now }: Services, purpose: Purpose, token: 
 	const { userId } = await db
 		.deleteFrom("links")
 		.where(eb => eb.and({ tokenHash: hashSecret(token), purpose }))
-		.where("expiresAt", ">", now())
+		.where("expiresAt", ">", now().toISOString())
 		.returning("userId")
 		.executeTakeFirstOrThrow(() => new ApiError("link_expired"))
 

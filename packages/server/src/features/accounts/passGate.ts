@@ -37,12 +37,15 @@ export async function passGate(services: Services, tokenHash: Buffer, ip: string
 		.select(["users.role", "users.status as userStatus", "organisations.rootFolderId"])
 		.select([principalIds.as("principalIds"), networkAllows(ip, now).as("networkAllowed")])
 		.where("sessions.tokenHash", "=", tokenHash)
-		.where("sessions.lastUsedAt", ">", subHours(now, SESSION_IDLE_HOURS))
+		.where("sessions.lastUsedAt", ">", subHours(now, SESSION_IDLE_HOURS).toISOString())
 		.modifyEnd(prepared)
 		.executeTakeFirstOrThrow(() => new ApiError("unauthenticated"))
 
 	const { orgId, userId, deviceId, role, rootFolderId, deviceStatus, deviceName, requestedAt } = session
-	const context = { ...services, caller: { orgId, userId, deviceId, role, rootFolderId, principalIds: session.principalIds, ip, tokenHash } }
+	const context = {
+		...services,
+		caller: { orgId, userId, deviceId, role, rootFolderId, principalIds: session.principalIds, ip, tokenHash }
+	}
 	const refusal = refusalFor(session)
 
 	// An ended session gives its reason for as long as the reason holds.

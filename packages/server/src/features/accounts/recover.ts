@@ -29,7 +29,9 @@ export async function recoverDevice(services: Services, adminEmail: string, devi
 	}
 
 	if (others.length > 0) {
-		const lines = waiting.map(({ id, name, model, lastIp, requestedAt }) => `  ${id}  ${name} (${model}), from ${lastIp} at ${requestedAt}`)
+		const lines = waiting.map(
+			({ id, name, model, lastIp, requestedAt }) => `  ${id}  ${name} (${model}), from ${lastIp} at ${requestedAt}`
+		)
 
 		throw new Error(`Several devices are waiting. Name one by its id:\n${lines.join("\n")}`)
 	}

@@ -20,7 +20,14 @@ export async function endSessions(db: Db, of: { userId: string } | { id: string 
 	await db
 		.updateTable("sessions")
 		.set({ ended: true })
-		.where("deviceId", "in", db.selectFrom("devices").select("id").where(eb => eb.and(of)))
+		.where(
+			"deviceId",
+			"in",
+			db
+				.selectFrom("devices")
+				.select("id")
+				.where(eb => eb.and(of))
+		)
 		.where("tokenHash", "is distinct from", except ?? null)
 		.execute()
 }

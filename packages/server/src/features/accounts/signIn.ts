@@ -64,7 +64,10 @@ export async function signIn(services: Services, body: SignInBody, ip: string | 
 		const change = { ...transaction, caller: { orgId: user.orgId, userId: user.id, deviceId: device.id, ip } }
 		const token = newToken()
 
-		await change.db.insertInto("sessions").values({ tokenHash: hashSecret(token), orgId: user.orgId, deviceId: device.id, lastUsedAt: change.now() }).execute()
+		await change.db
+			.insertInto("sessions")
+			.values({ tokenHash: hashSecret(token), orgId: user.orgId, deviceId: device.id, lastUsedAt: change.now() })
+			.execute()
 		await recordAudit(change, "sign_in", { type: "device", id: device.id }, { name: device.name, deviceStatus: device.status })
 
 		return { token, deviceId: device.id, deviceStatus: device.status, userId: user.id }

@@ -30,7 +30,12 @@ function limiter({ pool }: Services, keyPrefix: string, points: number): RateLim
  * Limits failed guesses by subject and address together, so that a stranger cannot lock a member out.
  * An attempt counts before it runs and is forgiven if it succeeds, so parallel guesses gain nothing.
  */
-export async function throttled<Result>(services: Services, subject: string, ip: string | null, attempt: () => Promise<Result>): Promise<Result> {
+export async function throttled<Result>(
+	services: Services,
+	subject: string,
+	ip: string | null,
+	attempt: () => Promise<Result>
+): Promise<Result> {
 	const network = networkOf(ip)
 	const key = hashSecret(`${network} ${subject}`).toString("hex")
 	const byAddress = limiter(services, "address", FAILURES_PER_ADDRESS)

@@ -18,7 +18,11 @@ type Account = { email: string }
 type Newcomer = { userId: string | null; displayName: string; passwordHash: string; ip: string | null }
 
 /** A dead link is refused before the costly hash, and the hash is made before any transaction. */
-async function withPassword(services: Services, body: ResetPasswordBody, work: (change: Services, passwordHash: string) => Promise<Account>): Promise<Account> {
+async function withPassword(
+	services: Services,
+	body: ResetPasswordBody,
+	work: (change: Services, passwordHash: string) => Promise<Account>
+): Promise<Account> {
 	await inspectLink(services, body.token)
 
 	const passwordHash = await hashPassword(body.password)
@@ -42,14 +46,23 @@ async function activate(transaction: Services, { userId, displayName, passwordHa
 	await changeTree({ ...transaction, caller: { orgId, userId: id, deviceId: null, ip } }, "shared", async change => {
 		const organisation = await organisationOf(change)
 		const name = WORDING[organisation.language].vouchersOf(displayName.replaceAll("/", "／"))
-		const folder = await insertBeside(change, { kind: "folder", parentId: organisation.vouchersFolderId, name, builtIn: "member_vouchers" })
+		const folder = await insertBeside(change, {
+			kind: "folder",
+			parentId: organisation.vouchersFolderId,
+			name,
+			builtIn: "member_vouchers"
+		})
 
 		await writeGrants(change, folder.id, [
 			{ principalType: "user", principalId: id, level: "edit" },
 			{ principalType: "group", principalId: organisation.accountingGroupId, level: "edit" }
 		])
 		await change.db.updateTable("users").set({ voucherFolderId: folder.id }).where("id", "=", id).execute()
-		await change.db.insertInto("groupMembers").values({ orgId, groupId: organisation.everyoneGroupId, userId: id }).onConflict(conflict => conflict.doNothing()).execute()
+		await change.db
+			.insertInto("groupMembers")
+			.values({ orgId, groupId: organisation.everyoneGroupId, userId: id })
+			.onConflict(conflict => conflict.doNothing())
+			.execute()
 		await recordAudit(change, "member_join", { type: "user", id }, { name: displayName, email })
 	})
 
@@ -94,7 +107,12 @@ export function resetPassword(services: Services, body: ResetPasswordBody, ip: s
 			.executeTakeFirstOrThrow()
 
 		await endSessions(change.db, { userId: id })
-		await recordAudit({ ...change, caller: { orgId, userId: id, deviceId: null, ip } }, "password_change", { type: "user", id }, { name: email })
+		await recordAudit(
+			{ ...change, caller: { orgId, userId: id, deviceId: null, ip } },
+			"password_change",
+			{ type: "user", id },
+			{ name: email }
+		)
 
 		return { email }
 	})

@@ -7,7 +7,9 @@ import { exportAudit, listAudit } from "./readAudit"
 
 export const auditRoutes: Routes = {
 	admin(app) {
-		app.get("/audit", { schema: { querystring: auditQuery, response: { 200: pageOf(auditEntry) } } }, ({ context, query }) => listAudit(context, query))
+		app.get("/audit", { schema: { querystring: auditQuery, response: { 200: pageOf(auditEntry) } } }, ({ context, query }) =>
+			listAudit(context, query)
+		)
 
 		app.get("/audit/export.csv", { schema: { querystring: auditFilter } }, async ({ context, query }, reply) => {
 			const csv = await exportAudit(context, query)

@@ -10,13 +10,33 @@ import { csvStream, type CsvCell } from "@/platform/csv"
 import { allPages, beyond, readCursor, toPage } from "@/platform/database/paging"
 import { recordAudit } from "./recordAudit"
 
-const HEADER = ["ID", "日時 (JST)", "メンバー", "メンバーID", "端末", "端末ID", "IPアドレス", "操作", "対象の種類", "対象の名前", "対象ID", "詳細"]
+const HEADER = [
+	"ID",
+	"日時 (JST)",
+	"メンバー",
+	"メンバーID",
+	"端末",
+	"端末ID",
+	"IPアドレス",
+	"操作",
+	"対象の種類",
+	"対象の名前",
+	"対象ID",
+	"詳細"
+]
 
-export async function listAudit({ db, caller }: RequestContext, { userId, action, dateFrom, dateTo, cursor, limit }: AuditQuery): Promise<Page<AuditEntry>> {
+export async function listAudit(
+	{ db, caller }: RequestContext,
+	{ userId, action, dateFrom, dateTo, cursor, limit }: AuditQuery
+): Promise<Page<AuditEntry>> {
 	const rows = await db
 		.selectFrom("auditEntries")
 		.select(["id", "userId", "deviceId", "ip", "action", "targetType", "targetId", "detail", "at"])
-		.select(sql<AuditEntry["user"]>`(select json_build_object('id', id, 'displayName', display_name) from users where id = audit_entries.user_id)`.as("user"))
+		.select(
+			sql<
+				AuditEntry["user"]
+			>`(select json_build_object('id', id, 'displayName', display_name) from users where id = audit_entries.user_id)`.as("user")
+		)
 		.select(sql<string | null>`(select name from devices where id = audit_entries.device_id)`.as("deviceName"))
 		.where(eb => eb.and({ orgId: caller.orgId, userId, action }))
 		.where(dateFrom ? sql<boolean>`at >= ${startOfJapanDay(dateFrom)}` : sql<boolean>`true`)

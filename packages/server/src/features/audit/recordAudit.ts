@@ -8,7 +8,12 @@ export type AuditTarget = { type: string; id: string }
 export type AuditDetail = Record<string, unknown>
 
 /** Call it with the change's own transaction, so that the two commit together. */
-export async function recordAudit({ db, caller, now }: Context, action: AuditAction, target: AuditTarget, detail: AuditDetail = {}): Promise<void> {
+export async function recordAudit(
+	{ db, caller, now }: Context,
+	action: AuditAction,
+	target: AuditTarget,
+	detail: AuditDetail = {}
+): Promise<void> {
 	await sql`
 		insert into audit_entries (org_id, user_id, device_id, ip, action, target_type, target_id, detail, at)
 		values (

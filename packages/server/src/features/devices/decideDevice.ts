@@ -19,13 +19,22 @@ export async function decideDevice(change: Context, id: string, decision: keyof 
 		throw new ApiError("wrong_state")
 	}
 
-	await change.db.updateTable("devices").set({ status, decidedBy: change.caller.userId, decidedAt: change.now() }).where("id", "=", id).execute()
+	await change.db
+		.updateTable("devices")
+		.set({ status, decidedBy: change.caller.userId, decidedAt: change.now() })
+		.where("id", "=", id)
+		.execute()
 
 	if (decision === "revoke") {
 		await endSessions(change.db, { id })
 	}
 
-	await recordAudit(change, `device_${decision}`, { type: "device", id }, { name: device.name, member: device.user.displayName, before: device.status, after: status })
+	await recordAudit(
+		change,
+		`device_${decision}`,
+		{ type: "device", id },
+		{ name: device.name, member: device.user.displayName, before: device.status, after: status }
+	)
 
 	return requireDevice(change, id)
 }

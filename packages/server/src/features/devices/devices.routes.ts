@@ -7,11 +7,15 @@ import { listDevices } from "./devices.queries"
 
 export const deviceRoutes: Routes = {
 	member(app) {
-		app.patch("/me/device", { schema: { body: renameDeviceBody, response: { 200: device } } }, ({ context, body }) => renameOwnDevice(context, body.name))
+		app.patch("/me/device", { schema: { body: renameDeviceBody, response: { 200: device } } }, ({ context, body }) =>
+			renameOwnDevice(context, body.name)
+		)
 	},
 
 	admin(app) {
-		app.get("/devices", { schema: { querystring: devicesQuery, response: { 200: pageOf(device) } } }, ({ context, query }) => listDevices(context, query))
+		app.get("/devices", { schema: { querystring: devicesQuery, response: { 200: pageOf(device) } } }, ({ context, query }) =>
+			listDevices(context, query)
+		)
 
 		for (const decision of ["approve", "reject", "revoke"] as const) {
 			app.post(`/devices/:id/${decision}`, { schema: { params: idParams, response: { 200: device } } }, ({ context, params }) =>

@@ -14,7 +14,12 @@ function itemFor({ folderId, name, content, voucherId }: NewFile, currentVersion
 }
 
 function auditUpload(change: TreeChange, file: { id: string; name: string }, content: Content, version: number): Promise<void> {
-	return recordAudit(change, "upload", { type: "file", id: file.id }, { name: file.name, version, size: content.size, sha256: content.sha256 })
+	return recordAudit(
+		change,
+		"upload",
+		{ type: "file", id: file.id },
+		{ name: file.name, version, size: content.size, sha256: content.sha256 }
+	)
 }
 
 /** Always a new file: a clash of names gives "name (2)". The folder's rights are the caller's to check. */

@@ -34,7 +34,12 @@ export async function insertVersion({ db, caller, now }: TreeChange, id: string,
 }
 
 /** Appends a version to a file that the caller may edit, makes it current, and returns its number. */
-export async function addVersion(change: TreeChange, file: { id: string; voucherId: string | null }, content: Content, reason?: string): Promise<number> {
+export async function addVersion(
+	change: TreeChange,
+	file: { id: string; voucherId: string | null },
+	content: Content,
+	reason?: string
+): Promise<number> {
 	if (file.voucherId && !reason) {
 		throw invalidField("reason", "reason_required")
 	}
@@ -51,7 +56,11 @@ export async function addVersion(change: TreeChange, file: { id: string; voucher
 	const number = await insertVersion(change, id, file.id, content)
 
 	if (file.voucherId) {
-		await recordVoucherEvent(change, { kind: "file", id: file.id }, { field: "file", oldValue: String(number - 1), newValue: String(number), reason })
+		await recordVoucherEvent(
+			change,
+			{ kind: "file", id: file.id },
+			{ field: "file", oldValue: String(number - 1), newValue: String(number), reason }
+		)
 	}
 
 	return number

@@ -10,7 +10,10 @@ import { selectVersions, toVersion } from "./versions.queries"
 /** The way down from the root as the caller knows it. A hidden ancestor is left out with everything above it. */
 export async function pathTo(reader: Reader, item: Pick<FoundItem, "id" | "lineage">): Promise<Folder["path"]> {
 	const above = item.lineage.filter(id => id !== item.id)
-	const rows = await visibleItems(reader, { inTrash: true }).select(["item.id", "item.name"]).where(sql<boolean>`item.id = any(${above})`).execute()
+	const rows = await visibleItems(reader, { inTrash: true })
+		.select(["item.id", "item.name"])
+		.where(sql<boolean>`item.id = any(${above})`)
+		.execute()
 	const names = new Map(rows.map(row => [row.id, row.name]))
 
 	return [...above.slice(0, 1), ...takeRightWhile(above.slice(1), id => names.has(id))].map(id => ({ id, name: names.get(id) ?? "" }))

@@ -32,14 +32,19 @@ export const fileRoutes: Routes = {
 			reply.code(201).send(await createFolder(context, body.parentId, body.name))
 		)
 
-		app.get("/folders/:id", { schema: { params: idParams, response: { 200: folder } } }, ({ context, params }) => describeFolder(context, params.id))
+		app.get("/folders/:id", { schema: { params: idParams, response: { 200: folder } } }, ({ context, params }) =>
+			describeFolder(context, params.id)
+		)
 
-		app.patch("/folders/:id", { schema: { params: idParams, body: updateFolderBody, response: { 200: folder } } }, ({ context, params, body }) =>
-			changeTree(context, "exclusive", async change => {
-				await updateItem(change, "folder", params.id, { name: body.name, folderId: body.parentId })
+		app.patch(
+			"/folders/:id",
+			{ schema: { params: idParams, body: updateFolderBody, response: { 200: folder } } },
+			({ context, params, body }) =>
+				changeTree(context, "exclusive", async change => {
+					await updateItem(change, "folder", params.id, { name: body.name, folderId: body.parentId })
 
-				return describeFolder(change, params.id)
-			})
+					return describeFolder(change, params.id)
+				})
 		)
 
 		app.get(
@@ -48,20 +53,31 @@ export const fileRoutes: Routes = {
 			({ context, params, query }) => listChildren(context, params.id, query)
 		)
 
-		app.get("/search", { schema: { querystring: searchQuery, response: { 200: pageOf(entry) } } }, ({ context, query }) => searchItems(context, query))
+		app.get("/search", { schema: { querystring: searchQuery, response: { 200: pageOf(entry) } } }, ({ context, query }) =>
+			searchItems(context, query)
+		)
 
-		app.post("/folders/:id/files", { schema: upload }, async (request, reply) => reply.code(201).send(await uploadToFolder(request, request.params.id)))
+		app.post("/folders/:id/files", { schema: upload }, async (request, reply) =>
+			reply.code(201).send(await uploadToFolder(request, request.params.id))
+		)
 
-		app.post("/files/:id/upload", { schema: upload }, async (request, reply) => reply.code(201).send(await uploadVersion(request, request.params.id)))
+		app.post("/files/:id/upload", { schema: upload }, async (request, reply) =>
+			reply.code(201).send(await uploadVersion(request, request.params.id))
+		)
 
-		app.get("/files/:id", { schema: { params: idParams, response: { 200: fileDetail } } }, ({ context, params }) => viewFile(context, params.id))
+		app.get("/files/:id", { schema: { params: idParams, response: { 200: fileDetail } } }, ({ context, params }) =>
+			viewFile(context, params.id)
+		)
 
-		app.patch("/files/:id", { schema: { params: idParams, body: updateFileBody, response: { 200: storedFile } } }, ({ context, params, body }) =>
-			changeTree(context, "exclusive", async change => {
-				await updateItem(change, "file", params.id, body)
+		app.patch(
+			"/files/:id",
+			{ schema: { params: idParams, body: updateFileBody, response: { 200: storedFile } } },
+			({ context, params, body }) =>
+				changeTree(context, "exclusive", async change => {
+					await updateItem(change, "file", params.id, body)
 
-				return describeFile(change, params.id)
-			})
+					return describeFile(change, params.id)
+				})
 		)
 
 		for (const kind of ["folder", "file"] as const) {
@@ -82,6 +98,8 @@ export const fileRoutes: Routes = {
 			({ context, params, query }) => listVersions(context, params.id, query)
 		)
 
-		app.get("/versions/:id/content", { schema: { params: idParams }, compress: false }, (request, reply) => sendContent(request, reply, request.params.id))
+		app.get("/versions/:id/content", { schema: { params: idParams }, compress: false }, (request, reply) =>
+			sendContent(request, reply, request.params.id)
+		)
 	}
 }

@@ -7,7 +7,20 @@ import type { Viewer } from "@/platform/context"
 import type { Tables } from "@/platform/database/db"
 import { prepared } from "@/platform/database/prepared"
 
-const COLUMNS = ["id", "kind", "name", "parentId", "builtIn", "ownerId", "rightsFromId", "currentVersionId", "size", "mime", "voucherId", "updatedAt"] as const
+const COLUMNS = [
+	"id",
+	"kind",
+	"name",
+	"parentId",
+	"builtIn",
+	"ownerId",
+	"rightsFromId",
+	"currentVersionId",
+	"size",
+	"mime",
+	"voucherId",
+	"updatedAt"
+] as const
 
 export type EntryRow = Pick<Selectable<Tables["items"]>, (typeof COLUMNS)[number]> & { rank: number; ownerName: string | null }
 
@@ -22,7 +35,12 @@ export function selectEntries(query: ItemQuery, viewer: Viewer): SelectQueryBuil
 	])
 }
 
-export async function findItem(reader: Reader, kind: ItemKind, id: string, options: { inTrash?: boolean } = {}): Promise<FoundItem | undefined> {
+export async function findItem(
+	reader: Reader,
+	kind: ItemKind,
+	id: string,
+	options: { inTrash?: boolean } = {}
+): Promise<FoundItem | undefined> {
 	return selectEntries(visibleItems(reader, options), reader.caller)
 		.select(["rights.scopeId", "place.lineage", (options.inTrash ? isLive.$castTo<boolean>() : sql<boolean>`true`).as("live")])
 		.where("item.id", "=", id)
@@ -32,7 +50,13 @@ export async function findItem(reader: Reader, kind: ItemKind, id: string, optio
 }
 
 /** The item, if the caller holds the level on it. Deleted items count only with `inTrash`. */
-export async function requireItem(reader: Reader, kind: ItemKind, id: string, level: Level, options: { inTrash?: boolean } = {}): Promise<FoundItem> {
+export async function requireItem(
+	reader: Reader,
+	kind: ItemKind,
+	id: string,
+	level: Level,
+	options: { inTrash?: boolean } = {}
+): Promise<FoundItem> {
 	const item = demand(await findItem(reader, kind, id, options), level)
 
 	// Cards' images lie outside Files, and change only through their cards.
@@ -76,7 +100,9 @@ export function toEntry(row: EntryRow): Entry {
 
 /** The files among these that the caller can read, for lists of pointers such as shares and cards' links. */
 export async function readableFiles(reader: Reader, ids: string[]): Promise<Map<string, FileEntry>> {
-	const rows = await selectEntries(visibleItems(reader), reader.caller).where(sql<boolean>`item.id = any(${ids})`).execute()
+	const rows = await selectEntries(visibleItems(reader), reader.caller)
+		.where(sql<boolean>`item.id = any(${ids})`)
+		.execute()
 
 	return new Map(rows.map(row => [row.id, toFileEntry(row)]))
 }

@@ -40,7 +40,11 @@ export async function listChildren(reader: Reader, folderId: string, query: Chil
 		const found = await selectEntries(visibleItems(reader), reader.caller)
 			.select(`${column} as sortKey`)
 			.where("item.kind", "=", kind)
-			.where(adopted.length > 0 ? sql<boolean>`(item.parent_id = ${folderId} or item.id = any(${adopted}))` : sql<boolean>`item.parent_id = ${folderId}`)
+			.where(
+				adopted.length > 0
+					? sql<boolean>`(item.parent_id = ${folderId} or item.id = any(${adopted}))`
+					: sql<boolean>`item.parent_id = ${folderId}`
+			)
 			.where(beyond([column, "item.id"], kind === cursorKind ? position : undefined, query.direction))
 			.orderBy(column, query.direction)
 			.orderBy("item.id", query.direction)
@@ -52,5 +56,8 @@ export async function listChildren(reader: Reader, folderId: string, query: Chil
 		}
 	}
 
-	return mapPage(toPage(rows, query.limit, row => [row.kind, row.sortKey, row.id]), toEntry)
+	return mapPage(
+		toPage(rows, query.limit, row => [row.kind, row.sortKey, row.id]),
+		toEntry
+	)
 }

@@ -51,7 +51,9 @@ async function* wellFormed<Chunk>(source: AsyncIterable<Chunk>): AsyncGenerator<
 	try {
 		yield* source
 	} catch (error) {
-		throw error instanceof Error && "statusCode" in error && error.statusCode === 413 ? new ApiError("too_large") : invalidField("file", "malformed")
+		throw error instanceof Error && "statusCode" in error && error.statusCode === 413
+			? new ApiError("too_large")
+			: invalidField("file", "malformed")
 	}
 }
 
@@ -114,7 +116,9 @@ export async function receiveFiles<Fields>(request: FastifyRequest, upload: Uplo
 
 	try {
 		const received = await storeParts(request, upload, stored)
-		const fingerprint = createHash("sha256").update(`${request.url} ${stored.map(file => file.sha256).join()}`).digest("hex")
+		const fingerprint = createHash("sha256")
+			.update(`${request.url} ${stored.map(file => file.sha256).join()}`)
+			.digest("hex")
 
 		if (upload.merge) {
 			received.files = [await upload.merge(received.files)]

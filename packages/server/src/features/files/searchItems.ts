@@ -19,5 +19,8 @@ export async function searchItems(reader: Reader, { q, kind, cursor, limit }: Se
 		.limit(limit + 1)
 		.execute()
 
-	return mapPage(toPage(rows, limit, row => [row.id]), toEntry)
+	return mapPage(
+		toPage(rows, limit, row => [row.id]),
+		toEntry
+	)
 }

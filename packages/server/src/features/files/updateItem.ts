@@ -70,7 +70,12 @@ async function requireDestination(change: TreeChange, item: FoundItem, folderId:
 }
 
 /** Renames an item, moves it, or both at once. */
-export async function updateItem(change: TreeChange, kind: ItemKind, id: string, wanted: { name?: string; folderId?: string }): Promise<void> {
+export async function updateItem(
+	change: TreeChange,
+	kind: ItemKind,
+	id: string,
+	wanted: { name?: string; folderId?: string }
+): Promise<void> {
 	const item = await requireItem(change, kind, id, "edit")
 	const { name = item.name, folderId = item.parentId } = wanted
 	const destination = folderId && folderId !== item.parentId ? await requireDestination(change, item, folderId) : null
@@ -94,6 +99,11 @@ export async function updateItem(change: TreeChange, kind: ItemKind, id: string,
 	}
 
 	if (destination) {
-		await recordAudit(change, "move", { type: kind, id }, { name, fromFolderId: item.parentId, toFolderId: destination.id, to: destination.name })
+		await recordAudit(
+			change,
+			"move",
+			{ type: kind, id },
+			{ name, fromFolderId: item.parentId, toFolderId: destination.id, to: destination.name }
+		)
 	}
 }

@@ -24,7 +24,17 @@ export function selectVersions(db: Db): SelectQueryBuilder<Tables & { version: T
 export function toVersion(row: VersionRow): Version {
 	const { id, fileId, number, size, mime, sha256, createdAt, restoredFrom } = row
 
-	return { id, fileId, number, size, mime, sha256, createdAt, restoredFrom, createdBy: { id: row.createdBy, displayName: row.authorName } }
+	return {
+		id,
+		fileId,
+		number,
+		size,
+		mime,
+		sha256,
+		createdAt,
+		restoredFrom,
+		createdBy: { id: row.createdBy, displayName: row.authorName }
+	}
 }
 
 /** A version is open to whoever its file is open to today. */
@@ -58,5 +68,8 @@ export async function listVersions(reader: Reader, fileId: string, { cursor, lim
 		.limit(limit + 1)
 		.execute()
 
-	return mapPage(toPage(rows, limit, row => [row.number]), toVersion)
+	return mapPage(
+		toPage(rows, limit, row => [row.number]),
+		toVersion
+	)
 }

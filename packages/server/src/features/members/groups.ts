@@ -16,7 +16,12 @@ const FOREIGN_KEY_VIOLATION = "23503"
 function selectGroups({ db, caller }: Context): SelectQueryBuilder<Tables, "groups", Group> {
 	return db
 		.selectFrom("groups")
-		.select(["id", "name", "builtIn", sql<string[]>`array(select user_id from group_members where group_id = groups.id)`.as("memberIds")])
+		.select([
+			"id",
+			"name",
+			"builtIn",
+			sql<string[]>`array(select user_id from group_members where group_id = groups.id)`.as("memberIds")
+		])
 		.where("orgId", "=", caller.orgId)
 }
 
@@ -41,12 +46,21 @@ function refuseTakenName(error: unknown): never {
 }
 
 /** Returns the names of who came and who went, for the audit log. */
-async function setMembers({ db, caller }: Context, group: Pick<Group, "id" | "memberIds">, wanted: string[]): Promise<{ added: string[]; removed: string[] }> {
+async function setMembers(
+	{ db, caller }: Context,
+	group: Pick<Group, "id" | "memberIds">,
+	wanted: string[]
+): Promise<{ added: string[]; removed: string[] }> {
 	const added = difference(uniq(wanted), group.memberIds)
 	const removed = difference(group.memberIds, wanted)
 
 	async function namesOf(ids: string[]): Promise<string[]> {
-		const rows = await db.selectFrom("users").select("displayName").where("orgId", "=", caller.orgId).where(sql<boolean>`id = any(${ids})`).execute()
+		const rows = await db
+			.selectFrom("users")
+			.select("displayName")
+			.where("orgId", "=", caller.orgId)
+			.where(sql<boolean>`id = any(${ids})`)
+			.execute()
 
 		if (rows.length < ids.length) {
 			throw new ApiError("not_found")
@@ -58,15 +72,27 @@ async function setMembers({ db, caller }: Context, group: Pick<Group, "id" | "me
 	const names = { added: await namesOf(added), removed: await namesOf(removed) }
 
 	await sql`delete from group_members where group_id = ${group.id} and user_id = any(${removed})`.execute(db)
-	await sql`insert into group_members (org_id, group_id, user_id) select ${caller.orgId}, ${group.id}, unnest(${added}::uuid[])`.execute(db)
+	await sql`insert into group_members (org_id, group_id, user_id) select ${caller.orgId}, ${group.id}, unnest(${added}::uuid[])`.execute(
+		db
+	)
 
 	return names
 }
 
 export async function createGroup(change: Context, { name, memberIds }: CreateGroupBody): Promise<Group> {
-	const { id } = await change.db.insertInto("groups").values({ orgId: change.caller.orgId, name }).returning("id").executeTakeFirstOrThrow().catch(refuseTakenName)
+	const { id } = await change.db
+		.insertInto("groups")
+		.values({ orgId: change.caller.orgId, name })
+		.returning("id")
+		.executeTakeFirstOrThrow()
+		.catch(refuseTakenName)
 
-	await recordAudit(change, "group_create", { type: "group", id }, { name, ...(await setMembers(change, { id, memberIds: [] }, memberIds)) })
+	await recordAudit(
+		change,
+		"group_create",
+		{ type: "group", id },
+		{ name, ...(await setMembers(change, { id, memberIds: [] }, memberIds)) }
+	)
 
 	return requireGroup(change, id)
 }

@@ -15,7 +15,9 @@ export async function inviteMember(change: Context, { email, role }: InviteBody)
 	const user = await change.db
 		.insertInto("users")
 		.values({ orgId, email, displayName: email, role, status: "invited", createdAt: change.now() })
-		.onConflict(conflict => conflict.columns(["orgId", "email"]).doUpdateSet({ role, status: "invited" }).where("users.passwordHash", "is", null))
+		.onConflict(conflict =>
+			conflict.columns(["orgId", "email"]).doUpdateSet({ role, status: "invited" }).where("users.passwordHash", "is", null)
+		)
 		.returning(["id", "email", "displayName", "role", "status"])
 		.executeTakeFirstOrThrow(() => new ApiError("email_taken"))
 

@@ -27,7 +27,9 @@ async function idsMatching({ db, caller }: Context, typed: string): Promise<stri
 	const people = await db.selectFrom("users").select(["id", "email", "displayName"]).where("orgId", "=", caller.orgId).execute()
 	const wanted = foldForSearch(typed)
 
-	return people.filter(person => [person.displayName, person.email].some(text => foldForSearch(text).includes(wanted))).map(person => person.id)
+	return people
+		.filter(person => [person.displayName, person.email].some(text => foldForSearch(text).includes(wanted)))
+		.map(person => person.id)
 }
 
 export async function listMembers(context: Context, { q, cursor, limit }: MembersQuery, status?: "active"): Promise<Page<Member>> {

@@ -23,22 +23,32 @@ import { updateMember } from "./updateMember"
 export const memberRoutes: Routes = {
 	// Whoever shares a file or manages a folder has to name colleagues and groups.
 	member(app) {
-		app.get("/colleagues", { schema: { querystring: membersQuery, response: { 200: pageOf(colleague) } } }, ({ context, query }) => listMembers(context, query, "active"))
+		app.get("/colleagues", { schema: { querystring: membersQuery, response: { 200: pageOf(colleague) } } }, ({ context, query }) =>
+			listMembers(context, query, "active")
+		)
 
-		app.get("/groups", { schema: { querystring: pageQuery, response: { 200: pageOf(group) } } }, ({ context, query }) => listGroups(context, query))
+		app.get("/groups", { schema: { querystring: pageQuery, response: { 200: pageOf(group) } } }, ({ context, query }) =>
+			listGroups(context, query)
+		)
 	},
 
 	admin(app) {
-		app.get("/members", { schema: { querystring: membersQuery, response: { 200: pageOf(member) } } }, ({ context, query }) => listMembers(context, query))
+		app.get("/members", { schema: { querystring: membersQuery, response: { 200: pageOf(member) } } }, ({ context, query }) =>
+			listMembers(context, query)
+		)
 
 		app.post("/members", { schema: { body: inviteBody, response: { 201: invitation } } }, async ({ context, body }, reply) =>
 			reply.code(201).send(await changeAccess(context, change => inviteMember(change, body)))
 		)
 
-		app.get("/members/:id", { schema: { params: idParams, response: { 200: member } } }, ({ context, params }) => requireMember(context, params.id))
+		app.get("/members/:id", { schema: { params: idParams, response: { 200: member } } }, ({ context, params }) =>
+			requireMember(context, params.id)
+		)
 
-		app.patch("/members/:id", { schema: { params: idParams, body: updateMemberBody, response: { 200: member } } }, ({ context, params, body }) =>
-			changeAccess(context, change => updateMember(change, params.id, body))
+		app.patch(
+			"/members/:id",
+			{ schema: { params: idParams, body: updateMemberBody, response: { 200: member } } },
+			({ context, params, body }) => changeAccess(context, change => updateMember(change, params.id, body))
 		)
 
 		app.post("/members/:id/invitation", { schema: { params: idParams, response: { 200: invitation } } }, ({ context, params }) =>
@@ -53,8 +63,10 @@ export const memberRoutes: Routes = {
 			reply.code(201).send(await changeAccess(context, change => createGroup(change, body)))
 		)
 
-		app.patch("/groups/:id", { schema: { params: idParams, body: updateGroupBody, response: { 200: group } } }, ({ context, params, body }) =>
-			changeAccess(context, change => updateGroup(change, params.id, body))
+		app.patch(
+			"/groups/:id",
+			{ schema: { params: idParams, body: updateGroupBody, response: { 200: group } } },
+			({ context, params, body }) => changeAccess(context, change => updateGroup(change, params.id, body))
 		)
 
 		app.delete("/groups/:id", { schema: { params: idParams } }, async ({ context, params }, reply) => {

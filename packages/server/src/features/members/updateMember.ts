@@ -8,7 +8,12 @@ import { requireMember } from "./members.queries"
 export async function updateMember(change: RequestContext, id: string, wanted: UpdateMemberBody): Promise<Member> {
 	const { db } = change
 	const before = await requireMember(change, id)
-	const { passwordHash } = await db.selectFrom("users").select("passwordHash").where("id", "=", id).forNoKeyUpdate().executeTakeFirstOrThrow()
+	const { passwordHash } = await db
+		.selectFrom("users")
+		.select("passwordHash")
+		.where("id", "=", id)
+		.forNoKeyUpdate()
+		.executeTakeFirstOrThrow()
 	const after: Member = { ...before, ...wanted }
 
 	// Enabling someone who never accepted their invitation leaves them invited.
@@ -33,7 +38,12 @@ export async function updateMember(change: RequestContext, id: string, wanted: U
 		await db.deleteFrom("links").where("issuedBy", "=", id).execute()
 	}
 
-	await recordAudit(change, "member_change", { type: "user", id }, { name: after.displayName, before: pick(before, keys), after: pick(after, keys) })
+	await recordAudit(
+		change,
+		"member_change",
+		{ type: "user", id },
+		{ name: after.displayName, before: pick(before, keys), after: pick(after, keys) }
+	)
 
 	return after
 }

@@ -21,7 +21,12 @@ export async function grantsOn({ db }: RequestContext, folderId: string): Promis
 		.orderBy("name")
 		.execute()
 
-	return rows.map(({ principalId, rank, groupId, name }) => ({ principalType: groupId ? "group" : "user", principalId, name, level: levelOf(rank) }))
+	return rows.map(({ principalId, rank, groupId, name }) => ({
+		principalType: groupId ? "group" : "user",
+		principalId,
+		name,
+		level: levelOf(rank)
+	}))
 }
 
 export async function listGrants(context: RequestContext, folderId: string): Promise<FolderGrants> {
@@ -58,5 +63,8 @@ export async function listOpeners(context: RequestContext, folderId: string, { c
 		.map(member => ({ email: member.email, opener: explain(member, grants) }))
 		.filter(({ opener }) => rankOf(opener.level) > 0)
 
-	return mapPage(toPage(rows, limit, row => [row.email]), row => row.opener)
+	return mapPage(
+		toPage(rows, limit, row => [row.email]),
+		row => row.opener
+	)
 }

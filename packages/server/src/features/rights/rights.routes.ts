@@ -6,14 +6,20 @@ import { previewGrant, removeGrant, setGrant } from "./setGrant"
 
 export const rightsRoutes: Routes = {
 	member(app) {
-		app.get("/folders/:id/grants", { schema: { params: idParams, response: { 200: folderGrants } } }, ({ context, params }) => listGrants(context, params.id))
-
-		app.put("/folders/:id/grants", { schema: { params: idParams, body: setGrantBody, response: { 200: grant } } }, ({ context, params, body }) =>
-			setGrant(context, params.id, body)
+		app.get("/folders/:id/grants", { schema: { params: idParams, response: { 200: folderGrants } } }, ({ context, params }) =>
+			listGrants(context, params.id)
 		)
 
-		app.post("/folders/:id/grants/preview", { schema: { params: idParams, body: setGrantBody, response: { 200: grantEffect } } }, ({ context, params, body }) =>
-			previewGrant(context, params.id, body)
+		app.put(
+			"/folders/:id/grants",
+			{ schema: { params: idParams, body: setGrantBody, response: { 200: grant } } },
+			({ context, params, body }) => setGrant(context, params.id, body)
+		)
+
+		app.post(
+			"/folders/:id/grants/preview",
+			{ schema: { params: idParams, body: setGrantBody, response: { 200: grantEffect } } },
+			({ context, params, body }) => previewGrant(context, params.id, body)
 		)
 
 		app.delete("/folders/:id/grants/:principalId", { schema: { params: grantParams } }, async ({ context, params }, reply) => {
@@ -22,8 +28,10 @@ export const rightsRoutes: Routes = {
 			return reply.code(204).send()
 		})
 
-		app.get("/folders/:id/openers", { schema: { params: idParams, querystring: pageQuery, response: { 200: pageOf(opener) } } }, ({ context, params, query }) =>
-			listOpeners(context, params.id, query)
+		app.get(
+			"/folders/:id/openers",
+			{ schema: { params: idParams, querystring: pageQuery, response: { 200: pageOf(opener) } } },
+			({ context, params, query }) => listOpeners(context, params.id, query)
 		)
 	}
 }

@@ -18,18 +18,30 @@ async function planGrant(context: RequestContext, folderId: string, wanted: SetG
 	const { caller } = context
 	const { principalType, principalId, level } = wanted
 	const folder = await requireItem(context, "folder", folderId, "manage")
-	const name = principalType === "user" ? (await requireMember(context, principalId)).displayName : (await requireGroup(context, principalId)).name
+	const name =
+		principalType === "user" ? (await requireMember(context, principalId)).displayName : (await requireGroup(context, principalId)).name
 	const grant = { principalType, principalId, level, name }
 	const before = await grantsOn(context, folder.scopeId)
 	const isFirst = folder.scopeId !== folder.id
 	const after = uniqBy([grant, ...(isFirst && !wanted.copyInherited ? [] : before)], each => each.principalId)
-	const stillManages = caller.role === "admin" || after.some(each => each.level === "manage" && caller.principalIds.includes(each.principalId))
+	const stillManages =
+		caller.role === "admin" || after.some(each => each.level === "manage" && caller.principalIds.includes(each.principalId))
 
 	// The first grant ends inheritance, which must not shut out the manager who sets it.
 	if (isFirst && !stillManages) {
-		const own: Grant = { principalType: "user", principalId: caller.userId, level: "manage", name: (await requireMember(context, caller.userId)).displayName }
+		const own: Grant = {
+			principalType: "user",
+			principalId: caller.userId,
+			level: "manage",
+			name: (await requireMember(context, caller.userId)).displayName
+		}
 
-		return { folder, grant: principalId === caller.userId ? own : grant, before, after: uniqBy([own, ...after], each => each.principalId) }
+		return {
+			folder,
+			grant: principalId === caller.userId ? own : grant,
+			before,
+			after: uniqBy([own, ...after], each => each.principalId)
+		}
 	}
 
 	return { folder, grant, before, after }
@@ -41,15 +53,29 @@ export async function previewGrant(context: RequestContext, folderId: string, wa
 	const grantee = members.find(member => member.id === wanted.principalId)
 
 	return {
-		losing: members.filter(member => explain(member, before).level !== "none" && explain(member, after).level === "none").map(({ id, displayName }) => ({ id, displayName })),
-		outrankedBy: grantee ? explain(grantee, after).through.filter(grant => grant.principalType === "group" && !allows(wanted.level, grant.level)) : []
+		losing: members
+			.filter(member => explain(member, before).level !== "none" && explain(member, after).level === "none")
+			.map(({ id, displayName }) => ({ id, displayName })),
+		outrankedBy: grantee
+			? explain(grantee, after).through.filter(grant => grant.principalType === "group" && !allows(wanted.level, grant.level))
+			: []
 	}
 }
 
-function auditGrant(change: TreeChange, folder: FoundItem, grant: Grant, levels: { before: string | null; after: string | null }): Promise<void> {
+function auditGrant(
+	change: TreeChange,
+	folder: FoundItem,
+	grant: Grant,
+	levels: { before: string | null; after: string | null }
+): Promise<void> {
 	const { principalType, principalId, name: principal } = grant
 
-	return recordAudit(change, "grant_change", { type: "folder", id: folder.id }, { name: folder.name, principalType, principalId, principal, ...levels })
+	return recordAudit(
+		change,
+		"grant_change",
+		{ type: "folder", id: folder.id },
+		{ name: folder.name, principalType, principalId, principal, ...levels }
+	)
 }
 
 export function setGrant(context: RequestContext, folderId: string, wanted: SetGrantBody): Promise<Grant> {
@@ -76,7 +102,10 @@ export function removeGrant(context: RequestContext, folderId: string, principal
 			throw new ApiError("not_found")
 		}
 
-		await change.db.deleteFrom("folderGrants").where(eb => eb.and({ folderId, principalId })).execute()
+		await change.db
+			.deleteFrom("folderGrants")
+			.where(eb => eb.and({ folderId, principalId }))
+			.execute()
 		await auditGrant(change, folder, grant, { before: grant.level, after: null })
 	})
 }

@@ -5,7 +5,9 @@ import { dismissShare, listShares, shareFile } from "./shares"
 
 export const shareRoutes: Routes = {
 	member(app) {
-		app.get("/shares", { schema: { querystring: pageQuery, response: { 200: pageOf(share) } } }, ({ context, query }) => listShares(context, query))
+		app.get("/shares", { schema: { querystring: pageQuery, response: { 200: pageOf(share) } } }, ({ context, query }) =>
+			listShares(context, query)
+		)
 
 		app.post("/shares", { schema: { body: createShareBody, response: { 201: shareSent } } }, async ({ context, body }, reply) =>
 			reply.code(201).send(await shareFile(context, body))

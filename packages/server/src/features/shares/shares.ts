@@ -43,14 +43,20 @@ export async function listShares(context: RequestContext, { cursor, limit }: Pag
 		.limit(limit + 1)
 		.execute()
 
-	const files = await readableFiles(context, rows.map(row => row.fileId))
+	const files = await readableFiles(
+		context,
+		rows.map(row => row.fileId)
+	)
 
-	return mapPage(toPage(rows, limit, row => [row.sharedAt, row.id]), row => {
-		const file = files.get(row.fileId)
-		const from = { id: row.fromUserId, displayName: row.displayName }
+	return mapPage(
+		toPage(rows, limit, row => [row.sharedAt, row.id]),
+		row => {
+			const file = files.get(row.fileId)
+			const from = { id: row.fromUserId, displayName: row.displayName }
 
-		return { id: row.id, from, sharedAt: row.sharedAt, accessible: file !== undefined, ...(file && { file, note: row.note }) }
-	})
+			return { id: row.id, from, sharedAt: row.sharedAt, accessible: file !== undefined, ...(file && { file, note: row.note }) }
+		}
+	)
 }
 
 export async function dismissShare({ db, caller }: RequestContext, shareId: string): Promise<void> {

@@ -15,7 +15,12 @@ export type ListedSupportRequest = SupportRequest & { organisation: string; disp
 export function askForSupport(context: RequestContext, { subject, message }: SupportBody): Promise<SupportRequest> {
 	return inTransaction(context, async change => {
 		const { db, config, caller, now } = change
-		const recent = await db.selectFrom("supportRequests").select("id").where("userId", "=", caller.userId).where("createdAt", ">", subHours(now(), 1)).execute()
+		const recent = await db
+			.selectFrom("supportRequests")
+			.select("id")
+			.where("userId", "=", caller.userId)
+			.where("createdAt", ">", subHours(now(), 1).toISOString())
+			.execute()
 
 		if (recent.length >= REQUESTS_PER_HOUR) {
 			throw new ApiError("rate_limited")
@@ -31,7 +36,12 @@ export function askForSupport(context: RequestContext, { subject, message }: Sup
 			const { email, displayName } = await requireMember(change, caller.userId)
 			const { name } = await organisationOf(change)
 
-			await queueMail(change, { to: config.supportEmail, replyTo: email, subject: `[${name}] ${subject}`, text: `${displayName} <${email}>\n\n${message}\n` })
+			await queueMail(change, {
+				to: config.supportEmail,
+				replyTo: email,
+				subject: `[${name}] ${subject}`,
+				text: `${displayName} <${email}>\n\n${message}\n`
+			})
 		}
 
 		await recordAudit(change, "support_request", { type: "support", id: request.id })
@@ -46,7 +56,15 @@ export function listSupportRequests({ db }: Services, limit: number): Promise<Li
 		.selectFrom("supportRequests")
 		.innerJoin("users", "users.id", "supportRequests.userId")
 		.innerJoin("organisations", "organisations.id", "supportRequests.orgId")
-		.select(["supportRequests.id", "subject", "message", "supportRequests.createdAt", "organisations.name as organisation", "displayName", "email"])
+		.select([
+			"supportRequests.id",
+			"subject",
+			"message",
+			"supportRequests.createdAt",
+			"organisations.name as organisation",
+			"displayName",
+			"email"
+		])
 		.orderBy("supportRequests.createdAt", "desc")
 		.limit(limit)
 		.execute()

@@ -8,7 +8,14 @@ import type { PreviewTables } from "./tables/previews"
 import type { RestorationTables } from "./tables/restoration"
 import type { VoucherTables } from "./tables/vouchers"
 
-export type Tables = AccountTables & FileTables & NetworkTables & VoucherTables & CardTables & OperationTables & PreviewTables & RestorationTables
+export type Tables = AccountTables &
+	FileTables &
+	NetworkTables &
+	VoucherTables &
+	CardTables &
+	OperationTables &
+	PreviewTables &
+	RestorationTables
 
 /** The pool, or a transaction on it. Names are camelCase here and snake_case in SQL. */
 export type Db = Kysely<Tables>

@@ -22,7 +22,9 @@ export async function startWorkers(services: Services, jobs: Job[]): Promise<{ s
 				taskList: Object.fromEntries(laneJobs.map(job => [job.name, taskOf(job)])),
 				parsedCronItems: parseCronItems(
 					laneJobs.flatMap(job =>
-						job.schedule ? [{ task: job.name, match: job.schedule, options: { maxAttempts: job.maxAttempts, jobKey: job.name } }] : []
+						job.schedule
+							? [{ task: job.name, match: job.schedule, options: { maxAttempts: job.maxAttempts, jobKey: job.name } }]
+							: []
 					)
 				)
 			})

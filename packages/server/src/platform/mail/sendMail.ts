@@ -38,7 +38,11 @@ export async function queueMail({ db, config }: Services, mail: Mail): Promise<b
 	const cipher = createCipheriv("aes-256-gcm", deriveKey(config.masterKey, "mail"), iv)
 	const body = Buffer.concat([cipher.update(JSON.stringify(mail)), cipher.final()])
 
-	await enqueue(db, sendMailJob, { iv: iv.toString("base64"), body: body.toString("base64"), tag: cipher.getAuthTag().toString("base64") })
+	await enqueue(db, sendMailJob, {
+		iv: iv.toString("base64"),
+		body: body.toString("base64"),
+		tag: cipher.getAuthTag().toString("base64")
+	})
 
 	return true
 }

@@ -20,5 +20,13 @@ export type CardTables = {
 		deletedBy: string | null
 		purgeAt: OptionalInstant
 	}
-	cardLinks: { id: Generated<string>; orgId: string; cardId: string; fileId: string; note: string | null; addedBy: string; addedAt: Instant }
+	cardLinks: {
+		id: Generated<string>
+		orgId: string
+		cardId: string
+		fileId: string
+		note: string | null
+		addedBy: string
+		addedAt: Instant
+	}
 }

@@ -66,5 +66,13 @@ export type FileTables = {
 		at: Instant
 	}
 	idempotencyKeys: { orgId: string; userId: string; key: string; fingerprint: string; resultId: string | null; createdAt: Instant }
-	shares: { id: Generated<string>; orgId: string; fileId: string; fromUserId: string; toUserId: string; note: string | null; sharedAt: Instant }
+	shares: {
+		id: Generated<string>
+		orgId: string
+		fileId: string
+		fromUserId: string
+		toUserId: string
+		note: string | null
+		sharedAt: Instant
+	}
 }
