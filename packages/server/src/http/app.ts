@@ -3,7 +3,7 @@ import compress from "@fastify/compress"
 import helmet from "@fastify/helmet"
 import multipart from "@fastify/multipart"
 import swagger from "@fastify/swagger"
-import Fastify, { type FastifyBaseLogger } from "fastify"
+import Fastify, { LogController, type FastifyBaseLogger } from "fastify"
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod"
 import { addressReader } from "@/features/networks/callerAddress"
 import type { Api } from "@/platform/routing"
@@ -42,7 +42,7 @@ async function serveApi(app: Api, services: Services): Promise<void> {
 export function buildApp(services: Services): Api {
 	const app = Fastify({
 		loggerInstance: services.log as FastifyBaseLogger,
-		disableRequestLogging: true,
+		logController: new LogController({ disableRequestLogging: true }),
 		exposeHeadRoutes: false
 	}).withTypeProvider<ZodTypeProvider>()
 

@@ -1,0 +1,34 @@
+import type { startCompany } from "./server"
+
+/** Gives a company one of everything, so that another company can try the ids. */
+export async function furnish({ admin, member }: Awaited<ReturnType<typeof startCompany>>) {
+	const folder = await admin.createFolder("Theirs", admin.shared)
+	const file = await admin.upload(folder, "theirs.txt")
+
+	await admin.grant(folder, member, "edit")
+
+	// By the path segment that comes before the id.
+	const ids: Record<string, string> = {
+		folders: folder.id,
+		files: file.id,
+		versions: file.currentVersion.id,
+		grants: member.id,
+		members: member.id,
+		devices: member.deviceId,
+		groups: (await admin.post("/groups", { name: "Theirs" })).id,
+		shares: (await admin.post("/shares", { fileId: file.id, userId: member.id })).id
+	}
+
+	return {
+		ids: Object.values(ids),
+		idIn(collection: string) {
+			if (!ids[collection]) {
+				throw new Error(`Add one of "${collection}" to furnish(), so that its routes are tried from another organisation.`)
+			}
+
+			return ids[collection]
+		},
+		/** Valid for every route, so that what refuses is the access check and not the schema. */
+		anyBody: { name: "Ours", principalType: "user", principalId: member.id, level: "view", fileId: file.id, reason: "Test" }
+	}
+}
