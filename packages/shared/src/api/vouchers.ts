@@ -1,0 +1,164 @@
+import { z } from "zod"
+import { itemName } from "../rules/names"
+import { lineOfText, linesOfText } from "../rules/text"
+import { typedAmount, typedDate, typedRegistrationNumber } from "../rules/typedValues"
+import { id, instant, level, pageQuery, person, plainDate, withReason } from "./common"
+
+export const MAX_VOUCHER_PAGES = 100
+
+/** The author of recognition's changes in a voucher's history. */
+export const RECOGNITION_USER = { id: "system-ocr", displayName: "system-ocr" }
+
+export const docType = z.enum(["invoice", "receipt", "quote", "contract", "other"])
+
+/** Paper that was scanned, or a document that was exchanged as data. The law treats the two differently. */
+export const voucherSource = z.enum(["scan", "electronic"])
+
+export const keepPaperReason = z.enum(["low_resolution", "not_colour", "late"])
+
+/** What a member can set, as typed. Null empties a field. `changesTo` adds the rules that depend on today. */
+export const voucherAttributes = z.object({
+	txDate: typedDate.nullable(),
+	counterparty: lineOfText(200).min(1, "required").nullable(),
+	amountYen: typedAmount.nullable(),
+	docType,
+	source: voucherSource,
+	receivedDate: typedDate.nullable(),
+	registrationNumber: typedRegistrationNumber.nullable(),
+	ledgerRef: lineOfText(100).min(1, "required").nullable(),
+	memo: linesOfText(1000).min(1, "required").nullable()
+})
+
+export const voucherField = voucherAttributes.keyof()
+
+export const voucher = z.object({
+	id,
+	fileId: id,
+	txDate: plainDate.nullable(),
+	counterparty: z.string().nullable(),
+	amountYen: z.number().nullable(),
+	docType,
+	source: voucherSource,
+	receivedDate: plainDate.nullable(),
+	registrationNumber: z.string().nullable(),
+	ledgerRef: z.string().nullable(),
+	memo: z.string().nullable(),
+	ocrStatus: z.enum(["none", "queued", "done", "failed"]),
+	confirmed: z.boolean(),
+	/** The fields that recognition filled and nobody has confirmed. */
+	proposed: z.array(voucherField),
+	keepPaper: z.array(keepPaperReason),
+	revision: z.number(),
+	/** By the server's clock. Nothing changes it. */
+	savedAt: instant,
+	submittedBy: person,
+	deleted: z.boolean(),
+	level,
+	name: z.string(),
+	folderId: id,
+	currentVersionId: id,
+	mime: z.string(),
+	size: z.number(),
+	sha256: z.string()
+})
+
+/** Other plausible readings, best first. */
+export const alternatives = z.object({ txDate: z.array(plainDate), counterparty: z.array(z.string()), amountYen: z.array(z.number()) })
+
+export const duplicate = voucher
+	.pick({ id: true, name: true, savedAt: true, submittedBy: true })
+	.extend({ same: z.enum(["file", "attributes"]) })
+
+export const voucherDetail = voucher.extend({
+	alternatives,
+	/** Up to five vouchers that look like this one, among those that the caller can see. */
+	duplicates: z.array(duplicate),
+	confirmedBy: person.nullable(),
+	confirmedAt: instant.nullable()
+})
+
+export const voucherEdit = z.object({
+	id: z.number(),
+	/** An attribute; "file", whose values are version numbers; or "deleted", whose values are "true" and "false". */
+	field: z.enum([...voucherField.options, "file", "deleted"]),
+	oldValue: z.string().nullable(),
+	newValue: z.string().nullable(),
+	reason: z.string().nullable(),
+	user: person,
+	at: instant
+})
+
+/** `source` defaults to "scan" for pictures and "electronic" for anything else. */
+export const fileAsVoucherBody = z.object({ docType: docType.optional(), source: voucherSource.optional() })
+export const voucherUploadFields = fileAsVoucherBody.extend({ name: itemName.optional(), folderId: id.optional() })
+
+export const saveVoucherBody = voucherAttributes.partial().extend({ ...withReason.shape, revision: z.int32("required") })
+
+export const emptyField = voucherField.exclude(["docType", "source"])
+
+/** A form sends the fields left blank too. */
+function unlessBlank<Schema extends z.ZodType>(schema: Schema): z.ZodOptional<z.ZodType<z.output<Schema> | undefined, unknown>> {
+	return z.preprocess(value => (typeof value === "string" && value.trim() === "" ? undefined : value), schema.optional()).optional()
+}
+
+const RANGES = ["date", "amount", "received", "saved"] as const
+
+export const voucherFilter = z
+	.object({
+		dateFrom: unlessBlank(typedDate),
+		dateTo: unlessBlank(typedDate),
+		amountFrom: unlessBlank(typedAmount),
+		amountTo: unlessBlank(typedAmount),
+		counterparty: unlessBlank(lineOfText(200)),
+		docType: unlessBlank(docType),
+		source: unlessBlank(voucherSource),
+		receivedFrom: unlessBlank(typedDate),
+		receivedTo: unlessBlank(typedDate),
+		savedFrom: unlessBlank(typedDate),
+		savedTo: unlessBlank(typedDate),
+		registrationNumber: unlessBlank(typedRegistrationNumber),
+		ledgerRef: unlessBlank(lineOfText(100)),
+		memo: unlessBlank(lineOfText(200)),
+		submittedBy: unlessBlank(id),
+		confirmed: unlessBlank(z.stringbool()),
+		empty: unlessBlank(emptyField),
+		/** For administrators. */
+		deleted: unlessBlank(z.enum(["include", "only"]))
+	})
+	.superRefine((filter, check) => {
+		for (const range of RANGES) {
+			const from = filter[`${range}From`]
+			const to = filter[`${range}To`]
+
+			if (from !== undefined && to !== undefined && from > to) {
+				check.addIssue({ code: "custom", path: [`${range}To`], message: "range_reversed" })
+			}
+		}
+	})
+
+export const vouchersQuery = voucherFilter.safeExtend(pageQuery.shape)
+
+export const voucherTotals = z.object({
+	count: z.number(),
+	totalYen: z.number(),
+	withoutAmount: z.number(),
+	unconfirmed: z.number(),
+	/** False for anyone but an administrator: the figures cover only what the caller can see. */
+	complete: z.boolean()
+})
+
+export type DocType = z.infer<typeof docType>
+export type VoucherSource = z.infer<typeof voucherSource>
+export type KeepPaperReason = z.infer<typeof keepPaperReason>
+export type VoucherAttributes = z.infer<typeof voucherAttributes>
+export type VoucherField = z.infer<typeof voucherField>
+export type Voucher = z.infer<typeof voucher>
+export type Alternatives = z.infer<typeof alternatives>
+export type Duplicate = z.infer<typeof duplicate>
+export type VoucherDetail = z.infer<typeof voucherDetail>
+export type VoucherEdit = z.infer<typeof voucherEdit>
+export type FileAsVoucherBody = z.infer<typeof fileAsVoucherBody>
+export type SaveVoucherBody = z.infer<typeof saveVoucherBody>
+export type VoucherFilter = z.infer<typeof voucherFilter>
+export type VouchersQuery = z.infer<typeof vouchersQuery>
+export type VoucherTotals = z.infer<typeof voucherTotals>

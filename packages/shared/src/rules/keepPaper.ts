@@ -1,0 +1,47 @@
+import holidayCalendar from "@holiday-jp/holiday_jp"
+import { addDays, addMonths, format, isWeekend, parseISO } from "date-fns"
+import type { KeepPaperReason, Voucher } from "../api/vouchers"
+import { dateInJapan } from "./japanTime"
+
+const CYCLE_MONTHS = 2
+const BUSINESS_DAYS = 7
+
+function toPlainDate(day: Date): string {
+	return format(day, "yyyy-MM-dd")
+}
+
+/** The last day on which paper received on a date may be saved as a scan: two months, then seven business days. */
+export function scanDeadline(receivedDate: string): string {
+	// As the Civil Code counts: from the next day to the eve of its counterpart, or to the end of a month that has none.
+	const first = addDays(parseISO(receivedDate), 1)
+	const counterpart = addMonths(first, CYCLE_MONTHS)
+	let day = counterpart.getDate() === first.getDate() ? addDays(counterpart, -1) : counterpart
+
+	for (let left = BUSINESS_DAYS; left > 0;) {
+		day = addDays(day, 1)
+
+		if (!isWeekend(day) && !(toPlainDate(day) in holidayCalendar.holidays)) {
+			left--
+		}
+	}
+
+	return toPlainDate(day)
+}
+
+type Scan = Pick<Voucher, "source" | "receivedDate" | "txDate" | "savedAt"> & { lowResolution: boolean; notColour: boolean }
+
+/** Why a scan cannot stand in for its paper. With no date received, the paper counts as received on the transaction date. */
+export function reasonsToKeepPaper(scan: Scan): KeepPaperReason[] {
+	if (scan.source !== "scan") {
+		return []
+	}
+
+	const received = scan.receivedDate ?? scan.txDate
+	const late = received !== null && dateInJapan(scan.savedAt) > scanDeadline(received)
+
+	return [
+		...(scan.lowResolution ? (["low_resolution"] as const) : []),
+		...(scan.notColour ? (["not_colour"] as const) : []),
+		...(late ? (["late"] as const) : [])
+	]
+}

@@ -1,0 +1,68 @@
+import {
+	voucherAttributes,
+	voucherField,
+	type Voucher,
+	type VoucherAttributes,
+	type VoucherField,
+	type VoucherSource
+} from "../api/vouchers"
+import { ApiError, invalidField, invalidInput, type Problem } from "../errors"
+
+export const EARLIEST_VOUCHER_DATE = "2000-01-01"
+
+/** One line of a voucher's history. */
+export type AttributeChange = { field: VoucherField; oldValue: string | null; newValue: string | null }
+
+/** What is wrong with a well-formed value on a given day, which is the date in Japan. */
+export function problemToday(field: VoucherField, value: unknown, today: string): Problem | undefined {
+	if ((field !== "txDate" && field !== "receivedDate") || typeof value !== "string") {
+		return undefined
+	}
+
+	return value > today ? "date_future" : value < EARLIEST_VOUCHER_DATE ? "date_too_early" : undefined
+}
+
+/** Whether a member could have saved this value. Recognition proposes no other. */
+export function isAcceptable(field: VoucherField, value: unknown, today: string): boolean {
+	return value !== null && voucherAttributes.shape[field].safeParse(value).success && !problemToday(field, value, today)
+}
+
+export function changesBetween(current: VoucherAttributes, wanted: Partial<VoucherAttributes>): AttributeChange[] {
+	return voucherField.options
+		.filter(field => wanted[field] !== undefined && wanted[field] !== current[field])
+		.map(field => ({ field, oldValue: current[field]?.toString() ?? null, newValue: wanted[field]?.toString() ?? null }))
+}
+
+/** The changes that a member's save makes, or the refusal that it gets. */
+export function changesTo(
+	current: VoucherAttributes & Pick<Voucher, "revision" | "confirmed">,
+	save: Partial<VoucherAttributes> & { revision: number; reason?: string },
+	today: string
+): AttributeChange[] {
+	const issues = voucherField.options.flatMap(field => {
+		const problem = problemToday(field, save[field], today)
+
+		return problem ? [{ path: [field], message: problem }] : []
+	})
+
+	if (issues.length > 0) {
+		throw invalidInput(issues)
+	}
+
+	if (save.revision !== current.revision) {
+		throw new ApiError("stale")
+	}
+
+	const changes = changesBetween(current, save)
+
+	if (current.confirmed && changes.length > 0 && !save.reason) {
+		throw invalidField("reason", "reason_required")
+	}
+
+	return changes
+}
+
+/** A picture is taken for a scan, the stricter of the two kinds, until someone says otherwise. */
+export function presumedSource(mime: string): VoucherSource {
+	return mime.startsWith("image/") ? "scan" : "electronic"
+}
