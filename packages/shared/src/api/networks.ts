@@ -1,0 +1,149 @@
+import { z } from "zod"
+import { firstAddress, toCidr } from "../rules/addresses"
+import { LOCK_OUT_REASONS } from "../rules/lockOut"
+import { ANY_NETWORK, MAX_RULES_AT_ONCE, ruleLabel } from "../rules/networks"
+import { foldWidth, parseRange } from "../rules/typedRange"
+import { email, installId, typedPassword } from "./accounts"
+import { id, instant, person, principalType } from "./common"
+
+/** A range as people type it, which becomes its stored form. "any" is every network. */
+export const typedCidr = z.string("required").transform((text, context) => {
+	const typed = text === ANY_NETWORK ? null : parseRange(text)
+
+	if (typed && "problem" in typed) {
+		context.addIssue({ code: "custom", message: typed.problem })
+
+		return z.NEVER
+	}
+
+	return typed ? toCidr(typed.range) : ANY_NETWORK
+})
+
+export const typedAddress = z.string("required").transform((text, context) => {
+	const typed = parseRange(text)
+
+	if ("problem" in typed || typed.range.prefix !== typed.range.bits) {
+		context.addIssue({ code: "custom", message: "problem" in typed ? typed.problem : "address_not_single" })
+
+		return z.NEVER
+	}
+
+	return firstAddress(typed.range)
+})
+
+export const ipRule = z.object({
+	id,
+	cidr: z.string(),
+	/** Both are null for any network. */
+	firstAddress: z.string().nullable(),
+	lastAddress: z.string().nullable(),
+	label: z.string(),
+	enabled: z.boolean(),
+	expiresAt: instant.nullable(),
+	/** All three are null for a rule that is for everyone. */
+	principalType: principalType.nullable(),
+	principalId: id.nullable(),
+	principalName: z.string().nullable(),
+	createdAt: instant,
+	/** To the minute. Where several rules admit a request, the narrowest gets the credit. */
+	lastAdmittedAt: instant.nullable()
+})
+
+export const updateIpRuleBody = z
+	.object({
+		cidr: typedCidr,
+		label: ruleLabel,
+		enabled: z.boolean(),
+		expiresAt: instant.nullable(),
+		principalType: principalType.nullable(),
+		principalId: id.nullable()
+	})
+	.partial()
+export const createIpRuleBody = updateIpRuleBody.extend({ cidr: typedCidr })
+export const createIpRulesBody = z.object({
+	rules: z.array(z.unknown()).min(1, "required").max(MAX_RULES_AT_ONCE, "too_many_lines").pipe(z.array(createIpRuleBody))
+})
+
+/** "untrusted": forwarding headers came from a peer outside TRUSTED_PROXIES. "silent": a trusted proxy named no caller. */
+export const proxyTrouble = z.enum(["untrusted", "silent"])
+
+export const setEnforcementBody = z.object({ enforced: z.boolean(), acknowledgeProxy: z.boolean().optional() })
+export const enforcement = z.object({
+	enforced: z.boolean(),
+	ip: z.string().nullable(),
+	proxyTrouble: proxyTrouble.nullable(),
+	/** Whether a rule admits the caller from where they are, enforced or not. */
+	covered: z.boolean(),
+	/** The /64s that members arrive from while no IPv6 rule exists. */
+	missingIpv6: z.array(z.string()),
+	/** How many pairs of member and address were refused lately and still would be. */
+	openRefusals: z.number(),
+	recoveryCodesLeft: z.number(),
+	recoveries: z.array(z.object({ user: person, ip: z.string(), at: instant }))
+})
+
+export const impactBody = z.discriminatedUnion("change", [
+	z.object({ change: z.literal("enforce") }),
+	z.object({ change: z.literal("update"), id, rule: updateIpRuleBody }),
+	z.object({ change: z.literal("delete"), id })
+])
+export const cutOffMember = z.object({
+	user: person,
+	/** Where they were seen and would be refused, the latest first. */
+	networks: z.array(z.object({ cidr: z.string(), lastSeenAt: instant })),
+	/** No address that they used lately would be left. */
+	entirely: z.boolean(),
+	/** Set when the loss comes only with a rule's expiry. */
+	from: instant.nullable()
+})
+export const impact = z.object({ lockOut: z.enum(LOCK_OUT_REASONS).nullable(), cutOff: z.array(cutOffMember) })
+
+export const addressTestQuery = z.object({ address: typedAddress })
+/** Every rule whose range holds the address, also those that are off or expired. */
+export const addressTest = z.object({ ip: z.string(), enforced: z.boolean(), rules: z.array(ipRule) })
+
+/** From the weakest to the strongest: a wrong password, the right one, the right one on an approved device. */
+export const PROOFS = ["none", "password", "device"] as const
+
+export const refusedAttempts = z.object({
+	user: person,
+	ip: z.string().nullable(),
+	count: z.number(),
+	lastAt: instant,
+	proof: z.enum(PROOFS),
+	allowedNow: z.boolean()
+})
+
+export const recoveryCodes = z.object({ codes: z.array(z.string()) })
+
+/** Codes are in Crockford's base 32, which has no letter that can be taken for a digit. */
+export const recoveryCode = z
+	.string("required")
+	.max(100, "too_long")
+	.overwrite(text => foldWidth(text).toUpperCase().replace(/[\s-]/g, "").replaceAll("O", "0").replace(/[IL]/g, "1"))
+	.min(1, "required")
+export const recoverNetworkBody = z.object({ email, password: typedPassword, installId, code: recoveryCode })
+
+/** What `ip_blocked` carries. Administrators are named only to an approved device. */
+export const blockedDetails = z.object({
+	ip: z.string().nullable().default(null),
+	administrators: z.array(z.object({ displayName: z.string(), email: z.string() })).default([]),
+	supportEmail: z.string().nullable().default(null),
+	canRecover: z.boolean().default(false)
+})
+
+export type IpRule = z.infer<typeof ipRule>
+export type CreateIpRuleBody = z.infer<typeof createIpRuleBody>
+export type UpdateIpRuleBody = z.infer<typeof updateIpRuleBody>
+export type ProxyTrouble = z.infer<typeof proxyTrouble>
+export type SetEnforcementBody = z.infer<typeof setEnforcementBody>
+export type Enforcement = z.infer<typeof enforcement>
+export type ImpactBody = z.infer<typeof impactBody>
+export type CutOffMember = z.infer<typeof cutOffMember>
+export type Impact = z.infer<typeof impact>
+export type AddressTest = z.infer<typeof addressTest>
+export type Proof = (typeof PROOFS)[number]
+export type RefusedAttempts = z.infer<typeof refusedAttempts>
+export type RecoveryCodes = z.infer<typeof recoveryCodes>
+export type RecoverNetworkBody = z.infer<typeof recoverNetworkBody>
+export type BlockedDetails = z.infer<typeof blockedDetails>
