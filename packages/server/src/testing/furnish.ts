@@ -7,11 +7,22 @@ export async function furnish({ admin, member }: Awaited<ReturnType<typeof start
 
 	await admin.grant(folder, member, "edit")
 
+	const at = new Date(Date.now() + 60_000).toISOString()
+	const { planId } = await admin.post(`/folders/${folder.id}/rewind/preview`, { at })
+	const trashed = await admin.createFolder("Trashed", folder)
+	const trashedFile = await admin.upload(trashed, "trashed.txt")
+
+	await admin.delete(trashed)
+
 	// By the path segment that comes before the id.
 	const ids: Record<string, string> = {
 		folders: folder.id,
 		files: file.id,
 		versions: file.currentVersion.id,
+		folder: trashed.id,
+		file: trashedFile.id,
+		card: trashed.id,
+		rewinds: (await admin.post(`/folders/${folder.id}/rewind`, { planId })).id,
 		grants: member.id,
 		members: member.id,
 		devices: member.deviceId,
@@ -29,6 +40,6 @@ export async function furnish({ admin, member }: Awaited<ReturnType<typeof start
 			return ids[collection]
 		},
 		/** Valid for every route, so that what refuses is the access check and not the schema. */
-		anyBody: { name: "Ours", principalType: "user", principalId: member.id, level: "view", fileId: file.id, reason: "Test" }
+		anyBody: { planId, at, name: "Ours", principalType: "user", principalId: member.id, level: "view", fileId: file.id, reason: "Test" }
 	}
 }

@@ -1,0 +1,53 @@
+import type { Rewind, RewindBody } from "@bcs/shared/api/rewind"
+import { ApiError } from "@bcs/shared/errors"
+import { recordAudit } from "@/features/audit/recordAudit"
+import { changeTree } from "@/features/files/changeTree"
+import { requireItem } from "@/features/files/items.queries"
+import type { RequestContext } from "@/platform/context"
+import { planRewind } from "./planRewind"
+import { lastChangeId, requireRewindRight } from "./previewRewind"
+import { writeRewind } from "./writeRewind"
+
+/** Plans again under the lock, with today's rights, and goes ahead only if that is what was previewed. Safe to repeat. */
+export function applyRewind(context: RequestContext, folderId: string, { planId, reason }: RewindBody): Promise<Rewind> {
+	return changeTree(context, "exclusive", async change => {
+		const { db, caller, now } = change
+
+		await requireItem(change, "folder", folderId, "edit")
+
+		const previewed = await db
+			.selectFrom("rewinds")
+			.selectAll()
+			.where(eb => eb.and({ id: planId, folderId, userId: caller.userId }))
+			.executeTakeFirstOrThrow(() => new ApiError("not_found"))
+
+		const { name } = await requireRewindRight(change, previewed)
+
+		if (previewed.appliedAt) {
+			return { id: planId }
+		}
+
+		const plan = await planRewind(change, previewed)
+
+		if (plan.fingerprint !== previewed.fingerprint) {
+			throw new ApiError("stale")
+		}
+
+		const firstChangeId = (await lastChangeId(db)) + 1
+
+		await writeRewind(change, plan, reason)
+
+		await db
+			.updateTable("rewinds")
+			.set({ appliedAt: now(), firstChangeId, lastChangeId: await lastChangeId(db) })
+			.where("id", "=", planId)
+			.execute()
+
+		const { moment, onlyUserId, onlyDeviceId, undoesId } = previewed
+		const detail = { name, rewindId: planId, moment, onlyUserId, onlyDeviceId, undoesId, counts: plan.counts, reason }
+
+		await recordAudit(change, "rewind", { type: "folder", id: folderId }, detail)
+
+		return { id: planId }
+	})
+}

@@ -1,0 +1,159 @@
+import type { LeftReason } from "@bcs/shared/api/rewind"
+import { sql, type Selectable } from "kysely"
+import type { Reader } from "@/features/rights/access"
+import type { Db, Tables } from "@/platform/database/db"
+import {
+	boundedIds,
+	foldersEverInside,
+	loadNodes,
+	obstaclesBelow,
+	type Earlier,
+	type JournalRange,
+	type RewindNode,
+	type RewindNodes
+} from "./rewindNodes"
+
+export type RewindRequest = Pick<
+	Selectable<Tables["rewinds"]>,
+	"folderId" | "moment" | "onlyUserId" | "onlyDeviceId" | "undoesId" | "horizon"
+>
+
+/** What going back would do to one item. The planner switches off what cannot be done, and says why. */
+export type Wish = {
+	node: RewindNode
+	earlier: Earlier
+	/** It was not among the live items then: it did not exist, or lay in the trash. */
+	wasAbsent: boolean
+	trash: boolean
+	restore: boolean
+	move: boolean
+	name: string
+	content: boolean
+	left?: LeftReason
+}
+
+async function rangeOf(db: Db, { moment, onlyUserId, onlyDeviceId, undoesId, horizon }: RewindRequest): Promise<JournalRange> {
+	if (undoesId) {
+		// A rewind holds the organisation's exclusive lock, so nobody else's change lies between its first and last.
+		const undone = await db
+			.selectFrom("rewinds")
+			.select(["firstChangeId", "lastChangeId"])
+			.where("id", "=", undoesId)
+			.executeTakeFirstOrThrow()
+
+		return { seen: sql`change.id >= ${undone.firstChangeId}`, takenBack: sql`(change.id <= ${undone.lastChangeId})` }
+	}
+
+	return {
+		seen: sql`change.at > ${new Date(moment ?? 0)}`,
+		takenBack: sql`(
+			change.id <= ${horizon}
+			and ${onlyUserId ? sql`change.user_id is not distinct from ${onlyUserId}` : sql`true`}
+			and ${onlyDeviceId ? sql`change.device_id is not distinct from ${onlyDeviceId}` : sql`true`}
+		)`
+	}
+}
+
+/** A node and those above it, by whichever link is given. It ends early, with `loops`, where the links run in a circle. */
+export function chainFrom(
+	nodes: RewindNodes,
+	id: string | null,
+	next: (node: RewindNode) => string | null
+): { chain: RewindNode[]; loops: boolean } {
+	const chain: RewindNode[] = []
+
+	for (let node = nodes.get(id ?? ""); node; node = nodes.get(next(node) ?? "")) {
+		if (chain.includes(node)) {
+			return { chain, loops: true }
+		}
+
+		chain.push(node)
+	}
+
+	return { chain, loops: false }
+}
+
+/** The items with a change to take back that lie in the folder now, or did then. */
+async function loadChanged(reader: Reader, request: RewindRequest, range: JournalRange, nodes: RewindNodes): Promise<RewindNode[]> {
+	const { folderId, undoesId, moment, onlyUserId, onlyDeviceId } = request
+	const { orgId } = reader.caller
+	const inside = undoesId ? null : await foldersEverInside(reader, folderId, range.seen)
+
+	const changed = await boundedIds(
+		reader,
+		sql`
+			select distinct item_id as id from changes change where org_id = ${orgId} and ${range.seen} and ${range.takenBack}
+				and ${inside ? sql`(before_parent_id = any(${inside}) or after_parent_id = any(${inside}))` : sql`true`}`
+	)
+
+	// These have no line in the journal: they were purged from a folder that its vouchers kept in the trash.
+	const purgedWithFolder = await boundedIds(
+		reader,
+		sql`
+			select id from items item
+			where org_id = ${orgId} and purged_at = deleted_at and purged_at > ${moment} and parent_id = any(${inside ?? []})
+				and (select purged_at is null from items where id = item.parent_id)
+				and ${onlyUserId ? sql`deleted_by = ${onlyUserId}` : sql`true`}
+				and ${onlyDeviceId ? sql`deleted_by = (select user_id from devices where id = ${onlyDeviceId})` : sql`true`}`
+	)
+
+	const ids = [...new Set([...changed, ...purgedWithFolder])].sort()
+
+	await loadNodes(reader, range, nodes, [folderId, ...ids])
+
+	const under = (id: string | null, link: "parentId" | "firstParentId"): boolean =>
+		chainFrom(nodes, id, node => node[link]).chain.some(node => node.id === folderId)
+
+	return ids
+		.flatMap(id => nodes.get(id) ?? [])
+		.filter(({ id, parentId, earlier }) => {
+			const earlierParentId = earlier?.parentId ?? parentId
+			const wasInside = (): boolean => under(earlierParentId, "parentId") || under(earlierParentId, "firstParentId")
+
+			return id !== folderId && (undoesId !== null || under(parentId, "parentId") || wasInside())
+		})
+}
+
+function earlierOf(node: RewindNode): Earlier {
+	return node.earlier ?? { ...node, changeId: Infinity, deleted: false, versionId: null, versionNumber: null }
+}
+
+/** Every item that would have to change for the tree to stand as it stood, before rights and rules are considered. */
+export async function findWishes(reader: Reader, request: RewindRequest): Promise<{ nodes: RewindNodes; wishes: Wish[] }> {
+	const range = await rangeOf(reader.db, request)
+	const nodes: RewindNodes = new Map()
+	const changed = await loadChanged(reader, request, range, nodes)
+	const earlierById = new Map(changed.map(node => [node.id, earlierOf(node)]))
+
+	// What a colleague has worked on since was in use, whatever became of its folder.
+	function layInDeletedFolder(node: RewindNode, earlier: Earlier): boolean {
+		const { chain } = chainFrom(nodes, earlier.parentId, folder => earlierById.get(folder.id)?.parentId ?? folder.parentId)
+
+		return (
+			node.lastKeptChangeId === 0 &&
+			chain.some(folder => earlierById.get(folder.id)?.deleted ?? (folder.deleted && folder.lastKeptChangeId < earlier.changeId))
+		)
+	}
+
+	const wishes = changed.map((node): Wish => {
+		const earlier = earlierOf(node)
+		const wasAbsent = earlier.deleted || layInDeletedFolder(node, earlier)
+
+		return {
+			node,
+			earlier,
+			wasAbsent,
+			trash: wasAbsent && !node.deleted,
+			restore: !wasAbsent && node.deleted,
+			move: !wasAbsent && earlier.parentId !== node.parentId,
+			name: wasAbsent ? node.name : earlier.name,
+			content: !wasAbsent && node.contentDiffers
+		}
+	})
+
+	const uprooted = wishes.filter(wish => wish.node.kind === "folder" && (wish.trash || wish.move)).map(wish => wish.node.id)
+
+	await loadNodes(reader, range, nodes, uprooted.length > 0 ? await obstaclesBelow(reader, range, uprooted) : [])
+
+	return { nodes, wishes }
+}

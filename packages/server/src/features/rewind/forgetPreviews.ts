@@ -1,0 +1,13 @@
+import { subDays } from "date-fns"
+import { sql } from "kysely"
+import type { Job } from "@/platform/jobs/job"
+
+export const forgetRewindPreviewsJob: Job = {
+	name: "forget_rewind_previews",
+	lane: "general",
+	maxAttempts: 3,
+	schedule: "41 18 * * *",
+	async run({ db, now }) {
+		await sql`delete from rewinds where applied_at is null and previewed_at < ${subDays(now(), 1)}`.execute(db)
+	}
+}

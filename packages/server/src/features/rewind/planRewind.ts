@@ -1,0 +1,83 @@
+import { createHash } from "node:crypto"
+import type { LeftItem, RewindChange, RewindPreview } from "@bcs/shared/api/rewind"
+import { rankOf } from "@bcs/shared/rules/rights"
+import { sortBy } from "es-toolkit"
+import type { Reader } from "@/features/rights/access"
+import { draftTree, foldersAboveToday, wantsAnything, type DraftTree } from "./draftTree"
+import { findWishes, type RewindRequest, type Wish } from "./findWishes"
+import type { RewindNode } from "./rewindNodes"
+import { settleNames } from "./settleNames"
+import { settleWishes } from "./settleWishes"
+
+export type RewindPlan = Pick<RewindPreview, "counts" | "changes" | "left"> & {
+	tree: DraftTree
+	steps: Wish[]
+	/** Equal for two plans exactly when they would do the same to the same items. */
+	fingerprint: string
+}
+
+function listed({ nodes }: DraftTree, { kind, id, name, parentId }: RewindNode): Omit<LeftItem, "reason"> {
+	const folder = nodes.get(parentId ?? "")
+
+	return { kind, id, name, folderName: folder && (folder.rank >= rankOf("view") || folder.parentId === null) ? folder.name : null }
+}
+
+function toChange(tree: DraftTree, { node, earlier, ...wish }: Wish): RewindChange {
+	const destination = wish.move ? tree.nodes.get(earlier.parentId ?? "") : undefined
+
+	return {
+		...listed(tree, node),
+		toVersion: wish.content ? (earlier.versionNumber ?? undefined) : undefined,
+		toName: wish.name === node.name ? undefined : wish.name,
+		toFolder: destination && { id: destination.id, name: destination.name },
+		trash: wish.trash ? "into" : wish.restore ? "outOf" : undefined
+	}
+}
+
+/** Whether the item was absent then, lies in a deleted folder today, and will stay there. */
+function staysAbsent(tree: DraftTree, { wasAbsent, node }: Wish): boolean {
+	return wasAbsent && !tree.isInLiveFolder(node) && foldersAboveToday(tree.nodes, node).some(folder => folder.deleted)
+}
+
+/** Works out what a rewind would do today. It reads and never writes. */
+export async function planRewind(reader: Reader, request: RewindRequest): Promise<RewindPlan> {
+	const { nodes, wishes } = await findWishes(reader, request)
+	const tree = draftTree(nodes, wishes)
+
+	await settleWishes(reader.db, tree, request.folderId)
+	await settleNames(reader.db, tree)
+
+	const shown = wishes.filter(wish => wish.node.rank >= rankOf("view") && !staysAbsent(tree, wish))
+	const steps = shown.filter(wantsAnything)
+	const changes = steps.map(step => toChange(tree, step))
+	const left = shown.flatMap(({ node, left: reason }) => (reason ? { ...listed(tree, node), reason } : []))
+	const purged = left.filter(item => item.reason === "purged").length
+	const count = (test: (change: RewindChange) => unknown): number => changes.filter(test).length
+
+	const essence = steps.map(({ node, earlier, trash, restore, move, name, content }) => [
+		node.id,
+		earlier.changeId,
+		trash,
+		restore,
+		move,
+		name,
+		content
+	])
+
+	return {
+		tree,
+		steps,
+		fingerprint: createHash("sha256").update(JSON.stringify(essence)).digest("hex"),
+		changes: sortBy(changes, [change => change.kind !== "folder"]),
+		left,
+		counts: {
+			contents: count(change => change.toVersion),
+			names: count(change => change.toName),
+			places: count(change => change.toFolder),
+			restored: count(change => change.trash === "outOf"),
+			trashed: count(change => change.trash === "into"),
+			left: left.length - purged,
+			purged
+		}
+	}
+}

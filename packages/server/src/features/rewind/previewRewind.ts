@@ -1,0 +1,79 @@
+import type { RewindPreview, RewindPreviewBody } from "@bcs/shared/api/rewind"
+import { ApiError } from "@bcs/shared/errors"
+import { rankOf } from "@bcs/shared/rules/rights"
+import { sql } from "kysely"
+import { requireItem } from "@/features/files/items.queries"
+import type { RequestContext } from "@/platform/context"
+import type { Db } from "@/platform/database/db"
+import type { RewindRequest } from "./findWishes"
+import { planRewind } from "./planRewind"
+
+type Wanted = Omit<RewindRequest, "horizon">
+
+export async function lastChangeId(db: Db): Promise<number> {
+	const { id } = await db.selectNoFrom(sql<number>`(select coalesce(max(id), 0) from changes)`.as("id")).executeTakeFirstOrThrow()
+
+	return id
+}
+
+async function isOwnWork({ db, caller }: RequestContext, { onlyUserId, onlyDeviceId, undoesId }: Wanted): Promise<boolean> {
+	const { rows } = await sql`
+		select from devices where id = ${onlyDeviceId} and user_id = ${caller.userId}
+		union all
+		select from rewinds where id = ${undoesId} and user_id = ${caller.userId}`.execute(db)
+
+	return onlyUserId === caller.userId || rows.length > 0
+}
+
+/** A manager of the folder rewinds anyone's changes. Edit is enough for one's own. */
+export async function requireRewindRight(context: RequestContext, wanted: Wanted): Promise<{ name: string }> {
+	const folder = await requireItem(context, "folder", wanted.folderId, "edit")
+
+	if (folder.rank < rankOf("manage") && !(await isOwnWork(context, wanted))) {
+		throw new ApiError("forbidden")
+	}
+
+	return folder
+}
+
+/** Reads one snapshot and takes no lock, so colleagues keep working meanwhile. */
+function preview(context: RequestContext, wanted: Wanted): Promise<RewindPreview> {
+	const { caller, now } = context
+
+	return context.db
+		.transaction()
+		.setIsolationLevel("repeatable read")
+		.execute(async db => {
+			await requireRewindRight({ ...context, db }, wanted)
+
+			const request = { ...wanted, horizon: await lastChangeId(db) }
+			const { counts, changes, left, fingerprint } = await planRewind({ db, caller }, request)
+
+			const { id } = await db
+				.insertInto("rewinds")
+				.values({ ...request, orgId: caller.orgId, userId: caller.userId, fingerprint, previewedAt: now() })
+				.returning("id")
+				.executeTakeFirstOrThrow()
+
+			return { planId: id, folderId: wanted.folderId, counts, changes, left }
+		})
+}
+
+export function previewRewind(
+	context: RequestContext,
+	folderId: string,
+	{ at, userId, deviceId }: RewindPreviewBody
+): Promise<RewindPreview> {
+	return preview(context, { folderId, moment: at, onlyUserId: userId ?? null, onlyDeviceId: deviceId ?? null, undoesId: null })
+}
+
+export async function previewUndo(context: RequestContext, rewindId: string): Promise<RewindPreview> {
+	const { folderId } = await context.db
+		.selectFrom("rewinds")
+		.select("folderId")
+		.where(eb => eb.and({ id: rewindId, orgId: context.caller.orgId }))
+		.where("appliedAt", "is not", null)
+		.executeTakeFirstOrThrow(() => new ApiError("not_found"))
+
+	return preview(context, { folderId, moment: null, onlyUserId: null, onlyDeviceId: null, undoesId: rewindId })
+}

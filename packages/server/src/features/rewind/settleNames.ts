@@ -1,0 +1,59 @@
+import { numberedName } from "@bcs/shared/rules/names"
+import { sql } from "kysely"
+import type { Db } from "@/platform/database/db"
+import type { DraftTree } from "./draftTree"
+import type { Wish } from "./findWishes"
+
+export function slotOf(parentId: string | null, name: string): string {
+	return `${parentId}/${name}`
+}
+
+export function takesNewSlot(wish: Wish): boolean {
+	return wish.restore || wish.move || wish.name !== wish.node.name
+}
+
+async function occupants(db: Db, parentIds: (string | null)[], names: string[]): Promise<{ id: string; parentId: string; name: string }[]> {
+	const { rows } = await sql<{ id: string; parentId: string; name: string }>`
+		select item.* from unnest(${parentIds}::uuid[], ${names}::text[]) slot(parent_id, name), lateral (
+			select id, parent_id, name from items where parent_id = slot.parent_id and name = slot.name collate "C" and deleted_at is null offset 0
+		) item`.execute(db)
+
+	return rows
+}
+
+/** A clash keeps both: the item that comes back gets "name (2)". */
+export async function settleNames(db: Db, tree: DraftTree): Promise<void> {
+	const leaving = new Set(tree.wishes.filter(wish => wish.trash || takesNewSlot(wish)).map(wish => wish.node.id))
+	const taken = new Set<string>()
+	let waiting = tree.wishes.filter(takesNewSlot)
+
+	for (let number = 1; waiting.length > 0; number++) {
+		const claims = waiting.map(wish => ({
+			wish,
+			parentId: tree.placeOf(wish.node).parentId,
+			name: number === 1 ? wish.name : numberedName(wish.name, number, wish.node.kind)
+		}))
+
+		const found = await occupants(
+			db,
+			claims.map(claim => claim.parentId),
+			claims.map(claim => claim.name)
+		)
+
+		for (const { parentId, name } of found.filter(({ id }) => !leaving.has(id))) {
+			taken.add(slotOf(parentId, name))
+		}
+
+		waiting = []
+
+		for (const { wish, parentId, name } of claims) {
+			if (taken.has(slotOf(parentId, name))) {
+				wish.left ??= "name_taken"
+				waiting.push(wish)
+			} else {
+				wish.name = name
+				taken.add(slotOf(parentId, name))
+			}
+		}
+	}
+}

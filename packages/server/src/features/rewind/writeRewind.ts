@@ -1,0 +1,89 @@
+import { sql } from "kysely"
+import { v7 as timeOrderedId } from "uuid"
+import type { TreeChange } from "@/features/files/changeTree"
+import { deletionColumns } from "@/features/files/deleteItem"
+import { nameColumns } from "@/features/files/itemNames"
+import { isLive, itemsOf } from "@/features/rights/access"
+import { recordVoucherEvent } from "@/features/vouchers/voucherEvents"
+import { foldersAboveToday, type DraftTree } from "./draftTree"
+import type { Wish } from "./findWishes"
+import type { RewindPlan } from "./planRewind"
+import { slotOf, takesNewSlot } from "./settleNames"
+
+const among = (steps: Wish[]): ReturnType<typeof sql<boolean>> => sql`id = any(${steps.map(step => step.node.id)})`
+
+/** Names are checked row by row, so an item whose name another is about to take steps aside first. */
+async function stepAside({ db }: TreeChange, tree: DraftTree, steps: Wish[]): Promise<void> {
+	const placed = steps.filter(takesNewSlot)
+	const claimed = new Set(placed.map(({ node, name }) => slotOf(tree.placeOf(node).parentId, name)))
+	const inTheWay = placed.filter(({ node }) => !node.deleted && claimed.has(slotOf(node.parentId, node.name)))
+
+	await db
+		.updateTable("items")
+		.set({ name: sql`gen_random_uuid()` })
+		.where(among(inTheWay))
+		.execute()
+}
+
+/** One statement, so that the folders' triggers never see a half-moved tree. */
+async function putBack({ db, caller, now }: TreeChange, tree: DraftTree, steps: Wish[]): Promise<void> {
+	const rows = steps.map(({ node, earlier, name, content }) => {
+		const { parentId, rightsFromId } = tree.placeOf(node)
+		const version = content ? { oldVersionId: earlier.versionId, newVersionId: timeOrderedId() } : {}
+
+		return { id: node.id, parentId, rightsFromId, ...nameColumns(name), ...version }
+	})
+
+	await sql`
+		with step as (
+			select * from json_to_recordset(${JSON.stringify(rows)}) as step(
+				id uuid, "parentId" uuid, "rightsFromId" uuid, name text, "searchName" text, "sortName" text, "oldVersionId" uuid, "newVersionId" uuid
+			)
+			left join lateral (
+				select object_key, size, mime, sha256, number from file_versions where file_versions.id = step."oldVersionId" offset 0
+			) old on true
+		), appended as (
+			insert into file_versions (id, org_id, file_id, number, object_key, size, mime, sha256, restored_from, created_by, created_at)
+			select "newVersionId", ${caller.orgId}, id, (select max(number) + 1 from file_versions where file_id = step.id),
+				object_key, size, mime, sha256, number, ${caller.userId}, ${now()}
+			from step where "newVersionId" is not null
+		)
+		update items set
+			parent_id = "parentId", rights_from_id = "rightsFromId", name = step.name, search_name = "searchName", sort_name = "sortName",
+			deleted_at = null, deleted_by = null, purge_at = null,
+			current_version_id = coalesce("newVersionId", current_version_id), size = coalesce(step.size, items.size), mime = coalesce(step.mime, items.mime),
+			updated_at = case when "newVersionId" is null then updated_at else ${now()} end
+		from step where items.id = step.id`.execute(db)
+}
+
+/** The vouchers in the trash that these steps may bring back. */
+async function vouchersToRevive({ db, caller }: TreeChange, tree: DraftTree, steps: Wish[]): Promise<{ id: string }[]> {
+	const revived = steps
+		.filter(({ node }) => [node, ...foldersAboveToday(tree.nodes, node)].some(item => item.deleted))
+		.map(({ node }) => node.id)
+
+	return itemsOf(db, caller.orgId)
+		.select("item.id")
+		.where("item.voucherId", "is not", null)
+		.where(sql<boolean>`(item.id = any(${revived}) or place.lineage && ${revived}::uuid[]) and not ${isLive}`)
+		.execute()
+}
+
+export async function writeRewind(change: TreeChange, { tree, steps }: RewindPlan, reason: string | undefined): Promise<void> {
+	const returning = steps.filter(step => !step.trash)
+	const vouchers = await vouchersToRevive(change, tree, returning)
+
+	// What lies in a trashed folder goes with it unmarked, so that restoring the folder brings all of it back.
+	await change.db
+		.updateTable("items")
+		.set(deletionColumns(change))
+		.where(among(steps.filter(step => step.trash && tree.isInLiveFolder(step.node))))
+		.execute()
+
+	await stepAside(change, tree, returning)
+	await putBack(change, tree, returning)
+
+	for (const { id } of vouchers) {
+		await recordVoucherEvent(change, { kind: "file", id }, { field: "deleted", oldValue: "true", newValue: "false", reason })
+	}
+}

@@ -1,0 +1,25 @@
+import { sql, type RawBuilder, type SqlBool } from "kysely"
+
+/** The id of the folder `place` if it is deleted, or else of the nearest deleted folder above it. */
+export const nearestDeletedFolder = sql<string | null>`(
+	select above.id from unnest(place.lineage) with ordinality step(id, depth)
+	join items above on above.id = step.id and above.kind = 'folder' and above.deleted_at is not null
+	order by step.depth desc limit 1
+)`
+
+/** The id of the deletion that decides the fate of `item`: its own, or the one that it went with. Null for a live item. */
+export const decidingDeletion = sql<string | null>`case when item.deleted_at is not null then item.id else ${nearestDeletedFolder} end`
+
+export function isBeingPurged(deletionId: RawBuilder<unknown>): RawBuilder<SqlBool> {
+	return sql`exists (select from purges where purges.item_id = ${deletionId})`
+}
+
+/** Whether any voucher, deleted or not, lies below a folder. */
+export function holdsVoucher(folderId: RawBuilder<unknown>): RawBuilder<SqlBool> {
+	return sql`exists (
+		select from folders below
+		where below.lineage @> array[${folderId}]
+			and exists (select from items voucher where voucher.parent_id = below.id and voucher.voucher_id is not null offset 0)
+		offset 0
+	)`
+}

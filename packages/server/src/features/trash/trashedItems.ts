@@ -1,0 +1,85 @@
+import type { TrashEntry } from "@bcs/shared/api/trash"
+import { daysUntilPurge } from "@bcs/shared/rules/restoration"
+import { levelOf, rankOf } from "@bcs/shared/rules/rights"
+import { takeRightWhile, uniq } from "es-toolkit"
+import { sql, type SelectQueryBuilder, type SqlBool } from "kysely"
+import { selectEntries, type EntryRow } from "@/features/files/items.queries"
+import { rankIn, visibleItems, type ItemTables } from "@/features/rights/access"
+import type { RequestContext } from "@/platform/context"
+import { decidingDeletion, holdsVoucher, isBeingPurged } from "./trash.queries"
+
+type Deletion = { id: string; deletedAt: string; deletedBy: string; purgeAt: string | null }
+
+type TrashedRow = EntryRow & Omit<Deletion, "id"> & { sortName: string; lineage: string[]; deleterName: string; retained: SqlBool }
+
+type TrashedQuery = SelectQueryBuilder<ItemTables & { deletion: Deletion }, "item" | "rights" | "place" | "deletion", TrashedRow>
+
+type FolderAbove = { id: string; name: string; rank: number; deleted: boolean; gone: boolean }
+
+/** What the caller may view in the trash: the items that were themselves deleted, or with `nested` also all that went with them. */
+export function trashedItems(context: RequestContext, { nested }: { nested: boolean }): TrashedQuery {
+	const deletion = nested
+		? sql<Deletion>`(select id, deleted_at, deleted_by, purge_at from items where id = ${decidingDeletion})`
+		: sql<Deletion>`(select item.id, item.deleted_at, item.deleted_by, item.purge_at)`
+
+	return selectEntries(visibleItems(context, { inTrash: true }), context.caller)
+		.crossJoinLateral(deletion.as("deletion"))
+		.select([
+			"item.sortName",
+			"place.lineage",
+			"deletion.deletedAt",
+			"deletion.deletedBy",
+			"deletion.purgeAt",
+			sql<string>`(select display_name from users where users.id = deletion.deleted_by)`.as("deleterName"),
+			sql<SqlBool>`case item.kind when 'file' then item.voucher_id is not null else ${holdsVoucher(sql`item.id`)} end`.as("retained")
+		])
+		.where("deletion.deletedAt", "is not", null)
+		.where(sql<SqlBool>`not ${isBeingPurged(sql`deletion.id`)}`)
+}
+
+/** Includes hidden and purged folders, since they too decide where an item would go. */
+async function foldersAbove({ db, caller }: RequestContext, rows: TrashedRow[]): Promise<Map<string, FolderAbove>> {
+	const folders = await db
+		.selectFrom("items as item")
+		.innerJoin("folders as rights", "rights.id", "item.id")
+		.select([
+			"item.id",
+			"item.name",
+			rankIn(caller).as("rank"),
+			sql<boolean>`item.deleted_at is not null`.as("deleted"),
+			sql<boolean>`item.purged_at is not null or ${isBeingPurged(sql`item.id`)}`.as("gone")
+		])
+		.where(sql<SqlBool>`item.id = any(${uniq(rows.flatMap(row => row.lineage))})`)
+		.execute()
+
+	return new Map(folders.map(folder => [folder.id, folder]))
+}
+
+function whereItWas(above: FolderAbove[]): Pick<TrashEntry, "path" | "folderGone" | "foldersToRestore"> {
+	const named = ({ id, name }: FolderAbove): TrashEntry["path"][number] => ({ id, name })
+	const deleted = above.filter(folder => folder.deleted)
+
+	return {
+		path: [...above.slice(0, 1), ...takeRightWhile(above.slice(1), folder => folder.rank >= rankOf("view"))].map(named),
+		folderGone: deleted.length > 0,
+		foldersToRestore: deleted.every(folder => !folder.gone && folder.rank >= rankOf("edit")) ? deleted.map(named) : []
+	}
+}
+
+export async function toTrashEntries(context: RequestContext, rows: TrashedRow[]): Promise<TrashEntry[]> {
+	const folders = await foldersAbove(context, rows)
+
+	return rows.map(row => ({
+		kind: row.kind,
+		id: row.id,
+		name: row.name,
+		level: levelOf(row.rank),
+		deletedAt: row.deletedAt,
+		deletedBy: { id: row.deletedBy, displayName: row.deleterName },
+		daysLeft: row.retained || !row.purgeAt ? null : daysUntilPurge(row.purgeAt, context.now()),
+		purgeAt: row.voucherId ? null : row.purgeAt,
+		...whereItWas(row.lineage.flatMap(id => folders.get(id) ?? [])),
+		content: row.currentVersionId ? { versionId: row.currentVersionId, size: row.size, mime: row.mime ?? "" } : null,
+		voucherId: row.voucherId
+	}))
+}
