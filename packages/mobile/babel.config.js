@@ -1,0 +1,5 @@
+module.exports = api => {
+	api.cache(true)
+
+	return { presets: ["babel-preset-expo"] }
+}

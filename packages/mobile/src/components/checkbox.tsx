@@ -1,0 +1,48 @@
+import type { ReactNode } from "react"
+import { View } from "react-native"
+import type { Availability } from "@/components/actions"
+import { Icon } from "@/components/icon"
+import { Text } from "@/components/text"
+import { Touchable } from "@/components/touchable"
+import { classes } from "@/lib/theme"
+
+export type ToggleProps = Availability & { label: string; hint?: string; value: boolean; onChange: (value: boolean) => unknown }
+
+export function CheckMark({ checked }: { checked: boolean }): ReactNode {
+	return (
+		<View className={classes("size-5 items-center justify-center rounded-full", checked ? "bg-action-fill" : "border border-muted")}>
+			{checked && (
+				<Icon
+					name="checkmark"
+					size={14}
+					tone="white"
+				/>
+			)}
+		</View>
+	)
+}
+
+export function Checkbox({ label, hint, value, onChange, ...availability }: ToggleProps): ReactNode {
+	return (
+		<Touchable
+			{...availability}
+			role="checkbox"
+			aria-checked={value}
+			className="flex-row items-center gap-3"
+			onPress={() => onChange(!value)}
+		>
+			<CheckMark checked={value} />
+			<View className="flex-1 py-1">
+				<Text>{label}</Text>
+				{hint && (
+					<Text
+						variant="caption"
+						tone="muted"
+					>
+						{hint}
+					</Text>
+				)}
+			</View>
+		</Touchable>
+	)
+}

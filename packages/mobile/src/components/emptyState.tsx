@@ -1,0 +1,70 @@
+import type { ReactNode } from "react"
+import { View } from "react-native"
+import type { Action } from "@/components/actions"
+import { Button } from "@/components/button"
+import { Icon, type IconName } from "@/components/icon"
+import { Text } from "@/components/text"
+import { UnreachableError } from "@/lib/api"
+import { errorText } from "@/lib/errorText"
+import { t } from "@/lib/i18n"
+import { isWithdrawn } from "@/lib/queries"
+
+export type EmptyStateProps = { icon: IconName; title: string; message?: string; action?: Action }
+
+export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
+	return (
+		<View className="grow items-center justify-center gap-2 px-8 py-12">
+			<Icon
+				name={icon}
+				size={64}
+				tone="muted"
+			/>
+			<Text
+				variant="strong"
+				className="text-center"
+			>
+				{title}
+			</Text>
+			{message && (
+				<Text
+					variant="caption"
+					tone="muted"
+					className="max-w-xs text-center"
+				>
+					{message}
+				</Text>
+			)}
+			{action && (
+				<Button
+					{...action}
+					className="mt-3 min-w-40"
+				/>
+			)}
+		</View>
+	)
+}
+
+export function noResults(): EmptyStateProps {
+	return { icon: "search-outline", title: t("common.noResults"), message: t("common.noResultsHint") }
+}
+
+export function FailedState({ error, onRetry }: { error: unknown; onRetry: () => unknown }): ReactNode {
+	if (isWithdrawn(error)) {
+		return (
+			<EmptyState
+				icon="lock-closed-outline"
+				title={t("common.noAccess")}
+				message={errorText(error)}
+			/>
+		)
+	}
+
+	return (
+		<EmptyState
+			icon={error instanceof UnreachableError ? "cloud-offline-outline" : "alert-circle-outline"}
+			title={t("common.loadFailed")}
+			message={errorText(error)}
+			action={{ label: t("common.retry"), onPress: onRetry }}
+		/>
+	)
+}

@@ -1,0 +1,21 @@
+import Ionicons from "@expo/vector-icons/Ionicons"
+import type { ReactNode } from "react"
+import { type Color, useColor } from "@/lib/theme"
+
+export type IconName = keyof typeof Ionicons.glyphMap
+
+type Props = { name: IconName; size?: number; tone?: Color | "white" }
+
+/** Always decorative: the control or text beside it carries the meaning. */
+export function Icon({ name, size = 22, tone = "ink" }: Props): ReactNode {
+	const color = useColor(tone === "white" ? "ink" : tone)
+
+	return (
+		<Ionicons
+			aria-hidden
+			name={name}
+			size={size}
+			color={tone === "white" ? "white" : color}
+		/>
+	)
+}

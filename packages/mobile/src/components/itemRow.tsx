@@ -1,0 +1,100 @@
+import type { ReactNode } from "react"
+import { View } from "react-native"
+import { IconButton } from "@/components/button"
+import type { Availability } from "@/components/actions"
+import { CheckMark } from "@/components/checkbox"
+import { Icon, type IconName } from "@/components/icon"
+import { LongName } from "@/components/longName"
+import { Text } from "@/components/text"
+import { Touchable } from "@/components/touchable"
+import { t } from "@/lib/i18n"
+import { classes } from "@/lib/theme"
+
+type Props = Availability & {
+	title: string
+	/** A file's name loses its middle when it is too long. */
+	isFileName?: boolean
+	subtitle?: string
+	/** More lines under the subtitle. */
+	children?: ReactNode
+	icon?: IconName
+	leading?: ReactNode
+	/** A badge or an amount, pressed with the row. */
+	trailing?: ReactNode
+	/** A control of its own, beside the row. */
+	control?: ReactNode
+	onPress?: () => unknown
+	onLongPress?: () => unknown
+	onMenu?: () => unknown
+	/** Given only while selecting: the row becomes a checkbox. */
+	selected?: boolean
+}
+
+export function ItemRow(props: Props): ReactNode {
+	const { title, isFileName, subtitle, children, icon, leading, trailing, control, onMenu, selected, ...pressing } = props
+	const selecting = selected !== undefined
+	const layout = classes("flex-1 flex-row items-center gap-4 py-2.5 pl-4", !control && (selecting || !onMenu) && "pr-4")
+
+	const content = (
+		<>
+			{selecting && <CheckMark checked={selected} />}
+			{(leading || icon) && (
+				<View className="w-9.5 items-center">
+					{leading ??
+						(icon && (
+							<Icon
+								name={icon}
+								size={28}
+								tone="muted"
+							/>
+						))}
+				</View>
+			)}
+			<View className="flex-1 gap-0.5">
+				{isFileName ? <LongName name={title} /> : <Text numberOfLines={2}>{title}</Text>}
+				{subtitle ? (
+					<Text
+						variant="caption"
+						tone="muted"
+						numberOfLines={isFileName ? 1 : 2}
+					>
+						{subtitle}
+					</Text>
+				) : null}
+				{children}
+			</View>
+			{trailing}
+		</>
+	)
+
+	return (
+		<View className={classes("min-h-15 flex-row items-center", selected && "bg-selected")}>
+			{pressing.onPress ? (
+				<Touchable
+					{...pressing}
+					role={selecting ? "checkbox" : "button"}
+					aria-checked={selected}
+					className={classes(layout, "self-stretch")}
+				>
+					{content}
+				</Touchable>
+			) : (
+				<View className={layout}>{content}</View>
+			)}
+			{(control || (onMenu && !selecting)) && (
+				<View className="flex-row items-center pr-1">
+					{control}
+					{onMenu && !selecting && (
+						<IconButton
+							icon="ellipsis-horizontal"
+							tone="muted"
+							label={t("common.actionsFor", { name: title })}
+							onPress={onMenu}
+						/>
+					)}
+				</View>
+			)}
+			<View className={classes("absolute right-0 bottom-0 h-px bg-separator opacity-60", leading || icon ? "left-17.5" : "left-4")} />
+		</View>
+	)
+}

@@ -1,0 +1,16 @@
+import type { ReactNode } from "react"
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller"
+
+const ROOM_FOR_ERROR_AND_BUTTON = 96
+
+export function KeyboardScroll({ children }: { children: ReactNode }): ReactNode {
+	return (
+		<KeyboardAwareScrollView
+			bottomOffset={ROOM_FOR_ERROR_AND_BUTTON}
+			keyboardShouldPersistTaps="handled"
+			contentContainerStyle={{ flexGrow: 1 }}
+		>
+			{children}
+		</KeyboardAwareScrollView>
+	)
+}

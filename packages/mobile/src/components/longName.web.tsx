@@ -1,0 +1,24 @@
+import type { ReactNode } from "react"
+
+const KEPT_AT_THE_END = 7
+
+// CSS can only cut the end of a line, so the name's end is a piece of its own that never shrinks.
+export function LongName({ name }: { name: string }): ReactNode {
+	const characters = Array.from(name)
+
+	return (
+		<span
+			className="block truncate text-base text-ink"
+			title={name}
+		>
+			{characters.length > 2 * KEPT_AT_THE_END ? (
+				<span className="flex">
+					<span className="overflow-hidden text-ellipsis whitespace-pre">{characters.slice(0, -KEPT_AT_THE_END).join("")}</span>
+					<span className="whitespace-pre">{characters.slice(-KEPT_AT_THE_END).join("")}</span>
+				</span>
+			) : (
+				name
+			)}
+		</span>
+	)
+}

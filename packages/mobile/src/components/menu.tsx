@@ -1,0 +1,67 @@
+import { compact, sortBy } from "es-toolkit"
+import { View } from "react-native"
+import type { Action, Entries } from "@/components/actions"
+import { Icon } from "@/components/icon"
+import { openOverlay } from "@/components/overlay/overlay.store"
+import { Sheet } from "@/components/overlay/sheet"
+import { Text } from "@/components/text"
+import { Touchable } from "@/components/touchable"
+
+export type MenuEntry = Action & { hint?: string }
+
+/** Destructive entries go last, in red. */
+export function openMenu(title: string, entries: Entries<MenuEntry>): void {
+	const ordered = sortBy(compact(entries), [entry => Number(entry.destructive ?? false)])
+
+	void openOverlay(close => (
+		<Sheet
+			title={title}
+			onClose={close}
+		>
+			<View
+				role="menu"
+				aria-label={title}
+			>
+				{ordered.map(({ label, hint, icon, destructive, checked, onPress, ...availability }, index) => (
+					<Touchable
+						{...availability}
+						key={`${index}-${label}`}
+						role="menuitem"
+						accessibilityState={{ selected: checked }}
+						aria-current={checked}
+						className="flex-row items-center gap-4 px-4 py-3 web:hover:bg-field"
+						onPress={() => {
+							close()
+							// In the same tick as the press: a browser opens its file picker only then.
+							onPress()
+						}}
+					>
+						{icon && (
+							<Icon
+								name={icon}
+								tone={destructive ? "danger" : "ink"}
+							/>
+						)}
+						<View className="flex-1">
+							<Text tone={destructive ? "danger" : "ink"}>{label}</Text>
+							{hint && (
+								<Text
+									variant="caption"
+									tone="muted"
+								>
+									{hint}
+								</Text>
+							)}
+						</View>
+						{checked && (
+							<Icon
+								name="checkmark"
+								tone="action"
+							/>
+						)}
+					</Touchable>
+				))}
+			</View>
+		</Sheet>
+	))
+}

@@ -1,0 +1,90 @@
+import { acceptInvitationBody, type LinkInfo, resetPasswordBody, setupBody } from "@bcs/shared/api/accounts"
+import type { ReactNode } from "react"
+import type { z } from "zod"
+import { showError } from "@/components/dialogs"
+import { FormText } from "@/components/form/fields"
+import { FormError, SubmitButton } from "@/components/form/submit"
+import { useApiForm } from "@/components/form/useApiForm"
+import { closeLink } from "@/features/accounts/link.store"
+import { signIn } from "@/features/accounts/signIn"
+import { signOut } from "@/features/accounts/signOut"
+import { api } from "@/lib/api"
+import { t, useLanguage } from "@/lib/i18n"
+import { setServerAddress } from "@/lib/serverAddress"
+import { useSession } from "@/lib/session.store"
+
+type Typed = z.input<typeof resetPasswordBody> & Partial<z.input<typeof setupBody>>
+
+const PURPOSES: Record<LinkInfo["purpose"], { path: string; schema: z.ZodType<{ password: string }, Typed> }> = {
+	setup: { path: "/auth/setup", schema: setupBody },
+	invitation: { path: "/auth/invitations/accept", schema: acceptInvitationBody },
+	reset: { path: "/auth/password-reset", schema: resetPasswordBody }
+}
+
+type Props = { purpose: LinkInfo["purpose"]; token: string; server: string }
+
+export function LinkForm({ purpose, token, server }: Props): ReactNode {
+	const language = useLanguage(state => state.language)
+	const { path, schema } = PURPOSES[purpose]
+
+	const form = useApiForm({
+		schema,
+		defaultValues: { token, language, organisationName: "", displayName: "", email: "", password: "" },
+		save: async values => {
+			const { data } = await api.post<{ email: string }>(path, values, { baseURL: server })
+
+			if (useSession.getState().session) {
+				signOut()
+			}
+
+			setServerAddress(server)
+
+			// The link is spent, so a failure from here on is mended on the sign-in screen.
+			await signIn(data.email, values.password).catch(showError)
+			closeLink()
+		}
+	})
+
+	return (
+		<>
+			{purpose === "setup" && (
+				<FormText
+					form={form}
+					name="organisationName"
+					label={t("accounts.organisationName")}
+					autoComplete="organization"
+				/>
+			)}
+			{purpose !== "reset" && (
+				<FormText
+					form={form}
+					name="displayName"
+					label={t("accounts.displayName")}
+					autoComplete="name"
+				/>
+			)}
+			{purpose === "setup" && (
+				<FormText
+					form={form}
+					name="email"
+					kind="email"
+					label={t("accounts.email")}
+				/>
+			)}
+			<FormText
+				form={form}
+				name="password"
+				kind="newPassword"
+				label={t(purpose === "reset" ? "accounts.newPassword" : "accounts.password")}
+				hint={t("accounts.passwordHint")}
+				submitsForm
+			/>
+			<FormError form={form} />
+			<SubmitButton
+				form={form}
+				label={t(`accounts.link.${purpose}.submit`)}
+				worksOffline
+			/>
+		</>
+	)
+}

@@ -1,0 +1,27 @@
+import type { ErrorDetails } from "@bcs/shared/errors"
+import type { ReactNode } from "react"
+import { Facts } from "@/components/facts"
+import { GateScreen } from "@/components/gateScreen"
+import { CheckAgain } from "@/features/accounts/components/checkAgain"
+import { formatDateTime } from "@/lib/format"
+import { t } from "@/lib/i18n"
+
+export function DevicePendingScreen({ refusal }: { refusal: ErrorDetails }): ReactNode {
+	const { deviceStatus = "pending", deviceName, requestedAt } = refusal
+
+	return (
+		<GateScreen
+			icon="phone-portrait-outline"
+			title={t("accounts.pending.title")}
+			message={t(`accounts.pending.because.${deviceStatus}`)}
+		>
+			<Facts
+				facts={[
+					{ label: t("accounts.deviceName"), value: deviceName },
+					{ label: t("accounts.pending.requestedAt"), value: requestedAt && formatDateTime(requestedAt) }
+				]}
+			/>
+			<CheckAgain unchanged={t("accounts.pending.unchanged")} />
+		</GateScreen>
+	)
+}

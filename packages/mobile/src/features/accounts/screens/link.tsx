@@ -1,0 +1,81 @@
+import type { LinkInfo } from "@bcs/shared/api/accounts"
+import { useQuery } from "@tanstack/react-query"
+import type { ReactNode } from "react"
+import { Button } from "@/components/button"
+import { Facts } from "@/components/facts"
+import { GateScreen } from "@/components/gateScreen"
+import { LoadingState } from "@/components/spinner"
+import type { OneTimeLink } from "@/features/accounts/addresses"
+import { LinkForm } from "@/features/accounts/components/linkForm"
+import { closeLink } from "@/features/accounts/link.store"
+import { api, isApiError } from "@/lib/api"
+import { errorText } from "@/lib/errorText"
+import { t } from "@/lib/i18n"
+import { asksForServerAddress, serverAddress } from "@/lib/serverAddress"
+
+export function LinkScreen({ link }: { link: OneTimeLink }): ReactNode {
+	const { token } = link
+	const server = (asksForServerAddress() && link.server) || serverAddress()
+	const {
+		data: info,
+		error,
+		refetch
+	} = useQuery({
+		queryKey: ["link", server, token],
+		queryFn: async () => (await api.post<LinkInfo>("/auth/links/inspect", { token }, { baseURL: server })).data,
+		staleTime: "static",
+		gcTime: 0,
+		meta: { inMemoryOnly: true }
+	})
+
+	if (info) {
+		return (
+			<GateScreen
+				title={t(`accounts.link.${info.purpose}.title`)}
+				message={t(`accounts.link.${info.purpose}.message`)}
+			>
+				<Facts
+					facts={[
+						{ label: t("accounts.organisationName"), value: info.organisationName },
+						{ label: t("accounts.email"), value: info.email },
+						asksForServerAddress() && { label: t("accounts.server"), value: server }
+					]}
+				/>
+				<LinkForm
+					purpose={info.purpose}
+					token={token}
+					server={server}
+				/>
+				<Button
+					variant="plain"
+					label={t("common.cancel")}
+					onPress={closeLink}
+				/>
+			</GateScreen>
+		)
+	}
+
+	if (!error) {
+		return <LoadingState />
+	}
+
+	return (
+		<GateScreen
+			icon="link-outline"
+			title={t("accounts.link.unusable")}
+			message={errorText(error)}
+		>
+			{!isApiError(error, "link_expired") && (
+				<Button
+					variant="secondary"
+					label={t("common.retry")}
+					onPress={refetch}
+				/>
+			)}
+			<Button
+				label={t("accounts.backToSignIn")}
+				onPress={closeLink}
+			/>
+		</GateScreen>
+	)
+}

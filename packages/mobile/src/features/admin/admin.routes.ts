@@ -1,0 +1,5 @@
+import type { Routes } from "@/lib/navigation"
+
+export type AdminParams = Record<never, never>
+
+export const adminRoutes: Routes<AdminParams> = {}

@@ -1,0 +1,5 @@
+import type { Routes } from "@/lib/navigation"
+
+export type FilesParams = Record<never, never>
+
+export const filesRoutes: Routes<FilesParams> = {}

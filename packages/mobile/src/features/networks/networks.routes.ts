@@ -1,0 +1,5 @@
+import type { Routes } from "@/lib/navigation"
+
+export type NetworksParams = Record<never, never>
+
+export const networksRoutes: Routes<NetworksParams> = {}

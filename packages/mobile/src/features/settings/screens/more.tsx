@@ -1,0 +1,66 @@
+import type { ReactNode } from "react"
+import { View } from "react-native"
+import { Badge } from "@/components/badge"
+import { RowGroup } from "@/components/rowGroup"
+import { ScrollScreen } from "@/components/scrollScreen"
+import { Text } from "@/components/text"
+import { adminMoreRows } from "@/features/admin/admin.menus"
+import { networksMoreRows } from "@/features/networks/networks.menus"
+import { transfersMoreRows } from "@/features/transfers/transfers.menus"
+import { trashMoreRows } from "@/features/trash/trash.menus"
+import { vouchersMoreRows } from "@/features/vouchers/vouchers.menus"
+import { t } from "@/lib/i18n"
+import { useMe } from "@/lib/me"
+
+export function MoreScreen(): ReactNode {
+	const me = useMe()
+	const { displayName, email, role } = me.user
+
+	return (
+		<ScrollScreen>
+			<View className="flex-row items-center gap-4 rounded-3xl bg-card p-4">
+				<View
+					aria-hidden
+					className="size-12 items-center justify-center rounded-full bg-action-fill"
+				>
+					<Text
+						variant="heading"
+						tone="white"
+					>
+						{Array.from(displayName)[0]}
+					</Text>
+				</View>
+				<View className="flex-1">
+					<Text
+						variant="heading"
+						numberOfLines={2}
+					>
+						{displayName}
+					</Text>
+					<Text
+						variant="small"
+						tone="muted"
+						numberOfLines={1}
+					>
+						{me.organisation.name}
+					</Text>
+					<Text
+						variant="small"
+						tone="muted"
+						numberOfLines={1}
+					>
+						{email}
+					</Text>
+				</View>
+				{role === "admin" && <Badge label={t("settings.administrator")} />}
+			</View>
+			<RowGroup rows={[...transfersMoreRows(me), ...trashMoreRows(me), ...vouchersMoreRows(me)]} />
+			{role === "admin" && (
+				<RowGroup
+					title={t("settings.adminSection")}
+					rows={[...adminMoreRows(me), ...networksMoreRows(me)]}
+				/>
+			)}
+		</ScrollScreen>
+	)
+}

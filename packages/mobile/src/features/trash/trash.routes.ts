@@ -1,0 +1,5 @@
+import type { Routes } from "@/lib/navigation"
+
+export type TrashParams = Record<never, never>
+
+export const trashRoutes: Routes<TrashParams> = {}

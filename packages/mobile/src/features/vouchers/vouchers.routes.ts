@@ -1,0 +1,5 @@
+import type { Routes } from "@/lib/navigation"
+
+export type VouchersParams = Record<never, never>
+
+export const vouchersRoutes: Routes<VouchersParams> = {}

@@ -1,0 +1,91 @@
+import type { Page } from "@bcs/shared/api/common"
+import { NavigationContext } from "@react-navigation/native"
+import { useInfiniteQuery, useQuery, type UseQueryOptions, type UseQueryResult } from "@tanstack/react-query"
+import { use, useSyncExternalStore } from "react"
+import { api, isApiError } from "@/lib/api"
+
+export type QueryParams = Record<string, string | number | boolean | undefined>
+
+export type PagedItems<Item, Extra = object> = {
+	/** Undefined until the first page has come. */
+	items: Item[] | undefined
+	/** For whatever a list's reply holds beside its items, such as a total. */
+	firstPage: (Page<Item> & Extra) | undefined
+	error: Error | null
+	hasMore: boolean
+	loadMore: () => void
+	refetch: () => Promise<unknown>
+}
+
+type ListOptions<Item> = {
+	enabled?: boolean
+	/** Milliseconds until the list is read again, or false. */
+	pollEvery?: (items: Item[]) => number | false
+}
+
+/** Screens stay mounted under the one in front. Only that one reads from the server. */
+function useInFront(): boolean {
+	const navigation = use(NavigationContext)
+
+	return useSyncExternalStore(
+		changed => {
+			const stops = [navigation?.addListener("focus", changed), navigation?.addListener("blur", changed)]
+
+			return () => stops.forEach(stop => stop?.())
+		},
+		() => navigation?.isFocused() ?? true
+	)
+}
+
+/** What was cached must not outlast the member's access to it. */
+export function isWithdrawn(error: unknown): boolean {
+	return isApiError(error, "not_found") || isApiError(error, "forbidden")
+}
+
+/** Reads one resource. Its key is `[path, params]`. */
+export function useApiQuery<Reply>(
+	path: string,
+	params: QueryParams = {},
+	options: Omit<UseQueryOptions<Reply>, "queryKey" | "queryFn"> = {}
+): UseQueryResult<Reply> {
+	return useQuery({
+		queryKey: [path, params],
+		queryFn: async ({ signal }) => (await api.get<Reply>(path, { params, signal })).data,
+		subscribed: useInFront(),
+		...options
+	})
+}
+
+/** Reads a list of `{items, nextCursor}` a page at a time. */
+export function usePagedItems<Item, Extra = object>(
+	path: string,
+	params: QueryParams = {},
+	{ enabled = true, pollEvery }: ListOptions<Item> = {}
+): PagedItems<Item, Extra> {
+	const { data, error, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+		queryKey: [path, params, "pages"],
+		queryFn: async ({ pageParam, signal }) =>
+			(await api.get<Page<Item> & Extra>(path, { params: { ...params, cursor: pageParam ?? undefined }, signal })).data,
+		initialPageParam: null as string | null,
+		getNextPageParam: page => page.nextCursor,
+		refetchInterval: ({ state }) => pollEvery?.(state.data?.pages.flatMap(page => page.items) ?? []) ?? false,
+		subscribed: useInFront(),
+		enabled
+	})
+	const pages = isWithdrawn(error) ? undefined : data?.pages
+
+	async function loadMore(): Promise<void> {
+		if (!hasNextPage) {
+			return
+		}
+
+		// Asked for during a refresh, the first call only waits for that to end.
+		const result = await fetchNextPage({ cancelRefetch: false })
+
+		if (result.isSuccess && result.hasNextPage && result.data.pages.length === pages?.length) {
+			await fetchNextPage({ cancelRefetch: false })
+		}
+	}
+
+	return { items: pages?.flatMap(page => page.items), firstPage: pages?.[0], error, hasMore: hasNextPage, loadMore, refetch }
+}

@@ -1,0 +1,27 @@
+import { errors, problems } from "@bcs/shared/errors"
+import { mapValues } from "es-toolkit"
+import { accounts } from "@/locales/en/accounts"
+import { admin } from "@/locales/en/admin"
+import { cards } from "@/locales/en/cards"
+import { common } from "@/locales/en/common"
+import { files } from "@/locales/en/files"
+import { networks } from "@/locales/en/networks"
+import { settings } from "@/locales/en/settings"
+import { transfers } from "@/locales/en/transfers"
+import { trash } from "@/locales/en/trash"
+import { vouchers } from "@/locales/en/vouchers"
+
+export const en = {
+	accounts,
+	admin,
+	cards,
+	common,
+	files,
+	networks,
+	settings,
+	transfers,
+	trash,
+	vouchers,
+	errors: mapValues(errors, ([, sentence]): string => sentence),
+	problems
+}

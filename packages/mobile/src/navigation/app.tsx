@@ -1,0 +1,79 @@
+import { QueryClientProvider, useQuery } from "@tanstack/react-query"
+import { StatusBar } from "expo-status-bar"
+import { type ReactNode, useEffect } from "react"
+import { View } from "react-native"
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context"
+import { useOverlays } from "@/components/overlay/overlay.store"
+import { OverlayHost } from "@/components/overlay/overlayHost"
+import { PlatformRoot } from "@/components/platformRoot"
+import { useLink, watchLinks } from "@/features/accounts/link.store"
+import { DevicePendingScreen } from "@/features/accounts/screens/devicePending"
+import { LinkScreen } from "@/features/accounts/screens/link"
+import { SignInScreen } from "@/features/accounts/screens/signIn"
+import { BlockedScreen } from "@/features/networks/screens/blocked"
+import { TransfersHost } from "@/features/transfers/components/transfersHost"
+import { useLanguage } from "@/lib/i18n"
+import { MeContext, meQuery } from "@/lib/me"
+import { queryClient } from "@/lib/queryClient"
+import { useSession } from "@/lib/session.store"
+import { SignedIn } from "@/navigation/signedIn"
+
+/** Decides what may be seen. The navigator exists only once the three checks have passed. */
+function Gate(): ReactNode {
+	const { session, hold } = useSession()
+	const link = useLink(state => state.link)
+	const language = useLanguage(state => state.language)
+
+	if (link) {
+		return (
+			<LinkScreen
+				key={link.token}
+				link={link}
+			/>
+		)
+	}
+
+	if (hold) {
+		return hold.code === "ip_blocked" ? <BlockedScreen refusal={hold.details} /> : <DevicePendingScreen refusal={hold.details} />
+	}
+
+	return session ? <SignedIn key={session.token} /> : <SignInScreen key={language} />
+}
+
+function Overlays(): ReactNode {
+	const { data: me } = useQuery({ ...meQuery, enabled: false })
+
+	return (
+		<MeContext value={me ?? null}>
+			<OverlayHost />
+		</MeContext>
+	)
+}
+
+export function App(): ReactNode {
+	const covered = useOverlays(state => state.overlays.length > 0)
+	const token = useSession(state => state.session?.token)
+	const held = useSession(state => state.hold !== null)
+
+	useEffect(() => watchLinks(), [])
+
+	return (
+		<SafeAreaProvider initialMetrics={initialWindowMetrics}>
+			<PlatformRoot>
+				<QueryClientProvider client={queryClient}>
+					<View
+						aria-hidden={covered}
+						collapsable={false}
+						className="flex-1 bg-page"
+					>
+						<Gate />
+					</View>
+					{/* Mounted anew with each session, as wiping the cache leaves its observers on the old entries. */}
+					<Overlays key={`${token}-${held}`} />
+					<TransfersHost />
+					<StatusBar style="auto" />
+				</QueryClientProvider>
+			</PlatformRoot>
+		</SafeAreaProvider>
+	)
+}

@@ -1,0 +1,56 @@
+import type { ComponentType } from "react"
+import type { IconName } from "@/components/icon"
+import { type AdminParams, adminRoutes } from "@/features/admin/admin.routes"
+import { type CardsParams, cardsRoutes } from "@/features/cards/cards.routes"
+import { CardsScreen } from "@/features/cards/screens/cards"
+import { type FilesParams, filesRoutes } from "@/features/files/files.routes"
+import { FolderScreen } from "@/features/files/screens/folder"
+import { type NetworksParams, networksRoutes } from "@/features/networks/networks.routes"
+import { MoreScreen } from "@/features/settings/screens/more"
+import { type SettingsParams, settingsRoutes } from "@/features/settings/settings.routes"
+import { type TransfersParams, transfersRoutes } from "@/features/transfers/transfers.routes"
+import { type TrashParams, trashRoutes } from "@/features/trash/trash.routes"
+import { VouchersScreen } from "@/features/vouchers/screens/vouchers"
+import { type VouchersParams, vouchersRoutes } from "@/features/vouchers/vouchers.routes"
+import type { TextKey } from "@/lib/i18n"
+
+type AllParams = AdminParams & CardsParams & FilesParams & NetworksParams & SettingsParams & TransfersParams & TrashParams & VouchersParams
+
+declare global {
+	// eslint-disable-next-line @typescript-eslint/no-namespace
+	namespace ReactNavigation {
+		// eslint-disable-next-line @typescript-eslint/consistent-type-definitions, @typescript-eslint/no-empty-object-type
+		interface RootParamList extends AllParams {}
+	}
+}
+
+export type Route = { screen: ComponentType<never>; path: string; title: TextKey }
+export type Tab = { icon: IconName; activeIcon: IconName; home: Route; inner?: Record<string, Route> }
+
+/** These open above the tabs. */
+export const routes: Record<string, Route> = {
+	...adminRoutes,
+	...cardsRoutes,
+	...filesRoutes,
+	...networksRoutes,
+	...settingsRoutes,
+	...transfersRoutes,
+	...trashRoutes,
+	...vouchersRoutes
+}
+
+export const tabs: Record<string, Tab> = {
+	Files: {
+		icon: "folder-outline",
+		activeIcon: "folder",
+		home: { screen: FolderScreen, path: "", title: "files.title" },
+		inner: { Folder: { screen: FolderScreen, path: "folder/:folderId", title: "files.title" } }
+	},
+	Vouchers: {
+		icon: "receipt-outline",
+		activeIcon: "receipt",
+		home: { screen: VouchersScreen, path: "vouchers", title: "vouchers.title" }
+	},
+	Cards: { icon: "id-card-outline", activeIcon: "id-card", home: { screen: CardsScreen, path: "cards", title: "cards.title" } },
+	More: { icon: "menu-outline", activeIcon: "menu", home: { screen: MoreScreen, path: "more", title: "settings.more" } }
+}

@@ -1,0 +1,95 @@
+import { DarkTheme, DefaultTheme, NavigationContainer, type NavigationState, type Theme } from "@react-navigation/native"
+import { useQuery } from "@tanstack/react-query"
+import { type ReactNode, useState } from "react"
+import { useColorScheme } from "react-native"
+import { Button } from "@/components/button"
+import { GateScreen } from "@/components/gateScreen"
+import { LoadingState } from "@/components/spinner"
+import { signOut } from "@/features/accounts/signOut"
+import { errorText } from "@/lib/errorText"
+import { t, useLanguage } from "@/lib/i18n"
+import { MeContext, meQuery } from "@/lib/me"
+import { navigationRef } from "@/lib/navigation"
+import { useColor } from "@/lib/theme"
+import { linking } from "@/navigation/linking"
+import { routes } from "@/navigation/routes"
+import { Stack } from "@/navigation/stack"
+import { Tabs } from "@/navigation/tabs"
+
+const CHECK_EVERY = 60_000
+
+function useNavigationTheme(): Theme {
+	const base = useColorScheme() === "dark" ? DarkTheme : DefaultTheme
+	const page = useColor("page")
+	const ink = useColor("ink")
+
+	return {
+		...base,
+		colors: {
+			primary: ink,
+			text: ink,
+			background: page,
+			card: page,
+			border: useColor("separator"),
+			notification: useColor("danger-fill")
+		}
+	}
+}
+
+function Screens(): ReactNode {
+	const language = useLanguage(state => state.language)
+	const theme = useNavigationTheme()
+	// Kept so that a change of language, which mounts the screens anew, leaves the member where they were.
+	const [place, setPlace] = useState<NavigationState>()
+
+	return (
+		<NavigationContainer
+			key={language}
+			ref={navigationRef}
+			initialState={place}
+			onStateChange={setPlace}
+			theme={theme}
+			linking={linking}
+			documentTitle={{ formatter: options => [options?.title, t("common.appName")].filter(Boolean).join(" – ") }}
+		>
+			<Stack
+				tabs={Tabs}
+				routes={routes}
+			/>
+		</NavigationContainer>
+	)
+}
+
+export function SignedIn(): ReactNode {
+	const { data: me, error, refetch } = useQuery({ ...meQuery, refetchInterval: CHECK_EVERY })
+
+	if (me) {
+		return (
+			<MeContext value={me}>
+				<Screens />
+			</MeContext>
+		)
+	}
+
+	if (!error) {
+		return <LoadingState />
+	}
+
+	return (
+		<GateScreen
+			icon="cloud-offline-outline"
+			title={t("common.loadFailed")}
+			message={errorText(error)}
+		>
+			<Button
+				label={t("common.retry")}
+				onPress={refetch}
+			/>
+			<Button
+				variant="plain"
+				label={t("accounts.signOut")}
+				onPress={signOut}
+			/>
+		</GateScreen>
+	)
+}

@@ -1,0 +1,67 @@
+import { createNativeStackNavigator, type NativeStackNavigationOptions } from "@react-navigation/native-stack"
+import type { ComponentType, ReactElement, ReactNode } from "react"
+import { Platform, View } from "react-native"
+import { IconButton } from "@/components/button"
+import { OfflineStrip } from "@/components/offlineStrip"
+import { t } from "@/lib/i18n"
+import { goBack } from "@/lib/navigation"
+import { useColor } from "@/lib/theme"
+import type { Route } from "@/navigation/routes"
+
+const Native = createNativeStackNavigator()
+
+function underStrip({ children }: { children: ReactElement }): ReactElement {
+	return (
+		<View className="flex-1">
+			<OfflineStrip />
+			{children}
+		</View>
+	)
+}
+
+// The browser's stock back button is under 44 wide, and labelled in English.
+function backButton({ canGoBack }: { canGoBack?: boolean }): ReactNode {
+	return (
+		canGoBack && (
+			<IconButton
+				icon="chevron-back"
+				label={t("common.back")}
+				onPress={goBack}
+			/>
+		)
+	)
+}
+
+/** `tabs` is the first screen of the outermost stack, and brings its own headers. */
+export function Stack({ routes, tabs }: { routes: Record<string, Route>; tabs?: ComponentType }): ReactNode {
+	const options: NativeStackNavigationOptions = {
+		headerShadowVisible: false,
+		headerTintColor: useColor("ink"),
+		headerBackButtonDisplayMode: "minimal",
+		headerBackTitle: t("common.back"),
+		headerBackButtonMenuEnabled: false,
+		headerTitleStyle: { fontSize: 18, fontWeight: "600" },
+		...(Platform.OS === "web" && { headerLeft: backButton })
+	}
+
+	return (
+		<Native.Navigator screenOptions={options}>
+			{tabs && (
+				<Native.Screen
+					name="Tabs"
+					component={tabs}
+					options={{ headerShown: false }}
+				/>
+			)}
+			{Object.entries(routes).map(([name, { screen, title }]) => (
+				<Native.Screen
+					key={name}
+					name={name}
+					component={screen as ComponentType}
+					layout={underStrip}
+					options={{ title: t(title) }}
+				/>
+			))}
+		</Native.Navigator>
+	)
+}

@@ -1,0 +1,62 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
+import type { ReactNode } from "react"
+import { Platform, View } from "react-native"
+import { Icon } from "@/components/icon"
+import { TransfersPill } from "@/features/transfers/components/transfersPill"
+import { t } from "@/lib/i18n"
+import { useMe } from "@/lib/me"
+import { useColor, useWideLayout } from "@/lib/theme"
+import { tabs } from "@/navigation/routes"
+import { Stack } from "@/navigation/stack"
+
+const Bottom = createBottomTabNavigator()
+
+export function Tabs(): ReactNode {
+	const { pendingDevices } = useMe()
+	const wide = useWideLayout()
+
+	return (
+		<Bottom.Navigator
+			screenOptions={{
+				headerShown: false,
+				tabBarActiveTintColor: useColor("ink"),
+				tabBarInactiveTintColor: useColor("muted"),
+				tabBarPosition: wide ? "left" : "bottom",
+				tabBarVariant: wide ? "material" : "uikit",
+				tabBarLabelPosition: "below-icon",
+				tabBarLabelStyle: { fontSize: 11 },
+				tabBarStyle: Platform.OS === "web" && !wide ? { height: 56 } : undefined
+			}}
+		>
+			{Object.entries(tabs).map(([name, { icon, activeIcon, home, inner }]) => (
+				<Bottom.Screen
+					key={name}
+					name={`${name}Tab`}
+					options={{
+						title: t(home.title),
+						tabBarBadge: (name === "More" && pendingDevices) || undefined,
+						tabBarIcon: ({ focused }) => (
+							<Icon
+								name={focused ? activeIcon : icon}
+								size={24}
+								tone={focused ? "ink" : "muted"}
+							/>
+						)
+					}}
+				>
+					{() => (
+						<View className="flex-1">
+							<Stack routes={{ [name]: home, ...inner }} />
+							<View
+								pointerEvents="box-none"
+								className="absolute inset-x-4 bottom-2 items-center"
+							>
+								<TransfersPill />
+							</View>
+						</View>
+					)}
+				</Bottom.Screen>
+			))}
+		</Bottom.Navigator>
+	)
+}
