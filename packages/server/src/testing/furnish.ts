@@ -26,6 +26,7 @@ export async function furnish({ admin, member }: Awaited<ReturnType<typeof start
 		grants: member.id,
 		members: member.id,
 		devices: member.deviceId,
+		"ip-rules": (await admin.post("/ip-rules", { cidr: "192.0.2.0/24", label: "Theirs" })).id,
 		groups: (await admin.post("/groups", { name: "Theirs" })).id,
 		shares: (await admin.post("/shares", { fileId: file.id, userId: member.id })).id
 	}

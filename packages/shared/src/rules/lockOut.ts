@@ -8,9 +8,9 @@ export type LockOutReason = (typeof LOCK_OUT_REASONS)[number]
 export type Entrant = { id: string; principalIds: string[]; addresses: string[] }
 
 /** Everything that decides whether an organisation can be reached. */
-export type Access = {
+export type Access<Rule = RuleTerms> = {
 	enforced: boolean
-	rules: RuleTerms[]
+	rules: Rule[]
 	/** The active administrators who have an approved device. */
 	admins: Entrant[]
 	/** Whoever makes the change, and where they are now. */

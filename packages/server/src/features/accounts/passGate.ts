@@ -4,7 +4,8 @@ import { differenceInSeconds, subHours } from "date-fns"
 import type { FastifyRequest } from "fastify"
 import type { AuditTarget } from "@/features/audit/recordAudit"
 import { recordRefusal } from "@/features/audit/recordRefusal"
-import { networkAllows } from "@/features/networks/networkAllows"
+import { checkNetwork, ipBlocked, noteAdmission } from "@/features/networks/admission"
+import { noteAddress } from "@/features/networks/memberAddresses"
 import { principalIds } from "@/features/rights/viewerOf"
 import type { RequestContext } from "@/platform/context"
 import { prepared } from "@/platform/database/prepared"
@@ -18,7 +19,10 @@ export function requestTarget({ method, url }: Attempt): AuditTarget {
 	return { type: "request", id: `${method} ${url.replace(/\?.*/s, "").slice(0, 200)}` }
 }
 
-async function noteActivity({ db, caller, now }: RequestContext): Promise<void> {
+async function noteActivity(context: RequestContext): Promise<void> {
+	const { db, caller, now } = context
+
+	await noteAddress(context)
 	await db.updateTable("sessions").set({ lastUsedAt: now(), lastIp: caller.ip }).where("tokenHash", "=", caller.tokenHash).execute()
 	await db.updateTable("devices").set({ lastIp: caller.ip }).where("id", "=", caller.deviceId).execute()
 }
@@ -35,7 +39,7 @@ export async function passGate(services: Services, tokenHash: Buffer, ip: string
 		.select(["sessions.orgId", "sessions.deviceId", "sessions.ended", "sessions.lastUsedAt", "sessions.lastIp"])
 		.select(["devices.userId", "devices.status as deviceStatus", "devices.name as deviceName", "devices.requestedAt"])
 		.select(["users.role", "users.status as userStatus", "organisations.rootFolderId"])
-		.select([principalIds.as("principalIds"), networkAllows(ip, now).as("networkAllowed")])
+		.select(["organisations.ipEnforced", "organisations.rulesRevision", principalIds.as("principalIds")])
 		.where("sessions.tokenHash", "=", tokenHash)
 		.where("sessions.lastUsedAt", ">", subHours(now, SESSION_IDLE_HOURS).toISOString())
 		.modifyEnd(prepared)
@@ -46,11 +50,18 @@ export async function passGate(services: Services, tokenHash: Buffer, ip: string
 		...services,
 		caller: { orgId, userId, deviceId, role, rootFolderId, principalIds: session.principalIds, ip, tokenHash }
 	}
-	const refusal = refusalFor(session)
+	const network = await checkNetwork(services, session, ip)
+	const refusal = refusalFor({ userStatus: session.userStatus, deviceStatus, networkAllowed: network.allowed })
 
 	// An ended session gives its reason for as long as the reason holds.
 	if (session.ended && (refusal === null || refusal === "ip_blocked")) {
 		throw new ApiError("unauthenticated")
+	}
+
+	if (refusal === "ip_blocked") {
+		await recordRefusal(context, "refused", refusal, requestTarget(attempt), "device")
+
+		throw await ipBlocked(services, ip, context.caller)
 	}
 
 	if (refusal) {
@@ -58,11 +69,15 @@ export async function passGate(services: Services, tokenHash: Buffer, ip: string
 
 		const aboutDevice = refusal === "device_not_approved" && deviceStatus !== "approved"
 
-		throw new ApiError(refusal, aboutDevice ? { deviceStatus, deviceName, requestedAt } : refusal === "ip_blocked" ? { ip } : {})
+		throw new ApiError(refusal, aboutDevice ? { deviceStatus, deviceName, requestedAt } : {})
 	}
 
 	if (session.lastIp !== ip || differenceInSeconds(now, session.lastUsedAt) >= 60) {
 		await noteActivity(context)
+	}
+
+	if (network.rule) {
+		await noteAdmission(services, network.rule)
 	}
 
 	return context

@@ -1,9 +1,12 @@
 import type { SignedIn, SignInBody } from "@bcs/shared/api/accounts"
+import type { Proof } from "@bcs/shared/api/networks"
 import { ApiError } from "@bcs/shared/errors"
 import { recordAudit } from "@/features/audit/recordAudit"
 import { recordRefusal } from "@/features/audit/recordRefusal"
+import { approvedDeviceOf } from "@/features/devices/approvedDeviceOf"
 import { registerDevice } from "@/features/devices/registerDevice"
-import { networkAllows } from "@/features/networks/networkAllows"
+import { checkNetwork, ipBlocked } from "@/features/networks/admission"
+import { principalIds } from "@/features/rights/viewerOf"
 import { inTransaction } from "@/platform/context"
 import { hashSecret, newToken } from "@/platform/secrets"
 import type { Services } from "@/platform/services"
@@ -20,22 +23,30 @@ export async function signIn(services: Services, body: SignInBody, ip: string | 
 		.selectFrom("users")
 		.innerJoin("organisations", "organisations.id", "users.orgId")
 		.select(["users.id", "users.orgId", "users.status", "users.role", "users.passwordHash"])
-		.select(networkAllows(ip, services.now()).as("networkAllowed"))
+		.select(["organisations.ipEnforced", "organisations.rulesRevision", principalIds.as("principalIds")])
 		.where("users.email", "=", body.email)
 		.where("users.passwordHash", "is not", null)
 		.executeTakeFirst()
 
-	async function auditRefusal(code: string): Promise<void> {
-		if (account) {
-			const caller = { orgId: account.orgId, userId: account.id, deviceId: null, ip }
+	const isOutside = account !== undefined && !(await checkNetwork(services, account, ip)).allowed
 
-			await recordRefusal({ ...services, caller }, "sign_in_refused", code, { type: "user", id: account.id })
+	async function auditRefusal(code: string, proof?: Proof, deviceId: string | null = null): Promise<void> {
+		if (account) {
+			const caller = { orgId: account.orgId, userId: account.id, deviceId, ip }
+
+			await recordRefusal(
+				{ ...services, caller },
+				"sign_in_refused",
+				code,
+				{ type: "user", id: account.id },
+				isOutside ? proof : undefined
+			)
 		}
 	}
 
 	const user = await throttled(services, body.email, ip, async () => {
 		if (!(await passwordMatches(account?.passwordHash, body.password)) || !account) {
-			await auditRefusal("wrong_password")
+			await auditRefusal("wrong_password", "none")
 
 			throw wrongCredentials()
 		}
@@ -43,12 +54,18 @@ export async function signIn(services: Services, body: SignInBody, ip: string | 
 		return account
 	})
 
-	if (user.status !== "active" || !user.networkAllowed) {
-		const refusal = user.status !== "active" ? new ApiError("user_disabled") : new ApiError("ip_blocked", { ip })
+	if (user.status !== "active") {
+		await auditRefusal("user_disabled")
 
-		await auditRefusal(refusal.code)
+		throw new ApiError("user_disabled")
+	}
 
-		throw refusal
+	if (isOutside) {
+		const deviceId = await approvedDeviceOf(services.db, user.id, body.installId)
+
+		await auditRefusal("ip_blocked", deviceId ? "device" : "password", deviceId)
+
+		throw await ipBlocked(services, ip, deviceId ? { orgId: user.orgId, userId: user.id } : undefined)
 	}
 
 	return inTransaction(services, async transaction => {

@@ -1,5 +1,5 @@
 import { ApiError } from "@bcs/shared/errors"
-import ipaddr from "ipaddr.js"
+import { networkAround } from "@bcs/shared/rules/addresses"
 import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible"
 import { hashSecret } from "@/platform/secrets"
 import type { Services } from "@/platform/services"
@@ -7,11 +7,6 @@ import type { Services } from "@/platform/services"
 const WINDOW_SECONDS = 15 * 60
 const FAILURES_PER_SUBJECT = 10
 const FAILURES_PER_ADDRESS = 200
-
-/** One IPv6 customer holds a whole /64. */
-function networkOf(ip: string | null): string {
-	return ip?.includes(":") ? ipaddr.IPv6.networkAddressFromCIDR(`${ip}/64`).toString() : String(ip)
-}
 
 function limiter({ pool }: Services, keyPrefix: string, points: number): RateLimiterPostgres {
 	return new RateLimiterPostgres({
@@ -36,7 +31,8 @@ export async function throttled<Result>(
 	ip: string | null,
 	attempt: () => Promise<Result>
 ): Promise<Result> {
-	const network = networkOf(ip)
+	// One IPv6 customer holds a whole /64.
+	const network = networkAround(String(ip))
 	const key = hashSecret(`${network} ${subject}`).toString("hex")
 	const byAddress = limiter(services, "address", FAILURES_PER_ADDRESS)
 	const bySubject = limiter(services, "subject", FAILURES_PER_SUBJECT)

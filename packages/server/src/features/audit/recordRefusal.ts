@@ -1,11 +1,61 @@
-import type { Context } from "@/platform/context"
-import { recordAudit, type AuditTarget } from "./recordAudit"
+import { setTimeout } from "node:timers/promises"
+import type pg from "pg"
+import { inTransaction } from "@/platform/context"
+import { queryBuilderOn } from "@/platform/database/connect"
+import type { AuditTarget } from "./recordAudit"
+import { writeRefusals, type Refusal } from "./writeRefusals"
 
+// Past the budget an answer is held back, which slows a flood to about 250 requests a second.
+const PAUSE_PER_REFUSAL_MS = 4
+const MAX_PAUSE_MS = 1000
+
+type Batch = { refusals: Refusal[]; written: Promise<void>; hasStarted: boolean }
+
+const batchesByServer = new WeakMap<pg.Pool, Map<string, Batch>>()
+
+function openBatch({ context }: Refusal, earlier: Batch | undefined): Batch {
+	async function write(): Promise<void> {
+		// The earlier batch's own callers hear of its failure.
+		await earlier?.written.catch(() => undefined)
+
+		batch.hasStarted = true
+
+		// A refusal is recorded even when the transaction that met it is undone.
+		const overBudget = await inTransaction({ ...context, db: queryBuilderOn(context.pool) }, change =>
+			writeRefusals(change, batch.refusals)
+		)
+
+		if (overBudget > 0) {
+			await setTimeout(Math.min(overBudget * PAUSE_PER_REFUSAL_MS, MAX_PAUSE_MS))
+		}
+	}
+
+	const batch: Batch = { refusals: [], hasStarted: false, written: write() }
+
+	return batch
+}
+
+/**
+ * Audits a refusal before it is answered. One member's refusals with one code are written together, a batch at a time,
+ * so a flood holds one database connection however many requests it has open.
+ * `proof` is given when the caller was outside every network rule.
+ */
 export async function recordRefusal(
-	context: Context,
-	action: "refused" | "sign_in_refused",
+	context: Refusal["context"],
+	action: Refusal["action"],
 	code: string,
-	target: AuditTarget
+	target: AuditTarget,
+	proof?: Refusal["proof"]
 ): Promise<void> {
-	await recordAudit(context, action, target, { code })
+	const refusal = { context, action, code, target, proof }
+	const key = `${context.caller.userId} ${code}`
+	const batches = batchesByServer.get(context.pool) ?? new Map<string, Batch>()
+	const latest = batches.get(key)
+	const batch = latest && !latest.hasStarted ? latest : openBatch(refusal, latest)
+
+	batch.refusals.push(refusal)
+	batches.set(key, batch)
+	batchesByServer.set(context.pool, batches)
+
+	await batch.written.finally(() => batches.get(key) === batch && batches.delete(key))
 }

@@ -1,26 +1,52 @@
 import type { IncomingMessage } from "node:http"
-import { isIP } from "node:net"
-import ipaddr from "ipaddr.js"
+import type { ProxyTrouble } from "@bcs/shared/api/networks"
+import { contains, firstAddress, readAddress, readRange, type Range } from "@bcs/shared/rules/addresses"
 
-/** Makes the function that tells a request's address, or null where it cannot be read. */
+const FORWARDING_HEADERS = ["x-forwarded-for", "forwarded", "x-real-ip", "cf-connecting-ip", "true-client-ip"]
+
+/** Some proxies write the caller's port too. A link-local peer comes with its interface. */
+function readHop(hop: string): Range | null {
+	return readAddress(
+		hop
+			.trim()
+			.replace(/^([\d.]+):\d{1,5}$/, "$1")
+			.replace(/^\[(.+)\](?::\d{1,5})?$/, "$1")
+			.replace(/^(fe80:[^%]*)%[\w.-]+$/i, "$1")
+	)
+}
+
+function trusting(trustedProxies: string[]): (address: Range) => boolean {
+	const ranges = trustedProxies.flatMap(entry => readRange(entry) ?? readAddress(entry) ?? [])
+
+	return address => ranges.some(range => contains(range, address))
+}
+
+/**
+ * Makes the function that tells a request's address, or null where it cannot be read.
+ * Each proxy appends its own peer, so only what a trusted one appended can be believed: the chain is read from the right.
+ */
 export function addressReader(trustedProxies: string[]): (request: IncomingMessage) => string | null {
-	const ranges = trustedProxies.map(range => ipaddr.parseCIDR(range.includes("/") ? range : `${range}/${isIP(range) === 4 ? 32 : 128}`))
+	const isTrusted = trusting(trustedProxies)
 
 	return request => {
-		const hops = [...(request.headers["x-forwarded-for"]?.toString().split(",") ?? []), request.socket.remoteAddress ?? ""]
+		const hops = request.headers["x-forwarded-for"]?.toString().split(",") ?? []
+		let address = readHop(request.socket.remoteAddress ?? "")
 
-		for (let hop = hops.pop(); hop !== undefined; hop = hops.pop()) {
-			if (!isIP(hop.trim())) {
-				return null
-			}
-
-			const address = ipaddr.process(hop.trim())
-
-			if (hops.length === 0 || !ranges.some(range => range[0].kind() === address.kind() && address.match(range))) {
-				return address.toString()
-			}
+		while (address && hops.length > 0 && isTrusted(address)) {
+			address = readHop(hops.pop() ?? "")
 		}
 
-		return null
+		return address && firstAddress(address)
 	}
+}
+
+/** Tells when the address of this request is probably a proxy's, and so everyone's. */
+export function proxyTroubleOf(trustedProxies: string[], { socket, headers }: IncomingMessage): ProxyTrouble | null {
+	const peer = readHop(socket.remoteAddress ?? "")
+
+	if (peer && trusting(trustedProxies)(peer)) {
+		return headers["x-forwarded-for"] === undefined ? "silent" : null
+	}
+
+	return FORWARDING_HEADERS.some(name => name in headers) ? "untrusted" : null
 }

@@ -1,5 +1,36 @@
-import type { Generated } from "kysely"
+import type { AuditAction } from "@bcs/shared/api/audit"
+import type { Generated, GeneratedAlways } from "kysely"
+import type { Instant, OptionalInstant } from "./columns"
+
+type OfMember = { orgId: string; userId: string }
 
 export type NetworkTables = {
-	ipRules: { id: Generated<string>; orgId: string; cidr: string; label: string }
+	organisations: { rulesRevision: Generated<string> }
+	ipRules: {
+		id: Generated<string>
+		position: GeneratedAlways<number>
+		orgId: string
+		cidr: string | null
+		label: string
+		enabled: Generated<boolean>
+		expiresAt: OptionalInstant
+		userId: string | null
+		groupId: string | null
+		principalId: GeneratedAlways<string | null>
+		createdAt: Instant
+		lastAdmittedAt: OptionalInstant
+	}
+	memberAddresses: OfMember & { ip: string; lastSeenAt: Instant }
+	/** `proof` is an index into PROOFS. */
+	refusedAddresses: OfMember & { ip: string; count: number; proof: number; lastAt: Instant }
+	refusalBudgets: OfMember & { code: string; hour: Instant; used: number }
+	refusalTallies: OfMember & {
+		code: string
+		minute: Instant
+		count: number
+		action: AuditAction
+		deviceId: string | null
+		ip: string | null
+	}
+	recoveryCodes: OfMember & { codeHash: Buffer }
 }

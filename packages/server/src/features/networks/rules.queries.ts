@@ -1,0 +1,87 @@
+import type { Page, PageQuery, PrincipalType } from "@bcs/shared/api/common"
+import type { AddressTest, IpRule } from "@bcs/shared/api/networks"
+import { ApiError } from "@bcs/shared/errors"
+import { firstAddress, lastAddress, readRange, toCidr } from "@bcs/shared/rules/addresses"
+import { ANY_NETWORK, indexRules, type RuleTerms } from "@bcs/shared/rules/networks"
+import { sql, type SelectQueryBuilder } from "kysely"
+import { z } from "zod"
+import { organisationOf } from "@/features/accounts/organisation"
+import type { Context } from "@/platform/context"
+import type { Db, Tables } from "@/platform/database/db"
+import { beyond, mapPage, readCursor, toPage } from "@/platform/database/paging"
+
+export type StoredTerms = RuleTerms & { id: string }
+
+type RuleRow = Omit<IpRule, "firstAddress" | "lastAddress"> & { position: number }
+
+const cidrText = sql<string>`coalesce(cidr::text, ${sql.lit(ANY_NETWORK)})`.as("cidr")
+
+export function termsOf(db: Db, orgId: string): Promise<StoredTerms[]> {
+	return db
+		.selectFrom("ipRules")
+		.select(["id", cidrText, "enabled", "expiresAt", "principalId"])
+		.where("orgId", "=", orgId)
+		.orderBy("position")
+		.execute()
+}
+
+function selectRules({ db, caller }: Context): SelectQueryBuilder<Tables, "ipRules", RuleRow> {
+	return db
+		.selectFrom("ipRules")
+		.select(["id", "position", cidrText, "label", "enabled", "expiresAt", "principalId", "createdAt", "lastAdmittedAt"])
+		.select([
+			sql<PrincipalType | null>`case when user_id is not null then 'user' when group_id is not null then 'group' end`.as(
+				"principalType"
+			),
+			sql<string | null>`coalesce(
+				(select display_name from users where id = ip_rules.user_id), (select name from groups where id = ip_rules.group_id)
+			)`.as("principalName")
+		])
+		.where("orgId", "=", caller.orgId)
+		.orderBy("position")
+}
+
+function toRule({ position, ...row }: RuleRow): IpRule {
+	const range = readRange(row.cidr)
+
+	return {
+		...row,
+		cidr: range ? toCidr(range) : row.cidr,
+		firstAddress: range && firstAddress(range),
+		lastAddress: range && lastAddress(range)
+	}
+}
+
+export async function rulesById(context: Context, ids: string[]): Promise<IpRule[]> {
+	const rows = await selectRules(context)
+		.where(sql<boolean>`id = any(${ids})`)
+		.execute()
+
+	return rows.map(toRule)
+}
+
+export async function requireRule(context: Context, id: string): Promise<IpRule> {
+	return toRule(
+		await selectRules(context)
+			.where("id", "=", id)
+			.executeTakeFirstOrThrow(() => new ApiError("not_found"))
+	)
+}
+
+export async function listRules(context: Context, { cursor, limit }: PageQuery): Promise<Page<IpRule>> {
+	const rows = await selectRules(context)
+		.where(beyond(["position"], readCursor(cursor, z.tuple([z.int()])), "asc"))
+		.limit(limit + 1)
+		.execute()
+
+	return mapPage(
+		toPage(rows, limit, row => [row.position]),
+		toRule
+	)
+}
+
+export async function testAddress(context: Context, ip: string): Promise<AddressTest> {
+	const holding = indexRules(await selectRules(context).execute())(ip)
+
+	return { ip, enforced: (await organisationOf(context)).ipEnforced, rules: holding.map(toRule) }
+}
