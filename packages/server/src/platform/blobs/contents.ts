@@ -1,11 +1,11 @@
-import { createHash } from "node:crypto"
 import { Readable } from "node:stream"
-import { buffer } from "node:stream/consumers"
-import { DamagedObjectError } from "./damage"
-import { CHUNK_BYTES, chunkCount, HEADER_BYTES, newHeader, openHeader, openRun, SEALED_CHUNK_BYTES, sealedSize, sealRun } from "./format"
+import { createCipherThreads } from "./cipherThreads"
 import { openOrganisationKey } from "./keys"
-import { newObjectKey, storeKeyOf } from "./objectKeys"
+import { storeKeyOf } from "./objectKeys"
 import type { ByteRange, ByteSource, ObjectStore } from "./objectStore"
+import { collect, readObject } from "./readObject"
+import { writeObject } from "./writeObject"
+import type { Vault } from "./vault"
 
 export type ObjectRef = { objectKey: string; size: number }
 
@@ -18,7 +18,7 @@ export type Contents = {
 	write(orgId: string, source: ByteSource): Promise<StoredObject>
 	/** Rejects if the first bytes cannot be read. Damage further on ends the stream with a DamagedObjectError. */
 	read(orgId: string, object: ObjectRef, range?: ByteRange): Promise<Readable>
-	readAll(orgId: string, object: ObjectRef): Promise<Buffer>
+	readAll(orgId: string, object: ObjectRef, range?: ByteRange): Promise<Buffer>
 	remove(orgId: string, objectKey: string): Promise<void>
 	/** Leaves the store open: whoever opened it closes it. */
 	close(): Promise<void>
@@ -27,65 +27,22 @@ export type Contents = {
 type Options = { store: ObjectStore; masterKey: Buffer; wrappedKeyOf: (orgId: string) => Promise<Buffer> }
 
 export function createContents({ store, masterKey, wrappedKeyOf }: Options): Contents {
+	const threads = createCipherThreads()
 	const organisationKeys = new Map<string, Buffer>()
 
-	async function keyOf(orgId: string): Promise<Buffer> {
+	async function vaultOf(orgId: string): Promise<Vault> {
 		const key = organisationKeys.get(orgId) ?? openOrganisationKey(masterKey, orgId, await wrappedKeyOf(orgId))
 
 		organisationKeys.set(orgId, key)
 
-		return key
-	}
-
-	async function* plainBytes(orgId: string, { objectKey, size }: ObjectRef, range?: ByteRange): AsyncGenerator<Buffer> {
-		const { start, end } = range ?? { start: 0, end: Math.max(0, size - 1) }
-		const storeKey = storeKeyOf(orgId, objectKey)
-		const key = openHeader(await keyOf(orgId), objectKey, await buffer(store.get(storeKey, { start: 0, end: HEADER_BYTES - 1 })))
-		const lastChunk = Math.floor(end / CHUNK_BYTES)
-		let chunk = Math.floor(start / CHUNK_BYTES)
-		const sealedEnd = Math.min((lastChunk + 1) * SEALED_CHUNK_BYTES, sealedSize(size))
-		const sealed = store.get(storeKey, { start: HEADER_BYTES + chunk * SEALED_CHUNK_BYTES, end: HEADER_BYTES + sealedEnd - 1 })
-
-		for await (const { bytes } of blocks(sealed, SEALED_CHUNK_BYTES)) {
-			for (const plain of openRun({ key, firstChunk: chunk, endsObject: chunk === chunkCount(size) - 1 }, bytes)) {
-				yield plain.subarray(Math.max(0, start - chunk * CHUNK_BYTES), end + 1 - chunk++ * CHUNK_BYTES)
-			}
-		}
-
-		if (chunk <= lastChunk) {
-			throw new DamagedObjectError("it is cut short")
-		}
+		return { store, threads, orgId, organisationKey: key }
 	}
 
 	return {
-		async write(orgId, source) {
-			const objectKey = newObjectKey()
-			const { header, key } = newHeader(await keyOf(orgId), objectKey)
-			const hash = createHash("sha256")
-			let size = 0
-
-			async function* sealed(): AsyncGenerator<Buffer> {
-				yield header
-
-				for await (const { bytes, last } of blocks(source, 16 * CHUNK_BYTES)) {
-					yield sealRun(
-						{ key, firstChunk: size / CHUNK_BYTES, endsObject: last },
-						bytes,
-						Buffer.allocUnsafe(sealedSize(bytes.length))
-					)
-
-					hash.update(bytes)
-					size += bytes.length
-				}
-			}
-
-			await store.put(storeKeyOf(orgId, objectKey), sealed())
-
-			return { objectKey, size, sha256: hash.digest("hex") }
-		},
+		write: async (orgId, source) => writeObject(await vaultOf(orgId), source),
 
 		async read(orgId, object, range) {
-			const bytes = plainBytes(orgId, object, range)
+			const bytes = readObject(await vaultOf(orgId), object, range)
 			const first = await bytes.next()
 			const stream = Readable.from(bytes, { objectMode: false })
 
@@ -94,31 +51,8 @@ export function createContents({ store, masterKey, wrappedKeyOf }: Options): Con
 			return stream
 		},
 
-		readAll: (orgId, object) => buffer(plainBytes(orgId, object)),
+		readAll: async (orgId, object, range) => collect(readObject(await vaultOf(orgId), object, range)),
 		remove: (orgId, objectKey) => store.remove(storeKeyOf(orgId, objectKey)),
-		close: async () => organisationKeys.clear()
+		close: threads.close
 	}
-}
-
-async function* blocks(source: ByteSource, size: number): AsyncGenerator<{ bytes: Buffer; last: boolean }> {
-	let pieces: Buffer[] = []
-	let length = 0
-
-	for await (const piece of source) {
-		pieces.push(piece)
-		length += piece.length
-
-		if (length > size) {
-			let bytes = Buffer.concat(pieces)
-
-			for (; bytes.length > size; bytes = bytes.subarray(size)) {
-				yield { bytes: bytes.subarray(0, size), last: false }
-			}
-
-			pieces = [bytes]
-			length = bytes.length
-		}
-	}
-
-	yield { bytes: Buffer.concat(pieces), last: true }
 }

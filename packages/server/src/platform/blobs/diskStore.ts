@@ -1,68 +1,88 @@
-import { createReadStream } from "node:fs"
-import { mkdir, open, opendir, rm, writeFile } from "node:fs/promises"
-import { dirname, join, posix } from "node:path"
+import { mkdir, opendir, rm } from "node:fs/promises"
+import { dirname, join, posix, resolve } from "node:path"
 import { ApiError } from "@bcs/shared/errors"
+import { inBatches } from "@/platform/batches"
 import { DamagedObjectError } from "./damage"
+import { readPieces, syncFolder, writeDurably } from "./diskFiles"
 import type { ObjectStore } from "./objectStore"
 
-export async function openDiskStore(root: string): Promise<ObjectStore> {
-	await mkdir(root, { recursive: true, mode: 0o700 })
-	await syncFolder(dirname(root))
+const REMEMBERED_FOLDERS = 1000
 
-	const store: ObjectStore = {
+function hasCode(error: unknown, ...codes: string[]): boolean {
+	return codes.includes((error as NodeJS.ErrnoException | undefined)?.code ?? "")
+}
+
+export async function openDiskStore(location: string): Promise<ObjectStore> {
+	const root = resolve(location)
+	const folderSyncs = new Map<string, (item: null) => Promise<void>>()
+
+	/** Makes the folder durable, even if another process has just made it, and returns the sync that its new files share. */
+	async function prepareFolder(folder: string): Promise<(item: null) => Promise<void>> {
+		await mkdir(folder, { recursive: true, mode: 0o700 })
+
+		for (let made = folder; made.length >= root.length; made = dirname(made)) {
+			await syncFolder(dirname(made))
+		}
+
+		if (folderSyncs.size === REMEMBERED_FOLDERS) {
+			folderSyncs.clear()
+		}
+
+		const sync = inBatches<null>(() => syncFolder(folder))
+
+		folderSyncs.set(folder, sync)
+
+		return sync
+	}
+
+	async function* list(folder = ""): AsyncGenerator<string> {
+		try {
+			for await (const entry of await opendir(join(root, folder), { bufferSize: 1024 })) {
+				const key = posix.join(folder, entry.name)
+
+				yield* entry.isDirectory() ? list(key) : [key]
+			}
+		} catch (error) {
+			if (!hasCode(error, "ENOENT")) {
+				throw error
+			}
+		}
+	}
+
+	await prepareFolder(root)
+
+	return {
 		async put(key, source) {
 			const path = join(root, key)
+			const folder = dirname(path)
 
 			try {
-				await mkdir(dirname(path), { recursive: true, mode: 0o700 })
-				await writeFile(path, source, { mode: 0o600, flush: true })
+				const sync = folderSyncs.get(folder) ?? (await prepareFolder(folder))
 
-				for (let folder = dirname(path); folder.length >= root.length; folder = dirname(folder)) {
-					await syncFolder(folder)
-				}
+				await writeDurably(path, source)
+				await sync(null)
 			} catch (error) {
+				folderSyncs.delete(folder)
+
 				await rm(path, { force: true })
 
-				throw hasCode(error, "ENOSPC", "EDQUOT") ? new ApiError("storage_full") : error
+				throw hasCode(error, "ENOSPC", "EDQUOT") ? Object.assign(new ApiError("storage_full"), { cause: error }) : error
 			}
 		},
 
 		async *get(key, range) {
 			try {
-				yield* createReadStream(join(root, key), { ...range, highWaterMark: 1024 * 1024 })
+				yield* readPieces(join(root, key), range)
 			} catch (error) {
 				throw hasCode(error, "ENOENT") ? new DamagedObjectError("it is missing", { cause: error }) : error
 			}
 		},
 
 		remove: key => rm(join(root, key), { force: true }),
+		list,
 
-		async *list(folder = "") {
-			try {
-				for await (const entry of await opendir(join(root, folder))) {
-					const key = posix.join(folder, entry.name)
-
-					yield* entry.isDirectory() ? store.list(key) : [key]
-				}
-			} catch (error) {
-				if (!hasCode(error, "ENOENT")) {
-					throw error
-				}
-			}
-		},
-
+		// An unfinished file is listed like any other.
+		discardUnfinished: async () => {},
 		close: async () => {}
 	}
-
-	return store
-}
-
-async function syncFolder(path: string): Promise<void> {
-	const folder = await open(path)
-
-	await folder.sync().finally(() => folder.close())
-}
-
-function hasCode(error: unknown, ...codes: string[]): boolean {
-	return codes.includes((error as NodeJS.ErrnoException | undefined)?.code ?? "")
 }

@@ -2,6 +2,7 @@ import { randomBytes } from "node:crypto"
 import { decrypt, encrypt, KEY_BYTES, NONCE_BYTES, TAG_BYTES } from "./aead"
 import { DamagedObjectError } from "./damage"
 import { unwrapKey, WRAPPED_KEY_BYTES, wrapKey } from "./keys"
+import { release } from "./memory"
 
 // docs/storage-format.md describes these bytes. Stored objects must stay readable: a change needs a new version.
 const MAGIC = "BCS"
@@ -10,6 +11,9 @@ const VERSION = 1
 export const HEADER_BYTES = MAGIC.length + 1 + WRAPPED_KEY_BYTES
 export const CHUNK_BYTES = 64 * 1024
 export const SEALED_CHUNK_BYTES = CHUNK_BYTES + TAG_BYTES
+
+/** How many chunks are read, ciphered and written at a time. It is no part of the format. */
+export const BLOCK_CHUNKS = 16
 
 /** Consecutive chunks of one object. */
 export type Run = { key: Uint8Array; firstChunk: number; endsObject: boolean }
@@ -44,25 +48,30 @@ export function openHeader(organisationKey: Buffer, objectKey: string, header: B
 	return key
 }
 
-/** Fills `target` with the sealed chunks of `plain`, and returns the part that it filled. */
-export function sealRun(run: Run, plain: Uint8Array, target: Buffer): Buffer {
+/** Uses up `plain`. */
+export function sealRun(run: Run, plain: Uint8Array): Uint8Array {
 	const count = chunkCount(plain.length)
+	const sealed = Buffer.allocUnsafe(sealedSize(plain.length))
 
 	for (let index = 0; index < count; index++) {
 		const chunk = plain.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES)
 		const [ciphertext, tag] = encrypt(run.key, chunkNonce(run, index, count), chunk)
 
-		target.set(ciphertext, index * SEALED_CHUNK_BYTES)
-		target.set(tag, index * SEALED_CHUNK_BYTES + chunk.length)
+		sealed.set(ciphertext, index * SEALED_CHUNK_BYTES)
+		sealed.set(tag, index * SEALED_CHUNK_BYTES + chunk.length)
+		release(ciphertext)
 	}
 
-	return target.subarray(0, sealedSize(plain.length))
+	release(plain)
+
+	return sealed
 }
 
-export function openRun(run: Run, sealed: Uint8Array): Buffer[] {
+/** Writes the plain bytes over the sealed ones. */
+export function openRun(run: Run, sealed: Uint8Array): Uint8Array {
 	const count = Math.ceil(sealed.length / SEALED_CHUNK_BYTES)
 
-	return Array.from({ length: count }, (_, index) => {
+	for (let index = 0; index < count; index++) {
 		const chunk = sealed.subarray(index * SEALED_CHUNK_BYTES, (index + 1) * SEALED_CHUNK_BYTES)
 		const plain = decrypt(run.key, chunkNonce(run, index, count), chunk)
 
@@ -70,8 +79,11 @@ export function openRun(run: Run, sealed: Uint8Array): Buffer[] {
 			throw new DamagedObjectError(`chunk ${run.firstChunk + index} was changed or moved`)
 		}
 
-		return plain
-	})
+		sealed.set(plain, index * CHUNK_BYTES)
+		release(plain)
+	}
+
+	return sealed.subarray(0, sealed.length - count * TAG_BYTES)
 }
 
 function keyOwner(objectKey: string): string {

@@ -1,11 +1,22 @@
-import { v7 } from "uuid"
+import { v7, validate, version } from "uuid"
 
 /** A version 7 UUID, so the key itself tells when its upload began. */
 export function newObjectKey(): string {
 	return v7()
 }
 
-/** Where an object lies in the store. Its key's last two digits are random, and spread the objects over 256 folders. */
+/** Where an object lies in the store. A key's first six digits change every 4.7 hours, so concurrent uploads share a folder and its sync. */
 export function storeKeyOf(orgId: string, objectKey: string): string {
-	return `${orgId}/${objectKey.slice(-2)}/${objectKey}`
+	return `${orgId}/${objectKey.slice(0, 6)}/${objectKey}`
+}
+
+/** Null for anything in the store that is not an object of ours. */
+export function parseStoreKey(storeKey: string): { orgId: string; objectKey: string; begunAt: Date } | null {
+	const [orgId = "", , objectKey = ""] = storeKey.split("/")
+
+	if (!validate(objectKey) || version(objectKey) !== 7 || storeKeyOf(orgId, objectKey) !== storeKey) {
+		return null
+	}
+
+	return { orgId, objectKey, begunAt: new Date(parseInt(objectKey.slice(0, 13).replace("-", ""), 16)) }
 }

@@ -14,12 +14,14 @@ export type ByteSource = AsyncIterable<Buffer> | Iterable<Buffer>
 export type ObjectStore = {
 	/** Durable once it resolves. If it or the source throws, no bytes are left. */
 	put(key: string, source: ByteSource): Promise<void>
-	/** Throws DamagedObjectError while iterating if there is no such key. A range is cut at the object's end. */
+	/** Throws DamagedObjectError while iterating if there is no such key. A range is cut at the object's end. The pieces are the caller's to change. */
 	get(key: string, range?: ByteRange): AsyncIterable<Buffer>
 	/** A key that is already gone is no error. */
 	remove(key: string): Promise<void>
 	/** Every key under a folder such as "a/b", or in the whole store, in no particular order. */
 	list(folder?: string): AsyncIterable<string>
+	/** Frees what puts that began before this time left behind when their process died, and `list` does not show. */
+	discardUnfinished(before: Date): Promise<void>
 	close(): Promise<void>
 }
 

@@ -1,27 +1,64 @@
 import { Readable } from "node:stream"
-import { DeleteObjectCommand, GetObjectCommand, NoSuchKey, paginateListObjectsV2, S3Client } from "@aws-sdk/client-s3"
+import {
+	AbortMultipartUploadCommand,
+	DeleteObjectCommand,
+	GetObjectCommand,
+	ListMultipartUploadsCommand,
+	paginateListObjectsV2,
+	S3Client,
+	S3ServiceException
+} from "@aws-sdk/client-s3"
 import { Upload } from "@aws-sdk/lib-storage"
 import { ApiError } from "@bcs/shared/errors"
 import { DamagedObjectError } from "./damage"
+import { parseStoreKey } from "./objectKeys"
 import type { ObjectStore } from "./objectStore"
 
-export function openS3Store({ endpoint, bucket: Bucket }: { endpoint: string; bucket: string }): ObjectStore {
-	const client = new S3Client({
+function translate(cause: unknown): Error {
+	const answer = cause instanceof S3ServiceException ? cause : null
+
+	if (answer?.name === "NoSuchKey") {
+		return new DamagedObjectError("it is missing", { cause })
+	}
+
+	const isFull = answer?.$metadata.httpStatusCode === 507 || answer?.name === "QuotaExceeded"
+
+	return Object.assign(new ApiError(isFull ? "storage_full" : "unavailable"), { cause })
+}
+
+function rethrow(cause: unknown): never {
+	throw translate(cause)
+}
+
+function connect(endpoint: string): S3Client {
+	const { AWS_REGION, AWS_ACCESS_KEY_ID = "", AWS_SECRET_ACCESS_KEY = "", AWS_SESSION_TOKEN } = process.env
+
+	// With the default of 50, that many slow downloads would hold up everyone else's.
+	const agent = { keepAlive: true, maxSockets: Infinity }
+
+	return new S3Client({
 		endpoint,
-		region: process.env.AWS_REGION ?? "us-east-1",
-		credentials: { accessKeyId: process.env.AWS_ACCESS_KEY_ID ?? "", secretAccessKey: process.env.AWS_SECRET_ACCESS_KEY ?? "" },
+		region: AWS_REGION ?? "us-east-1",
+		// Given outright, because the SDK's own search ends at a cloud provider's metadata address.
+		credentials: { accessKeyId: AWS_ACCESS_KEY_ID, secretAccessKey: AWS_SECRET_ACCESS_KEY, sessionToken: AWS_SESSION_TOKEN },
 		forcePathStyle: true,
+		// Every chunk is authenticated already, and many compatible stores refuse the newer checksum headers.
 		requestChecksumCalculation: "WHEN_REQUIRED",
-		responseChecksumValidation: "WHEN_REQUIRED"
+		responseChecksumValidation: "WHEN_REQUIRED",
+		requestHandler: { connectionTimeout: 3000, socketTimeout: 30_000, httpAgent: agent, httpsAgent: agent }
 	})
+}
+
+export function openS3Store({ endpoint, bucket: Bucket }: { endpoint: string; bucket: string }): ObjectStore {
+	const client = connect(endpoint)
 
 	return {
 		async put(Key, source) {
 			let sourceError: unknown
 
-			const Body = Readable.from(source).once("error", error => (sourceError = error))
+			const Body = Readable.from(source, { objectMode: false }).once("error", error => (sourceError = error))
 
-			await new Upload({ client, params: { Bucket, Key, Body } }).done().catch(error => {
+			await new Upload({ client, params: { Bucket, Key, Body } }).done().catch((error: unknown) => {
 				throw sourceError ?? translate(error)
 			})
 		},
@@ -34,12 +71,15 @@ export function openS3Store({ endpoint, bucket: Bucket }: { endpoint: string; bu
 
 				yield* Body as Readable
 			} catch (error) {
-				throw translate(error)
+				// A range that starts past the end holds nothing.
+				if (!(error instanceof S3ServiceException && error.$metadata.httpStatusCode === 416)) {
+					rethrow(error)
+				}
 			}
 		},
 
 		async remove(Key) {
-			await client.send(new DeleteObjectCommand({ Bucket, Key })).catch(error => Promise.reject(translate(error)))
+			await client.send(new DeleteObjectCommand({ Bucket, Key })).catch(rethrow)
 		},
 
 		async *list(folder) {
@@ -48,16 +88,21 @@ export function openS3Store({ endpoint, bucket: Bucket }: { endpoint: string; bu
 					yield* page.Contents?.flatMap(object => object.Key ?? []) ?? []
 				}
 			} catch (error) {
-				throw translate(error)
+				rethrow(error)
+			}
+		},
+
+		// One page holds a thousand. Any more wait for the next sweep.
+		async discardUnfinished(before) {
+			const { Uploads = [] } = await client.send(new ListMultipartUploadsCommand({ Bucket })).catch(rethrow)
+
+			for (const { Key = "", UploadId } of Uploads) {
+				if ((parseStoreKey(Key)?.begunAt ?? before) < before) {
+					await client.send(new AbortMultipartUploadCommand({ Bucket, Key, UploadId })).catch(rethrow)
+				}
 			}
 		},
 
 		close: async () => client.destroy()
 	}
-}
-
-function translate(cause: unknown): Error {
-	return cause instanceof NoSuchKey
-		? new DamagedObjectError("it is missing", { cause })
-		: Object.assign(new ApiError("unavailable"), { cause })
 }

@@ -1,0 +1,62 @@
+import type { ByteSource } from "./objectStore"
+
+export type Block = { bytes: Buffer; index: number; last: boolean }
+
+/**
+ * Regroups a source into blocks of `size` bytes and a last one that may be shorter. An empty source gives one empty block.
+ * With `adopt`, a piece that is exactly one block becomes that block without a copy.
+ */
+export async function* inBlocks(source: ByteSource, size: number, { adopt = false } = {}): AsyncGenerator<Block> {
+	let pieces: Buffer[] = []
+	let length = 0
+	let index = 0
+
+	const joined = (): Buffer =>
+		adopt && pieces.length === 1 && pieces[0]?.buffer.byteLength === length ? pieces[0] : Buffer.concat(pieces)
+
+	for await (const piece of source) {
+		for (let taken = 0; taken < piece.length;) {
+			// Only a further byte shows that a full block is not the last.
+			if (length === size) {
+				yield { bytes: joined(), index: index++, last: false }
+
+				pieces = []
+				length = 0
+			}
+
+			const part = piece.subarray(taken, taken + size - length)
+
+			pieces.push(part)
+			length += part.length
+			taken += part.length
+		}
+	}
+
+	yield { bytes: joined(), index, last: true }
+}
+
+/** Maps in order, with up to `depth` items in work at once. */
+export async function* mapAhead<Item, Result>(
+	source: AsyncIterable<Item>,
+	depth: number,
+	work: (item: Item) => Promise<Result>
+): AsyncGenerator<Result> {
+	const running: Promise<Result>[] = []
+
+	for await (const item of source) {
+		running.push(awaitedLater(work(item)))
+
+		if (running.length === depth) {
+			yield running.shift() as Promise<Result>
+		}
+	}
+
+	yield* running
+}
+
+/** Keeps a failure from ending the process in the time before the promise is awaited. */
+export function awaitedLater<Result>(promise: Promise<Result>): Promise<Result> {
+	promise.catch(() => undefined)
+
+	return promise
+}

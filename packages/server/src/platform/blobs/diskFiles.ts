@@ -1,0 +1,80 @@
+import * as fs from "node:fs"
+import { promisify } from "node:util"
+import { awaitedLater } from "./blocks"
+import { BLOCK_CHUNKS, SEALED_CHUNK_BYTES } from "./format"
+import type { ByteRange, ByteSource } from "./objectStore"
+
+// Plain descriptors: the handles of fs/promises cost a small file more than its reads and writes do.
+const open = promisify(fs.open)
+const close = promisify(fs.close)
+const read = promisify(fs.read)
+const write = promisify(fs.write)
+const fsync = promisify(fs.fsync)
+
+const READ_BYTES = BLOCK_CHUNKS * SEALED_CHUNK_BYTES
+const SYNC_AHEAD_BYTES = 16 * 2 ** 20
+
+async function writeWhole(file: number, bytes: Buffer): Promise<void> {
+	// On a disk that is filling up, a write comes up short before one fails.
+	for (let written = 0; written < bytes.length;) {
+		written += (await write(file, bytes, written)).bytesWritten
+	}
+}
+
+/** While one piece is written the next is fetched, and earlier ones are already on their way to the disk, so the last sync is short. */
+export async function writeDurably(path: string, source: ByteSource): Promise<void> {
+	const file = await open(path, "w", 0o600)
+	let writing: Promise<void> | undefined
+	let syncing: Promise<unknown> | undefined
+	let unsynced = 0
+
+	try {
+		for await (const bytes of source) {
+			await writing
+
+			// A failed sync is reported only once, so it stays in `syncing` to be thrown below.
+			if (unsynced >= SYNC_AHEAD_BYTES && !syncing) {
+				syncing = awaitedLater(fsync(file).then(() => (syncing = undefined)))
+				unsynced = 0
+			}
+
+			writing = awaitedLater(writeWhole(file, bytes))
+			unsynced += bytes.length
+		}
+
+		await writing
+		await syncing
+		await fsync(file)
+	} finally {
+		await Promise.allSettled([writing, syncing])
+		await close(file)
+	}
+}
+
+export async function* readPieces(path: string, { start, end }: ByteRange = { start: 0, end: Infinity }): AsyncGenerator<Buffer> {
+	const file = await open(path, "r")
+
+	try {
+		for (let position = start; position <= end;) {
+			const piece = Buffer.allocUnsafeSlow(Math.min(READ_BYTES, end + 1 - position))
+			const { bytesRead } = await read(file, piece, 0, piece.length, position)
+
+			if (bytesRead === 0) {
+				return
+			}
+
+			position += bytesRead
+
+			yield piece.subarray(0, bytesRead)
+		}
+	} finally {
+		// Closing a file that was only read waits for no disk.
+		fs.closeSync(file)
+	}
+}
+
+export async function syncFolder(path: string): Promise<void> {
+	const folder = await open(path, "r")
+
+	await fsync(folder).finally(() => fs.closeSync(folder))
+}
