@@ -1,5 +1,8 @@
-import type { ReactNode } from "react"
+import { useEffect } from "react"
+import { startTransfers } from "@/features/transfers/startTransfers"
 
-export function TransfersHost(): ReactNode {
+export function TransfersHost(): null {
+	useEffect(() => startTransfers(), [])
+
 	return null
 }

@@ -1,5 +1,70 @@
+import { sumBy } from "es-toolkit"
 import type { ReactNode } from "react"
+import { View } from "react-native"
+import { Icon } from "@/components/icon"
+import { Text } from "@/components/text"
+import { Touchable } from "@/components/touchable"
+import { isActive, useTransfers } from "@/features/transfers/queue/transfers.store"
+import { formatSize } from "@/lib/format"
+import { t } from "@/lib/i18n"
+import { openScreen } from "@/lib/navigation"
+import { ProgressBar } from "./progressBar"
 
+/** Shown while anything runs, and while a failure has not been dealt with. */
 export function TransfersPill(): ReactNode {
-	return null
+	const transfers = Object.values(useTransfers(state => state.byId))
+	const active = transfers.filter(isActive)
+	const failed = transfers.filter(({ status }) => status === "failed")
+
+	if (active.length === 0 && failed.length === 0) {
+		return null
+	}
+
+	const isBusy = active.length > 0
+	const summary = isBusy ? t("transfers.active", { count: active.length }) : t("transfers.failedCount", { count: failed.length })
+	const speed = sumBy(active, ({ status, bytesPerSecond = 0 }) => (status === "running" ? bytesPerSecond : 0))
+
+	return (
+		<Touchable
+			aria-label={summary}
+			onPress={() => openScreen("Transfers")}
+			className="w-72 max-w-full justify-center gap-1 self-center rounded-full border border-separator bg-card px-5 py-1.5"
+		>
+			<View className="flex-row items-center gap-2">
+				<Icon
+					name={isBusy ? "swap-vertical" : "alert-circle-outline"}
+					size={18}
+					tone={isBusy ? "ink" : "danger"}
+				/>
+				<Text
+					variant="label"
+					numberOfLines={1}
+					className="flex-1"
+				>
+					{summary}
+				</Text>
+				{speed > 0 && (
+					<Text
+						variant="caption"
+						tone="muted"
+						className="tabular-nums"
+					>
+						{t("transfers.perSecond", { size: formatSize(Math.round(speed)) })}
+					</Text>
+				)}
+			</View>
+			{isBusy && (
+				<View aria-hidden>
+					<ProgressBar
+						label={summary}
+						height={3}
+						bytesDone={sumBy(active, ({ bytesDone }) => bytesDone)}
+						bytesTotal={
+							active.some(({ bytesTotal }) => bytesTotal === null) ? null : sumBy(active, ({ bytesTotal }) => bytesTotal ?? 0)
+						}
+					/>
+				</View>
+			)}
+		</Touchable>
+	)
 }

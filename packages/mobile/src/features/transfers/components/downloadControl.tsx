@@ -1,0 +1,39 @@
+import type { ReactNode } from "react"
+import { View } from "react-native"
+import { Button } from "@/components/button"
+import { useDownload } from "@/features/transfers/hooks/useDownload"
+import { isActive } from "@/features/transfers/queue/transfers.store"
+import { type DownloadableFile, startDownload } from "@/features/transfers/transfers"
+import { t } from "@/lib/i18n"
+import { nextAction } from "./transferActions"
+import { TransferProgress } from "./transferProgress"
+
+/** A version's download from start to end: the button, then the bar and Cancel, then Open or Retry. */
+export function DownloadControl({ file }: { file: DownloadableFile }): ReactNode {
+	const transfer = useDownload(file.versionId)
+
+	if (!transfer || transfer.status === "cancelled") {
+		return (
+			<Button
+				label={t("transfers.download")}
+				icon="download-outline"
+				needs={{ online: true }}
+				onPress={() => startDownload(file)}
+			/>
+		)
+	}
+
+	const action = nextAction(transfer, file.name)
+
+	return (
+		<View className="gap-3">
+			{action && (
+				<Button
+					{...action}
+					variant={isActive(transfer) ? "secondary" : "primary"}
+				/>
+			)}
+			<TransferProgress transfer={transfer} />
+		</View>
+	)
+}

@@ -1,0 +1,122 @@
+import type { Folder } from "@bcs/shared/api/files"
+import { allows } from "@bcs/shared/rules/rights"
+import { compact, noop } from "es-toolkit"
+import { endsAccess } from "@/components/dialogs"
+import { failureOf } from "@/features/transfers/failure"
+import { type Control, sendOnce } from "@/features/transfers/persevere"
+import { progressMeter } from "@/features/transfers/queue/progressMeter"
+import { mayTransfer } from "@/features/transfers/queue/queue"
+import { api, isApiError } from "@/lib/api"
+import { discardStored, storedFile } from "@/lib/deviceFiles"
+import { isWithdrawn } from "@/lib/queries"
+import { refreshQueries } from "@/lib/queryClient"
+import { useSession } from "@/lib/session.store"
+import { TransferError } from "@/lib/transferError"
+import { dropScan, reloadScans, setScanFailure, slotOfPage, useOutbox, type WaitingScan } from "./outbox.store"
+
+const RETRY_AFTER_MS = 30_000
+
+let flushing = false
+let askedAgain = false
+let retryTimer: ReturnType<typeof setTimeout> | undefined
+
+/** Asked beforehand, as the refusal of a large upload may arrive as a broken connection. Without a folder, a scan goes to the member's own. */
+async function usableFolder(folderId: string | undefined, { signal }: Control): Promise<string | undefined> {
+	try {
+		return folderId && allows((await api.get<Folder>(`/folders/${folderId}`, { signal })).data.level, "edit") ? folderId : undefined
+	} catch (error) {
+		return isWithdrawn(error) ? undefined : Promise.reject(error)
+	}
+}
+
+async function send({ id, ownerId, name, folderId, docType, source, pages }: WaitingScan): Promise<void> {
+	const stop = new AbortController()
+	// Attempts take the session's token as it is, so none may follow a change of member.
+	const unwatch = useSession.subscribe(({ session }) => session?.userId !== ownerId && stop.abort())
+	const control = {
+		signal: stop.signal,
+		onProgress: progressMeter(null, ({ bytesDone }) => useOutbox.setState({ sending: { id, bytesDone } }))
+	}
+
+	try {
+		useOutbox.setState({ sending: { id, bytesDone: 0 } })
+
+		const files = compact(await Promise.all(pages.map((page, index) => storedFile(slotOfPage(id, index), page))))
+
+		if (files.length < pages.length) {
+			throw new TransferError("sourceGone")
+		}
+
+		const fields = { name, folderId: await usableFolder(folderId, control), docType, source }
+
+		await sendOnce({ path: "/vouchers", fields, files, idempotencyKey: id }, control)
+	} finally {
+		unwatch()
+		useOutbox.setState({ sending: null })
+	}
+}
+
+/** True where the fault is this scan's, and not the connection's, the session's or the server's. */
+function isLasting(error: unknown): boolean {
+	if (error instanceof TransferError) {
+		return error.problem !== "interrupted"
+	}
+
+	return isApiError(error) && !endsAccess(error) && error.status !== 429 && (error.status < 500 || error.code === "storage_full")
+}
+
+export async function removeScan(id: string): Promise<void> {
+	dropScan(id)
+
+	await discardStored(`outbox/${id}`).catch(noop)
+}
+
+async function sendAll(): Promise<void> {
+	for (const { id } of reloadScans()) {
+		const scan = reloadScans().find(waiting => waiting.id === id)
+
+		if (!mayTransfer() || !scan || scan.ownerId !== useSession.getState().session?.userId || useOutbox.getState().failures[id]) {
+			continue
+		}
+
+		try {
+			await send(scan)
+			await removeScan(id)
+
+			void refreshQueries()
+		} catch (error) {
+			if (isLasting(error)) {
+				setScanFailure(id, failureOf(error))
+			} else {
+				clearTimeout(retryTimer)
+				retryTimer = setTimeout(flushOutbox, RETRY_AFTER_MS)
+			}
+		}
+	}
+}
+
+/** Sends the signed-in member's scans, one at a time. */
+export async function flushOutbox(): Promise<void> {
+	askedAgain = true
+
+	if (flushing) {
+		return
+	}
+
+	flushing = true
+
+	try {
+		while (askedAgain) {
+			askedAgain = false
+
+			await sendAll()
+		}
+	} finally {
+		flushing = false
+	}
+}
+
+export function retryScan(id: string): void {
+	setScanFailure(id, undefined)
+	void flushOutbox()
+}

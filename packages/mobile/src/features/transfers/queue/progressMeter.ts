@@ -1,0 +1,28 @@
+const SHOWN_EVERY_MS = 200
+const SPEED_OVER_MS = 3000
+
+export type Progress = { bytesDone: number; bytesPerSecond: number }
+
+/** Thins a transport's reports to what a screen can use, and measures the recent speed. */
+export function progressMeter(bytesTotal: number | null, show: (progress: Progress) => void): (bytes: number) => void {
+	let samples: { at: number; bytes: number }[] = []
+
+	return bytes => {
+		const at = Date.now()
+
+		if (at - (samples.at(-1)?.at ?? 0) < SHOWN_EVERY_MS) {
+			return
+		}
+
+		samples = samples.filter(sample => at - sample.at < SPEED_OVER_MS && sample.bytes <= bytes)
+
+		const [oldest] = samples
+
+		samples.push({ at, bytes })
+		show({
+			// An upload counts its form's fields too.
+			bytesDone: Math.min(bytes, bytesTotal ?? bytes),
+			bytesPerSecond: oldest ? ((bytes - oldest.bytes) * 1000) / (at - oldest.at) : 0
+		})
+	}
+}

@@ -1,0 +1,140 @@
+import { noop } from "es-toolkit"
+import { failureOf } from "@/features/transfers/failure"
+import { isApiError } from "@/lib/api"
+import { useConnection } from "@/lib/connection.store"
+import { discardStored } from "@/lib/deviceFiles"
+import { useSession } from "@/lib/session.store"
+import { progressMeter } from "./progressMeter"
+import { runTransfer } from "./runTransfer"
+import {
+	allTransfers,
+	changeTransfer,
+	dropAllTransfers,
+	dropTransfers,
+	findTransfer,
+	putTransfers,
+	slotOf,
+	type Transfer
+} from "./transfers.store"
+
+const AT_ONCE = 3
+
+type Listener = (transfer: Transfer, error?: unknown) => void
+
+const running = new Map<string, { stop: AbortController; ended: Promise<void> }>()
+const listeners = new Set<Listener>()
+
+/** Nothing starts while files are being deleted, or a new download could lose its file to an old one's removal. */
+let tidying = Promise.resolve()
+
+/** Called when a run ends, with its error unless it succeeded. */
+export function onTransferEnd(listener: Listener): () => void {
+	listeners.add(listener)
+
+	return () => listeners.delete(listener)
+}
+
+export function mayTransfer(): boolean {
+	const { session, hold } = useSession.getState()
+
+	return session !== null && hold === null && useConnection.getState().online
+}
+
+async function run(transfer: Transfer, signal: AbortSignal): Promise<void> {
+	const { id, kind, bytesTotal } = transfer
+	const onProgress = progressMeter(bytesTotal, progress => !signal.aborted && changeTransfer(id, progress))
+
+	changeTransfer(id, { status: "running", failure: undefined, checking: false, bytesPerSecond: 0 })
+
+	try {
+		await tidying
+		await runTransfer(transfer, { signal, onProgress })
+
+		// An upload that the server took is done, even if it was cancelled too late.
+		if (kind === "upload" || !signal.aborted) {
+			changeTransfer(id, { status: "done", bytesDone: findTransfer(id)?.bytesTotal ?? 0 })
+			listeners.forEach(listener => listener(transfer))
+		}
+
+		if (kind === "upload") {
+			discard(slotOf(transfer))
+		}
+	} catch (error) {
+		if (signal.aborted) {
+			return
+		}
+
+		changeTransfer(id, { status: "failed", failure: failureOf(error) })
+		listeners.forEach(listener => listener(transfer, error))
+
+		if (kind !== "upload" && (isApiError(error, "not_found") || isApiError(error, "forbidden"))) {
+			changeTransfer(id, { bytesDone: 0 })
+			discard(slotOf(transfer))
+		}
+	}
+}
+
+export function advanceQueue(): void {
+	if (!mayTransfer()) {
+		return
+	}
+
+	const waiting = allTransfers().filter(({ id, status }) => status === "queued" && !running.has(id))
+
+	for (const transfer of waiting.slice(0, AT_ONCE - running.size)) {
+		const stop = new AbortController()
+		const ended = run(transfer, stop.signal).finally(() => {
+			running.delete(transfer.id)
+			advanceQueue()
+		})
+
+		running.set(transfer.id, { stop, ended })
+	}
+}
+
+/** Deletes files once the runs that write them have stopped. */
+function discard(slot: string, ids: string[] = []): void {
+	const runs = ids.flatMap(id => running.get(id) ?? [])
+
+	runs.forEach(({ stop }) => stop.abort())
+
+	tidying = Promise.all([tidying, ...runs.map(({ ended }) => ended)])
+		.then(() => discardStored(slot))
+		.catch(noop)
+}
+
+export function cancelTransfer(transfer: Transfer): void {
+	changeTransfer(transfer.id, { status: "cancelled", bytesDone: 0 })
+
+	// An upload keeps its file, for a retry.
+	if (transfer.kind === "upload") {
+		running.get(transfer.id)?.stop.abort()
+	} else {
+		discard(slotOf(transfer), [transfer.id])
+	}
+}
+
+/** Adds transfers, or puts failed and cancelled ones back in the queue. */
+export function enqueue(transfers: Transfer[]): void {
+	putTransfers(transfers.map(transfer => ({ ...transfer, status: "queued", failure: undefined })))
+	advanceQueue()
+}
+
+/** Takes up what failed only for want of a connection or an allowed network. */
+export function resumeQueue(): void {
+	enqueue(
+		allTransfers().filter(
+			({ status, failure }) => status === "failed" && (failure === "transfers.connectionLost" || failure === "errors.ip_blocked")
+		)
+	)
+}
+
+export function removeTransfers(transfers: Transfer[]): void {
+	dropTransfers(transfers.map(({ id }) => id))
+	transfers.forEach(transfer => discard(slotOf(transfer), [transfer.id]))
+}
+
+export function wipeQueue(): void {
+	dropAllTransfers()
+	discard("transfers", [...running.keys()])
+}

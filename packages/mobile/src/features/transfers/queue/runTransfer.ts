@@ -1,0 +1,65 @@
+import { discardStored, sha256Of, storedFile } from "@/lib/deviceFiles"
+import { TransferError } from "@/lib/transferError"
+import { transport } from "@/lib/transport"
+import { type Control, persevere, sendOnce } from "@/features/transfers/persevere"
+import { changeTransfer, type Download, type Export, slotOf, type Transfer, type Upload } from "./transfers.store"
+
+type Running = Control & { signal: AbortSignal }
+
+async function download(transfer: Download, control: Running): Promise<void> {
+	const { id, path, bytesTotal: size } = transfer
+	const slot = slotOf(transfer)
+
+	await persevere(async watch => {
+		const held = await storedFile(slot, transfer)
+
+		// With every byte here already, a request for the rest would be refused.
+		if (!held || held.size < (size ?? 0)) {
+			await transport.download({ path, slot, size }, watch)
+		}
+	}, control)
+
+	changeTransfer(id, { checking: true, bytesDone: size ?? 0, bytesPerSecond: 0 })
+
+	if ((await sha256Of(slot, control.signal)) !== transfer.sha256) {
+		await discardStored(slot)
+
+		changeTransfer(id, { bytesDone: 0 })
+
+		throw new TransferError("checksumMismatch")
+	}
+}
+
+/** An export is made anew for each request, so it cannot be continued. */
+async function fetchExport(transfer: Export, control: Running): Promise<void> {
+	const slot = slotOf(transfer)
+
+	await persevere(async watch => {
+		await discardStored(slot)
+		await transport.download({ path: transfer.path, slot, size: null }, watch)
+	}, control)
+
+	changeTransfer(transfer.id, { bytesTotal: (await storedFile(slot, transfer))?.size })
+}
+
+async function upload(transfer: Upload, control: Running): Promise<void> {
+	const { id, path, name, reason } = transfer
+	const file = await storedFile(slotOf(transfer), transfer)
+
+	if (!file) {
+		throw new TransferError("sourceGone")
+	}
+
+	await sendOnce({ path, fields: { name, reason }, files: [file], idempotencyKey: id }, control)
+}
+
+export function runTransfer(transfer: Transfer, control: Running): Promise<void> {
+	switch (transfer.kind) {
+		case "download":
+			return download(transfer, control)
+		case "export":
+			return fetchExport(transfer, control)
+		case "upload":
+			return upload(transfer, control)
+	}
+}

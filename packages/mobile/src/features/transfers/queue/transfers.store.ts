@@ -1,0 +1,92 @@
+import { attempt, keyBy, omit } from "es-toolkit"
+import { create } from "zustand"
+import type { TextKey } from "@/lib/i18n"
+import { openRecords } from "@/lib/records"
+
+export type TransferStatus = "queued" | "running" | "done" | "failed" | "cancelled"
+
+type Task = {
+	/** A download's is its version's id. An upload's is also its idempotency key. */
+	id: string
+	path: string
+	name: string
+	mime: string
+	status: TransferStatus
+	bytesDone: number
+	/** Null while an export's size is unknown. */
+	bytesTotal: number | null
+	bytesPerSecond?: number
+	failure?: TextKey
+	/** Rises with each transfer added. */
+	order: number
+}
+
+export type Download = Task & { kind: "download"; sha256: string; checking?: boolean }
+export type Export = Task & { kind: "export" }
+export type Upload = Task & { kind: "upload"; reason?: string }
+export type Transfer = Download | Export | Upload
+
+type Change = Partial<Omit<Download, "kind"> & Omit<Upload, "kind">>
+
+const records = openRecords<Transfer>("transfers")
+
+/** What was running when the app stopped goes on. */
+function restore(transfer: Transfer): Transfer {
+	return transfer.status === "running" ? { ...transfer, status: "queued" } : transfer
+}
+
+export const useTransfers = create<{ byId: Record<string, Transfer> }>(() => ({
+	byId: keyBy(
+		records
+			.readAll()
+			.map(restore)
+			.sort((first, second) => first.order - second.order),
+		transfer => transfer.id
+	)
+}))
+
+export function allTransfers(): Transfer[] {
+	return Object.values(useTransfers.getState().byId)
+}
+
+export function findTransfer(id: string): Transfer | undefined {
+	return useTransfers.getState().byId[id]
+}
+
+export function isActive({ status }: Transfer): boolean {
+	return status === "queued" || status === "running"
+}
+
+export function slotOf({ kind, id }: Pick<Transfer, "kind" | "id">): string {
+	return `transfers/${kind}/${id}`
+}
+
+export function putTransfers(transfers: Transfer[]): void {
+	for (const transfer of transfers) {
+		// A browser's storage may be full, which must not stop the transfer itself.
+		attempt(() =>
+			transfer.kind === "upload" && transfer.status === "done" ? records.remove(transfer.id) : records.write(transfer.id, transfer)
+		)
+	}
+
+	useTransfers.setState(({ byId }) => ({ byId: { ...byId, ...keyBy(transfers, transfer => transfer.id) } }))
+}
+
+/** Does nothing to a transfer that has been removed. */
+export function changeTransfer(id: string, change: Change): void {
+	const transfer = findTransfer(id)
+
+	if (transfer) {
+		putTransfers([{ ...transfer, ...change }])
+	}
+}
+
+export function dropTransfers(ids: string[]): void {
+	ids.forEach(records.remove)
+	useTransfers.setState(({ byId }) => ({ byId: omit(byId, ids) }))
+}
+
+export function dropAllTransfers(): void {
+	records.clear()
+	useTransfers.setState({ byId: {} })
+}

@@ -1,0 +1,26 @@
+import { api, UnreachableError } from "@/lib/api"
+import type { QueryParams } from "@/lib/queries"
+import { enqueue, mayTransfer, onTransferEnd } from "./queue/queue"
+import { findTransfer, useTransfers } from "./queue/transfers.store"
+import { newTask } from "./transfers"
+
+type ExportRequest = { path: string; params?: QueryParams; name: string; mime: string }
+
+/** Streams an export to the device through the queue, which hands it over. Resolves when that ends or is cancelled. */
+export async function saveExport({ path, params, name, mime }: ExportRequest): Promise<void> {
+	if (!mayTransfer()) {
+		throw new UnreachableError()
+	}
+
+	const task = newTask()
+	const stops: (() => void)[] = []
+
+	await new Promise<void>((resolve, reject) => {
+		stops.push(
+			onTransferEnd(({ id }, error) => id === task.id && (error ? reject(error) : resolve())),
+			useTransfers.subscribe(() => (findTransfer(task.id)?.status ?? "cancelled") === "cancelled" && resolve())
+		)
+
+		enqueue([{ ...task, kind: "export", path: api.getUri({ baseURL: "", url: path, params }), name, mime, bytesTotal: null }])
+	}).finally(() => stops.forEach(stop => stop()))
+}

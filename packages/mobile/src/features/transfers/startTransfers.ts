@@ -1,0 +1,61 @@
+import { throttle } from "es-toolkit"
+import { Platform } from "react-native"
+import { useConnection } from "@/lib/connection.store"
+import { discardPicked } from "@/lib/deviceFiles"
+import { refreshQueries } from "@/lib/queryClient"
+import { onSessionEnd, useSession } from "@/lib/session.store"
+import { flushOutbox } from "./outbox/flushOutbox"
+import { mayTransfer, onTransferEnd, resumeQueue, wipeQueue } from "./queue/queue"
+import { findTransfer, type Transfer } from "./queue/transfers.store"
+import { needsReason, retryTransfer } from "./retryTransfer"
+import { openDownload } from "./transfers"
+
+const refreshSoon = throttle(refreshQueries, 1000)
+
+function carryOn(): void {
+	if (mayTransfer()) {
+		resumeQueue()
+		void flushOutbox()
+	}
+}
+
+function followUp({ id, kind }: Transfer, error?: unknown): void {
+	const transfer = findTransfer(id)
+
+	if (transfer && needsReason(transfer)) {
+		return retryTransfer(transfer)
+	}
+
+	if (error) {
+		return
+	}
+
+	if (kind === "upload") {
+		return refreshSoon()
+	}
+
+	// In a browser, to download is to find the file among the downloads.
+	if (kind === "export" || Platform.OS === "web") {
+		void openDownload(id)
+	}
+}
+
+function wipe(): void {
+	wipeQueue()
+	discardPicked()
+}
+
+/** Runs the queue and the outbox whenever they can, until the returned function is called. */
+export function startTransfers(): () => void {
+	const { session, hold } = useSession.getState()
+	const stops = [useConnection.subscribe(carryOn), useSession.subscribe(carryOn), onSessionEnd(wipe), onTransferEnd(followUp)]
+
+	// The app may have been closed in the middle of a wipe.
+	if (!session || hold?.code === "device_not_approved") {
+		wipe()
+	}
+
+	carryOn()
+
+	return () => stops.forEach(stop => stop())
+}
