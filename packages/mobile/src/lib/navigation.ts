@@ -1,5 +1,5 @@
 import { CommonActions, createNavigationContainerRef, StackActions } from "@react-navigation/native"
-import type { ComponentType } from "react"
+import type { FunctionComponent } from "react"
 import type { TextKey } from "@/lib/i18n"
 
 type AllParams = ReactNavigation.RootParamList
@@ -9,7 +9,7 @@ export type ScreenProps<Name extends keyof AllParams> = { route: { params: AllPa
 
 /** A feature's screens. Parameters are strings, because they live in the address: a path reads "file/:fileId". */
 export type Routes<Params> = {
-	[Name in keyof Params]: { screen: ComponentType<{ route: { params: Params[Name] } }>; path: string; title: TextKey }
+	[Name in keyof Params]: { screen: FunctionComponent<{ route: { params: Params[Name] } }>; path: string; title: TextKey }
 }
 
 export const navigationRef = createNavigationContainerRef()

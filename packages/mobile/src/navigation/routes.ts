@@ -1,4 +1,4 @@
-import type { ComponentType } from "react"
+import type { FunctionComponent } from "react"
 import type { IconName } from "@/components/icon"
 import { type AdminParams, adminRoutes } from "@/features/admin/admin.routes"
 import { type CardsParams, cardsRoutes } from "@/features/cards/cards.routes"
@@ -24,7 +24,7 @@ declare global {
 	}
 }
 
-export type Route = { screen: ComponentType<never>; path: string; title: TextKey }
+export type Route = { screen: FunctionComponent<never>; path: string; title: TextKey }
 export type Tab = { icon: IconName; activeIcon: IconName; home: Route; inner?: Record<string, Route> }
 
 /** These open above the tabs. */
