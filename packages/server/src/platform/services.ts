@@ -7,6 +7,7 @@ import { openPool, queryBuilderOn } from "./database/connect"
 import type { Db } from "./database/db"
 import { migrate } from "./database/migrate"
 import { prepareRequestRole } from "./database/requestRole"
+import { createDecoder, type Decoder } from "./decoder/decoder"
 
 export type ReadyConfig = Config & { databaseUrl: string; masterKey: Buffer }
 
@@ -20,6 +21,7 @@ export type Services = {
 	ownerPool: pg.Pool
 	store: ObjectStore
 	contents: Contents
+	decoder: Decoder
 	/** The only clock. Queries are given its time and never ask the database for one. */
 	now: () => Date
 	close: () => Promise<void>
@@ -34,6 +36,8 @@ export async function openServices(config: ReadyConfig, now: () => Date = () => 
 	const pool = openPool(await prepareRequestRole(queryBuilderOn(ownerPool), config.databaseUrl, config.masterKey), 16, log)
 	const db = queryBuilderOn(pool)
 	const store = await openObjectStore(config)
+
+	const decoder = createDecoder()
 
 	const contents = createContents({
 		store,
@@ -51,8 +55,10 @@ export async function openServices(config: ReadyConfig, now: () => Date = () => 
 		ownerPool,
 		store,
 		contents,
+		decoder,
 		now,
 		async close() {
+			await decoder.close()
 			await contents.close()
 			await Promise.all([store.close(), pool.end(), ownerPool.end()])
 		}

@@ -1,0 +1,16 @@
+/** Callers load no larger file for the decoder. It is stored and downloaded like any other. */
+export const MAX_DECODE_BYTES = 64 * 2 ** 20
+
+/** More than a 108-megapixel phone camera gives, or A3 at 600 dpi. */
+export const MAX_PIXELS = 120_000_000
+
+export const MAX_PAGES = 2000
+
+export const MAX_TEXT_LENGTH = 200_000
+
+export const MAX_PROCESS_BYTES = 2 * 2 ** 30
+
+/** Inside the app's 20 seconds for a call, so that it hears the cause. */
+export const PREVIEW_TIMEOUT_MS = 15_000
+
+export const RECOGNITION_TIMEOUT_MS = 120_000

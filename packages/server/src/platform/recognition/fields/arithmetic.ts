@@ -1,0 +1,52 @@
+import { sum, uniq } from "es-toolkit"
+import type { Figure, Role } from "./figures"
+
+const TAX_RATES = [10, 8]
+
+export function valuesOf(figures: Figure[], ...roles: Role[]): number[] {
+	return uniq(figures.filter(figure => roles.includes(figure.role)).map(figure => figure.value)).slice(0, 12)
+}
+
+/** Each value, and each sum of two: a receipt states tax for 10% and for 8% apart. */
+function aloneOrPaired(values: number[]): number[] {
+	return [...values, ...values.flatMap((first, index) => values.slice(index + 1).map(second => first + second))]
+}
+
+/** What was handed over, less the change. */
+export function totalsFromCash(figures: Figure[]): number[] {
+	const changes = valuesOf(figures, "change")
+	const tendered = valuesOf(figures, "tendered")
+	const handedOver = tendered.length > 0 ? tendered : changes.some(Boolean) ? valuesOf(figures, "paid") : []
+
+	return handedOver.flatMap(cash => changes.map(change => cash - change)).filter(total => total > 0)
+}
+
+/** The same sum where the labels were unreadable: the total, then further down a round payment and its change. */
+export function isFollowedByCash(figures: Figure[], total: number): boolean {
+	const at = figures.findIndex(figure => figure.value === total)
+
+	return figures.some((cash, index) => at >= 0 && index > at && cash.value > total && figures[index + 1]?.value === cash.value - total)
+}
+
+/** A subtotal with tax added, or a discount taken off, or both. */
+export function totalsFromSubtotals(figures: Figure[]): number[] {
+	const taxes = aloneOrPaired(valuesOf(figures, "tax")).filter(Boolean)
+	const discounts = valuesOf(figures, "discount")
+	const reductions = uniq([0, ...discounts, sum(discounts)])
+
+	return valuesOf(figures, "subtotal").flatMap(subtotal =>
+		[0, ...taxes].flatMap(tax => reductions.filter(reduction => tax + reduction > 0).map(reduction => subtotal + tax - reduction))
+	)
+}
+
+/** Whether the tax printed is the tax inside this total, at one rate or split between both. */
+export function containsItsTax(figures: Figure[], total: number): boolean {
+	const taxes = valuesOf(figures, "tax", "taxable").filter(Boolean)
+	const isTaxIn = (gross: number, rate: number): boolean => taxes.some(tax => Math.abs((gross * rate) / (100 + rate) - tax) < 1)
+	const parts = valuesOf(figures, "taxable", "tax")
+
+	return (
+		TAX_RATES.some(rate => isTaxIn(total, rate)) ||
+		parts.some(part => parts.includes(total - part) && isTaxIn(part, 10) && isTaxIn(total - part, 8))
+	)
+}
