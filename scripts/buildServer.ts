@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from "node:fs"
+import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, writeFileSync } from "node:fs"
 import { basename, join } from "node:path"
 import { build } from "esbuild"
 
@@ -9,7 +9,7 @@ const manifest = JSON.parse(readFileSync(join(root, "package.json"), "utf8")) as
 // Each name.entry.ts starts a process or a thread of its own, and becomes dist/name.js.
 const entries = readdirSync(source, { recursive: true, encoding: "utf8" }).filter(path => path.endsWith(".entry.ts"))
 
-await build({
+const { outputFiles } = await build({
 	entryPoints: entries.map(path => ({ in: join(source, path), out: basename(path, ".entry.ts") })),
 	outdir: join(root, "dist"),
 	tsconfig: join(root, "packages/server/tsconfig.json"),
@@ -18,6 +18,14 @@ await build({
 	format: "esm",
 	platform: "node",
 	target: "node20",
-	sourcemap: true,
+	write: false,
 	logLevel: "warning"
 })
+
+mkdirSync(join(root, "dist"), { recursive: true })
+
+// A running server starts its helpers from these files, so each is replaced in one step.
+for (const { path, text } of outputFiles.filter(file => !existsSync(file.path) || readFileSync(file.path, "utf8") !== file.text)) {
+	writeFileSync(`${path}.${process.pid}`, text, { mode: 0o755 })
+	renameSync(`${path}.${process.pid}`, path)
+}

@@ -1,8 +1,9 @@
 import type { Job } from "@/platform/jobs/job"
 import { sendMailJob } from "@/platform/mail/sendMail"
+import { confirmPairingJob } from "@/platform/operation/installation"
 import { housekeepingJob } from "./accounts/housekeeping"
 import { closeTalliesJob } from "./audit/writeRefusals"
 import { forgetAddressesJob } from "./networks/memberAddresses"
 import { forgetRewindPreviewsJob } from "./rewind/forgetPreviews"
 
-export const jobs: Job[] = [forgetRewindPreviewsJob, sendMailJob, housekeepingJob, closeTalliesJob, forgetAddressesJob]
+export const jobs: Job[] = [confirmPairingJob, forgetRewindPreviewsJob, sendMailJob, housekeepingJob, closeTalliesJob, forgetAddressesJob]

@@ -1,5 +1,5 @@
 import type pg from "pg"
-import { pino, type Logger } from "pino"
+import type { Logger } from "pino"
 import { createContents, type Contents } from "./blobs/contents"
 import { openObjectStore, type ObjectStore } from "./blobs/objectStore"
 import type { Config } from "./config/config"
@@ -8,6 +8,8 @@ import type { Db } from "./database/db"
 import { migrate } from "./database/migrate"
 import { prepareRequestRole } from "./database/requestRole"
 import { createDecoder, type Decoder } from "./decoder/decoder"
+import { createLog } from "./log"
+import { enterInstallation } from "./operation/installation"
 
 export type ReadyConfig = Config & { databaseUrl: string; masterKey: Buffer }
 
@@ -28,14 +30,17 @@ export type Services = {
 }
 
 export async function openServices(config: ReadyConfig, now: () => Date = () => new Date()): Promise<Services> {
-	const log = pino({ level: config.logLevel })
+	const log = createLog(config.logLevel)
 	const ownerPool = openPool(config.databaseUrl, 8, log)
+	const store = await openObjectStore(config)
 
 	await migrate(ownerPool, log)
 
+	// Before the role is prepared, as a wrong key would change its password under the servers that are running.
+	await enterInstallation({ config, log, ownerPool, store })
+
 	const pool = openPool(await prepareRequestRole(queryBuilderOn(ownerPool), config.databaseUrl, config.masterKey), 16, log)
 	const db = queryBuilderOn(pool)
-	const store = await openObjectStore(config)
 
 	const decoder = createDecoder()
 

@@ -2,6 +2,7 @@ import type { Device } from "@bcs/shared/api/devices"
 import { decideDevice } from "@/features/devices/decideDevice"
 import { issueReset } from "@/features/members/resetMemberPassword"
 import { asOperator, inTransaction } from "@/platform/context"
+import { OperatorError } from "@/platform/operatorError"
 import type { Services } from "@/platform/services"
 
 export function requireAdministrator({ db }: Services, email: string): Promise<{ id: string; orgId: string }> {
@@ -9,7 +10,7 @@ export function requireAdministrator({ db }: Services, email: string): Promise<{
 		.selectFrom("users")
 		.select(["id", "orgId"])
 		.where(eb => eb.and({ email, role: "admin", status: "active" }))
-		.executeTakeFirstOrThrow(() => new Error(`No active administrator has the address ${email}.`))
+		.executeTakeFirstOrThrow(() => new OperatorError(`No active administrator has the address ${email}.`))
 }
 
 /** Approves an administrator's waiting device. Where several wait, the operator must name one: another may be a thief's. */
@@ -25,7 +26,7 @@ export async function recoverDevice(services: Services, adminEmail: string, devi
 	const [device, ...others] = waiting
 
 	if (!device) {
-		throw new Error(`No such device of ${adminEmail} is waiting. They must first sign in on the new device.`)
+		throw new OperatorError(`No such device of ${adminEmail} is waiting. They must first sign in on the new device.`)
 	}
 
 	if (others.length > 0) {
@@ -33,7 +34,7 @@ export async function recoverDevice(services: Services, adminEmail: string, devi
 			({ id, name, model, lastIp, requestedAt }) => `  ${id}  ${name} (${model}), from ${lastIp} at ${requestedAt}`
 		)
 
-		throw new Error(`Several devices are waiting. Name one by its id:\n${lines.join("\n")}`)
+		throw new OperatorError(`Several devices are waiting. Name one by its id:\n${lines.join("\n")}`)
 	}
 
 	return inTransaction(asOperator(services, admin.orgId), change => decideDevice(change, device.id, "approve"))

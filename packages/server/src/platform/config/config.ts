@@ -8,6 +8,8 @@ export type Config = {
 	dataDir: string
 	host: string
 	port: number
+	/** How many answer requests. */
+	processes: number
 	/** With no slash at its end. */
 	publicUrl: string
 	/** The contents of the two PEM files. */
@@ -45,6 +47,7 @@ export function readConfig(env: NodeJS.ProcessEnv): Config {
 		dataDir: resolve(settings.DATA_DIR ?? defaultDataDir()),
 		host: settings.HOST,
 		port: settings.PORT,
+		processes: settings.PROCESSES,
 		publicUrl: settings.PUBLIC_URL ?? `${tls ? "https" : "http"}://localhost:${settings.PORT}`,
 		tls,
 		trustedProxies: settings.TRUSTED_PROXIES,

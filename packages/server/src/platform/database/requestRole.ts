@@ -22,7 +22,7 @@ export async function prepareRequestRole(ownerDb: Db, ownerUrl: string, masterKe
 			grant select, insert, update, delete on all tables in schema public to ${role};
 			grant usage on all sequences in schema public to ${role};
 			revoke update, delete on audit_entries, voucher_edits from ${role};
-			revoke all on kysely_migration, kysely_migration_lock from ${role}`.execute(db)
+			revoke all on installation, kysely_migration, kysely_migration_lock from ${role}`.execute(db)
 
 		const url = new URL(ownerUrl)
 

@@ -1,0 +1,38 @@
+#!/usr/bin/env node
+import { ApiError } from "@bcs/shared/errors"
+import { Command } from "commander"
+import { OperatorError } from "@/platform/operatorError"
+import { orgCommand } from "./org"
+import { purgeCommand } from "./purge"
+import { recoverCommand } from "./recover"
+import { serveCommand } from "./serve"
+import { supportCommand } from "./support"
+
+const program = new Command("bcs").description("Business Cloud Storage's server. Its settings are environment variables.")
+
+for (const command of [serveCommand, orgCommand, recoverCommand, supportCommand, purgeCommand]) {
+	program.addCommand(command)
+}
+
+/** A fault of the settings or the machine takes a line. Anything else is ours, and keeps its stack. */
+function explain(error: unknown): string {
+	if (error instanceof ApiError && error.cause instanceof Error) {
+		return `The store of contents cannot be used (check S3_ENDPOINT, S3_BUCKET and the credentials): ${error.cause.message || error.cause.name}`
+	}
+
+	if (!(error instanceof Error)) {
+		return String(error)
+	}
+
+	return error instanceof OperatorError || "code" in error ? error.message : String(error.stack)
+}
+
+try {
+	await program.parseAsync()
+} catch (error) {
+	console.error(explain(error))
+	process.exitCode = 1
+}
+
+// A child's channel to its parent, or a pool left by a failed start, would keep the process alive.
+process.stdout.write("", () => process.exit())
