@@ -1,6 +1,117 @@
-import type { ReactNode } from "react"
-import { LoadingState } from "@/components/spinner"
+import type { Entry } from "@bcs/shared/api/files"
+import { CommonActions, StackActions, useNavigation } from "@react-navigation/native"
+import { type ReactNode, useState } from "react"
+import { View } from "react-native"
+import { IconButton } from "@/components/button"
+import { noResults } from "@/components/emptyState"
+import { openMenu } from "@/components/menu"
+import { Notice } from "@/components/notice"
+import { openOverlay } from "@/components/overlay/overlay.store"
+import { Sheet } from "@/components/overlay/sheet"
+import { PagedList } from "@/components/pagedList"
+import { AdminWelcome } from "@/features/admin/components/adminWelcome"
+import { Breadcrumbs } from "@/features/files/components/breadcrumbs"
+import { EntryRow } from "@/features/files/components/entryRow"
+import { FolderHeader, uploadAction } from "@/features/files/components/folderHeader"
+import { FolderTree } from "@/features/files/components/folderTree"
+import { downloadEntry, itemEntries } from "@/features/files/files.menus"
+import { useEntries, useFolder } from "@/features/files/files.query"
+import { useSelection } from "@/features/files/hooks/useSelection"
+import { t } from "@/lib/i18n"
+import { useMe } from "@/lib/me"
+import { openScreen } from "@/lib/navigation"
+import { isWithdrawn } from "@/lib/queries"
+import { useWideLayout } from "@/lib/theme"
 
-export function FolderScreen(): ReactNode {
-	return <LoadingState />
+type FolderParams = { folderId?: string } | undefined
+type ContentsProps = { folderId: string; jumpTo: (folderId: string) => void }
+
+export function FolderScreen({ route }: { route: { params?: FolderParams } }): ReactNode {
+	const { rootFolderId } = useMe()
+	const navigation = useNavigation()
+	const wide = useWideLayout()
+	const folderId = route.params?.folderId ?? rootFolderId
+
+	/** Goes back where the folder was passed on the way here. Otherwise this screen shows it, so that the tree stays as it is. */
+	function jumpTo(targetId: string): void {
+		const passed = navigation.getState()?.routes.map(({ params }) => (params as FolderParams)?.folderId ?? rootFolderId) ?? []
+
+		if (targetId === folderId) {
+			return
+		}
+
+		if (passed.includes(targetId)) {
+			return navigation.dispatch(StackActions.pop(passed.length - 1 - passed.indexOf(targetId)))
+		}
+
+		navigation.dispatch(passed.length > 1 ? CommonActions.setParams({ folderId: targetId }) : StackActions.push("Folder", { folderId: targetId }))
+	}
+
+	return (
+		<View className="flex-1 flex-row">
+			{wide && (
+				<View className="w-72 border-r border-separator/60">
+					<FolderTree currentId={folderId} onOpen={jumpTo} />
+				</View>
+			)}
+			<Contents key={folderId} folderId={folderId} jumpTo={jumpTo} />
+		</View>
+	)
+}
+
+async function chooseFromTree({ folderId, jumpTo }: ContentsProps): Promise<void> {
+	const chosen = await openOverlay<string>(close => (
+		<Sheet tall title={t("files.tree")} onClose={() => close()}>
+			<FolderTree currentId={folderId} onOpen={close} />
+		</Sheet>
+	))
+
+	if (chosen) {
+		jumpTo(chosen)
+	}
+}
+
+function Contents({ folderId, jumpTo }: ContentsProps): ReactNode {
+	const [search, setSearch] = useState("")
+	const navigation = useNavigation()
+	const selection = useSelection()
+	const wide = useWideLayout()
+	const entries = useEntries(folderId, search)
+	const { data, error } = useFolder(folderId)
+	const folder = isWithdrawn(error) ? undefined : data
+
+	function open({ kind, id }: Entry): void {
+		return kind === "file" ? openScreen("File", { fileId: id }) : navigation.dispatch(StackActions.push("Folder", { folderId: id }))
+	}
+
+	function showMenu(entry: Entry): void {
+		openMenu(entry.name, [entry.kind === "file" && downloadEntry([entry]), ...itemEntries(entry, { folderId })])
+	}
+
+	return (
+		<View className="flex-1">
+			<FolderHeader folderId={folderId} folder={folder} entries={entries.items ?? []} selection={selection} onSearch={setSearch} />
+			{!search && (
+				<Breadcrumbs
+					path={folder ? [...folder.path, folder] : []}
+					onOpen={jumpTo}
+					trailing={!wide && <IconButton icon="git-network-outline" tone="muted" label={t("files.tree")} onPress={() => chooseFromTree({ folderId, jumpTo })} />}
+				/>
+			)}
+			<PagedList
+				list={entries}
+				keyOf={entry => entry.id}
+				header={
+					<>
+						{!search && folder?.builtIn === "root" && <AdminWelcome />}
+						{!search && folder?.keepsOldRights && <Notice className="mx-4 mb-2" message={t("files.keepsOldRights")} />}
+					</>
+				}
+				renderItem={entry => (
+					<EntryRow entry={entry} selected={selection.ids?.has(entry.id)} onPress={selection.ids ? selection.toggle : open} onLongPress={selection.toggle} onMenu={showMenu} />
+				)}
+				empty={search ? noResults() : { icon: "folder-open-outline", title: t("files.empty"), message: t("files.emptyHint"), action: uploadAction(folderId, folder) }}
+			/>
+		</View>
+	)
 }

@@ -1,0 +1,141 @@
+import { reason as reasonText } from "@bcs/shared/api/common"
+import type { Entry } from "@bcs/shared/api/files"
+import { itemName } from "@bcs/shared/rules/names"
+import { askForText } from "@/components/askForText"
+import { confirm, endsAccess, inform } from "@/components/dialogs"
+import { hideSnackbar, showSnackbar } from "@/components/snackbar.store"
+import { pickFolder } from "@/features/files/pickers/pickFolder"
+import { offerUndo } from "@/features/trash/offerUndo"
+import { api, isApiError, UnreachableError } from "@/lib/api"
+import { errorText } from "@/lib/errorText"
+import { t } from "@/lib/i18n"
+import { refreshQueries } from "@/lib/queryClient"
+import { showToast } from "@/lib/toast"
+
+const FAILURES_NAMED = 5
+
+function pathOf(item: Entry): string {
+	return `/${item.kind}s/${item.id}`
+}
+
+/** One refusal does not stop the rest. Resolves with the items that were changed, once the others have been named. */
+async function changeEach(items: Entry[], change: (item: Entry) => Promise<"cancelled" | undefined>): Promise<Entry[]> {
+	const changed: Entry[] = []
+	const failures: string[] = []
+
+	for (const [index, item] of items.entries()) {
+		if (items.length > 1) {
+			showSnackbar(t("files.working", { done: index, total: items.length }))
+		}
+
+		try {
+			if ((await change(item)) === "cancelled") {
+				break
+			}
+
+			changed.push(item)
+		} catch (error) {
+			if (endsAccess(error)) {
+				return []
+			}
+
+			failures.push(`${item.name}: ${errorText(error)}`)
+
+			if (error instanceof UnreachableError) {
+				break
+			}
+		}
+	}
+
+	hideSnackbar()
+	void refreshQueries()
+
+	if (failures.length > 0) {
+		await inform(t("files.notChanged", { count: items.length - changed.length }), failures.slice(0, FAILURES_NAMED).join("\n\n"))
+	}
+
+	return changed
+}
+
+export async function renameItem(item: Entry): Promise<void> {
+	await askForText({
+		title: t("files.rename"),
+		label: t("files.name"),
+		initial: item.name,
+		schema: itemName,
+		save: name => api.patch(pathOf(item), { name })
+	})
+}
+
+export async function moveItems(items: Entry[], startId?: string): Promise<Entry[]> {
+	const target = await pickFolder({
+		title: t("files.moveTitle", { count: items.length, name: items[0]?.name }),
+		confirmLabel: t("files.moveHere"),
+		level: "edit",
+		startId,
+		except: items.map(item => item.id)
+	})
+
+	if (!target) {
+		return []
+	}
+
+	const moved = await changeEach(items, async item => {
+		await api.patch(pathOf(item), item.kind === "folder" ? { parentId: target.id } : { folderId: target.id })
+	})
+
+	if (moved.length > 0) {
+		showToast(t("files.moved"))
+	}
+
+	return moved
+}
+
+function askForReason(item: Entry): Promise<string | undefined> {
+	return askForText({
+		title: t("files.reasonTitle"),
+		message: t(`files.reasonMessage.${item.kind}`, { name: item.name }),
+		label: t("files.reason"),
+		confirmLabel: t("common.delete"),
+		destructive: true,
+		schema: reasonText.min(1, "reason_required")
+	})
+}
+
+export async function deleteItems(items: Entry[]): Promise<Entry[]> {
+	const [first] = items
+	const title = items.length === 1 ? t("files.deleteOne", { name: first?.name }) : t("files.deleteMany", { count: items.length })
+
+	if (!(await confirm({ title, message: t("files.deleteMessage"), confirmLabel: t("common.delete"), destructive: true }))) {
+		return []
+	}
+
+	// Only the server knows whether a folder holds a voucher. One reason then serves the whole selection.
+	let reason: string | undefined
+
+	const send = (item: Entry): Promise<unknown> => api.delete(pathOf(item), { params: { requireReason: true, reason } })
+
+	const deleted = await changeEach(items, async item => {
+		try {
+			await send(item)
+		} catch (error) {
+			if (!isApiError(error) || error.details.fields?.reason !== "reason_required") {
+				throw error
+			}
+
+			reason = await askForReason(item)
+
+			if (reason === undefined) {
+				return "cancelled"
+			}
+
+			await send(item)
+		}
+	})
+
+	if (deleted.length > 0) {
+		offerUndo(deleted)
+	}
+
+	return deleted
+}

@@ -1,0 +1,51 @@
+import type { Entry, Folder } from "@bcs/shared/api/files"
+import type { ReactNode } from "react"
+import { type Action, needsEdit } from "@/components/actions"
+import { ScreenHeader } from "@/components/screenHeader"
+import { askForNewFolder } from "@/features/files/createFolder"
+import { downloadEntry, featureEntries, moveAndDeleteEntries } from "@/features/files/files.menus"
+import type { Selection } from "@/features/files/hooks/useSelection"
+import { chooseSort } from "@/features/files/sort.store"
+import { offerUpload } from "@/features/files/upload"
+import { t } from "@/lib/i18n"
+import { openScreen } from "@/lib/navigation"
+
+type Props = { folderId: string; folder: Folder | undefined; entries: Entry[]; selection: Selection; onSearch: (text: string) => void }
+
+export function uploadAction(folderId: string, folder: Folder | undefined): Action {
+	return { label: t("files.upload"), icon: "cloud-upload-outline", needs: needsEdit(folder?.level), onPress: () => offerUpload(folderId) }
+}
+
+export function FolderHeader({ folderId, folder, entries, selection, onSearch }: Props): ReactNode {
+	const { ids, select, stop } = selection
+	const search = { label: t("files.searchAll"), onSearch }
+
+	if (ids) {
+		const chosen = entries.filter(({ id }) => ids.has(id))
+		const changes = [downloadEntry(chosen), ...moveAndDeleteEntries(chosen, { folderId, onMoved: stop, onDeleted: stop })]
+
+		return (
+			<ScreenHeader
+				title={t("common.selected", { count: chosen.length })}
+				search={search}
+				onCancel={stop}
+				menu={[{ label: t("files.selectAll"), icon: "checkmark-done-outline", onPress: () => select(entries) }, ...(chosen.length > 0 ? changes : [])]}
+			/>
+		)
+	}
+
+	return (
+		<ScreenHeader
+			title={folder && folder.builtIn !== "root" ? folder.name : t("files.title")}
+			search={search}
+			actions={[uploadAction(folderId, folder)]}
+			menu={[
+				{ label: t("files.newFolder"), icon: "add-circle-outline", needs: needsEdit(folder?.level), onPress: () => askForNewFolder(folderId) },
+				entries.length > 0 && { label: t("files.select"), icon: "checkmark-circle-outline", onPress: () => select([]) },
+				{ label: t("files.sort"), icon: "swap-vertical-outline", onPress: chooseSort },
+				folder?.builtIn === "root" && { label: t("files.share.withMe"), icon: "people-outline", onPress: () => openScreen("SharedWithMe") },
+				...(folder ? featureEntries(folder) : [])
+			]}
+		/>
+	)
+}

@@ -1,0 +1,79 @@
+import type { Entry, FileEntry, Version } from "@bcs/shared/api/files"
+import type { Page } from "@bcs/shared/api/common"
+import { rankOf } from "@bcs/shared/rules/rights"
+import { minBy } from "es-toolkit"
+import { type Entries, needsEdit } from "@/components/actions"
+import { showError } from "@/components/dialogs"
+import type { MenuEntry } from "@/components/menu"
+import { adminItemEntries } from "@/features/admin/admin.menus"
+import { deleteItems, moveItems, renameItem } from "@/features/files/changeItems"
+import { shareFile } from "@/features/files/components/shareSheet"
+import { uploadNewVersion } from "@/features/files/upload"
+import { startDownload } from "@/features/transfers/transfers"
+import { trashItemEntries } from "@/features/trash/trash.menus"
+import { vouchersItemEntries } from "@/features/vouchers/vouchers.menus"
+import { api } from "@/lib/api"
+import { t } from "@/lib/i18n"
+
+type Context = {
+	/** Where the folder picker opens. */
+	folderId?: string
+	onMoved?: () => void
+	onDeleted?: () => void
+}
+
+async function download(files: FileEntry[]): Promise<void> {
+	try {
+		for (const { id, name } of files) {
+			const [latest] = (await api.get<Page<Version>>(`/files/${id}/versions`, { params: { limit: 1 } })).data.items
+
+			if (latest) {
+				startDownload({ versionId: latest.id, name, size: latest.size, sha256: latest.sha256, mime: latest.mime })
+			}
+		}
+	} catch (error) {
+		showError(error)
+	}
+}
+
+export function downloadEntry(items: Entry[]): MenuEntry {
+	const files = items.filter(item => item.kind === "file")
+
+	return {
+		label: t("files.download"),
+		icon: "download-outline",
+		needs: { online: true },
+		blockedBecause: files.length < items.length && t("files.onlyFilesDownload"),
+		onPress: () => download(files)
+	}
+}
+
+/** Move and Delete, for one item or a selection. The lowest level among them decides. */
+export function moveAndDeleteEntries(items: Entry[], { folderId, onMoved, onDeleted }: Context): MenuEntry[] {
+	const availability = {
+		needs: needsEdit(minBy(items, item => rankOf(item.level))?.level),
+		blockedBecause: items.some(item => item.kind === "folder" && item.builtIn) && t("errors.built_in")
+	}
+
+	return [
+		{ ...availability, label: t("files.move"), icon: "arrow-redo-outline", onPress: async () => (await moveItems(items, folderId)).length && onMoved?.() },
+		{ ...availability, label: t("common.delete"), icon: "trash-outline", destructive: true, onPress: async () => (await deleteItems(items)).length && onDeleted?.() }
+	]
+}
+
+/** What other features offer on a file or folder. */
+export function featureEntries(item: Entry): Entries<MenuEntry> {
+	return [...vouchersItemEntries(item), ...adminItemEntries(item), ...trashItemEntries(item)]
+}
+
+export function itemEntries(item: Entry, context: Context): Entries<MenuEntry> {
+	const needs = needsEdit(item.level)
+
+	return [
+		item.kind === "file" && { label: t("files.share.action"), icon: "people-outline", needs: { online: true }, onPress: () => shareFile(item) },
+		item.kind === "file" && { label: t("files.newVersion"), icon: "cloud-upload-outline", needs, onPress: () => uploadNewVersion(item) },
+		{ label: t("files.rename"), icon: "pencil-outline", needs, onPress: () => renameItem(item) },
+		...moveAndDeleteEntries([item], context),
+		...featureEntries(item)
+	]
+}
