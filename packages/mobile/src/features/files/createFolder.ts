@@ -17,7 +17,9 @@ export async function askForNewFolder(parentId: string): Promise<void> {
 }
 
 async function findSubfolder(parentId: string, name: string, cursor?: string): Promise<FolderEntry | undefined> {
-	const { data } = await api.get<Page<FolderEntry>>(`/folders/${parentId}/children`, { params: { kind: "folder", limit: MAX_PAGE_SIZE, cursor } })
+	const { data } = await api.get<Page<FolderEntry>>(`/folders/${parentId}/children`, {
+		params: { kind: "folder", limit: MAX_PAGE_SIZE, cursor }
+	})
 
 	return data.items.find(folder => folder.name === name) ?? (data.nextCursor ? findSubfolder(parentId, name, data.nextCursor) : undefined)
 }

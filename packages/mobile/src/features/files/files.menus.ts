@@ -56,8 +56,19 @@ export function moveAndDeleteEntries(items: Entry[], { folderId, onMoved, onDele
 	}
 
 	return [
-		{ ...availability, label: t("files.move"), icon: "arrow-redo-outline", onPress: async () => (await moveItems(items, folderId)).length && onMoved?.() },
-		{ ...availability, label: t("common.delete"), icon: "trash-outline", destructive: true, onPress: async () => (await deleteItems(items)).length && onDeleted?.() }
+		{
+			...availability,
+			label: t("files.move"),
+			icon: "arrow-redo-outline",
+			onPress: async () => (await moveItems(items, folderId)).length && onMoved?.()
+		},
+		{
+			...availability,
+			label: t("common.delete"),
+			icon: "trash-outline",
+			destructive: true,
+			onPress: async () => (await deleteItems(items)).length && onDeleted?.()
+		}
 	]
 }
 
@@ -70,8 +81,18 @@ export function itemEntries(item: Entry, context: Context): Entries<MenuEntry> {
 	const needs = needsEdit(item.level)
 
 	return [
-		item.kind === "file" && { label: t("files.share.action"), icon: "people-outline", needs: { online: true }, onPress: () => shareFile(item) },
-		item.kind === "file" && { label: t("files.newVersion"), icon: "cloud-upload-outline", needs, onPress: () => uploadNewVersion(item) },
+		item.kind === "file" && {
+			label: t("files.share.action"),
+			icon: "people-outline",
+			needs: { online: true },
+			onPress: () => shareFile(item)
+		},
+		item.kind === "file" && {
+			label: t("files.newVersion"),
+			icon: "cloud-upload-outline",
+			needs,
+			onPress: () => uploadNewVersion(item)
+		},
 		{ label: t("files.rename"), icon: "pencil-outline", needs, onPress: () => renameItem(item) },
 		...moveAndDeleteEntries([item], context),
 		...featureEntries(item)

@@ -1,4 +1,29 @@
 import type { settings as english } from "@/locales/en/settings"
 import type { Translation } from "@/locales/types"
 
-export const settings: Translation<typeof english> = { title: "設定", more: "その他", administrator: "管理者", adminSection: "管理" }
+export const settings: Translation<typeof english> = {
+	title: "設定",
+	more: "その他",
+	administrator: "管理者",
+	adminSection: "管理",
+	language: "言語",
+	renameDevice: "この端末の名前を変更",
+	deviceNameHint: "管理者の端末一覧に表示されます。",
+	changePassword: "パスワードの変更",
+	currentPassword: "現在のパスワード",
+	passwordMessage: "変更すると、この端末以外のすべての端末からログアウトされます。",
+	passwordChanged: "パスワードを変更しました",
+	signOutTitle: "ログアウトしますか？",
+	signOutMessage: "アプリ内に保存された一覧とダウンロード済みのファイルは消去されます。未送信のスキャンは、次回のログインまで保持されます。",
+	ip: "接続元IPアドレス",
+	version: "アプリのバージョン",
+	support: {
+		title: "お問い合わせ",
+		intro: "サポートより %{email} 宛にご連絡します。",
+		subject: "件名",
+		message: "お問い合わせ内容",
+		hint: "操作の内容と発生した現象をご記入ください。パスワードは記入しないでください。",
+		send: "送信",
+		sent: "送信しました"
+	}
+}

@@ -14,7 +14,11 @@ export function Breadcrumbs({ path, onOpen, trailing }: Props): ReactNode {
 	const scroller = useRef<ScrollView>(null)
 
 	return (
-		<View role="navigation" aria-label={t("files.location")} className="min-h-11 flex-row items-center pr-1">
+		<View
+			role="navigation"
+			aria-label={t("files.location")}
+			className="min-h-11 flex-row items-center pr-1"
+		>
 			<ScrollView
 				ref={scroller}
 				horizontal
@@ -24,13 +28,35 @@ export function Breadcrumbs({ path, onOpen, trailing }: Props): ReactNode {
 			>
 				{crumbs.map(({ id, name }, index) =>
 					index === crumbs.length - 1 ? (
-						<Text key={id} variant="label" tone="muted" numberOfLines={1} className="max-w-56 px-1">{name}</Text>
+						<Text
+							key={id}
+							variant="label"
+							tone="muted"
+							numberOfLines={1}
+							className="max-w-56 px-1"
+						>
+							{name}
+						</Text>
 					) : (
 						<Fragment key={id}>
-							<Touchable className="items-center justify-center px-1" onPress={() => onOpen(id)}>
-								<Text variant="label" tone="action" numberOfLines={1} className="max-w-40">{name}</Text>
+							<Touchable
+								className="items-center justify-center px-1"
+								onPress={() => onOpen(id)}
+							>
+								<Text
+									variant="label"
+									tone="action"
+									numberOfLines={1}
+									className="max-w-40"
+								>
+									{name}
+								</Text>
 							</Touchable>
-							<Icon name="chevron-forward" size={14} tone="muted" />
+							<Icon
+								name="chevron-forward"
+								size={14}
+								tone="muted"
+							/>
 						</Fragment>
 					)
 				)}

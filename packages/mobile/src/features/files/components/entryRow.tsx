@@ -21,8 +21,18 @@ export function EntryRow({ entry, selected, onPress, onLongPress, onMenu }: Prop
 		<ItemRow
 			isFileName
 			title={entry.name}
-			subtitle={joinFacts(formatDate(entry.updatedAt), file && formatSize(file.size), file && file.owner.displayName, entry.keepsOldRights && t("files.keepsOldRightsShort"))}
-			leading={<ItemIcon kind={entry.kind} name={entry.name} />}
+			subtitle={joinFacts(
+				formatDate(entry.updatedAt),
+				file && formatSize(file.size),
+				file && file.owner.displayName,
+				entry.keepsOldRights && t("files.keepsOldRightsShort")
+			)}
+			leading={
+				<ItemIcon
+					kind={entry.kind}
+					name={entry.name}
+				/>
+			}
 			trailing={file && file.voucherId && <Badge label={t("files.voucher")} />}
 			selected={selected}
 			onPress={() => onPress(entry)}

@@ -29,7 +29,10 @@ export function FolderHeader({ folderId, folder, entries, selection, onSearch }:
 				title={t("common.selected", { count: chosen.length })}
 				search={search}
 				onCancel={stop}
-				menu={[{ label: t("files.selectAll"), icon: "checkmark-done-outline", onPress: () => select(entries) }, ...(chosen.length > 0 ? changes : [])]}
+				menu={[
+					{ label: t("files.selectAll"), icon: "checkmark-done-outline", onPress: () => select(entries) },
+					...(chosen.length > 0 ? changes : [])
+				]}
 			/>
 		)
 	}
@@ -40,10 +43,19 @@ export function FolderHeader({ folderId, folder, entries, selection, onSearch }:
 			search={search}
 			actions={[uploadAction(folderId, folder)]}
 			menu={[
-				{ label: t("files.newFolder"), icon: "add-circle-outline", needs: needsEdit(folder?.level), onPress: () => askForNewFolder(folderId) },
+				{
+					label: t("files.newFolder"),
+					icon: "add-circle-outline",
+					needs: needsEdit(folder?.level),
+					onPress: () => askForNewFolder(folderId)
+				},
 				entries.length > 0 && { label: t("files.select"), icon: "checkmark-circle-outline", onPress: () => select([]) },
 				{ label: t("files.sort"), icon: "swap-vertical-outline", onPress: chooseSort },
-				folder?.builtIn === "root" && { label: t("files.share.withMe"), icon: "people-outline", onPress: () => openScreen("SharedWithMe") },
+				folder?.builtIn === "root" && {
+					label: t("files.share.withMe"),
+					icon: "people-outline",
+					onPress: () => openScreen("SharedWithMe")
+				},
 				...(folder ? featureEntries(folder) : [])
 			]}
 		/>

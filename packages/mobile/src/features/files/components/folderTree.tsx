@@ -25,8 +25,17 @@ export function FolderTree(props: TreeProps): ReactNode {
 	const path = useFolder(props.currentId).data?.path ?? []
 
 	return (
-		<ScrollView role="navigation" aria-label={t("files.tree")} contentContainerClassName="p-2">
-			<Branch {...props} folder={{ id: rootFolderId, name: t("files.title") }} depth={0} aboveCurrent={[rootFolderId, ...path.map(({ id }) => id)]} />
+		<ScrollView
+			role="navigation"
+			aria-label={t("files.tree")}
+			contentContainerClassName="p-2"
+		>
+			<Branch
+				{...props}
+				folder={{ id: rootFolderId, name: t("files.title") }}
+				depth={0}
+				aboveCurrent={[rootFolderId, ...path.map(({ id }) => id)]}
+			/>
 		</ScrollView>
 	)
 }
@@ -38,16 +47,33 @@ function Branch(props: BranchProps): ReactNode {
 
 	return (
 		<>
-			<View className={classes("flex-row items-center rounded-2xl", isCurrent && "bg-field")} style={{ paddingLeft: Math.min(depth, DEEPEST_INDENT) * INDENT }}>
+			<View
+				className={classes("flex-row items-center rounded-2xl", isCurrent && "bg-field")}
+				style={{ paddingLeft: Math.min(depth, DEEPEST_INDENT) * INDENT }}
+			>
 				<IconButton
 					icon={unfolded ? "chevron-down" : "chevron-forward"}
 					tone="muted"
 					label={t(unfolded ? "files.fold" : "files.unfold", { name: folder.name })}
 					onPress={() => useUnfolded.setState({ [folder.id]: !unfolded })}
 				/>
-				<Touchable aria-current={isCurrent} className="flex-1 flex-row items-center gap-2 pr-2" onPress={() => onOpen(folder.id)}>
-					<ItemIcon kind="folder" name={folder.name} size={20} />
-					<Text variant={isCurrent ? "label" : "small"} numberOfLines={1} className="flex-1">{folder.name}</Text>
+				<Touchable
+					aria-current={isCurrent}
+					className="flex-1 flex-row items-center gap-2 pr-2"
+					onPress={() => onOpen(folder.id)}
+				>
+					<ItemIcon
+						kind="folder"
+						name={folder.name}
+						size={20}
+					/>
+					<Text
+						variant={isCurrent ? "label" : "small"}
+						numberOfLines={1}
+						className="flex-1"
+					>
+						{folder.name}
+					</Text>
 				</Touchable>
 			</View>
 			{unfolded && <Subfolders {...props} />}
@@ -59,13 +85,34 @@ function Subfolders(props: BranchProps): ReactNode {
 	const { items, error, hasMore, loadMore, refetch } = useSubfolders(props.folder.id)
 
 	if (!items) {
-		return error ? <Button variant="plain" label={t("common.retry")} onPress={refetch} /> : <Spinner />
+		return error ? (
+			<Button
+				variant="plain"
+				label={t("common.retry")}
+				onPress={refetch}
+			/>
+		) : (
+			<Spinner />
+		)
 	}
 
 	return (
 		<>
-			{items.map(folder => <Branch {...props} key={folder.id} folder={folder} depth={props.depth + 1} />)}
-			{hasMore && <Button variant="plain" label={t("files.showMore")} onPress={loadMore} />}
+			{items.map(folder => (
+				<Branch
+					{...props}
+					key={folder.id}
+					folder={folder}
+					depth={props.depth + 1}
+				/>
+			))}
+			{hasMore && (
+				<Button
+					variant="plain"
+					label={t("files.showMore")}
+					onPress={loadMore}
+				/>
+			)}
 		</>
 	)
 }

@@ -15,7 +15,15 @@ import { showToast } from "@/lib/toast"
 
 export async function shareFile(file: FileEntry): Promise<void> {
 	const colleague = await pickColleague({ title: t("files.share.chooseColleague") })
-	const sent = colleague && (await openOverlay<ShareSent>(close => <ShareSheet file={file} colleague={colleague} close={close} />))
+	const sent =
+		colleague &&
+		(await openOverlay<ShareSent>(close => (
+			<ShareSheet
+				file={file}
+				colleague={colleague}
+				close={close}
+			/>
+		)))
 
 	if (sent?.recipientHasAccess) {
 		showToast(t("files.share.sent"))
@@ -33,9 +41,25 @@ function ShareSheet({ file, colleague, close }: { file: FileEntry; colleague: Co
 	})
 
 	return (
-		<FormSheet form={form} title={t("files.share.action")} submitLabel={t("files.share.send")} onClose={() => close()}>
-			<Facts facts={[{ label: t("files.share.file"), value: file.name }, { label: t("files.share.to"), value: colleague.displayName }]} />
-			<FormText form={form} name="note" label={t("files.share.note")} hint={t("files.share.grantsNothing")} multiline />
+		<FormSheet
+			form={form}
+			title={t("files.share.action")}
+			submitLabel={t("files.share.send")}
+			onClose={() => close()}
+		>
+			<Facts
+				facts={[
+					{ label: t("files.share.file"), value: file.name },
+					{ label: t("files.share.to"), value: colleague.displayName }
+				]}
+			/>
+			<FormText
+				form={form}
+				name="note"
+				label={t("files.share.note")}
+				hint={t("files.share.grantsNothing")}
+				multiline
+			/>
 		</FormSheet>
 	)
 }

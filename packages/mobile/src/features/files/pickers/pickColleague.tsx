@@ -15,7 +15,12 @@ import { usePagedItems } from "@/lib/queries"
 type Question = { title: string; includeMe?: boolean }
 
 export function pickColleague(question: Question): Promise<Colleague | undefined> {
-	return openOverlay<Colleague>(close => <ColleaguePicker {...question} close={close} />)
+	return openOverlay<Colleague>(close => (
+		<ColleaguePicker
+			{...question}
+			close={close}
+		/>
+	))
 }
 
 function ColleaguePicker({ title, includeMe, close }: Question & { close: Close<Colleague> }): ReactNode {
@@ -24,7 +29,9 @@ function ColleaguePicker({ title, includeMe, close }: Question & { close: Close<
 	const colleagues = usePagedItems<Colleague>("/colleagues", { limit: MAX_PAGE_SIZE })
 	const { hasMore, loadMore, error } = colleagues
 	const wanted = foldForSearch(search)
-	const items = colleagues.items?.filter(({ id, displayName, email }) => (includeMe || id !== user.id) && foldForSearch(`${displayName}\0${email}`).includes(wanted))
+	const items = colleagues.items?.filter(
+		({ id, displayName, email }) => (includeMe || id !== user.id) && foldForSearch(`${displayName}\0${email}`).includes(wanted)
+	)
 
 	// The search runs here, so it needs every page.
 	useEffect(() => {
@@ -34,13 +41,29 @@ function ColleaguePicker({ title, includeMe, close }: Question & { close: Close<
 	}, [hasMore, error, loadMore])
 
 	return (
-		<Sheet tall title={title} onClose={() => close()}>
-			<SearchBar label={t("files.searchColleagues")} onSearch={setSearch} />
+		<Sheet
+			tall
+			title={title}
+			onClose={() => close()}
+		>
+			<SearchBar
+				label={t("files.searchColleagues")}
+				onSearch={setSearch}
+			/>
 			<PagedList
 				list={{ ...colleagues, items }}
 				keyOf={colleague => colleague.id}
-				renderItem={colleague => <ItemRow icon="person-circle-outline" title={colleague.displayName} subtitle={colleague.email} onPress={() => close(colleague)} />}
-				empty={search ? noResults() : { icon: "people-outline", title: t("files.noColleagues"), message: t("files.noColleaguesHint") }}
+				renderItem={colleague => (
+					<ItemRow
+						icon="person-circle-outline"
+						title={colleague.displayName}
+						subtitle={colleague.email}
+						onPress={() => close(colleague)}
+					/>
+				)}
+				empty={
+					search ? noResults() : { icon: "people-outline", title: t("files.noColleagues"), message: t("files.noColleaguesHint") }
+				}
 			/>
 		</Sheet>
 	)

@@ -13,7 +13,12 @@ import { useMe } from "@/lib/me"
 
 /** Offers only what the member can read, as the lists hold nothing else. */
 export function pickFile({ title }: { title: string }): Promise<FileEntry | undefined> {
-	return openOverlay<FileEntry>(close => <FilePicker title={title} close={close} />)
+	return openOverlay<FileEntry>(close => (
+		<FilePicker
+			title={title}
+			close={close}
+		/>
+	))
 }
 
 function FilePicker({ title, close }: { title: string; close: Close<FileEntry> }): ReactNode {
@@ -27,14 +32,31 @@ function FilePicker({ title, close }: { title: string; close: Close<FileEntry> }
 	}
 
 	return (
-		<Sheet tall title={title} onClose={() => close()}>
-			<SearchBar label={t("files.searchAll")} onSearch={setSearch} />
-			{!search && <Breadcrumbs path={folder ? [...folder.path, folder] : []} onOpen={setFolderId} />}
+		<Sheet
+			tall
+			title={title}
+			onClose={() => close()}
+		>
+			<SearchBar
+				label={t("files.searchAll")}
+				onSearch={setSearch}
+			/>
+			{!search && (
+				<Breadcrumbs
+					path={folder ? [...folder.path, folder] : []}
+					onOpen={setFolderId}
+				/>
+			)}
 			<PagedList
 				key={search || folderId}
 				list={entries}
 				keyOf={entry => entry.id}
-				renderItem={entry => <EntryRow entry={entry} onPress={open} />}
+				renderItem={entry => (
+					<EntryRow
+						entry={entry}
+						onPress={open}
+					/>
+				)}
 				empty={search ? noResults() : { icon: "folder-open-outline", title: t("files.empty") }}
 			/>
 		</Sheet>

@@ -24,10 +24,22 @@ type Question = {
 }
 
 export function pickFolder(question: Question): Promise<Folder | undefined> {
-	return openOverlay<Folder>(close => <FolderPicker {...question} close={close} />)
+	return openOverlay<Folder>(close => (
+		<FolderPicker
+			{...question}
+			close={close}
+		/>
+	))
 }
 
-function FolderPicker({ title, confirmLabel, level = "view", startId, except = [], close }: Question & { close: Close<Folder> }): ReactNode {
+function FolderPicker({
+	title,
+	confirmLabel,
+	level = "view",
+	startId,
+	except = [],
+	close
+}: Question & { close: Close<Folder> }): ReactNode {
 	const { rootFolderId } = useMe()
 	const [folderId, setFolderId] = useState(startId ?? rootFolderId)
 	const { data: folder } = useFolder(folderId)
@@ -38,18 +50,39 @@ function FolderPicker({ title, confirmLabel, level = "view", startId, except = [
 			tall
 			title={title}
 			onClose={() => close()}
-			footer={<Button label={confirmLabel} disabled={!folder} needs={{ level, held: folder?.level }} onPress={() => close(folder)} />}
+			footer={
+				<Button
+					label={confirmLabel}
+					disabled={!folder}
+					needs={{ level, held: folder?.level }}
+					onPress={() => close(folder)}
+				/>
+			}
 		>
 			<Breadcrumbs
 				path={folder ? [...folder.path, folder] : []}
 				onOpen={setFolderId}
-				trailing={allows(level, "edit") && <IconButton icon="add" label={t("files.newFolder")} needs={needsEdit(folder?.level)} onPress={() => askForNewFolder(folderId)} />}
+				trailing={
+					allows(level, "edit") && (
+						<IconButton
+							icon="add"
+							label={t("files.newFolder")}
+							needs={needsEdit(folder?.level)}
+							onPress={() => askForNewFolder(folderId)}
+						/>
+					)
+				}
 			/>
 			<PagedList
 				key={folderId}
 				list={{ ...subfolders, items: subfolders.items?.filter(({ id }) => !except.includes(id)) }}
 				keyOf={entry => entry.id}
-				renderItem={entry => <EntryRow entry={entry} onPress={({ id }) => setFolderId(id)} />}
+				renderItem={entry => (
+					<EntryRow
+						entry={entry}
+						onPress={({ id }) => setFolderId(id)}
+					/>
+				)}
 				empty={{ icon: "folder-open-outline", title: t("files.noSubfolders") }}
 			/>
 		</Sheet>

@@ -27,7 +27,14 @@ export function FileScreen({ route }: ScreenProps<"File">): ReactNode {
 	return (
 		<>
 			<ScreenHeader
-				actions={[file && { label: t("files.share.action"), icon: "people-outline", needs: { online: true }, onPress: () => shareFile(file) }]}
+				actions={[
+					file && {
+						label: t("files.share.action"),
+						icon: "people-outline",
+						needs: { online: true },
+						onPress: () => shareFile(file)
+					}
+				]}
 				menu={file && itemEntries(file, { folderId: file.folderId, onDeleted: goBack })}
 			/>
 			<Loaded query={query}>{loaded => <Details file={loaded} />}</Loaded>
@@ -41,8 +48,23 @@ function Details({ file }: { file: FileDetail }): ReactNode {
 	const { id: versionId, size, sha256, mime, createdAt, createdBy } = file.currentVersion
 
 	return (
-		<PreviewScreen preview={<VersionPreview versionId={versionId} mime={mime} name={name} />}>
-			<Text selectable role="heading" variant="heading" className="text-center">{name}</Text>
+		<PreviewScreen
+			preview={
+				<VersionPreview
+					versionId={versionId}
+					mime={mime}
+					name={name}
+				/>
+			}
+		>
+			<Text
+				selectable
+				role="heading"
+				variant="heading"
+				className="text-center"
+			>
+				{name}
+			</Text>
 			{file.keepsOldRights && <Notice message={t("files.keepsOldRights")} />}
 			<DownloadControl file={{ versionId, name, size, sha256, mime }} />
 			<Facts
@@ -51,8 +73,11 @@ function Details({ file }: { file: FileDetail }): ReactNode {
 					{ label: t("files.size"), value: formatSize(size) },
 					{
 						label: t("files.location"),
-						value: crumbsOf(file.path, rootFolderId).map(crumb => crumb.name).join(" › "),
-						onPress: () => (file.folderId === rootFolderId ? openTab("FilesTab", { screen: "Files", pop: true }) : openFolder(file.folderId))
+						value: crumbsOf(file.path, rootFolderId)
+							.map(crumb => crumb.name)
+							.join(" › "),
+						onPress: () =>
+							file.folderId === rootFolderId ? openTab("FilesTab", { screen: "Files", pop: true }) : openFolder(file.folderId)
 					},
 					{ label: t("files.owner"), value: file.owner.displayName },
 					{ label: t("files.updated"), value: formatDateTime(createdAt) },

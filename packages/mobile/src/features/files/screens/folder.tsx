@@ -44,25 +44,41 @@ export function FolderScreen({ route }: { route: { params?: FolderParams } }): R
 			return navigation.dispatch(StackActions.pop(passed.length - 1 - passed.indexOf(targetId)))
 		}
 
-		navigation.dispatch(passed.length > 1 ? CommonActions.setParams({ folderId: targetId }) : StackActions.push("Folder", { folderId: targetId }))
+		navigation.dispatch(
+			passed.length > 1 ? CommonActions.setParams({ folderId: targetId }) : StackActions.push("Folder", { folderId: targetId })
+		)
 	}
 
 	return (
 		<View className="flex-1 flex-row">
 			{wide && (
 				<View className="w-72 border-r border-separator/60">
-					<FolderTree currentId={folderId} onOpen={jumpTo} />
+					<FolderTree
+						currentId={folderId}
+						onOpen={jumpTo}
+					/>
 				</View>
 			)}
-			<Contents key={folderId} folderId={folderId} jumpTo={jumpTo} />
+			<Contents
+				key={folderId}
+				folderId={folderId}
+				jumpTo={jumpTo}
+			/>
 		</View>
 	)
 }
 
 async function chooseFromTree({ folderId, jumpTo }: ContentsProps): Promise<void> {
 	const chosen = await openOverlay<string>(close => (
-		<Sheet tall title={t("files.tree")} onClose={() => close()}>
-			<FolderTree currentId={folderId} onOpen={close} />
+		<Sheet
+			tall
+			title={t("files.tree")}
+			onClose={() => close()}
+		>
+			<FolderTree
+				currentId={folderId}
+				onOpen={close}
+			/>
 		</Sheet>
 	))
 
@@ -90,12 +106,27 @@ function Contents({ folderId, jumpTo }: ContentsProps): ReactNode {
 
 	return (
 		<View className="flex-1">
-			<FolderHeader folderId={folderId} folder={folder} entries={entries.items ?? []} selection={selection} onSearch={setSearch} />
+			<FolderHeader
+				folderId={folderId}
+				folder={folder}
+				entries={entries.items ?? []}
+				selection={selection}
+				onSearch={setSearch}
+			/>
 			{!search && (
 				<Breadcrumbs
 					path={folder ? [...folder.path, folder] : []}
 					onOpen={jumpTo}
-					trailing={!wide && <IconButton icon="git-network-outline" tone="muted" label={t("files.tree")} onPress={() => chooseFromTree({ folderId, jumpTo })} />}
+					trailing={
+						!wide && (
+							<IconButton
+								icon="git-network-outline"
+								tone="muted"
+								label={t("files.tree")}
+								onPress={() => chooseFromTree({ folderId, jumpTo })}
+							/>
+						)
+					}
 				/>
 			)}
 			<PagedList
@@ -104,13 +135,33 @@ function Contents({ folderId, jumpTo }: ContentsProps): ReactNode {
 				header={
 					<>
 						{!search && folder?.builtIn === "root" && <AdminWelcome />}
-						{!search && folder?.keepsOldRights && <Notice className="mx-4 mb-2" message={t("files.keepsOldRights")} />}
+						{!search && folder?.keepsOldRights && (
+							<Notice
+								className="mx-4 mb-2"
+								message={t("files.keepsOldRights")}
+							/>
+						)}
 					</>
 				}
 				renderItem={entry => (
-					<EntryRow entry={entry} selected={selection.ids?.has(entry.id)} onPress={selection.ids ? selection.toggle : open} onLongPress={selection.toggle} onMenu={showMenu} />
+					<EntryRow
+						entry={entry}
+						selected={selection.ids?.has(entry.id)}
+						onPress={selection.ids ? selection.toggle : open}
+						onLongPress={selection.toggle}
+						onMenu={showMenu}
+					/>
 				)}
-				empty={search ? noResults() : { icon: "folder-open-outline", title: t("files.empty"), message: t("files.emptyHint"), action: uploadAction(folderId, folder) }}
+				empty={
+					search
+						? noResults()
+						: {
+								icon: "folder-open-outline",
+								title: t("files.empty"),
+								message: t("files.emptyHint"),
+								action: uploadAction(folderId, folder)
+							}
+				}
 			/>
 		</View>
 	)

@@ -33,11 +33,25 @@ function ShareRow({ share }: { share: Share }): ReactNode {
 			title={title}
 			subtitle={joinFacts(formatDateTime(sharedAt), from.displayName)}
 			icon="lock-closed-outline"
-			leading={file && <ItemIcon kind="file" name={file.name} />}
-			onPress={() => (file ? openScreen("File", { fileId: file.id }) : inform(title, t("files.share.askSender", { name: from.displayName })))}
+			leading={
+				file && (
+					<ItemIcon
+						kind="file"
+						name={file.name}
+					/>
+				)
+			}
+			onPress={() =>
+				file ? openScreen("File", { fileId: file.id }) : inform(title, t("files.share.askSender", { name: from.displayName }))
+			}
 			onMenu={() =>
 				openMenu(title, [
-					{ label: t("files.share.remove"), icon: "remove-circle-outline", needs: { online: true }, onPress: () => attempt(() => api.delete(`/shares/${id}`)) }
+					{
+						label: t("files.share.remove"),
+						icon: "remove-circle-outline",
+						needs: { online: true },
+						onPress: () => attempt(() => api.delete(`/shares/${id}`))
+					}
 				])
 			}
 		>

@@ -11,6 +11,7 @@ import { trashMoreRows } from "@/features/trash/trash.menus"
 import { vouchersMoreRows } from "@/features/vouchers/vouchers.menus"
 import { t } from "@/lib/i18n"
 import { useMe } from "@/lib/me"
+import { openScreen } from "@/lib/navigation"
 
 export function MoreScreen(): ReactNode {
 	const me = useMe()
@@ -54,13 +55,14 @@ export function MoreScreen(): ReactNode {
 				</View>
 				{role === "admin" && <Badge label={t("settings.administrator")} />}
 			</View>
-			<RowGroup rows={[...transfersMoreRows(me), ...trashMoreRows(me), ...vouchersMoreRows(me)]} />
+			<RowGroup rows={[{ label: t("files.share.withMe"), icon: "people-outline", onPress: () => openScreen("SharedWithMe") }, ...transfersMoreRows(me), ...trashMoreRows(me), ...vouchersMoreRows(me)]} />
 			{role === "admin" && (
 				<RowGroup
 					title={t("settings.adminSection")}
 					rows={[...adminMoreRows(me), ...networksMoreRows(me)]}
 				/>
 			)}
+			<RowGroup rows={[{ label: t("settings.title"), icon: "settings-outline", onPress: () => openScreen("Settings") }]} />
 		</ScrollScreen>
 	)
 }

@@ -1,0 +1,73 @@
+import { language as languages } from "@bcs/shared/api/accounts"
+import { deviceName } from "@bcs/shared/api/devices"
+import Constants from "expo-constants"
+import type { ReactNode } from "react"
+import { View } from "react-native"
+import { askForText } from "@/components/askForText"
+import { confirm } from "@/components/dialogs"
+import { Facts } from "@/components/facts"
+import { openMenu } from "@/components/menu"
+import { RowGroup } from "@/components/rowGroup"
+import { ScrollScreen } from "@/components/scrollScreen"
+import { signOut } from "@/features/accounts/signOut"
+import { api } from "@/lib/api"
+import { LANGUAGE_NAMES, setLanguage, t, useLanguage } from "@/lib/i18n"
+import { useMe } from "@/lib/me"
+import { openScreen } from "@/lib/navigation"
+import { serverAddress } from "@/lib/serverAddress"
+
+function chooseLanguage(): void {
+	openMenu(
+		t("settings.language"),
+		languages.options.map(language => ({
+			label: LANGUAGE_NAMES[language],
+			checked: language === useLanguage.getState().language,
+			onPress: () => setLanguage(language)
+		}))
+	)
+}
+
+async function renameDevice(initial: string): Promise<void> {
+	await askForText({
+		title: t("settings.renameDevice"),
+		label: t("accounts.deviceName"),
+		hint: t("settings.deviceNameHint"),
+		initial,
+		schema: deviceName,
+		save: name => api.patch("/me/device", { name })
+	})
+}
+
+async function confirmSignOut(): Promise<void> {
+	if (await confirm({ title: t("settings.signOutTitle"), message: t("settings.signOutMessage"), confirmLabel: t("accounts.signOut"), destructive: true })) {
+		signOut()
+	}
+}
+
+export function SettingsScreen(): ReactNode {
+	const { device, ip } = useMe()
+	const language = useLanguage(state => state.language)
+
+	return (
+		<ScrollScreen>
+			<RowGroup
+				rows={[
+					{ label: t("settings.language"), icon: "language-outline", value: LANGUAGE_NAMES[language], onPress: chooseLanguage },
+					{ label: t("accounts.deviceName"), icon: "phone-portrait-outline", value: device.name, needs: { online: true }, onPress: () => renameDevice(device.name) },
+					{ label: t("settings.changePassword"), icon: "key-outline", needs: { online: true }, onPress: () => openScreen("Password") }
+				]}
+			/>
+			<RowGroup rows={[{ label: t("settings.support.title"), icon: "chatbubble-ellipses-outline", onPress: () => openScreen("Support") }]} />
+			<RowGroup rows={[{ label: t("accounts.signOut"), icon: "log-out-outline", destructive: true, onPress: confirmSignOut }]} />
+			<View className="px-4">
+				<Facts
+					facts={[
+						{ label: t("accounts.server"), value: serverAddress() },
+						{ label: t("settings.ip"), value: ip },
+						{ label: t("settings.version"), value: Constants.expoConfig?.version }
+					]}
+				/>
+			</View>
+		</ScrollScreen>
+	)
+}
