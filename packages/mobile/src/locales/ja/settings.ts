@@ -14,7 +14,8 @@ export const settings: Translation<typeof english> = {
 	passwordMessage: "変更すると、この端末以外のすべての端末からログアウトされます。",
 	passwordChanged: "パスワードを変更しました",
 	signOutTitle: "ログアウトしますか？",
-	signOutMessage: "アプリ内に保存された一覧とダウンロード済みのファイルは消去されます。未送信のスキャンは、次回のログインまで保持されます。",
+	signOutMessage:
+		"アプリ内に保存された一覧とダウンロード済みのファイルは消去されます。未送信のスキャンは、次回のログインまで保持されます。",
 	ip: "接続元IPアドレス",
 	version: "アプリのバージョン",
 	support: {

@@ -55,7 +55,14 @@ export function MoreScreen(): ReactNode {
 				</View>
 				{role === "admin" && <Badge label={t("settings.administrator")} />}
 			</View>
-			<RowGroup rows={[{ label: t("files.share.withMe"), icon: "people-outline", onPress: () => openScreen("SharedWithMe") }, ...transfersMoreRows(me), ...trashMoreRows(me), ...vouchersMoreRows(me)]} />
+			<RowGroup
+				rows={[
+					{ label: t("files.share.withMe"), icon: "people-outline", onPress: () => openScreen("SharedWithMe") },
+					...transfersMoreRows(me),
+					...trashMoreRows(me),
+					...vouchersMoreRows(me)
+				]}
+			/>
 			{role === "admin" && (
 				<RowGroup
 					title={t("settings.adminSection")}

@@ -23,9 +23,28 @@ export function PasswordScreen(): ReactNode {
 
 	return (
 		<FormScreen form={form}>
-			<Text variant="small" tone="muted">{t("settings.passwordMessage")}</Text>
-			<FormText form={form} name="currentPassword" kind="password" label={t("settings.currentPassword")} enterKeyHint="next" onSubmitEditing={() => form.setFocus("newPassword")} />
-			<FormText form={form} name="newPassword" kind="newPassword" label={t("accounts.newPassword")} hint={t("accounts.passwordHint")} submitsForm />
+			<Text
+				variant="small"
+				tone="muted"
+			>
+				{t("settings.passwordMessage")}
+			</Text>
+			<FormText
+				form={form}
+				name="currentPassword"
+				kind="password"
+				label={t("settings.currentPassword")}
+				enterKeyHint="next"
+				onSubmitEditing={() => form.setFocus("newPassword")}
+			/>
+			<FormText
+				form={form}
+				name="newPassword"
+				kind="newPassword"
+				label={t("accounts.newPassword")}
+				hint={t("accounts.passwordHint")}
+				submitsForm
+			/>
 		</FormScreen>
 	)
 }

@@ -39,7 +39,14 @@ async function renameDevice(initial: string): Promise<void> {
 }
 
 async function confirmSignOut(): Promise<void> {
-	if (await confirm({ title: t("settings.signOutTitle"), message: t("settings.signOutMessage"), confirmLabel: t("accounts.signOut"), destructive: true })) {
+	if (
+		await confirm({
+			title: t("settings.signOutTitle"),
+			message: t("settings.signOutMessage"),
+			confirmLabel: t("accounts.signOut"),
+			destructive: true
+		})
+	) {
 		signOut()
 	}
 }
@@ -53,11 +60,24 @@ export function SettingsScreen(): ReactNode {
 			<RowGroup
 				rows={[
 					{ label: t("settings.language"), icon: "language-outline", value: LANGUAGE_NAMES[language], onPress: chooseLanguage },
-					{ label: t("accounts.deviceName"), icon: "phone-portrait-outline", value: device.name, needs: { online: true }, onPress: () => renameDevice(device.name) },
-					{ label: t("settings.changePassword"), icon: "key-outline", needs: { online: true }, onPress: () => openScreen("Password") }
+					{
+						label: t("accounts.deviceName"),
+						icon: "phone-portrait-outline",
+						value: device.name,
+						needs: { online: true },
+						onPress: () => renameDevice(device.name)
+					},
+					{
+						label: t("settings.changePassword"),
+						icon: "key-outline",
+						needs: { online: true },
+						onPress: () => openScreen("Password")
+					}
 				]}
 			/>
-			<RowGroup rows={[{ label: t("settings.support.title"), icon: "chatbubble-ellipses-outline", onPress: () => openScreen("Support") }]} />
+			<RowGroup
+				rows={[{ label: t("settings.support.title"), icon: "chatbubble-ellipses-outline", onPress: () => openScreen("Support") }]}
+			/>
 			<RowGroup rows={[{ label: t("accounts.signOut"), icon: "log-out-outline", destructive: true, onPress: confirmSignOut }]} />
 			<View className="px-4">
 				<Facts

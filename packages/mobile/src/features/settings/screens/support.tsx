@@ -24,10 +24,30 @@ export function SupportScreen(): ReactNode {
 	})
 
 	return (
-		<FormScreen form={form} submitLabel={t("settings.support.send")}>
-			<Text variant="small" tone="muted">{t("settings.support.intro", { email })}</Text>
-			<FormText form={form} name="subject" label={t("settings.support.subject")} enterKeyHint="next" onSubmitEditing={() => form.setFocus("message")} />
-			<FormText form={form} name="message" label={t("settings.support.message")} hint={t("settings.support.hint")} multiline />
+		<FormScreen
+			form={form}
+			submitLabel={t("settings.support.send")}
+		>
+			<Text
+				variant="small"
+				tone="muted"
+			>
+				{t("settings.support.intro", { email })}
+			</Text>
+			<FormText
+				form={form}
+				name="subject"
+				label={t("settings.support.subject")}
+				enterKeyHint="next"
+				onSubmitEditing={() => form.setFocus("message")}
+			/>
+			<FormText
+				form={form}
+				name="message"
+				label={t("settings.support.message")}
+				hint={t("settings.support.hint")}
+				multiline
+			/>
 		</FormScreen>
 	)
 }
