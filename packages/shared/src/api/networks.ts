@@ -74,6 +74,8 @@ export const enforcement = z.object({
 	proxyTrouble: proxyTrouble.nullable(),
 	/** Whether a rule admits the caller from where they are, enforced or not. */
 	covered: z.boolean(),
+	/** Set when only rules that expire do. */
+	coveredUntil: instant.nullish(),
 	/** The /64s that members arrive from while no IPv6 rule exists. */
 	missingIpv6: z.array(z.string()),
 	/** How many pairs of member and address were refused lately and still would be. */

@@ -32,13 +32,15 @@ export async function describeEnforcement(context: RequestContext, proxyTrouble:
 		...refusals.flatMap(({ ip, proof }) => (proof === "device" && ip ? ip : []))
 	]
 
+	const ends = rulesAdmitting(index, caller.principalIds, caller.ip, now).map(rule => rule.expiresAt)
 	const hasIpv6 = rules.some(rule => rule.cidr.includes(":"))
 
 	return {
 		enforced: (await organisationOf(context)).ipEnforced,
 		ip: caller.ip,
 		proxyTrouble,
-		covered: rulesAdmitting(index, caller.principalIds, caller.ip, now).length > 0,
+		covered: ends.length > 0,
+		coveredUntil: ends.includes(null) ? null : (ends.sort().at(-1) ?? null),
 		missingIpv6: hasIpv6 ? [] : uniq(uncovered.filter(ip => ip.includes(":")).map(networkAround)).slice(0, MAX_SUGGESTIONS),
 		openRefusals: refusals.length,
 		recoveryCodesLeft: await countRecoveryCodes(context),

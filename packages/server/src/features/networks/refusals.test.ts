@@ -1,0 +1,53 @@
+import { expect, test } from "vitest"
+import { closeTalliesJob, REFUSALS_AUDITED_PER_HOUR } from "@/features/audit/writeRefusals"
+import { ELSEWHERE, inHours, only, startGuardedCompany } from "@/testing/networks"
+import { startServer } from "@/testing/server"
+
+test("refused attempts are grouped by member and address, with how far each had proved itself", async () => {
+	const { admin, member } = await startGuardedCompany()
+	const signIn = (ip, changed) => member.from(ip).call("POST", "/auth/sign-in", { ...member.signInBody(), ...changed })
+
+	await signIn("203.0.113.9", { password: "a slip inside the office" })
+	await signIn("192.0.2.1", { password: "a stranger's guess" })
+	await signIn("192.0.2.2", { installId: "a phone that was never seen" })
+	await signIn(ELSEWHERE, {})
+	await member.from(ELSEWHERE).call("GET", "/me")
+	await admin.post("/ip-rules", { cidr: ELSEWHERE, expiresAt: inHours(24), ...only(member) })
+
+	expect(await admin.list("/ip-refusals?limit=2")).toMatchObject([
+		{ user: { displayName: "Hanako" }, ip: ELSEWHERE, count: 2, proof: "device", allowedNow: true },
+		{ ip: "192.0.2.2", count: 1, proof: "password", allowedNow: false },
+		{ ip: "192.0.2.1", count: 1, proof: "none", allowedNow: false }
+	])
+	expect((await admin.get("/ip-enforcement")).openRefusals).toBe(2)
+})
+
+test("a flood through two servers leaves a bounded log that still counts every refusal", async () => {
+	const { admin, member, server } = await startGuardedCompany()
+	const second = await startServer(server.services.config)
+	const frozenAt = new Date()
+
+	server.clock.frozenAt = second.clock.frozenAt = frozenAt
+
+	await Promise.all(
+		Array.from({ length: 100 }, async (_, place) => {
+			for (let round = 0; round < 7; round++) {
+				expect(await member.from(`192.0.2.${place}`, [server, second][place % 2].url).outcome("GET", "/me")).toBe("403 ip_blocked")
+			}
+		})
+	)
+
+	server.clock.frozenAt = new Date(frozenAt.getTime() + 70_000)
+	await closeTalliesJob.run(server.services, {}, { isLast: false })
+
+	const [summary, ...single] = await admin.list("/audit?action=refused&limit=1000")
+
+	expect(single).toHaveLength(REFUSALS_AUDITED_PER_HOUR)
+	expect(summary).toMatchObject({ userId: member.id, detail: { code: "ip_blocked", count: 700 - REFUSALS_AUDITED_PER_HOUR } })
+	expect(await admin.list("/ip-refusals")).toHaveLength(50)
+
+	server.clock.frozenAt = new Date(inHours(1))
+	await member.from(ELSEWHERE).call("GET", "/me")
+
+	expect((await admin.get("/audit?action=refused")).items[0]).toMatchObject({ ip: ELSEWHERE, targetId: "GET /me" })
+})
