@@ -2,6 +2,7 @@ import { execFileSync } from "node:child_process"
 import { createHash } from "node:crypto"
 import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from "node:fs"
 import { join, relative } from "node:path"
+import { writeServiceWorker } from "./writeServiceWorker"
 
 const root = join(import.meta.dirname, "..")
 const mobile = join(root, "packages/mobile")
@@ -37,6 +38,7 @@ if (!existsSync(output) || !existsSync(stamp) || readFileSync(stamp, "utf8") !==
 		stdio: ["ignore", 2, 2]
 	})
 
+	writeServiceWorker(draft, join(mobile, "scripts/serviceWorker.js"))
 	rmSync(output, { recursive: true, force: true })
 	mkdirSync(join(root, "dist"), { recursive: true })
 	renameSync(draft, output)

@@ -1,0 +1,80 @@
+import assert from "node:assert/strict"
+import { execFileSync } from "node:child_process"
+import { cpSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from "node:fs"
+import { join } from "node:path"
+
+// Everything of a phone build that needs neither Xcode nor the Android SDK: the native projects and the release bundles.
+
+const mobile = join(import.meta.dirname, "..")
+const env = { ...process.env, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_NO_GIT_STATUS: "1", APP_VARIANT: "" }
+
+mkdirSync(join(mobile, ".cache"), { recursive: true })
+
+// Inside the checkout, so that its packages are found.
+const scratch = mkdtempSync(join(mobile, ".cache/native-"))
+
+function expo(cwd: string, ...args: string[]): void {
+	execFileSync("npx", ["--no", "expo", ...args], { cwd, env, stdio: ["ignore", "ignore", "inherit"] })
+}
+
+function read(path: string): string {
+	return readFileSync(join(scratch, path), "utf8")
+}
+
+function checkProjects(): void {
+	for (const source of ["app.config.ts", "package.json", "assets", "plugins"]) {
+		cpSync(join(mobile, source), join(scratch, source), { recursive: true })
+	}
+
+	symlinkSync(join(mobile, "../../node_modules"), join(scratch, "node_modules"))
+	expo(scratch, "prebuild", "--no-install", "--platform", "all")
+
+	const manifest = read("android/app/src/main/AndroidManifest.xml")
+	const asked = Array.from(manifest.matchAll(/<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*"remove")/g), ([, name]) => name)
+
+	assert.deepEqual(asked.sort(), ["CAMERA", "INTERNET"])
+	assert.match(manifest, /android:allowBackup="false"/)
+	assert.match(manifest, /android:dataExtractionRules=/)
+	assert.match(manifest, /android:usesCleartextTraffic="false"/)
+	assert.match(manifest, /android:scheme="bcs"/)
+
+	const plist = read("ios/BusinessCloudStorage/Info.plist")
+
+	// The development launcher adds the local network's, and takes it out again in a release build.
+	assert.deepEqual(plist.match(/NS(?!LocalNetwork)\w+UsageDescription/g), ["NSCameraUsageDescription"])
+	assert.match(plist, /NSAllowsArbitraryLoads<\/key>\s*<false\/>/)
+	assert.match(plist, /NSAllowsLocalNetworking<\/key>\s*<false\/>/)
+	assert.match(plist, /<string>bcs<\/string>/)
+	assert.match(read("ios/BusinessCloudStorage/Supporting/ja.lproj/InfoPlist.strings"), /NSCameraUsageDescription = "証憑/)
+	assert.match(read("ios/BusinessCloudStorage/AppDelegate.swift"), /isExcludedFromBackup = true/)
+	console.log("The iOS and Android projects are generated as configured.")
+}
+
+function checkBundles(): void {
+	// The bytecode compiler does not run on every machine.
+	expo(mobile, "export", "--platform", "ios", "--platform", "android", "--no-bytecode", "--source-maps", "--output-dir", join(scratch, "bundles"))
+
+	for (const platform of ["ios", "android"]) {
+		const folder = `bundles/_expo/static/js/${platform}`
+		const map = readdirSync(join(scratch, folder)).find(name => name.endsWith(".map"))
+		const own = (JSON.parse(read(`${folder}/${map}`)).sources as string[]).filter(source => !source.includes("node_modules"))
+
+		assert.ok(own.some(source => source.endsWith("/lib/transport.ts")))
+		assert.deepEqual(own.filter(source => /\/(fake|testing)\/|\.web\./.test(source)), [])
+		console.log(`The ${platform} release bundle builds, without the fake.`)
+	}
+}
+
+try {
+	const [only] = process.argv.slice(2)
+
+	if (only !== "bundles") {
+		checkProjects()
+	}
+
+	if (only !== "projects") {
+		checkBundles()
+	}
+} finally {
+	rmSync(scratch, { recursive: true, force: true })
+}
