@@ -1,4 +1,5 @@
 import type { startCompany } from "./server"
+import { sendVoucher } from "./vouchers"
 
 /** Gives a company one of everything, so that another company can try the ids. */
 export async function furnish({ admin, member }: Awaited<ReturnType<typeof startCompany>>) {
@@ -18,6 +19,7 @@ export async function furnish({ admin, member }: Awaited<ReturnType<typeof start
 	const ids: Record<string, string> = {
 		folders: folder.id,
 		files: file.id,
+		vouchers: (await sendVoucher(admin, { folderId: folder.id })).id,
 		versions: file.currentVersion.id,
 		folder: trashed.id,
 		file: trashedFile.id,
@@ -41,6 +43,6 @@ export async function furnish({ admin, member }: Awaited<ReturnType<typeof start
 			return ids[collection]
 		},
 		/** Valid for every route, so that what refuses is the access check and not the schema. */
-		anyBody: { planId, at, name: "Ours", principalType: "user", principalId: member.id, level: "view", fileId: file.id, reason: "Test" }
+		anyBody: { revision: 1, planId, at, name: "Ours", principalType: "user", principalId: member.id, level: "view", fileId: file.id, reason: "Test" }
 	}
 }

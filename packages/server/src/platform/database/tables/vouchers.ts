@@ -1,13 +1,38 @@
-import type { GeneratedAlways } from "kysely"
-import type { Instant } from "./columns"
+import type { Alternatives, Voucher, VoucherAttributes, VoucherEdit, VoucherField } from "@bcs/shared/api/vouchers"
+import type { ColumnType, Generated, GeneratedAlways } from "kysely"
+import type { Instant, OptionalInstant } from "./columns"
 
 export type VoucherTables = {
-	vouchers: { id: string; orgId: string; fileId: string }
+	vouchers: VoucherAttributes & {
+		id: string
+		orgId: string
+		fileId: string
+		submittedBy: string
+		savedAt: Instant
+		scopeId: string
+		deleted: Generated<boolean>
+		confirmed: GeneratedAlways<boolean>
+		searchCounterparty: string | null
+		searchLedgerRef: string | null
+		searchMemo: string | null
+		sha256: string
+		revision: Generated<number>
+		confirmedAt: OptionalInstant
+		confirmedBy: string | null
+		ocrStatus: Voucher["ocrStatus"]
+		typeChosen: boolean
+		proposed: Generated<VoucherField[]>
+		alternatives: ColumnType<Alternatives | null, never, string | null>
+		phone: string | null
+		lowResolution: Generated<boolean>
+		notColour: Generated<boolean>
+	}
+	counterparties: { orgId: string; searchName: string }
 	voucherEdits: {
 		id: GeneratedAlways<number>
 		orgId: string
 		voucherId: string
-		field: string
+		field: VoucherEdit["field"]
 		oldValue: string | null
 		newValue: string | null
 		reason: string | null

@@ -1,0 +1,117 @@
+import type { Voucher, VoucherEdit } from "@bcs/shared/api/vouchers"
+import { formatInJapan } from "@bcs/shared/rules/japanTime"
+import type { CsvCell } from "@/platform/csv"
+
+/** A version's place in the archive. */
+export type ExportedFile = { path: string; sha256: string }
+
+// The reader is a Japanese tax officer, whatever the member's language.
+const FIELDS: Record<VoucherEdit["field"], string> = {
+	txDate: "日付",
+	amountYen: "金額",
+	counterparty: "取引先",
+	memo: "備考",
+	docType: "書類種別",
+	source: "保存区分",
+	receivedDate: "受領日",
+	registrationNumber: "登録番号",
+	ledgerRef: "伝票番号",
+	file: "ファイルの版",
+	deleted: "削除"
+}
+
+const WORDS: Partial<Record<VoucherEdit["field"], Record<string, string>>> = {
+	docType: { invoice: "請求書", receipt: "領収書", quote: "見積書", contract: "契約書", other: "その他" },
+	source: { scan: "スキャナ保存", electronic: "電子取引" },
+	deleted: { true: "削除済み", false: "有効" }
+}
+
+const KEEP_PAPER = { low_resolution: "解像度不足", not_colour: "カラーでない", late: "入力期限超過" }
+
+function inWords(field: VoucherEdit["field"], value: string | null): string | null {
+	return value === null ? null : (WORDS[field]?.[value] ?? value)
+}
+
+function inJapan(instant: string): string {
+	return formatInJapan(instant, "yyyy-MM-dd HH:mm:ss")
+}
+
+const ATTRIBUTES = [
+	"txDate",
+	"amountYen",
+	"counterparty",
+	"memo",
+	"docType",
+	"source",
+	"receivedDate",
+	"registrationNumber",
+	"ledgerRef",
+	"deleted"
+] as const
+
+export const INDEX_HEADER = [
+	"連番",
+	...ATTRIBUTES.map(field => FIELDS[field]),
+	"確認",
+	"原本保管が必要な理由",
+	"保存日時（JST）",
+	"提出者",
+	"版",
+	"元のファイル名",
+	"ファイル名",
+	"SHA-256",
+	"証憑ID"
+]
+
+export function indexRow(serial: number, voucher: Voucher, version: number, file: ExportedFile): CsvCell[] {
+	return [
+		serial,
+		...ATTRIBUTES.map(field => inWords(field, voucher[field]?.toString() ?? null)),
+		voucher.confirmed ? "確認済み" : "未確認",
+		voucher.keepPaper.map(reason => KEEP_PAPER[reason]).join("、"),
+		inJapan(voucher.savedAt),
+		voucher.submittedBy.displayName,
+		version,
+		voucher.name,
+		file.path,
+		file.sha256,
+		voucher.id
+	]
+}
+
+export const HISTORY_HEADER = [
+	"連番",
+	"日時（JST）",
+	"項目",
+	"変更前",
+	"変更後",
+	"理由",
+	"操作者",
+	"変更前のファイル名",
+	"変更前のSHA-256",
+	"証憑ID"
+]
+
+export function historyRow(serial: number, voucher: Voucher, edit: VoucherEdit, replaced: ExportedFile | undefined): CsvCell[] {
+	return [
+		serial,
+		inJapan(edit.at),
+		FIELDS[edit.field],
+		inWords(edit.field, edit.oldValue),
+		inWords(edit.field, edit.newValue),
+		edit.reason,
+		edit.user.displayName,
+		replaced?.path ?? null,
+		replaced?.sha256 ?? null,
+		voucher.id
+	]
+}
+
+export const PARTIAL_NOTICE = {
+	name: "NOTICE.txt",
+	text: [
+		"\ufeffこの出力には、出力した人が閲覧できる証憑だけが含まれます。会社のすべての証憑が必要な場合は、管理者が出力してください。",
+		"This export covers only the vouchers that the person who made it can see. For all of the company's vouchers, ask an administrator.",
+		""
+	].join("\r\n")
+}

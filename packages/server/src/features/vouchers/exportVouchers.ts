@@ -1,0 +1,104 @@
+import { Readable } from "node:stream"
+import type { Voucher, VoucherFilter } from "@bcs/shared/api/vouchers"
+import { splitExtension } from "@bcs/shared/rules/names"
+import { groupBy } from "es-toolkit"
+import mimeTypes from "mime"
+import { recordAudit } from "@/features/audit/recordAudit"
+import type { RequestContext } from "@/platform/context"
+import { csvStream, type CsvCell } from "@/platform/csv"
+import { zipStream, type ZipEntry } from "@/platform/zip"
+import { HISTORY_HEADER, historyRow, INDEX_HEADER, indexRow, PARTIAL_NOTICE, type ExportedFile } from "./exportTables"
+import { searchVouchers, totalVouchers } from "./searchVouchers"
+import { selectEdits, toEdit } from "./voucherHistory"
+
+const BATCH = 500
+
+/** Such as files/000012_20270106_さくら商事_5500.pdf: short, and of characters that Windows takes. */
+function pathOf(serial: number, voucher: Voucher, version: { id: string; number: number; mime: string }): string {
+	const own = splitExtension(voucher.name).extension
+	const byType = version.mime === "application/octet-stream" ? null : mimeTypes.getExtension(version.mime)
+	const extension = byType && mimeTypes.getType(own) !== version.mime ? `.${byType}` : own
+	const counterparty = Array.from(voucher.counterparty ?? "")
+		.slice(0, 40)
+		.join("")
+	const stem = [String(serial).padStart(6, "0"), voucher.txDate?.replaceAll("-", ""), counterparty, voucher.amountYen?.toString()]
+		.filter(Boolean)
+		.join("_")
+	const [folder, ending] = version.id === voucher.currentVersionId ? ["files", ""] : ["earlier", `_v${version.number}`]
+
+	return `${folder}/${(stem + ending + extension).replace(/[\\/:*?"<>|]/g, "_")}`
+}
+
+/** Vouchers with their versions and history, each batch as of one instant. No connection is held while bytes stream. */
+function readBatch(context: RequestContext, filter: VoucherFilter, cursor: string | undefined) {
+	return context.db
+		.transaction()
+		.setIsolationLevel("repeatable read")
+		.execute(async db => {
+			const page = await searchVouchers({ ...context, db }, { ...filter, cursor, limit: BATCH })
+
+			const versions = await db
+				.selectFrom("fileVersions")
+				.selectAll()
+				.where(eb => eb("fileId", "=", eb.fn.any(eb.val(page.items.map(voucher => voucher.fileId)))))
+				.orderBy("number")
+				.execute()
+
+			const edits = await selectEdits(db)
+				.where(eb => eb("edit.voucherId", "=", eb.fn.any(eb.val(page.items.map(voucher => voucher.id)))))
+				.orderBy("edit.id")
+				.execute()
+
+			return { ...page, versions: groupBy(versions, version => version.fileId), edits: groupBy(edits, edit => edit.voucherId) }
+		})
+}
+
+/** The tables come last, so that they describe exactly the files that went before. */
+async function* entriesOf(context: RequestContext, filter: VoucherFilter): AsyncGenerator<ZipEntry> {
+	const index: CsvCell[][] = []
+	const history: CsvCell[][] = []
+	let cursor: string | undefined
+
+	do {
+		const batch = await readBatch(context, filter, cursor)
+
+		for (const voucher of batch.items) {
+			const serial = index.length + 1
+			const files = new Map<string | null, ExportedFile>()
+
+			for (const version of batch.versions[voucher.fileId] ?? []) {
+				const file = { path: pathOf(serial, voucher, version), sha256: version.sha256 }
+
+				files.set(String(version.number), file)
+
+				if (version.id === voucher.currentVersionId) {
+					index.push(indexRow(serial, voucher, version.number, file))
+				}
+
+				yield { name: file.path, savedAt: version.createdAt, body: await context.contents.read(context.caller.orgId, version) }
+			}
+
+			for (const edit of batch.edits[voucher.id] ?? []) {
+				history.push(historyRow(serial, voucher, toEdit(edit), edit.field === "file" ? files.get(edit.oldValue) : undefined))
+			}
+		}
+
+		cursor = batch.nextCursor ?? undefined
+	} while (cursor)
+
+	yield { name: "index.csv", savedAt: context.now(), body: csvStream(INDEX_HEADER, Readable.from(index)) }
+	yield { name: "history.csv", savedAt: context.now(), body: csvStream(HISTORY_HEADER, Readable.from(history)) }
+
+	if (context.caller.role !== "admin") {
+		yield { name: PARTIAL_NOTICE.name, savedAt: context.now(), body: Readable.from([Buffer.from(PARTIAL_NOTICE.text)]) }
+	}
+}
+
+/** The inspector's download: every version of every match, with an index and the history. */
+export async function exportVouchers(context: RequestContext, filter: VoucherFilter): Promise<Readable> {
+	const { count } = await totalVouchers(context, filter)
+
+	await recordAudit(context, "export", { type: "vouchers", id: context.caller.orgId }, { name: "vouchers.zip", filter, count })
+
+	return zipStream(entriesOf(context, filter))
+}

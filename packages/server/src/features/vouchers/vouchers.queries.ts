@@ -1,0 +1,86 @@
+import type { Voucher } from "@bcs/shared/api/vouchers"
+import { ApiError } from "@bcs/shared/errors"
+import { reasonsToKeepPaper } from "@bcs/shared/rules/keepPaper"
+import { levelOf, type Level } from "@bcs/shared/rules/rights"
+import { sql, type Selectable, type SelectQueryBuilder, type SqlBool } from "kysely"
+import { refuseIfDeleted } from "@/features/files/versions.queries"
+import { demand, holds, rankIn, visibleItems, type Reader } from "@/features/rights/access"
+import type { Tables } from "@/platform/database/db"
+import { prepared } from "@/platform/database/prepared"
+
+export type VoucherQuery<Row = object> = SelectQueryBuilder<Tables & { voucher: Tables["vouchers"] }, "voucher", Row>
+
+export type VoucherRow = Selectable<Tables["vouchers"]> &
+	Pick<Voucher, "name" | "folderId" | "currentVersionId" | "mime" | "size"> & { rank: number; submitterName: string }
+
+/** The access check on the voucher's copy of its scope. "is true" makes it one hashed look-up that leaves an index's order intact. */
+export function mayView({ caller }: Reader): ReturnType<typeof sql<SqlBool>> {
+	return sql`(${holds(caller, "view", "voucher.scopeId")}) is true`
+}
+
+/** The vouchers that the caller may view and that are not deleted. */
+export function liveVouchers(reader: Reader): VoucherQuery {
+	return reader.db
+		.selectFrom("vouchers as voucher")
+		.where("voucher.orgId", "=", reader.caller.orgId)
+		.where("voucher.deleted", "is", false)
+		.where(mayView(reader))
+}
+
+/** Whole vouchers, deleted or not, in the order of the ids. Each passes the access check of its file. */
+export async function loadVouchers(reader: Reader, ids: string[]): Promise<VoucherRow[]> {
+	const file = visibleItems(reader, { inTrash: true })
+		.select([
+			"item.name",
+			"item.parentId as folderId",
+			"item.currentVersionId",
+			"item.mime",
+			"item.size",
+			rankIn(reader.caller).as("rank")
+		])
+		.where(sql<SqlBool>`item.id = voucher.file_id`)
+
+	const { rows } = await sql<VoucherRow>`
+		select voucher.*, file.*, (select display_name from users where users.id = voucher.submitted_by) as submitter_name
+		from unnest(${ids}::uuid[]) with ordinality as wanted (id, place),
+			lateral (select * from vouchers where id = wanted.id offset 0) voucher,
+			lateral ${file.offset(0)} file
+		order by wanted.place ${prepared}`.execute(reader.db)
+
+	return rows
+}
+
+/** A deleted voucher is still read by administrators, and changed by nobody. */
+export async function requireVoucher(reader: Reader, id: string, level: Level): Promise<VoucherRow> {
+	const [found] = await loadVouchers(reader, [id])
+
+	refuseIfDeleted(reader, { live: !found?.deleted, voucherId: id })
+
+	const row = demand(found, level)
+
+	if (row.deleted && level !== "view") {
+		throw new ApiError("wrong_state")
+	}
+
+	return row
+}
+
+/** Saves and recognition take turns on a voucher. Call it inside a transaction, before reading. */
+export async function lockVoucher({ db }: Pick<Reader, "db">, orgId: string, id: string): Promise<Selectable<Tables["vouchers"]>> {
+	return db
+		.selectFrom("vouchers")
+		.selectAll()
+		.where(eb => eb.and({ orgId, id }))
+		.forNoKeyUpdate()
+		.executeTakeFirstOrThrow(() => new ApiError("not_found"))
+}
+
+/** The reply's schema drops the row's other columns. */
+export function toVoucher(row: VoucherRow): Voucher {
+	return {
+		...row,
+		submittedBy: { id: row.submittedBy, displayName: row.submitterName },
+		level: levelOf(row.rank),
+		keepPaper: reasonsToKeepPaper(row)
+	}
+}

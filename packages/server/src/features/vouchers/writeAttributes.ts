@@ -1,0 +1,85 @@
+import type { VoucherAttributes } from "@bcs/shared/api/vouchers"
+import { foldForSearch } from "@bcs/shared/rules/text"
+import type { AttributeChange } from "@bcs/shared/rules/vouchers"
+import { pick } from "es-toolkit"
+import { sql, type Updateable } from "kysely"
+import { recordAudit } from "@/features/audit/recordAudit"
+import type { Context } from "@/platform/context"
+import type { Tables } from "@/platform/database/db"
+
+type Write = {
+	voucher: VoucherAttributes & { id: string; name: string }
+	values: Partial<VoucherAttributes>
+	changes: AttributeChange[]
+	reason?: string
+	/** Columns that are no attributes. */
+	also: Updateable<Tables["vouchers"]>
+}
+
+/** Folding can make text many times longer, and an entry of an index holds about 2,700 bytes. */
+export function indexedForm(text: string): string {
+	return Array.from(foldForSearch(text)).slice(0, 600).join("")
+}
+
+/** The one way in which attributes change: with their history and an audit entry. A caller with no member is recognition. */
+export async function writeAttributes(context: Context, { voucher, values, changes, reason, also }: Write): Promise<void> {
+	const { db, caller, now } = context
+	const changed = pick(
+		values,
+		changes.map(change => change.field)
+	)
+	const { counterparty, ledgerRef, memo } = { ...voucher, ...changed }
+	const searchCounterparty = counterparty && indexedForm(counterparty)
+
+	if (searchCounterparty && changed.counterparty) {
+		await db
+			.insertInto("counterparties")
+			.values({ orgId: caller.orgId, searchName: searchCounterparty })
+			.onConflict(conflict => conflict.doNothing())
+			.execute()
+	}
+
+	await db
+		.updateTable("vouchers")
+		.set({
+			...changed,
+			...also,
+			searchCounterparty,
+			searchLedgerRef: ledgerRef && indexedForm(ledgerRef),
+			searchMemo: memo && foldForSearch(memo),
+			revision: sql`revision + 1`
+		})
+		.where("id", "=", voucher.id)
+		.execute()
+
+	if (changes.length > 0) {
+		await db
+			.insertInto("voucherEdits")
+			.values(
+				changes.map(change => ({
+					...change,
+					orgId: caller.orgId,
+					voucherId: voucher.id,
+					reason: reason || null,
+					userId: caller.userId,
+					at: now()
+				}))
+			)
+			.execute()
+	}
+
+	await recordAudit(
+		context,
+		"voucher_edit",
+		{ type: "voucher", id: voucher.id },
+		{
+			name: voucher.name,
+			before: pick(
+				voucher,
+				changes.map(change => change.field)
+			),
+			after: changed,
+			reason
+		}
+	)
+}
