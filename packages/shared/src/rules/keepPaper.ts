@@ -1,13 +1,14 @@
 import holidayCalendar from "@holiday-jp/holiday_jp"
-import { addDays, addMonths, format, isWeekend, parseISO } from "date-fns"
+import { addDays, addMonths, formatISO, isWeekend, parseISO } from "date-fns"
+import { millisecondsInDay } from "date-fns/constants"
 import type { KeepPaperReason, Voucher } from "../api/vouchers"
-import { dateInJapan } from "./japanTime"
+import { startOfJapanDay } from "./japanTime"
 
 const CYCLE_MONTHS = 2
 const BUSINESS_DAYS = 7
 
 function toPlainDate(day: Date): string {
-	return format(day, "yyyy-MM-dd")
+	return formatISO(day, { representation: "date" })
 }
 
 /** The last day on which paper received on a date may be saved as a scan: two months, then seven business days. */
@@ -37,7 +38,7 @@ export function reasonsToKeepPaper(scan: Scan): KeepPaperReason[] {
 	}
 
 	const received = scan.receivedDate ?? scan.txDate
-	const late = received !== null && dateInJapan(scan.savedAt) > scanDeadline(received)
+	const late = received !== null && Date.parse(scan.savedAt) >= startOfJapanDay(scanDeadline(received)).getTime() + millisecondsInDay
 
 	return [
 		...(scan.lowResolution ? (["low_resolution"] as const) : []),

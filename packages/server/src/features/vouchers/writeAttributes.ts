@@ -16,11 +16,6 @@ type Write = {
 	also: Updateable<Tables["vouchers"]>
 }
 
-/** Folding can make text many times longer, and an entry of an index holds about 2,700 bytes. */
-export function indexedForm(text: string): string {
-	return Array.from(foldForSearch(text)).slice(0, 600).join("")
-}
-
 /** The one way in which attributes change: with their history and an audit entry. A caller with no member is recognition. */
 export async function writeAttributes(context: Context, { voucher, values, changes, reason, also }: Write): Promise<void> {
 	const { db, caller, now } = context
@@ -29,23 +24,14 @@ export async function writeAttributes(context: Context, { voucher, values, chang
 		changes.map(change => change.field)
 	)
 	const { counterparty, ledgerRef, memo } = { ...voucher, ...changed }
-	const searchCounterparty = counterparty && indexedForm(counterparty)
-
-	if (searchCounterparty && changed.counterparty) {
-		await db
-			.insertInto("counterparties")
-			.values({ orgId: caller.orgId, searchName: searchCounterparty })
-			.onConflict(conflict => conflict.doNothing())
-			.execute()
-	}
 
 	await db
 		.updateTable("vouchers")
 		.set({
 			...changed,
 			...also,
-			searchCounterparty,
-			searchLedgerRef: ledgerRef && indexedForm(ledgerRef),
+			searchCounterparty: counterparty && foldForSearch(counterparty),
+			searchLedgerRef: ledgerRef && foldForSearch(ledgerRef),
 			searchMemo: memo && foldForSearch(memo),
 			revision: sql`revision + 1`
 		})

@@ -1,4 +1,44 @@
 export default /* sql */ `
+-- Marks are hashes of what a voucher can be searched by. One inverted index holds them all, so any combination is one intersection.
+-- A search that uses them checks the real columns too: they may let extra rows through, but never drop one.
+create function marks_of(org uuid, words text[]) returns integer[] language plpgsql immutable strict parallel safe as $$
+declare
+	marks integer[] := '{}';
+	salt text := org;
+	word text;
+begin
+	foreach word in array array_remove(words, null) loop
+		marks := marks || hashtext(salt || word);
+	end loop;
+
+	return marks;
+end $$;
+
+-- A range is searched through steps, each marked at three widths: days for dates, and about 1% for amounts.
+create function step_of(day date) returns integer language sql immutable parallel safe return day - date '2000-01-01';
+create function step_of(yen bigint) returns integer language sql immutable parallel safe return floor(ln(yen::float8 + 1) * 100);
+
+create function spans_at(field text, step integer) returns text[] language sql immutable parallel safe
+return array[field || ' 2 ' || (step / 2)::text, field || ' 16 ' || (step / 16)::text, field || ' 128 ' || (step / 128)::text];
+
+-- Null for a range so wide that its marks would not narrow a search.
+create function spans_over(field text, low integer, high integer) returns text[] language sql immutable parallel safe return (
+	select array(select field || ' ' || width || ' ' || span from generate_series(low / width, high / width) span)
+	from unnest(array[2, 16, 128]) width where high / width - low / width < 28 order by width limit 1
+);
+
+create function text_words(field text, grams text[]) returns text[] language plpgsql immutable strict parallel safe as $$
+declare
+	words text[] := '{}';
+	gram text;
+begin
+	foreach gram in array grams loop
+		words := words || (field || ' ' || gram);
+	end loop;
+
+	return words;
+end $$;
+
 create table vouchers (
 	id uuid primary key,
 	org_id uuid not null,
@@ -35,6 +75,27 @@ create table vouchers (
 	phone text collate "C",
 	low_resolution boolean not null default false,
 	not_colour boolean not null default false,
+	marks integer[] not null generated always as (marks_of(org_id,
+		array[
+			'scope ' || scope_id::text,
+			'submittedBy ' || submitted_by::text,
+			'docType ' || doc_type,
+			'source ' || source,
+			coalesce('registrationNumber ' || registration_number, 'empty registrationNumber'),
+			coalesce('ledgerRef ' || search_ledger_ref, 'empty ledgerRef'),
+			case when deleted then 'deleted' end,
+			case when confirmed_at is null then 'unconfirmed' end,
+			case when tx_date is null then 'empty txDate' end,
+			case when amount_yen is null then 'empty amountYen' end,
+			case when received_date is null then 'empty receivedDate' end
+		]
+		|| coalesce(text_words('counterparty', grams(search_counterparty)), array['empty counterparty'])
+		|| coalesce(text_words('memo', grams(search_memo)), array['empty memo'])
+		|| spans_at('date', step_of(tx_date))
+		|| spans_at('received', step_of(received_date))
+		|| spans_at('saved', step_of(((saved_at at time zone 'UTC') + interval '9 hours')::date))
+		|| spans_at('amount', step_of(amount_yen))
+	)) stored,
 	unique (org_id, id),
 	foreign key (org_id, file_id) references items (org_id, id),
 	foreign key (org_id, submitted_by) references users (org_id, id),
@@ -43,30 +104,12 @@ create table vouchers (
 
 create index vouchers_by_saved on vouchers (org_id, saved_at, id);
 create index vouchers_by_date on vouchers (org_id, tx_date, id);
-create index vouchers_by_received on vouchers (org_id, received_date, id);
-create index on vouchers (org_id, amount_yen);
-create index on vouchers (org_id, search_counterparty);
-create index on vouchers (org_id, doc_type);
-create index on vouchers (org_id, source);
-create index on vouchers (org_id, search_ledger_ref);
-create index on vouchers (org_id, registration_number);
-create index on vouchers (submitted_by);
-create index on vouchers (scope_id);
+create index vouchers_by_received on vouchers (org_id, received_date, id) where received_date is not null;
+create index vouchers_marks on vouchers using gin (marks) with (gin_pending_list_limit = 64);
 create index on vouchers using hash (sha256);
-create index on vouchers using gin (grams(search_memo)) where search_memo is not null;
-create index on vouchers (org_id, phone) where phone is not null;
-create index on vouchers (org_id) where deleted;
-create index on vouchers (org_id) where not confirmed;
+create index on vouchers (org_id, registration_number, confirmed_at) where registration_number is not null;
+create index on vouchers (org_id, phone, confirmed_at) where phone is not null;
 create index vouchers_queued on vouchers (org_id) where ocr_status = 'queued';
-
--- Each folded name once. A substring is looked up here, among thousands of names, and not among millions of vouchers.
-create table counterparties (
-	org_id uuid not null references organisations,
-	search_name text collate "C" not null,
-	primary key (org_id, search_name)
-);
-
-create index on counterparties using gin (grams(search_name)) with (fastupdate = off);
 
 create table voucher_edits (
 	id bigint generated always as identity primary key,

@@ -27,7 +27,6 @@ export type VoucherTables = {
 		lowResolution: Generated<boolean>
 		notColour: Generated<boolean>
 	}
-	counterparties: { orgId: string; searchName: string }
 	voucherEdits: {
 		id: GeneratedAlways<number>
 		orgId: string
