@@ -5,5 +5,14 @@ import { housekeepingJob } from "./accounts/housekeeping"
 import { closeTalliesJob } from "./audit/writeRefusals"
 import { forgetAddressesJob } from "./networks/memberAddresses"
 import { forgetRewindPreviewsJob } from "./rewind/forgetPreviews"
+import { recogniseVoucherJob } from "./vouchers/recogniseVoucher"
 
-export const jobs: Job[] = [confirmPairingJob, forgetRewindPreviewsJob, sendMailJob, housekeepingJob, closeTalliesJob, forgetAddressesJob]
+export const jobs: Job[] = [
+	confirmPairingJob,
+	forgetRewindPreviewsJob,
+	sendMailJob,
+	housekeepingJob,
+	closeTalliesJob,
+	forgetAddressesJob,
+	recogniseVoucherJob
+]

@@ -43,6 +43,16 @@ export async function furnish({ admin, member }: Awaited<ReturnType<typeof start
 			return ids[collection]
 		},
 		/** Valid for every route, so that what refuses is the access check and not the schema. */
-		anyBody: { revision: 1, planId, at, name: "Ours", principalType: "user", principalId: member.id, level: "view", fileId: file.id, reason: "Test" }
+		anyBody: {
+			revision: 1,
+			planId,
+			at,
+			name: "Ours",
+			principalType: "user",
+			principalId: member.id,
+			level: "view",
+			fileId: file.id,
+			reason: "Test"
+		}
 	}
 }

@@ -35,7 +35,9 @@ test("the download holds every version of every match, an index that names them,
 
 	expect(names).toEqual([earlier, current, "index.csv", "history.csv"])
 	expect([text(earlier), text(current)]).toEqual(["blurred", "sharp"])
-	expect(text("index.csv")).toMatch(/^\ufeff連番,日付,金額,取引先,備考,.*\r\n1,2026-12-06,5500,髙橋\/商店\?,"'=1\+1\n二行目",領収書,スキャナ保存,/)
+	expect(text("index.csv")).toMatch(
+		/^\ufeff連番,日付,金額,取引先,備考,.*\r\n1,2026-12-06,5500,髙橋\/商店\?,"'=1\+1\n二行目",領収書,スキャナ保存,/
+	)
 
 	expect(index).toMatchObject([
 		{
@@ -47,7 +49,14 @@ test("the download holds every version of every match, an index that names them,
 		}
 	])
 	expect(history.slice(-2)).toMatchObject([
-		{ 連番: "1", 項目: "ファイルの版", 理由: "不鮮明", 操作者: "Hanako", 変更前のファイル名: earlier, "変更前のSHA-256": voucher.sha256 },
+		{
+			連番: "1",
+			項目: "ファイルの版",
+			理由: "不鮮明",
+			操作者: "Hanako",
+			変更前のファイル名: earlier,
+			"変更前のSHA-256": voucher.sha256
+		},
 		{ 連番: "1", 項目: "削除", 変更後: "削除済み", 理由: "重複" }
 	])
 	expect(await admin.list("/audit?action=export")).toMatchObject([{ userId: admin.id, detail: { count: 1, filter: { amountFrom: 2 } } }])

@@ -29,7 +29,11 @@ function rangeToOrderBy(filter: VoucherFilter): keyof typeof ORDERS {
 function* periodStarts({ first, walked, last }: Extent): Generator<string> {
 	const end = Date.parse(first)
 
-	for (let length = Math.max(end - Date.parse(walked ?? last), millisecondsInDay) * WIDENING; end - length > Date.parse(last); length *= WIDENING) {
+	for (
+		let length = Math.max(end - Date.parse(walked ?? last), millisecondsInDay) * WIDENING;
+		end - length > Date.parse(last);
+		length *= WIDENING
+	) {
 		yield new Date(end - length).toISOString().slice(0, 10)
 	}
 

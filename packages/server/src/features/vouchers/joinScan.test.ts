@@ -5,12 +5,17 @@ import { multipart } from "@/testing/client"
 import { startCompany } from "@/testing/server"
 
 function page(background: string) {
-	return sharp({ create: { width: 60, height: 80, channels: 3, background } }).jpeg().toBuffer()
+	return sharp({ create: { width: 60, height: 80, channels: 3, background } })
+		.jpeg()
+		.toBuffer()
 }
 
 async function scan(pages: Buffer[]) {
 	const { member } = await startCompany()
-	const voucher = await member.post("/vouchers", multipart({}, ...pages.map(content => ({ content, name: "scan.jpg", type: "image/jpeg" }))))
+	const voucher = await member.post(
+		"/vouchers",
+		multipart({}, ...pages.map(content => ({ content, name: "scan.jpg", type: "image/jpeg" })))
+	)
 
 	return { voucher, stored: await member.download(voucher.currentVersionId) }
 }

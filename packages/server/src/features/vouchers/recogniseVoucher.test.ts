@@ -90,7 +90,9 @@ test("a voucher that is confirmed or replaced while it is being read is left alo
 	const [saved, replaced] = [await sendVoucher(member), await sendVoucher(member)]
 
 	await recognise(company, saved, {}, () => saveVoucher(member, saved, { amountYen: 7 }))
-	await recognise(company, replaced, {}, () => member.post(`/files/${replaced.fileId}/upload`, multipart({ reason: "Wrong paper" }, { content: "b" })))
+	await recognise(company, replaced, {}, () =>
+		member.post(`/files/${replaced.fileId}/upload`, multipart({ reason: "Wrong paper" }, { content: "b" }))
+	)
 
 	expect(await member.get(`/vouchers/${saved.id}`)).toMatchObject({ ocrStatus: "done", amountYen: 7, txDate: null })
 	expect(await member.get(`/vouchers/${replaced.id}`)).toMatchObject({ ocrStatus: "queued", amountYen: null })
@@ -111,7 +113,10 @@ test("a number on a confirmed voucher proposes its counterparty, to those who ma
 
 	await saveVoucher(admin, await read(admin, numbers), { counterparty: "株式会社ふじ" })
 
-	expect(await read(admin, { ...numbers, phoneNumbers: [] })).toMatchObject({ counterparty: "株式会社ふじ", alternatives: { counterparty: ["ロゴ"] } })
+	expect(await read(admin, { ...numbers, phoneNumbers: [] })).toMatchObject({
+		counterparty: "株式会社ふじ",
+		alternatives: { counterparty: ["ロゴ"] }
+	})
 	expect((await read(admin, { ...numbers, registrationNumber: null })).counterparty).toBe("株式会社ふじ")
 	expect((await read(admin, { ...numbers, registrationNumber: "T7010705000725" })).counterparty).toBe("ロゴ")
 	expect((await read(member, numbers)).counterparty).toBe("ロゴ")

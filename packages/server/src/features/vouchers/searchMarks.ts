@@ -24,7 +24,9 @@ function textWords(field: string, typed: string = ""): string[] {
 
 function wordsOf(filter: VoucherFilter): string[] {
 	return compact([
-		...(["submittedBy", "docType", "source", "registrationNumber", "empty"] as const).map(field => filter[field] && `${field} ${filter[field]}`),
+		...(["submittedBy", "docType", "source", "registrationNumber", "empty"] as const).map(
+			field => filter[field] && `${field} ${filter[field]}`
+		),
 		filter.ledgerRef && `ledgerRef ${foldForSearch(filter.ledgerRef)}`,
 		filter.deleted === "only" && "deleted",
 		filter.confirmed === false && "unconfirmed",

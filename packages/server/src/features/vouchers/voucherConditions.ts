@@ -57,4 +57,3 @@ export function matches(reader: Reader, filter: VoucherFilter): Condition {
 		filter.empty && sql`${sql.ref(`voucher.${filter.empty}`)} is null`
 	])
 }
-
