@@ -2,15 +2,27 @@
 import { ApiError } from "@bcs/shared/errors"
 import { Command } from "commander"
 import { OperatorError } from "@/platform/operatorError"
+import { backupCommand } from "./backup"
 import { orgCommand } from "./org"
 import { purgeCommand } from "./purge"
 import { recoverCommand } from "./recover"
+import { restoreCommand } from "./restore"
 import { serveCommand } from "./serve"
 import { supportCommand } from "./support"
+import { verifyCommand } from "./verify"
 
 const program = new Command("bcs").description("Business Cloud Storage's server. Its settings are environment variables.")
 
-for (const command of [serveCommand, orgCommand, recoverCommand, supportCommand, purgeCommand]) {
+for (const command of [
+	serveCommand,
+	orgCommand,
+	recoverCommand,
+	supportCommand,
+	backupCommand,
+	restoreCommand,
+	verifyCommand,
+	purgeCommand
+]) {
 	program.addCommand(command)
 }
 

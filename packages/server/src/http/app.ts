@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto"
 import { ApiError } from "@bcs/shared/errors"
 import compress from "@fastify/compress"
 import helmet from "@fastify/helmet"
@@ -9,8 +10,10 @@ import { addressReader } from "@/features/networks/callerAddress"
 import type { Api } from "@/platform/routing"
 import type { Services } from "@/platform/services"
 import { serveBrowserApp } from "./browserApp"
+import { limitConnections } from "./connections"
 import { replyWithError } from "./errorReplies"
 import { requireAdmin, requireMember } from "./gate"
+import { logRequests } from "./requestLog"
 import { routes } from "./routes"
 
 async function serveApi(app: Api, services: Services): Promise<void> {
@@ -43,8 +46,13 @@ export function buildApp(services: Services): Api {
 	const app = Fastify({
 		loggerInstance: services.log as FastifyBaseLogger,
 		logController: new LogController({ disableRequestLogging: true }),
+		genReqId: () => randomUUID(),
+		return503OnClosing: false,
 		exposeHeadRoutes: false
 	}).withTypeProvider<ZodTypeProvider>()
+
+	limitConnections(app.server)
+	logRequests(app)
 
 	app.setValidatorCompiler(validatorCompiler)
 	app.setSerializerCompiler(serializerCompiler)

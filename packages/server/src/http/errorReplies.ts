@@ -5,7 +5,11 @@ import { requestTarget } from "@/features/accounts/passGate"
 import { recordRefusal } from "@/features/audit/recordRefusal"
 
 const DISK_FULL = new Set(["53100", "ENOSPC"])
-const DATABASE_AWAY = /^(08|57P0|53300|ECONNREFUSED|ECONNRESET|EPIPE)/
+const DATABASE_AWAY = /^(08|57P0|53300|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)/
+
+// pg gives these no code of its own. The last is the private cluster's socket, gone while it restarts.
+const CONNECTION_LOST =
+	/^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect|connect ENOENT)/
 
 function toApiError(error: FastifyError): ApiError {
 	if (error instanceof ApiError) {
@@ -25,7 +29,11 @@ function toApiError(error: FastifyError): ApiError {
 		return error.statusCode === 413 ? new ApiError("too_large", {}, error.message) : new ApiError("invalid", {}, error.message)
 	}
 
-	return new ApiError(DISK_FULL.has(error.code) ? "storage_full" : DATABASE_AWAY.test(error.code) ? "unavailable" : "internal")
+	if (DISK_FULL.has(error.code)) {
+		return new ApiError("storage_full")
+	}
+
+	return new ApiError(DATABASE_AWAY.test(error.code) || CONNECTION_LOST.test(error.message) ? "unavailable" : "internal")
 }
 
 export async function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {

@@ -7,6 +7,7 @@ import { openPool, queryBuilderOn } from "./database/connect"
 import type { Db } from "./database/db"
 import { migrate } from "./database/migrate"
 import { prepareRequestRole } from "./database/requestRole"
+import { withLock } from "./database/sessionLock"
 import { createDecoder, type Decoder } from "./decoder/decoder"
 import { createLog } from "./log"
 import { enterInstallation } from "./operation/installation"
@@ -34,7 +35,7 @@ export async function openServices(config: ReadyConfig, now: () => Date = () => 
 	const ownerPool = openPool(config.databaseUrl, 8, log)
 	const store = await openObjectStore(config)
 
-	await migrate(ownerPool, log)
+	await withLock(config.databaseUrl, { name: "migrations" }, () => migrate(ownerPool, log))
 
 	// Before the role is prepared, as a wrong key would change its password under the servers that are running.
 	await enterInstallation({ config, log, ownerPool, store })

@@ -11,7 +11,15 @@ types.setTypeParser(pg.types.builtins.DATE, text => text)
 types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, text => new Date(text).toISOString())
 
 export function openPool(url: string, max: number, log: Logger): pg.Pool {
-	const pool = new pg.Pool({ connectionString: url, max, types, Client: PreparingClient, options: "-c timezone=UTC -c jit=off" })
+	const pool = new pg.Pool({
+		connectionString: url,
+		max,
+		types,
+		keepAlive: true,
+		connectionTimeoutMillis: 15_000,
+		Client: PreparingClient,
+		options: "-c timezone=UTC -c jit=off"
+	})
 
 	// A connection that breaks emits an error, idle or not, and with no listener that would end the process.
 	pool.on("error", () => undefined)

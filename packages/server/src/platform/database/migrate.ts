@@ -4,9 +4,10 @@ import { Kysely, Migrator, PostgresDialect, sql } from "kysely"
 import type pg from "pg"
 import type { Logger } from "pino"
 import { queueLogger } from "@/platform/jobs/queueLogger"
+import { OperatorError } from "@/platform/operatorError"
 import { migrations } from "./migrations"
 
-/** Safe from several processes at once: both migrators lock. */
+/** Refuses a database that a newer release has migrated. */
 export async function migrate(ownerPool: pg.Pool, log: Logger): Promise<void> {
 	await runMigrations({ pgPool: ownerPool, logger: queueLogger(log) })
 
@@ -21,6 +22,10 @@ export async function migrate(ownerPool: pg.Pool, log: Logger): Promise<void> {
 				}))
 		}
 	}).migrateToLatest()
+
+	if (error instanceof Error && error.message.startsWith("corrupted migrations")) {
+		throw new OperatorError("This database was migrated by a newer release. Run that release or a later one.")
+	}
 
 	if (error) {
 		throw error

@@ -6,7 +6,9 @@ type Lock = { name: string; shared?: boolean; waitMs?: number }
 
 /** A connection outside the pools, for whatever must end when this process does. */
 export async function openSession(url: string): Promise<pg.Client> {
-	const client = new pg.Client({ connectionString: url, keepAlive: true, connectionTimeoutMillis: 15_000 }).on("error", () => {})
+	// Without these, the locks of a machine that lost power would stand for two hours.
+	const options = "-c tcp_keepalives_idle=20 -c tcp_keepalives_interval=5 -c tcp_keepalives_count=4"
+	const client = new pg.Client({ connectionString: url, options, keepAlive: true, connectionTimeoutMillis: 15_000 }).on("error", () => {})
 
 	await client.connect()
 
@@ -20,12 +22,12 @@ export async function withSession<Result>(url: string, work: (client: pg.Client)
 }
 
 /** Runs `work` under a lock that every process of the installation sees, and that a crash releases. */
-export function withLock<Result>(url: string, lock: Lock, work: (client: pg.Client) => Promise<Result>): Promise<Result> {
+export function withLock<Result>(url: string, lock: Lock, work: () => Promise<Result>): Promise<Result> {
 	return withSession(url, async client => {
 		await client.query("select set_config('lock_timeout', $1, false)", [lock.waitMs ?? 0])
 		await client.query(`select pg_advisory_lock${lock.shared ? "_shared" : ""}(hashtext($1), 0)`, [lock.name])
 
-		return work(client)
+		return work()
 	})
 }
 

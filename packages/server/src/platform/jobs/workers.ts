@@ -1,39 +1,91 @@
+import { EventEmitter } from "node:events"
+import { setTimeout as sleep } from "node:timers/promises"
 import { groupBy } from "es-toolkit"
-import { parseCronItems, run, type Task } from "graphile-worker"
+import { parseCronItems, run, type Runner, type Task, type WorkerEvents } from "graphile-worker"
+import { openSession } from "@/platform/database/sessionLock"
 import type { Services } from "@/platform/services"
+import { freeAbandonedJobs, markAlive } from "./abandonedJobs"
 import type { Job } from "./job"
 import { queueLogger } from "./queueLogger"
 
-const CONCURRENCY: Record<string, number> = { general: 2, recognition: 1 }
+const CONCURRENCY: Record<string, number> = { general: 3, recognition: 1 }
+const LOOK_FOR_ABANDONED_MS = 3000
+const RETRY_MS = 1000
+const SHUTDOWN_GRACE_MS = 25_000
 
-export async function startWorkers(services: Services, jobs: Job[]): Promise<{ stop: () => Promise<void> }> {
+function runLane(services: Services, lane: string, jobs: Job[], events: WorkerEvents): Promise<Runner> {
 	const taskOf =
 		(job: Job): Task =>
 		(payload, helpers) =>
 			job.run(services, payload as never, { isLast: helpers.job.attempts >= helpers.job.max_attempts })
 
-	const runners = await Promise.all(
-		Object.entries(groupBy(jobs, job => job.lane)).map(([lane, laneJobs]) =>
-			run({
-				pgPool: services.ownerPool,
-				logger: queueLogger(services.log),
-				concurrency: CONCURRENCY[lane],
-				noHandleSignals: true,
-				taskList: Object.fromEntries(laneJobs.map(job => [job.name, taskOf(job)])),
-				parsedCronItems: parseCronItems(
-					laneJobs.flatMap(job =>
-						job.schedule
-							? [{ task: job.name, match: job.schedule, options: { maxAttempts: job.maxAttempts, jobKey: job.name } }]
-							: []
-					)
-				)
-			})
+	return run({
+		events,
+		pgPool: services.ownerPool,
+		logger: queueLogger(services.log),
+		concurrency: CONCURRENCY[lane],
+		noHandleSignals: true,
+		taskList: Object.fromEntries(jobs.map(job => [job.name, taskOf(job)])),
+		parsedCronItems: parseCronItems(
+			jobs.flatMap(({ name, schedule, maxAttempts }) =>
+				schedule ? [{ task: name, match: schedule, options: { maxAttempts, jobKey: name } }] : []
+			)
 		)
-	)
+	})
+}
+
+/** Works until told to stop, or until the database is lost: the queue's own workers do not all outlive that. */
+async function workShift(services: Services, jobs: Job[], stopping: AbortSignal): Promise<void> {
+	const session = await openSession(services.config.databaseUrl)
+	const shift = new AbortController()
+	const end = (): void => shift.abort()
+	const events = new EventEmitter() as WorkerEvents
+	const runners: Runner[] = []
+
+	session.once("end", end)
+	stopping.addEventListener("abort", end, { signal: shift.signal })
+	events.on("worker:fatalError", end).on("pool:create", ({ workerPool }) => markAlive(session, workerPool.id).catch(end))
+
+	try {
+		for (const [lane, laneJobs] of Object.entries(groupBy(jobs, job => job.lane))) {
+			const runner = await runLane(services, lane, laneJobs, events)
+
+			runners.push(runner)
+			runner.promise.then(end, end)
+		}
+
+		while (!shift.signal.aborted && !stopping.aborted) {
+			await freeAbandonedJobs(services)
+			await sleep(LOOK_FOR_ABANDONED_MS, undefined, { signal: shift.signal }).catch(() => {})
+		}
+	} finally {
+		end()
+
+		await Promise.allSettled(runners.map(runner => runner.stop()))
+		await session.end()
+	}
+}
+
+export async function startWorkers(services: Services, jobs: Job[]): Promise<{ stop: () => Promise<void> }> {
+	const stopping = new AbortController()
+
+	async function work(): Promise<void> {
+		while (!stopping.signal.aborted) {
+			await workShift(services, jobs, stopping.signal).catch((err: unknown) =>
+				services.log.warn({ err }, "the workers will start again")
+			)
+			await sleep(RETRY_MS, undefined, { signal: stopping.signal }).catch(() => {})
+		}
+	}
+
+	const working = work()
 
 	return {
 		async stop() {
-			await Promise.all(runners.map(runner => runner.stop()))
+			stopping.abort()
+
+			// A job that outlasts this is taken up again, as after a crash.
+			await Promise.race([working, sleep(SHUTDOWN_GRACE_MS, undefined, { ref: false })])
 		}
 	}
 }

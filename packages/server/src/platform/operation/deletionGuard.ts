@@ -1,4 +1,3 @@
-import type pg from "pg"
 import { isLockTimeout, withLock } from "@/platform/database/sessionLock"
 import type { Services } from "@/platform/services"
 import { confirmPairing, MISMATCHES, readInstallation } from "./installation"
@@ -37,6 +36,6 @@ export async function whileDeletionAllowed<Result>(services: Services, work: () 
 }
 
 /** Waits for deletions under way, and holds off new ones until `work` ends. */
-export function whileNothingIsDeleted<Result>(services: Services, work: (session: pg.Client) => Promise<Result>): Promise<Result> {
+export function whileNothingIsDeleted<Result>(services: Services, work: () => Promise<Result>): Promise<Result> {
 	return withLock(services.config.databaseUrl, { name: LOCK }, work)
 }

@@ -1,0 +1,76 @@
+import { createHash } from "node:crypto"
+import { limitAsync } from "es-toolkit"
+import { NIL } from "uuid"
+import type { Contents } from "@/platform/blobs/contents"
+import { DamagedObjectError } from "@/platform/blobs/damage"
+import type { Db } from "@/platform/database/db"
+
+export type StoredVersion = {
+	id: string
+	orgId: string
+	name: string
+	fileId: string
+	number: number
+	objectKey: string
+	size: number
+	sha256: string
+}
+export type Damage = StoredVersion & { cause: string }
+export type Findings = { versions: number; damaged: Damage[] }
+
+const AT_ONCE = 8
+
+function versionsQuery(db: Db) {
+	return db
+		.selectFrom("fileVersions")
+		.innerJoin("items", "items.id", "fileVersions.fileId")
+		.select(["fileVersions.id", "fileVersions.orgId", "items.name", "fileId", "number", "objectKey", "fileVersions.size", "sha256"])
+}
+
+async function checkBytes(contents: Contents, version: StoredVersion): Promise<void> {
+	const hash = createHash("sha256")
+
+	for await (const bytes of await contents.read(version.orgId, version)) {
+		hash.update(bytes)
+	}
+
+	if (hash.digest("hex") !== version.sha256) {
+		throw new DamagedObjectError("its sha256 is not the recorded one")
+	}
+}
+
+/** Reads back every version of every file, after `prepare` has seen to it. A store that cannot be reached is an error, not damage. */
+export async function verifyVersions(db: Db, contents: Contents, prepare?: (version: StoredVersion) => Promise<void>): Promise<Findings> {
+	const findings: Findings = { versions: 0, damaged: [] }
+
+	const verify = limitAsync(async (version: StoredVersion) => {
+		try {
+			await prepare?.(version)
+			await checkBytes(contents, version)
+		} catch (error) {
+			if (!(error instanceof DamagedObjectError) && (error as NodeJS.ErrnoException).code !== "EIO") {
+				throw error
+			}
+
+			// It may have been purged since its page was read.
+			if (await versionsQuery(db).where("fileVersions.id", "=", version.id).executeTakeFirst()) {
+				findings.damaged.push({ ...version, cause: (error as Error).message })
+			}
+		}
+	}, AT_ONCE)
+
+	for (let after: string | undefined = NIL; after;) {
+		const page: StoredVersion[] = await versionsQuery(db)
+			.where("fileVersions.id", ">", after)
+			.orderBy("fileVersions.id")
+			.limit(1000)
+			.execute()
+
+		await Promise.all(page.map(verify))
+
+		findings.versions += page.length
+		after = page.at(-1)?.id
+	}
+
+	return findings
+}
