@@ -30,7 +30,10 @@ function checkProjects(): void {
 	expo(scratch, "prebuild", "--no-install", "--platform", "all")
 
 	const manifest = read("android/app/src/main/AndroidManifest.xml")
-	const asked = Array.from(manifest.matchAll(/<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*"remove")/g), ([, name]) => name)
+	const asked = Array.from(
+		manifest.matchAll(/<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*"remove")/g),
+		([, name]) => name
+	)
 
 	assert.deepEqual(asked.sort(), ["CAMERA", "INTERNET"])
 	assert.match(manifest, /android:allowBackup="false"/)
@@ -52,7 +55,18 @@ function checkProjects(): void {
 
 function checkBundles(): void {
 	// The bytecode compiler does not run on every machine.
-	expo(mobile, "export", "--platform", "ios", "--platform", "android", "--no-bytecode", "--source-maps", "--output-dir", join(scratch, "bundles"))
+	expo(
+		mobile,
+		"export",
+		"--platform",
+		"ios",
+		"--platform",
+		"android",
+		"--no-bytecode",
+		"--source-maps",
+		"--output-dir",
+		join(scratch, "bundles")
+	)
 
 	for (const platform of ["ios", "android"]) {
 		const folder = `bundles/_expo/static/js/${platform}`
@@ -60,7 +74,10 @@ function checkBundles(): void {
 		const own = (JSON.parse(read(`${folder}/${map}`)).sources as string[]).filter(source => !source.includes("node_modules"))
 
 		assert.ok(own.some(source => source.endsWith("/lib/transport.ts")))
-		assert.deepEqual(own.filter(source => /\/(fake|testing)\/|\.web\./.test(source)), [])
+		assert.deepEqual(
+			own.filter(source => /\/(fake|testing)\/|\.web\./.test(source)),
+			[]
+		)
 		console.log(`The ${platform} release bundle builds, without the fake.`)
 	}
 }
