@@ -3,6 +3,7 @@ import { sendMailJob } from "@/platform/mail/sendMail"
 import { confirmPairingJob } from "@/platform/operation/installation"
 import { housekeepingJob } from "./accounts/housekeeping"
 import { closeTalliesJob } from "./audit/writeRefusals"
+import { readCardJob } from "./cards/photographCard"
 import { forgetAddressesJob } from "./networks/memberAddresses"
 import { forgetRewindPreviewsJob } from "./rewind/forgetPreviews"
 import { recogniseVoucherJob } from "./vouchers/recogniseVoucher"
@@ -11,6 +12,7 @@ export const jobs: Job[] = [
 	confirmPairingJob,
 	forgetRewindPreviewsJob,
 	sendMailJob,
+	readCardJob,
 	housekeepingJob,
 	closeTalliesJob,
 	forgetAddressesJob,

@@ -12,8 +12,11 @@ export async function furnish({ admin, member }: Awaited<ReturnType<typeof start
 	const { planId } = await admin.post(`/folders/${folder.id}/rewind/preview`, { at })
 	const trashed = await admin.createFolder("Trashed", folder)
 	const trashedFile = await admin.upload(trashed, "trashed.txt")
+	const card = await admin.post("/cards", { personName: "Theirs" })
+	const trashedCard = await admin.post("/cards", { personName: "Trashed" })
 
 	await admin.delete(trashed)
+	await admin.send("DELETE", `/cards/${trashedCard.id}`)
 
 	// By the path segment that comes before the id.
 	const ids: Record<string, string> = {
@@ -23,7 +26,9 @@ export async function furnish({ admin, member }: Awaited<ReturnType<typeof start
 		versions: file.currentVersion.id,
 		folder: trashed.id,
 		file: trashedFile.id,
-		card: trashed.id,
+		card: trashedCard.id,
+		cards: card.id,
+		links: (await admin.post(`/cards/${card.id}/links`, { fileId: file.id })).id,
 		rewinds: (await admin.post(`/folders/${folder.id}/rewind`, { planId })).id,
 		grants: member.id,
 		members: member.id,

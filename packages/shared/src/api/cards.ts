@@ -41,7 +41,8 @@ export const card = z.object({
 	createdAt: instant
 })
 
-export const linkFileBody = z.object({ fileId: id, note: linesOfText(500).nullish() })
+export const linkNote = linesOfText(500)
+export const linkFileBody = z.object({ fileId: id, note: linkNote.nullish() })
 export const cardLinkParams = z.object({ id, linkId: id })
 
 /** A link to a file that the caller cannot read tells nothing about the file. */

@@ -5,6 +5,7 @@ import { endOfJapanDay, formatInJapan, startOfJapanDay } from "@bcs/shared/rules
 import { MAX_PAGE_SIZE } from "@bcs/shared/rules/limits"
 import { sql } from "kysely"
 import { z } from "zod"
+import { personWithId } from "@/features/members/person"
 import type { RequestContext } from "@/platform/context"
 import { csvStream, type CsvCell } from "@/platform/csv"
 import { allPages, beyond, readCursor, toPage } from "@/platform/database/paging"

@@ -14,7 +14,7 @@ import {
 } from "@bcs/shared/api/members"
 import { changeAccess } from "@/features/networks/changeAccess"
 import type { Routes } from "@/platform/routing"
-import { createGroup, deleteGroup, listGroups, updateGroup } from "./groups"
+import { createGroup, deleteGroup, listGroups, requireGroup, updateGroup } from "./groups"
 import { inviteMember, resendInvitation } from "./inviteMember"
 import { firstStepsOf, listMembers, requireMember } from "./members.queries"
 import { resetMemberPassword } from "./resetMemberPassword"
