@@ -4,5 +4,8 @@ export const restorationErrors = {
 } as const
 
 export const restorationProblems = {
-	too_many_items: "Up to 1,000 items can be restored at once."
+	too_many_items: "Up to 1,000 items can be restored at once.",
+	trash_days_range: "Enter a number of days from 1 to 3,650.",
+	time_malformed: "Enter a time such as 14:05.",
+	moment_in_future: "Choose a moment in the past."
 } as const

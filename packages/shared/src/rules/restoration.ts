@@ -1,4 +1,5 @@
 import { millisecondsInDay } from "date-fns/constants"
+import { z } from "zod"
 
 export const MAX_REWIND_ITEMS = 50_000
 
@@ -12,3 +13,17 @@ export const NOTABLE_BURST_ITEMS = 20
 export function daysUntilPurge(purgeAt: Date | string, now: Date): number {
 	return Math.max(0, Math.ceil((new Date(purgeAt).getTime() - now.getTime()) / millisecondsInDay))
 }
+
+const TIME_OF_DAY = /^([01]?\d|2[0-3])(?:[:.時]([0-5]?\d)分?|([0-5]\d)|時)$/
+
+/** A time of day as people type it: 14:05, 1405, １４：０５ or 14時5分. */
+export const minutesIntoDay = z
+	.string()
+	.overwrite(text => text.normalize("NFKC").replace(/\s/g, ""))
+	.min(1, "required")
+	.regex(TIME_OF_DAY, "time_malformed")
+	.transform(text => {
+		const [, hours, separated, joined] = TIME_OF_DAY.exec(text) ?? []
+
+		return Number(hours) * 60 + Number(separated ?? joined ?? 0)
+	})

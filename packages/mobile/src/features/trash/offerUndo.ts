@@ -1,8 +1,15 @@
-import type { Entry } from "@bcs/shared/api/files"
+import type { TrashRef } from "@bcs/shared/api/trash"
 import { showSnackbar } from "@/components/snackbar.store"
+import { restoreItems } from "@/features/trash/restoreItems"
 import { t } from "@/lib/i18n"
 
-/** Tells the member what was just deleted. */
-export function offerUndo(_items: Pick<Entry, "kind" | "id" | "name">[]): void {
-	showSnackbar(t("common.done"))
+/** Tells the member what was just deleted, with a button that brings it back. */
+export function offerUndo(items: (TrashRef & { name: string })[]): void {
+	if (items.length === 0) {
+		return
+	}
+
+	const message = items.length === 1 ? t("trash.deletedOne", { name: items[0]?.name }) : t("trash.deletedMany", { count: items.length })
+
+	showSnackbar(message, { label: t("trash.undo"), onPress: () => restoreItems(items) })
 }

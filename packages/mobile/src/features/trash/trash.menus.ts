@@ -1,13 +1,29 @@
 import type { Me } from "@bcs/shared/api/accounts"
 import type { Entry } from "@bcs/shared/api/files"
-import type { Entries } from "@/components/actions"
+import { type Entries, needsEdit } from "@/components/actions"
 import type { MenuEntry } from "@/components/menu"
 import type { GroupRow } from "@/components/rowGroup"
+import { t } from "@/lib/i18n"
+import { openScreen } from "@/lib/navigation"
 
-export function trashMoreRows(_me: Me): Entries<GroupRow> {
-	return []
+export function trashMoreRows({ user, rootFolderId, sharedFolderId }: Me): Entries<GroupRow> {
+	return [
+		{ label: t("trash.title"), icon: "trash-outline", onPress: () => openScreen("Trash") },
+		{
+			label: t("trash.rewind.title"),
+			icon: "play-back-outline",
+			onPress: () => openScreen("Rewind", { folderId: user.role === "admin" ? rootFolderId : sharedFolderId })
+		}
+	]
 }
 
-export function trashItemEntries(_item: Entry): Entries<MenuEntry> {
-	return []
+export function trashItemEntries(item: Entry): Entries<MenuEntry> {
+	return [
+		item.kind === "folder" && {
+			label: t("trash.rewind.title"),
+			icon: "play-back-outline",
+			needs: needsEdit(item.level),
+			onPress: () => openScreen("Rewind", { folderId: item.id })
+		}
+	]
 }

@@ -1,6 +1,88 @@
-import type { StoredFile } from "@bcs/shared/api/files"
+import type { StoredFile, Version } from "@bcs/shared/api/files"
 import type { ReactNode } from "react"
+import { View } from "react-native"
+import { needsEdit } from "@/components/actions"
+import { Badge } from "@/components/badge"
+import { Button } from "@/components/button"
+import { SectionTitle } from "@/components/facts"
+import { Notice } from "@/components/notice"
+import { LoadingState } from "@/components/spinner"
+import { Text } from "@/components/text"
+import { Touchable } from "@/components/touchable"
+import { showVersion } from "@/features/trash/components/versionSheet"
+import { restoreVersion, versionFacts, versionTitle } from "@/features/trash/versions"
+import { errorText } from "@/lib/errorText"
+import { t } from "@/lib/i18n"
+import { usePagedItems } from "@/lib/queries"
 
-export function VersionList(_props: { file: StoredFile }): ReactNode {
-	return null
+export function VersionList({ file }: { file: StoredFile }): ReactNode {
+	const { items, error, hasMore, loadMore, refetch } = usePagedItems<Version>(`/files/${file.id}/versions`, { limit: 20 })
+
+	return (
+		<View>
+			<SectionTitle title={t("trash.versions.title")} />
+			{items?.map(version => (
+				<VersionRow
+					key={version.id}
+					file={file}
+					version={version}
+				/>
+			))}
+			{!items && !error && <LoadingState />}
+			{error && (!items || hasMore) && (
+				<Notice
+					kind="warning"
+					className="mt-2"
+					message={errorText(error)}
+					action={{ label: t("common.retry"), onPress: refetch }}
+				/>
+			)}
+			{hasMore && (
+				<Button
+					variant="plain"
+					label={t("trash.versions.older")}
+					onPress={loadMore}
+				/>
+			)}
+		</View>
+	)
+}
+
+function VersionRow({ file, version }: { file: StoredFile; version: Version }): ReactNode {
+	return (
+		<View className="min-h-13 flex-row items-center gap-2 border-b border-separator/60">
+			<Touchable
+				className="flex-1 justify-center gap-0.5 py-2"
+				onPress={() => showVersion(file, version)}
+			>
+				<Text variant="label">{versionTitle(version)}</Text>
+				<Text
+					variant="caption"
+					tone="muted"
+				>
+					{versionFacts(version)}
+				</Text>
+			</Touchable>
+			{version.id === file.currentVersionId ? (
+				<Badge
+					label={t("trash.versions.current")}
+					tone="success"
+				/>
+			) : (
+				<Touchable
+					aria-label={t("trash.versions.restoreNumber", { number: version.number })}
+					className="items-end justify-center pl-2"
+					needs={needsEdit(file.level)}
+					onPress={() => restoreVersion(file, version)}
+				>
+					<Text
+						variant="label"
+						tone="action"
+					>
+						{t("trash.restore")}
+					</Text>
+				</Touchable>
+			)}
+		</View>
+	)
 }

@@ -1,0 +1,62 @@
+import type { Burst } from "@bcs/shared/api/rewind"
+import { NOTABLE_BURST_ITEMS } from "@bcs/shared/rules/restoration"
+import type { ReactNode } from "react"
+import { View } from "react-native"
+import { Icon } from "@/components/icon"
+import { Text } from "@/components/text"
+import { Touchable } from "@/components/touchable"
+import { burstActivities, burstTimes, burstTitle } from "@/features/rewind/rewindText"
+import { joinFacts } from "@/lib/format"
+import { t } from "@/lib/i18n"
+import { classes } from "@/lib/theme"
+
+/** One stop on the timeline. A large burst stands out by its ground, its weight and its icon. */
+export function BurstRow({ burst, onPress }: { burst: Burst; onPress: () => void }): ReactNode {
+	const standsOut = burst.itemCount >= NOTABLE_BURST_ITEMS && !burst.rewindId
+
+	return (
+		<View className="flex-row px-4">
+			<View className="w-6 items-center">
+				<View className="absolute inset-y-0 w-px bg-separator" />
+				<View className="mt-3 size-6 items-center justify-center rounded-full bg-page">
+					<Icon
+						name={burst.rewindId ? "play-back-circle" : standsOut ? "warning" : "ellipse"}
+						size={burst.rewindId || standsOut ? 20 : 9}
+						tone={burst.rewindId ? "action" : standsOut ? "warning" : "muted"}
+					/>
+				</View>
+			</View>
+			<Touchable
+				className={classes("my-1 ml-1 flex-1 flex-row items-center gap-2 rounded-2xl px-3 py-2", standsOut && "bg-warning-fill/15")}
+				needs={{ online: true }}
+				onPress={onPress}
+			>
+				<View className="flex-1 gap-0.5">
+					<Text
+						variant={standsOut ? "strong" : "body"}
+						numberOfLines={2}
+					>
+						{burstTitle(burst)}
+					</Text>
+					<Text
+						variant="caption"
+						numberOfLines={2}
+					>
+						{joinFacts(burstTimes(burst), burst.user.displayName, burst.device?.name)}
+					</Text>
+					<Text
+						variant="caption"
+						tone={burst.rewindId ? "action" : "muted"}
+					>
+						{burst.rewindId ? t("trash.rewind.undo") : burstActivities(burst)}
+					</Text>
+				</View>
+				<Icon
+					name="chevron-forward"
+					size={18}
+					tone="muted"
+				/>
+			</Touchable>
+		</View>
+	)
+}

@@ -1,0 +1,39 @@
+import type { Burst, RewindChange, RewindCounts } from "@bcs/shared/api/rewind"
+import { formatInJapan } from "@bcs/shared/rules/japanTime"
+import { compact, uniq } from "es-toolkit"
+import { formatNumber, joinFacts } from "@/lib/format"
+import { t } from "@/lib/i18n"
+
+const ACTIVITIES = ["overwritten", "renamed", "moved", "deleted", "restored", "added"] as const
+
+export const EFFECTS = ["contents", "names", "places", "restored", "trashed"] as const satisfies (keyof RewindCounts)[]
+
+/** For a sentence that takes its form from `count` and shows `number`. */
+export function counted(count: number): { count: number; number: string } {
+	return { count, number: formatNumber(count) }
+}
+
+export function burstTitle({ rewindId, itemCount, sampleName }: Burst): string {
+	if (rewindId) {
+		return t("trash.rewind.burstRewound", counted(itemCount))
+	}
+
+	return itemCount === 1 ? sampleName : t("trash.rewind.burstChanged", counted(itemCount))
+}
+
+export function burstTimes({ startedAt, endedAt }: Burst): string {
+	return uniq([startedAt, endedAt].map(instant => formatInJapan(instant, "HH:mm"))).join("–")
+}
+
+export function burstActivities({ counts }: Burst): string {
+	return joinFacts(...ACTIVITIES.map(name => counts[name] > 0 && t(`trash.rewind.activity.${name}`, counted(counts[name]))))
+}
+
+export function changeLines({ trash, toVersion, toName, toFolder }: RewindChange): string[] {
+	return compact([
+		trash && t(`trash.rewind.change.${trash}`),
+		toVersion !== undefined && t("trash.rewind.change.toVersion", { number: toVersion }),
+		toName !== undefined && t("trash.rewind.change.toName", { name: toName }),
+		toFolder && t("trash.rewind.change.toFolder", { name: toFolder.name })
+	])
+}

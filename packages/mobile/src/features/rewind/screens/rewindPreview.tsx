@@ -1,0 +1,50 @@
+import type { Folder } from "@bcs/shared/api/files"
+import type { Burst } from "@bcs/shared/api/rewind"
+import { formatInJapan } from "@bcs/shared/rules/japanTime"
+import { compact } from "es-toolkit"
+import { type ReactNode, useState } from "react"
+import { Segments } from "@/components/segments"
+import { Text } from "@/components/text"
+import { PlanReview } from "@/features/rewind/components/planReview"
+import { formatDate } from "@/lib/format"
+import { t } from "@/lib/i18n"
+import { useMe } from "@/lib/me"
+import type { ScreenProps } from "@/lib/navigation"
+import { useApiQuery, usePagedItems } from "@/lib/queries"
+
+type Scope = "device" | "member" | "everyone"
+
+/** Opens on the narrowest scope, which leaves colleagues' work alone. */
+export function RewindPreviewScreen({ route }: ScreenProps<"RewindPreview">): ReactNode {
+	const { at, userId, deviceId } = route.params
+	const folderPath = `/folders/${encodeURIComponent(route.params.folderId)}`
+	const { user } = useMe()
+	const folder = useApiQuery<Folder>(folderPath).data
+	const bursts = usePagedItems<Burst>(`${folderPath}/activity`).items ?? []
+	const scopes = compact([deviceId && "device", userId && "member", folder?.level === "manage" && "everyone"] as const)
+	const [scope, setScope] = useState<Scope>(scopes[0] ?? "everyone")
+	const moment = new Date(at)
+
+	const names = {
+		member: [user, ...bursts.map(burst => burst.user)].find(person => person.id === userId)?.displayName,
+		device: bursts.find(burst => burst.device?.id === deviceId)?.device?.name,
+		moment: Number.isNaN(moment.getTime()) ? "" : `${formatDate(moment)} ${formatInJapan(moment, "HH:mm:ss")}`
+	}
+
+	return (
+		<PlanReview
+			path={`${folderPath}/rewind/preview`}
+			body={{ at, userId: scope === "everyone" ? undefined : userId, deviceId: scope === "device" ? deviceId : undefined }}
+			applyLabel={t("trash.rewind.apply")}
+		>
+			{scopes.length > 1 && (
+				<Segments
+					options={scopes.map(value => ({ value, label: t(`trash.rewind.scope.${value}`) }))}
+					value={scope}
+					onChange={setScope}
+				/>
+			)}
+			<Text variant="small">{t(`trash.rewind.takesBack.${scope}`, names)}</Text>
+		</PlanReview>
+	)
+}

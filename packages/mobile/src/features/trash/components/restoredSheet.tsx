@@ -1,0 +1,103 @@
+import type { RestoredItem } from "@bcs/shared/api/trash"
+import { sortBy } from "es-toolkit"
+import type { ReactElement } from "react"
+import { Icon } from "@/components/icon"
+import { ItemRow } from "@/components/itemRow"
+import { openOverlay } from "@/components/overlay/overlay.store"
+import { Sheet } from "@/components/overlay/sheet"
+import { PagedList } from "@/components/pagedList"
+import { showSnackbar } from "@/components/snackbar.store"
+import { Text } from "@/components/text"
+import { TrashIcon } from "@/features/trash/components/trashIcon"
+import { t } from "@/lib/i18n"
+import { openFolder, openScreen, openTab } from "@/lib/navigation"
+
+const ROWS_WITHOUT_A_LIST = 8
+
+function openItem({ kind, id }: RestoredItem): void {
+	if (kind === "folder") {
+		return openFolder(id)
+	}
+
+	return kind === "file" ? openScreen("File", { fileId: id }) : openTab("CardsTab")
+}
+
+function placeText({ folderName }: RestoredItem): string {
+	return t("trash.restored.to", { folder: folderName ?? t("cards.title") })
+}
+
+const isSurprising = (item: RestoredItem): boolean => item.movedToRoot || item.renamed
+
+/** One item back in its place needs only a line. Anything else is listed, the surprises first. */
+export function showRestored(items: RestoredItem[]): void {
+	const [first] = items
+
+	if (first && items.length === 1 && !isSurprising(first)) {
+		return showSnackbar(placeText(first), { label: t("trash.restored.open"), onPress: () => openItem(first) })
+	}
+
+	const ordered = sortBy(items, [item => Number(!isSurprising(item))])
+	const isLong = items.length > ROWS_WITHOUT_A_LIST
+
+	void openOverlay(close => {
+		const row = (item: RestoredItem): ReactElement => (
+			<RestoredRow
+				key={item.id}
+				item={item}
+				onPress={() => {
+					close()
+					openItem(item)
+				}}
+			/>
+		)
+
+		return (
+			<Sheet
+				title={t("trash.restored.title", { count: items.length })}
+				tall={isLong}
+				onClose={close}
+			>
+				{isLong ? (
+					<PagedList
+						list={{ items: ordered }}
+						renderItem={row}
+						keyOf={item => item.id}
+						empty={{ icon: "trash-outline", title: t("trash.empty") }}
+					/>
+				) : (
+					ordered.map(row)
+				)}
+			</Sheet>
+		)
+	})
+}
+
+function RestoredRow({ item, onPress }: { item: RestoredItem; onPress: () => void }): ReactElement {
+	const notes = [item.movedToRoot && t("trash.restored.movedToRoot"), item.renamed && t("trash.restored.renamed")].filter(Boolean)
+
+	return (
+		<ItemRow
+			isFileName
+			title={item.name}
+			subtitle={placeText(item)}
+			leading={<TrashIcon item={item} />}
+			trailing={
+				<Icon
+					name="chevron-forward"
+					size={18}
+					tone="muted"
+				/>
+			}
+			onPress={onPress}
+		>
+			{notes.length > 0 && (
+				<Text
+					variant="caption"
+					tone="warning"
+				>
+					{notes.join(" ")}
+				</Text>
+			)}
+		</ItemRow>
+	)
+}

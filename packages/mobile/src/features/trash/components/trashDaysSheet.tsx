@@ -1,0 +1,54 @@
+import { updateOrganisationBody } from "@bcs/shared/api/accounts"
+import type { ReactNode } from "react"
+import { z } from "zod"
+import { FormText } from "@/components/form/fields"
+import { FormSheet } from "@/components/form/formScreen"
+import { useApiForm } from "@/components/form/useApiForm"
+import { type Close, openOverlay } from "@/components/overlay/overlay.store"
+import { api } from "@/lib/api"
+import { t } from "@/lib/i18n"
+import { showToast } from "@/lib/toast"
+
+const typedDays = z
+	.string()
+	.transform(text => Number(text.normalize("NFKC").replace(/,|日間?|days?/gi, "")))
+	.refine(trashDays => updateOrganisationBody.safeParse({ trashDays }).success, "trash_days_range")
+
+export function editTrashDays(current: number): void {
+	void openOverlay(close => (
+		<TrashDaysSheet
+			current={current}
+			close={close}
+		/>
+	))
+}
+
+function TrashDaysSheet({ current, close }: { current: number; close: Close<undefined> }): ReactNode {
+	const form = useApiForm({
+		schema: z.object({ trashDays: typedDays }),
+		defaultValues: { trashDays: String(current) },
+		async save(values) {
+			await api.patch("/organisation", values)
+
+			close()
+			showToast(t("common.saved"))
+		}
+	})
+
+	return (
+		<FormSheet
+			form={form}
+			title={t("trash.days.title")}
+			onClose={close}
+		>
+			<FormText
+				form={form}
+				name="trashDays"
+				kind="number"
+				label={t("trash.days.label")}
+				hint={t("trash.days.hint")}
+				submitsForm
+			/>
+		</FormSheet>
+	)
+}

@@ -1,0 +1,95 @@
+import type { TrashEntry } from "@bcs/shared/api/trash"
+import { MAX_PAGE_SIZE } from "@bcs/shared/rules/limits"
+import { allows } from "@bcs/shared/rules/rights"
+import { type ComponentProps, type ReactElement, type ReactNode, useState } from "react"
+import { BottomBar } from "@/components/bottomBar"
+import { Button } from "@/components/button"
+import type { EmptyStateProps } from "@/components/emptyState"
+import { PagedList } from "@/components/pagedList"
+import { ScreenHeader } from "@/components/screenHeader"
+import { TrashRow } from "@/features/trash/components/trashRow"
+import { restoreEntries } from "@/features/trash/restoreItems"
+import { t } from "@/lib/i18n"
+import type { PagedItems } from "@/lib/queries"
+
+type Props = Pick<ComponentProps<typeof ScreenHeader>, "search" | "menu"> & {
+	title: string
+	list: PagedItems<TrashEntry>
+	empty: EmptyStateProps
+	inside?: boolean
+	/** Stays in view above the rows. */
+	children?: ReactNode
+	header?: ReactElement
+}
+
+/** Rows of the trash under the screen's header, with selection for restoring many at once. */
+export function TrashList({ title, list, empty, inside = false, search, menu, header, children }: Props): ReactNode {
+	const [selectedIds, setSelectedIds] = useState<string[] | null>(null)
+	const [busy, setBusy] = useState(false)
+	const restorable = (list.items ?? []).filter(entry => allows(entry.level, "edit"))
+	const chosen = new Set(selectedIds)
+	const selected = restorable.filter(entry => chosen.has(entry.id))
+
+	function toggle({ id }: TrashEntry): void {
+		setSelectedIds(ids => (ids?.includes(id) ? ids.filter(other => other !== id) : [...(ids ?? []), id]))
+	}
+
+	async function restoreSelected(): Promise<void> {
+		setBusy(true)
+
+		if (await restoreEntries(selected)) {
+			setSelectedIds(null)
+		}
+
+		setBusy(false)
+	}
+
+	return (
+		<>
+			<ScreenHeader
+				title={selectedIds ? t("common.selected", { count: selected.length }) : title}
+				search={search}
+				menu={selectedIds ? undefined : menu}
+				onCancel={selectedIds ? () => setSelectedIds(null) : undefined}
+				actions={[
+					selectedIds
+						? {
+								label: t("trash.selectAll"),
+								onPress: () => setSelectedIds(restorable.slice(0, MAX_PAGE_SIZE).map(entry => entry.id))
+							}
+						: restorable.length > 0 && {
+								label: t("trash.select"),
+								icon: "checkmark-circle-outline",
+								onPress: () => setSelectedIds([])
+							}
+				]}
+			/>
+			{children}
+			<PagedList
+				list={list}
+				keyOf={entry => entry.id}
+				empty={empty}
+				header={header}
+				renderItem={entry => (
+					<TrashRow
+						entry={entry}
+						inside={inside}
+						selected={selectedIds ? chosen.has(entry.id) && allows(entry.level, "edit") : undefined}
+						onToggle={() => toggle(entry)}
+					/>
+				)}
+			/>
+			{selectedIds && (
+				<BottomBar>
+					<Button
+						label={t("trash.restoreSelected", { count: selected.length })}
+						needs={{ online: true }}
+						blockedBecause={selected.length === 0 && t("trash.selectFirst")}
+						busy={busy}
+						onPress={restoreSelected}
+					/>
+				</BottomBar>
+			)}
+		</>
+	)
+}

@@ -1,0 +1,78 @@
+import type { TrashEntry } from "@bcs/shared/api/trash"
+import type { ReactNode } from "react"
+import { View } from "react-native"
+import { needsEdit } from "@/components/actions"
+import { IconButton } from "@/components/button"
+import { ItemRow } from "@/components/itemRow"
+import { Text } from "@/components/text"
+import { TrashIcon } from "@/features/trash/components/trashIcon"
+import { restoreEntries } from "@/features/trash/restoreItems"
+import { placeOf, timeLeftOf } from "@/features/trash/trashText"
+import { formatDateTime, formatSize, joinFacts } from "@/lib/format"
+import { t } from "@/lib/i18n"
+import { openScreen } from "@/lib/navigation"
+
+const FEW_DAYS = 3
+
+type Props = {
+	entry: TrashEntry
+	/** Inside a deleted folder, where the place and the deletion are those of the folder. */
+	inside: boolean
+	selected: boolean | undefined
+	onToggle: () => void
+}
+
+export function TrashRow({ entry, inside, selected, onToggle }: Props): ReactNode {
+	const { kind, id, name, level, content, daysLeft } = entry
+	const selecting = selected !== undefined
+
+	return (
+		<ItemRow
+			isFileName
+			title={name}
+			leading={<TrashIcon item={entry} />}
+			selected={selected}
+			needs={selecting ? needsEdit(level) : undefined}
+			onPress={selecting ? onToggle : () => openScreen("TrashItem", { kind, id })}
+			onLongPress={onToggle}
+			control={
+				!selecting && (
+					<IconButton
+						icon="arrow-undo-outline"
+						tone="action"
+						label={t("trash.restoreNamed", { name })}
+						needs={needsEdit(level)}
+						onPress={() => restoreEntries([entry])}
+					/>
+				)
+			}
+		>
+			<View className="flex-row gap-2">
+				<Text
+					variant="caption"
+					tone="muted"
+					numberOfLines={1}
+					className="flex-1"
+				>
+					{inside ? (content ? formatSize(content.size) : t("trash.folder")) : placeOf(entry)}
+				</Text>
+				<Text
+					variant="caption"
+					tone={daysLeft !== null && daysLeft <= FEW_DAYS ? "danger" : "muted"}
+					className="font-medium"
+				>
+					{timeLeftOf(entry)}
+				</Text>
+			</View>
+			{!inside && (
+				<Text
+					variant="caption"
+					tone="muted"
+					numberOfLines={1}
+				>
+					{joinFacts(formatDateTime(entry.deletedAt), entry.deletedBy.displayName)}
+				</Text>
+			)}
+		</ItemRow>
+	)
+}

@@ -1,0 +1,52 @@
+import type { StoredFile, Version } from "@bcs/shared/api/files"
+import { View } from "react-native"
+import { needsEdit } from "@/components/actions"
+import { Button } from "@/components/button"
+import { openOverlay } from "@/components/overlay/overlay.store"
+import { Sheet } from "@/components/overlay/sheet"
+import { VersionPreview } from "@/components/preview/versionPreview"
+import { Text } from "@/components/text"
+import { DownloadControl } from "@/features/transfers/components/downloadControl"
+import { restoreVersion, versionFacts, versionTitle } from "@/features/trash/versions"
+import { t } from "@/lib/i18n"
+
+/** Shows what a version holds, so that the right one is picked. */
+export function showVersion(file: StoredFile, version: Version): void {
+	const { id: versionId, size, sha256, mime } = version
+
+	void openOverlay(close => (
+		<Sheet
+			tall
+			title={versionTitle(version)}
+			onClose={close}
+			footer={
+				<>
+					<DownloadControl file={{ versionId, name: file.name, size, sha256, mime }} />
+					{versionId !== file.currentVersionId && (
+						<Button
+							variant="secondary"
+							icon="arrow-undo-outline"
+							label={t("trash.versions.restoreThis")}
+							needs={needsEdit(file.level)}
+							onPress={async () => (await restoreVersion(file, version)) && close()}
+						/>
+					)}
+				</>
+			}
+		>
+			<View className="flex-1 gap-2 px-4">
+				<Text
+					variant="caption"
+					tone="muted"
+				>
+					{versionFacts(version)}
+				</Text>
+				<VersionPreview
+					versionId={versionId}
+					mime={mime}
+					name={file.name}
+				/>
+			</View>
+		</Sheet>
+	))
+}

@@ -1,0 +1,137 @@
+import type { TrashEntry } from "@bcs/shared/api/trash"
+import { useNavigation } from "@react-navigation/native"
+import { type ReactNode, useState } from "react"
+import { View } from "react-native"
+import { needsEdit } from "@/components/actions"
+import { Button } from "@/components/button"
+import { EmptyState } from "@/components/emptyState"
+import { Facts } from "@/components/facts"
+import { Loaded } from "@/components/loaded"
+import { Notice } from "@/components/notice"
+import { VersionPreview } from "@/components/preview/versionPreview"
+import { PreviewScreen, ScrollScreen } from "@/components/scrollScreen"
+import { Text } from "@/components/text"
+import { TrashList } from "@/features/trash/components/trashList"
+import { restoreEntries } from "@/features/trash/restoreItems"
+import { placeOf, timeLeftOf } from "@/features/trash/trashText"
+import { isApiError } from "@/lib/api"
+import { formatDateTime, formatSize, joinFacts } from "@/lib/format"
+import { t } from "@/lib/i18n"
+import { goBack, type ScreenProps } from "@/lib/navigation"
+import { useApiQuery, usePagedItems } from "@/lib/queries"
+
+export function TrashItemScreen({ route: { params } }: ScreenProps<"TrashItem">): ReactNode {
+	const query = useApiQuery<TrashEntry>(`/trash/${encodeURIComponent(params.kind)}/${encodeURIComponent(params.id)}`)
+
+	if (isApiError(query.error, "not_found")) {
+		return (
+			<EmptyState
+				icon="trash-outline"
+				title={t("trash.notHere")}
+				message={t("trash.notHereHint")}
+				action={{ label: t("common.back"), onPress: goBack }}
+			/>
+		)
+	}
+
+	return (
+		<Loaded query={query}>
+			{entry => (entry.kind === "folder" ? <DeletedFolder entry={entry} /> : <DeletedFile entry={entry} />)}
+		</Loaded>
+	)
+}
+
+function DeletedFolder({ entry }: { entry: TrashEntry }): ReactNode {
+	const list = usePagedItems<TrashEntry>(`/trash/folder/${entry.id}/children`)
+
+	return (
+		<TrashList
+			inside
+			title={entry.name}
+			list={list}
+			empty={{ icon: "folder-open-outline", title: t("trash.emptyFolder") }}
+			header={
+				<View className="w-full max-w-2xl gap-3 self-center px-4 pb-3">
+					<Details entry={entry} />
+				</View>
+			}
+		/>
+	)
+}
+
+function DeletedFile({ entry }: { entry: TrashEntry }): ReactNode {
+	const { content, name } = entry
+
+	const details = (
+		<>
+			<Text
+				role="heading"
+				variant="heading"
+			>
+				{name}
+			</Text>
+			<Details entry={entry} />
+		</>
+	)
+
+	if (!content) {
+		return <ScrollScreen>{details}</ScrollScreen>
+	}
+
+	return (
+		<PreviewScreen
+			preview={
+				<VersionPreview
+					versionId={content.versionId}
+					mime={content.mime}
+					name={name}
+				/>
+			}
+		>
+			{details}
+		</PreviewScreen>
+	)
+}
+
+function Details({ entry }: { entry: TrashEntry }): ReactNode {
+	const navigation = useNavigation()
+	const [busy, setBusy] = useState(false)
+	const { kind, level, daysLeft, purgeAt, content } = entry
+	const purgeDate = purgeAt && formatDateTime(purgeAt)
+
+	async function restore(): Promise<void> {
+		setBusy(true)
+
+		if ((await restoreEntries([entry])) && navigation.isFocused()) {
+			goBack()
+		}
+
+		setBusy(false)
+	}
+
+	return (
+		<>
+			<Facts
+				facts={[
+					{ label: t("trash.originalPlace"), value: placeOf(entry) },
+					{ label: t("trash.deletedBy"), value: entry.deletedBy.displayName },
+					{ label: t("trash.deletedAt"), value: formatDateTime(entry.deletedAt) },
+					{ label: t("trash.keptUntil"), value: joinFacts(daysLeft !== null && purgeDate, timeLeftOf(entry)) },
+					kind === "file" && content && { label: t("trash.size"), value: formatSize(content.size) }
+				]}
+			/>
+			{daysLeft === null && (
+				<Notice
+					message={kind === "folder" && purgeDate ? t("trash.retainedFolder", { date: purgeDate }) : t("trash.retainedHint")}
+				/>
+			)}
+			<Button
+				icon="arrow-undo-outline"
+				label={kind === "folder" ? t("trash.restoreFolder") : t("trash.restore")}
+				needs={needsEdit(level)}
+				busy={busy}
+				onPress={restore}
+			/>
+		</>
+	)
+}

@@ -1,0 +1,13 @@
+import type { TrashEntry } from "@bcs/shared/api/trash"
+import { t } from "@/lib/i18n"
+
+/** The way down to where it was. The root is named only when nothing lies between. */
+export function placeOf({ kind, path }: TrashEntry): string {
+	const names = path.slice(1).map(folder => folder.name)
+
+	return kind === "card" ? t("cards.title") : names.join(" › ") || t("files.title")
+}
+
+export function timeLeftOf({ daysLeft }: TrashEntry): string {
+	return daysLeft === null ? t("trash.retained") : t("trash.daysLeft", { count: daysLeft })
+}

@@ -1,0 +1,62 @@
+export const rewind = {
+	title: "Rewind",
+	previewTitle: "Review the rewind",
+	undoTitle: "Undo a rewind",
+	allFiles: "All files",
+	intro: "Tap the first change that went wrong. You will see what goes back before anything happens.",
+	introOwn: "Tap the first of your own changes that went wrong. A manager of this folder can rewind other people's too.",
+	noActivity: "No changes yet",
+	noActivityHint: "Uploads, renames, moves and deletions in this folder will appear here.",
+	chooseMoment: "Choose a date and time",
+	date: "Date",
+	time: "Time (Japan)",
+	whose: "Whose changes",
+	showChanges: "Show what would change",
+	burstChanged: { one: "1 item changed", other: "%{number} items changed" },
+	burstRewound: { one: "1 item rewound", other: "%{number} items rewound" },
+	activity: {
+		added: "%{number} added",
+		overwritten: "%{number} overwritten",
+		renamed: "%{number} renamed",
+		moved: "%{number} moved",
+		deleted: "%{number} deleted",
+		restored: "%{number} restored"
+	},
+	scope: { device: "One device", member: "One member", everyone: "Everyone" },
+	takesBack: {
+		device: "Takes back what %{member} did on “%{device}” since %{moment}. Other work stays.",
+		member: "Takes back what %{member} did on any device since %{moment}. Colleagues' work stays.",
+		everyone: "Takes back everyone's changes in this folder since %{moment}."
+	},
+	undoIntro: "Puts these items as they were just before the rewind. Whatever was changed since then stays.",
+	effects: { contents: "Contents back", names: "Names back", places: "Moved back", restored: "Out of trash", trashed: "To trash" },
+	tabs: { changes: "Changes (%{number})", left: "Left (%{number})", purged: "Purged (%{number})" },
+	change: {
+		into: "Goes to the trash",
+		outOf: "Comes back from the trash",
+		toVersion: "Gets the contents of version %{number}",
+		toName: "Is renamed to “%{name}”",
+		toFolder: "Moves back to “%{name}”"
+	},
+	left: {
+		changed_afterwards: "Changed again afterwards, so it is left as it is.",
+		holds_other_work: "Holds other work, so it does not go to the trash.",
+		voucher: "A rewind never trashes a voucher or changes its image.",
+		wider_audience: "Not moved back: more people would have access there.",
+		no_right: "You do not have the rights to put it back. Ask an administrator.",
+		folder_gone: "Its folder is in the trash or purged. Restore the folder first, or take the item from the trash.",
+		cannot_nest: "Not moved back: it would be inside itself, or nested too deep.",
+		name_taken: "Its old name is in use, so a number is added.",
+		built_in: "Built in, so it cannot go to the trash.",
+		purged: "Its time in the trash ran out. It cannot come back."
+	},
+	nothing: "Nothing to put back",
+	nothingHint: "These items already stand as they did then. Try an earlier moment, or more people's changes.",
+	reassurance: "Nothing is destroyed, and you can undo this.",
+	stale: "Some of these items have just changed, so nothing was done. The list is now up to date: check it and try again.",
+	apply: "Rewind",
+	done: { one: "1 item was put back", other: "%{number} items were put back" },
+	doneLeft: { one: "1 item did not go back, or not fully.", other: "%{number} items did not go back, or not fully." },
+	openFolder: "Open the folder",
+	undo: "Undo this rewind"
+}
