@@ -5,7 +5,7 @@ import { scaleFor } from "./pages"
 import { withPages } from "./withPages"
 
 // Sizes are areas, so that a long receipt keeps its width. A page is A4 at over 200 dpi, where 4-point text can be read.
-const PIXELS: Record<PreviewSize, number> = { page: 4_500_000, thumbnail: 80_000 }
+const PIXELS: Record<PreviewSize, number> = { page: 4_500_000, thumbnail: 40_000 }
 
 export function renderPage(bytes: Buffer, number: number, size: PreviewSize): Promise<RenderedPage> {
 	return withPages(bytes, async pages => {

@@ -1,0 +1,41 @@
+import type { PreviewQuery } from "@bcs/shared/api/previews"
+import type { VersionRow } from "@/features/files/versions.queries"
+import { DamagedObjectError } from "@/platform/blobs/damage"
+import type { RenderedPage } from "@/platform/decoder/results"
+import type { Services } from "@/platform/services"
+
+export async function findKeptPage(
+	{ db, contents }: Services,
+	version: VersionRow,
+	query: PreviewQuery
+): Promise<RenderedPage | undefined> {
+	const kept = await db
+		.selectFrom("previews")
+		.selectAll()
+		.where("versionId", "=", version.id)
+		.where("page", "=", query.page)
+		.where("variant", "=", query.size)
+		.executeTakeFirst()
+
+	try {
+		return kept && { image: await contents.readAll(kept.orgId, kept), mime: kept.mime, pageCount: kept.pageCount }
+	} catch (error) {
+		if (error instanceof DamagedObjectError) {
+			return undefined
+		}
+
+		throw error
+	}
+}
+
+/** An object that this replaces, or fails to record, is left to the sweep. */
+export async function keepPage({ db, contents }: Services, version: VersionRow, query: PreviewQuery, drawn: RenderedPage): Promise<void> {
+	const { objectKey, size } = await contents.write(version.orgId, [drawn.image])
+	const stored = { objectKey, size, mime: drawn.mime, pageCount: drawn.pageCount }
+
+	await db
+		.insertInto("previews")
+		.values({ versionId: version.id, page: query.page, variant: query.size, orgId: version.orgId, ...stored })
+		.onConflict(conflict => conflict.columns(["versionId", "page", "variant"]).doUpdateSet(stored))
+		.execute()
+}

@@ -1,0 +1,32 @@
+import type { PreviewQuery } from "@bcs/shared/api/previews"
+import type { VersionRow } from "@/features/files/versions.queries"
+import type { RequestContext } from "@/platform/context"
+import type { RenderedPage } from "@/platform/decoder/results"
+import { inTurn } from "./inTurn"
+import { findKeptPage, keepPage } from "./keptPages"
+import { decodeVersion, requirePreviewSource } from "./previewSource"
+
+async function drawPage(context: RequestContext, version: VersionRow, query: PreviewQuery): Promise<RenderedPage> {
+	const drawn = await decodeVersion(context, version, bytes => context.decoder.renderPage(bytes, query.page, query.size))
+
+	// A full disk must not stop anyone from looking at a file.
+	await keepPage(context, version, query, drawn).catch((error: unknown) => context.log.warn({ err: error }, "a preview was not kept"))
+
+	return drawn
+}
+
+export async function previewPage(context: RequestContext, versionId: string, query: PreviewQuery): Promise<RenderedPage> {
+	const { version, recordView } = await requirePreviewSource(context, versionId, "image")
+	const kept = (): Promise<RenderedPage | undefined> => findKeptPage(context, version, query)
+
+	const page =
+		(await kept()) ??
+		(await inTurn(`${context.caller.userId} ${query.size}`, async () => (await kept()) ?? drawPage(context, version, query)))
+
+	// A thumbnail is too small to read, and is part of a list.
+	if (query.size === "page") {
+		await recordView()
+	}
+
+	return page
+}
