@@ -1,7 +1,8 @@
-import type { Entry } from "@bcs/shared/api/files"
 import { useFocusEffect } from "@react-navigation/native"
 import { useCallback, useState } from "react"
 import { BackHandler, Platform } from "react-native"
+
+type Entry = { id: string }
 
 export type Selection = {
 	/** Null while not selecting. */

@@ -7,6 +7,7 @@ import { Button } from "@/components/button"
 import type { EmptyStateProps } from "@/components/emptyState"
 import { PagedList } from "@/components/pagedList"
 import { ScreenHeader } from "@/components/screenHeader"
+import { useSelection } from "@/features/files/hooks/useSelection"
 import { TrashRow } from "@/features/trash/components/trashRow"
 import { restoreEntries } from "@/features/trash/restoreItems"
 import { t } from "@/lib/i18n"
@@ -24,21 +25,16 @@ type Props = Pick<ComponentProps<typeof ScreenHeader>, "search" | "menu"> & {
 
 /** Rows of the trash under the screen's header, with selection for restoring many at once. */
 export function TrashList({ title, list, empty, inside = false, search, menu, header, children }: Props): ReactNode {
-	const [selectedIds, setSelectedIds] = useState<string[] | null>(null)
+	const { ids: selectedIds, select, toggle, stop } = useSelection()
 	const [busy, setBusy] = useState(false)
 	const restorable = (list.items ?? []).filter(entry => allows(entry.level, "edit"))
-	const chosen = new Set(selectedIds)
-	const selected = restorable.filter(entry => chosen.has(entry.id))
-
-	function toggle({ id }: TrashEntry): void {
-		setSelectedIds(ids => (ids?.includes(id) ? ids.filter(other => other !== id) : [...(ids ?? []), id]))
-	}
+	const selected = restorable.filter(entry => selectedIds?.has(entry.id))
 
 	async function restoreSelected(): Promise<void> {
 		setBusy(true)
 
 		if (await restoreEntries(selected)) {
-			setSelectedIds(null)
+			stop()
 		}
 
 		setBusy(false)
@@ -50,17 +46,17 @@ export function TrashList({ title, list, empty, inside = false, search, menu, he
 				title={selectedIds ? t("common.selected", { count: selected.length }) : title}
 				search={search}
 				menu={selectedIds ? undefined : menu}
-				onCancel={selectedIds ? () => setSelectedIds(null) : undefined}
+				onCancel={selectedIds ? stop : undefined}
 				actions={[
 					selectedIds
 						? {
 								label: t("trash.selectAll"),
-								onPress: () => setSelectedIds(restorable.slice(0, MAX_PAGE_SIZE).map(entry => entry.id))
+								onPress: () => select(restorable.slice(0, MAX_PAGE_SIZE))
 							}
 						: restorable.length > 0 && {
 								label: t("trash.select"),
 								icon: "checkmark-circle-outline",
-								onPress: () => setSelectedIds([])
+								onPress: () => select([])
 							}
 				]}
 			/>
@@ -74,7 +70,7 @@ export function TrashList({ title, list, empty, inside = false, search, menu, he
 					<TrashRow
 						entry={entry}
 						inside={inside}
-						selected={selectedIds ? chosen.has(entry.id) && allows(entry.level, "edit") : undefined}
+						selected={selectedIds ? selectedIds.has(entry.id) && allows(entry.level, "edit") : undefined}
 						onToggle={() => toggle(entry)}
 					/>
 				)}
