@@ -1,11 +1,12 @@
-import { TZDate } from "@date-fns/tz"
-import { addDays, format } from "date-fns"
+import { UTCDateMini } from "@date-fns/utc"
+import { format } from "date-fns"
 
 // Japan keeps no summer time, and a plain offset needs no time zone data on the phone.
-const JAPAN = "+09:00"
+const HOUR_MS = 3_600_000
+const OFFSET_MS = 9 * HOUR_MS
 
 export function formatInJapan(instant: Date | string, pattern: string): string {
-	return format(new TZDate(new Date(instant), JAPAN), pattern)
+	return format(new UTCDateMini(new Date(instant).getTime() + OFFSET_MS), pattern)
 }
 
 /** The calendar date in Japan, as YYYY-MM-DD. */
@@ -14,10 +15,10 @@ export function dateInJapan(instant: Date | string): string {
 }
 
 export function startOfJapanDay(date: string): Date {
-	return new Date(`${date}T00:00:00${JAPAN}`)
+	return new Date(Date.parse(`${date}T00:00:00Z`) - OFFSET_MS)
 }
 
 /** The first instant that is no longer on this date. */
 export function endOfJapanDay(date: string): Date {
-	return new Date(addDays(new TZDate(startOfJapanDay(date), JAPAN), 1).getTime())
+	return new Date(startOfJapanDay(date).getTime() + 24 * HOUR_MS)
 }
