@@ -2,6 +2,7 @@ import { errors, problems } from "@bcs/shared/errors"
 import { mapValues } from "es-toolkit"
 import { accounts } from "@/locales/en/accounts"
 import { admin } from "@/locales/en/admin"
+import { audit } from "@/locales/en/audit"
 import { cards } from "@/locales/en/cards"
 import { common } from "@/locales/en/common"
 import { files } from "@/locales/en/files"
@@ -14,6 +15,7 @@ import { vouchers } from "@/locales/en/vouchers"
 export const en = {
 	accounts,
 	admin,
+	audit,
 	cards,
 	common,
 	files,

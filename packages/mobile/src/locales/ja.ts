@@ -1,6 +1,7 @@
 import type { en } from "@/locales/en"
 import { accounts } from "@/locales/ja/accounts"
 import { admin } from "@/locales/ja/admin"
+import { audit } from "@/locales/ja/audit"
 import { cards } from "@/locales/ja/cards"
 import { common } from "@/locales/ja/common"
 import { coreErrorTexts, coreProblemTexts } from "@/locales/ja/coreErrors"
@@ -16,6 +17,7 @@ import type { Translation } from "@/locales/types"
 export const ja: Translation<typeof en> = {
 	accounts,
 	admin,
+	audit,
 	cards,
 	common,
 	files,

@@ -1,4 +1,36 @@
 import type { cards as english } from "@/locales/en/cards"
 import type { Translation } from "@/locales/types"
 
-export const cards: Translation<typeof english> = { title: "名刺" }
+export const cards: Translation<typeof english> = {
+	title: "名刺",
+	card: "名刺",
+	add: "名刺を追加",
+	edit: "名刺を編集",
+	search: "氏名・会社名で検索",
+	photograph: "カメラで撮影",
+	choosePhoto: "画像を選択",
+	type: "手入力",
+	sending: "画像を送信しています…",
+	none: "名刺はまだありません",
+	noneHint: "名刺を撮影すると、内容を自動で読み取ります。登録した名刺は社内の全員が閲覧できます。",
+	unnamed: "（氏名未入力）",
+	reading: "読み取り中",
+	readingHint: "名刺を読み取っています。先に入力を始めることもできます。",
+	readingFailed: "名刺を読み取れませんでした。再試行するか、手入力してください。",
+	fields: { personName: "氏名", company: "会社名", department: "部署", title: "役職", email: "メールアドレス", phone: "電話番号" },
+	addedBy: "登録者",
+	onlyCreator: "名刺を削除できるのは、登録者と管理者のみです。",
+	cannotOpen: "対応するアプリがこの端末にありません。",
+	links: "関連ファイル",
+	link: "ファイルを関連付ける",
+	noLinks: "契約書や打ち合わせ資料を関連付けると、他部署のメンバーもここから参照できます。",
+	note: "メモ（任意）",
+	confirmLink: "関連付ける",
+	editNote: "メモを編集",
+	unlink: "関連付けを解除",
+	unlinked: "関連付けを解除しました",
+	hiddenFile: "閲覧できないファイル",
+	linkedBy: "%{name} さんが関連付け",
+	noAccessHint: "ファイルが削除されたか、フォルダの閲覧権限がありません。%{name} さんまたは管理者にお問い合わせください。",
+	moreLinks: "さらに表示"
+}

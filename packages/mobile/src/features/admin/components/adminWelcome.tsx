@@ -1,6 +1,56 @@
-import type { ReactNode } from "react"
+import type { FirstSteps } from "@bcs/shared/api/members"
+import { useState, type ReactNode } from "react"
+import { View } from "react-native"
+import { Button } from "@/components/button"
+import { RowGroup } from "@/components/rowGroup"
+import { t } from "@/lib/i18n"
+import { useMe } from "@/lib/me"
+import { openScreen } from "@/lib/navigation"
+import { preferences } from "@/lib/preferences"
+import { useApiQuery } from "@/lib/queries"
 
-/** Stands above the list of the root folder. */
+/** Stands above the root folder's list until its steps are done, or the administrator has closed it once. */
 export function AdminWelcome(): ReactNode {
-	return null
+	const { user, accountingGroupId } = useMe()
+	const key = `firstStepsClosed:${user.id}`
+	const [closed, setClosed] = useState(() => preferences.getBoolean(key) ?? false)
+	const isWanted = user.role === "admin" && !closed
+	const steps = useApiQuery<FirstSteps>("/organisation/first-steps", {}, { enabled: isWanted }).data
+
+	if (!isWanted || !steps || Object.values(steps).every(Boolean)) {
+		return null
+	}
+
+	const openers: Record<keyof FirstSteps, () => void> = {
+		secondWayIn: () => openScreen("Devices"),
+		membersInvited: () => openScreen("Members"),
+		accountingFilled: () => openScreen("Group", { groupId: accountingGroupId })
+	}
+
+	function close(): void {
+		preferences.set(key, true)
+		setClosed(true)
+	}
+
+	return (
+		<View className="px-4 pt-2">
+			<RowGroup
+				title={t("admin.firstSteps.title")}
+				rows={(["secondWayIn", "membersInvited", "accountingFilled"] as const).map(
+					step =>
+						!steps[step] && {
+							label: t(`admin.firstSteps.${step}`),
+							hint: t(`admin.firstSteps.${step}Hint`),
+							onPress: openers[step]
+						}
+				)}
+			/>
+			<Button
+				variant="plain"
+				className="self-end"
+				label={t("admin.firstSteps.close")}
+				onPress={close}
+			/>
+		</View>
+	)
 }

@@ -1,6 +1,88 @@
-import type { ReactNode } from "react"
-import { LoadingState } from "@/components/spinner"
+import type { Card } from "@bcs/shared/api/cards"
+import { useState, type ReactNode } from "react"
+import type { Action } from "@/components/actions"
+import { Badge } from "@/components/badge"
+import { attempt } from "@/components/dialogs"
+import { noResults } from "@/components/emptyState"
+import { ItemRow } from "@/components/itemRow"
+import { openMenu } from "@/components/menu"
+import { Notice } from "@/components/notice"
+import { PagedList } from "@/components/pagedList"
+import { ScreenHeader } from "@/components/screenHeader"
+import { READING_POLL_MS } from "@/features/cards/card.query"
+import { sendForm } from "@/features/transfers/sendForm"
+import { takePhoto } from "@/lib/camera"
+import { chooseFiles } from "@/lib/filePicker"
+import { joinFacts } from "@/lib/format"
+import { t } from "@/lib/i18n"
+import type { LocalFile } from "@/lib/localFile"
+import { openScreen } from "@/lib/navigation"
+import { usePagedItems } from "@/lib/queries"
 
 export function CardsScreen(): ReactNode {
-	return <LoadingState />
+	const [q, setQ] = useState("")
+	const [sending, setSending] = useState(false)
+	const cards = usePagedItems<Card>(
+		"/cards",
+		{ q: q || undefined },
+		{ pollEvery: items => items.some(card => card.ocrStatus === "queued") && READING_POLL_MS }
+	)
+
+	async function addFrom(getPhoto: () => Promise<LocalFile | null | undefined>): Promise<void> {
+		await attempt(async () => {
+			const photo = await getPhoto()
+
+			if (photo) {
+				setSending(true)
+				openScreen("EditCard", { cardId: (await sendForm<Card>("/cards/photo", { files: [photo] })).id })
+			}
+		})
+
+		setSending(false)
+	}
+
+	const add: Action = {
+		label: t("cards.add"),
+		icon: "add",
+		needs: { online: true },
+		onPress: () =>
+			openMenu(t("cards.add"), [
+				{ label: t("cards.photograph"), icon: "camera-outline", onPress: () => addFrom(takePhoto) },
+				{
+					label: t("cards.choosePhoto"),
+					icon: "image-outline",
+					onPress: () => addFrom(async () => (await chooseFiles({ types: ["image/*"], multiple: false }))[0])
+				},
+				{ label: t("cards.type"), icon: "create-outline", onPress: () => openScreen("NewCard") }
+			])
+	}
+
+	return (
+		<>
+			<ScreenHeader
+				search={{ label: t("cards.search"), onSearch: setQ }}
+				actions={[add]}
+			/>
+			{sending && (
+				<Notice
+					className="mx-4 my-2"
+					message={t("cards.sending")}
+				/>
+			)}
+			<PagedList
+				list={cards}
+				keyOf={card => card.id}
+				empty={q ? noResults() : { icon: "id-card-outline", title: t("cards.none"), message: t("cards.noneHint"), action: add }}
+				renderItem={card => (
+					<ItemRow
+						icon="id-card-outline"
+						title={card.personName || t("cards.unnamed")}
+						subtitle={joinFacts(card.company, card.department, card.title)}
+						trailing={card.ocrStatus === "queued" && <Badge label={t("cards.reading")} />}
+						onPress={() => openScreen("Card", { cardId: card.id })}
+					/>
+				)}
+			/>
+		</>
+	)
 }

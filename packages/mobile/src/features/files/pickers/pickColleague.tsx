@@ -12,7 +12,8 @@ import { t } from "@/lib/i18n"
 import { useMe } from "@/lib/me"
 import { usePagedItems } from "@/lib/queries"
 
-type Question = { title: string; includeMe?: boolean }
+/** `includeDisabled` is for administrators only. */
+type Question = { title: string; includeMe?: boolean; includeDisabled?: boolean }
 
 export function pickColleague(question: Question): Promise<Colleague | undefined> {
 	return openOverlay<Colleague>(close => (
@@ -23,10 +24,10 @@ export function pickColleague(question: Question): Promise<Colleague | undefined
 	))
 }
 
-function ColleaguePicker({ title, includeMe, close }: Question & { close: Close<Colleague> }): ReactNode {
+function ColleaguePicker({ title, includeMe, includeDisabled, close }: Question & { close: Close<Colleague> }): ReactNode {
 	const { user } = useMe()
 	const [search, setSearch] = useState("")
-	const colleagues = usePagedItems<Colleague>("/colleagues", { limit: MAX_PAGE_SIZE })
+	const colleagues = usePagedItems<Colleague>(includeDisabled ? "/members" : "/colleagues", { limit: MAX_PAGE_SIZE })
 	const { hasMore, loadMore, error } = colleagues
 	const wanted = foldForSearch(search)
 	const items = colleagues.items?.filter(

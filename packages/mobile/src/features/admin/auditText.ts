@@ -1,0 +1,60 @@
+import type { AuditEntry } from "@bcs/shared/api/audit"
+import { isPlainObject } from "es-toolkit"
+import { joinFacts } from "@/lib/format"
+import { t } from "@/lib/i18n"
+import { audit } from "@/locales/en/audit"
+
+function isKeyOf<Table extends object>(table: Table, key: unknown): key is keyof Table {
+	return typeof key === "string" && Object.hasOwn(table, key)
+}
+
+export function fieldText(field: string): string {
+	return isKeyOf(audit.fields, field) ? t(`audit.fields.${field}`) : field
+}
+
+// The values under these are the product's own words. Any other may be a member's text, and stays as typed.
+const CODED = /^(code|role|status|deviceStatus|docType|source|principalType)$/
+const CODED_CHANGES = /^(grant_change|device_(approve|reject|revoke))$/
+
+export function valueText(value: unknown, isCoded = false): string {
+	if (value === null || value === undefined || value === "") {
+		return t("common.notSet")
+	}
+
+	if (Array.isArray(value)) {
+		return value.map(each => valueText(each)).join(t("audit.comma"))
+	}
+
+	if (isPlainObject(value)) {
+		return Object.entries(value)
+			.map(([field, inner]) => `${fieldText(field)}: ${valueText(inner, CODED.test(field))}`)
+			.join(t("audit.comma"))
+	}
+
+	const text = String(value)
+
+	return (isCoded || typeof value === "boolean") && isKeyOf(audit.values, text) ? t(`audit.values.${text}`) : text
+}
+
+export function detailText({ action, detail }: AuditEntry, field: string): string {
+	return valueText(detail[field], CODED.test(field) || (/^(before|after)$/.test(field) && CODED_CHANGES.test(action)))
+}
+
+/** Who did what, such as "Hanako deleted plan.txt". */
+export function sentenceOf({ user, action, detail }: AuditEntry): string {
+	return t(`audit.actions.${action}.did`, {
+		who: user?.displayName ?? t("audit.system"),
+		name: typeof detail.name === "string" && detail.name !== "" ? detail.name : t("audit.unnamed")
+	})
+}
+
+/** What the sentence leaves out and a reader asks next: the cause of a refusal, or the change itself. */
+export function outcomeOf(entry: AuditEntry): string {
+	const { detail } = entry
+
+	return joinFacts(
+		...["code", "principal", "member"].map(field => field in detail && detailText(entry, field)),
+		...["to", "count", "reason"].map(field => Boolean(detail[field]) && `${fieldText(field)}: ${detailText(entry, field)}`),
+		"before" in detail && "after" in detail ? `${detailText(entry, "before")} → ${detailText(entry, "after")}` : null
+	)
+}

@@ -1,0 +1,100 @@
+import { setGrantBody, type Grant, type GrantEffect } from "@bcs/shared/api/grants"
+import { LEVELS } from "@bcs/shared/rules/rights"
+import { useQuery } from "@tanstack/react-query"
+import type { ReactNode } from "react"
+import { useWatch } from "react-hook-form"
+import { FormChoice, FormToggle } from "@/components/form/fields"
+import { FormSheet } from "@/components/form/formScreen"
+import { useApiForm } from "@/components/form/useApiForm"
+import { Notice } from "@/components/notice"
+import { openOverlay } from "@/components/overlay/overlay.store"
+import { api } from "@/lib/api"
+import { errorText } from "@/lib/errorText"
+import { t } from "@/lib/i18n"
+import { showToast } from "@/lib/toast"
+
+type Props = {
+	folderId: string
+	grant: Grant
+	/** Whether the folder still takes grants from its parent, which this one will end. */
+	endsInheritance: boolean
+}
+
+const NAMES_SHOWN = 10
+
+export function editGrant(props: Props): Promise<unknown> {
+	return openOverlay(close => (
+		<GrantSheet
+			{...props}
+			onClose={close}
+		/>
+	))
+}
+
+function GrantSheet({ folderId, grant, endsInheritance, onClose }: Props & { onClose: () => void }): ReactNode {
+	const { name, ...initial } = grant
+
+	const form = useApiForm({
+		schema: setGrantBody,
+		defaultValues: { ...initial, copyInherited: false },
+		async save(body) {
+			await api.put(`/folders/${folderId}/grants`, body)
+			showToast(t("common.saved"))
+			onClose()
+		}
+	})
+
+	const wanted = useWatch({ control: form.control })
+
+	const { data: effect, error } = useQuery({
+		queryKey: ["grant effect", folderId, wanted],
+		queryFn: async () => (await api.post<GrantEffect>(`/folders/${folderId}/grants/preview`, wanted)).data,
+		meta: { inMemoryOnly: true },
+		gcTime: 0
+	})
+
+	const losing = effect?.losing.map(person => person.displayName) ?? []
+
+	return (
+		<FormSheet
+			form={form}
+			title={name}
+			onClose={onClose}
+		>
+			<FormChoice
+				form={form}
+				name="level"
+				label={t("admin.rights.level")}
+				options={LEVELS.map(value => ({ value, label: t(`common.levels.${value}`), hint: t(`admin.rights.levelHints.${value}`) }))}
+			/>
+			{endsInheritance && (
+				<FormToggle
+					form={form}
+					name="copyInherited"
+					as="checkbox"
+					label={t("admin.rights.copyInherited")}
+					hint={t("admin.rights.copyInheritedHint")}
+				/>
+			)}
+			{error && (
+				<Notice
+					kind="warning"
+					message={errorText(error)}
+				/>
+			)}
+			{losing.length > 0 && (
+				<Notice
+					kind="warning"
+					title={t("admin.rights.losing", { count: losing.length })}
+					message={losing.slice(0, NAMES_SHOWN).join(t("audit.comma")) + (losing.length > NAMES_SHOWN ? " …" : "")}
+				/>
+			)}
+			{effect?.outrankedBy.map(group => (
+				<Notice
+					key={group.principalId}
+					message={t("admin.rights.outranked", { name, group: group.name, level: t(`common.levels.${group.level}`) })}
+				/>
+			))}
+		</FormSheet>
+	)
+}

@@ -1,0 +1,59 @@
+import { role } from "@bcs/shared/api/accounts"
+import { inviteBody, type Invitation } from "@bcs/shared/api/members"
+import type { ReactNode } from "react"
+import { FormChoice, FormText } from "@/components/form/fields"
+import { FormSheet } from "@/components/form/formScreen"
+import { useApiForm } from "@/components/form/useApiForm"
+import { openOverlay, type Close } from "@/components/overlay/overlay.store"
+import { api } from "@/lib/api"
+import { t } from "@/lib/i18n"
+import { showLink } from "./linkSheet"
+
+export function showInvitation({ email, invitationUrl, mailed }: Invitation): void {
+	showLink({ title: t("admin.members.invitationLink"), email, url: invitationUrl, mailed })
+}
+
+export async function inviteMember(): Promise<void> {
+	const invitation = await openOverlay<Invitation>(close => <InviteSheet close={close} />)
+
+	if (invitation) {
+		showInvitation(invitation)
+	}
+}
+
+function InviteSheet({ close }: { close: Close<Invitation> }): ReactNode {
+	const form = useApiForm({
+		schema: inviteBody,
+		defaultValues: { email: "", role: "member" },
+		save: async body => close((await api.post<Invitation>("/members", body)).data)
+	})
+
+	return (
+		<FormSheet
+			form={form}
+			title={t("admin.members.invite")}
+			submitLabel={t("admin.members.sendInvitation")}
+			onClose={close}
+		>
+			<FormText
+				form={form}
+				name="email"
+				kind="email"
+				autoComplete="off"
+				label={t("admin.members.email")}
+				autoFocus
+				submitsForm
+			/>
+			<FormChoice
+				form={form}
+				name="role"
+				label={t("admin.members.role")}
+				options={role.options.map(value => ({
+					value,
+					label: t(`audit.values.${value}`),
+					hint: t(`admin.members.roleHints.${value}`)
+				}))}
+			/>
+		</FormSheet>
+	)
+}

@@ -1,0 +1,47 @@
+import { View } from "react-native"
+import { Button } from "@/components/button"
+import { Notice } from "@/components/notice"
+import { openOverlay } from "@/components/overlay/overlay.store"
+import { Sheet } from "@/components/overlay/sheet"
+import { Text } from "@/components/text"
+import { copyText } from "@/lib/clipboard"
+import { t } from "@/lib/i18n"
+
+type OneTimeLink = { title: string; email: string; url: string; mailed: boolean }
+
+/** The server keeps only a hash of the link, so this is the one time that it can be copied. */
+export function showLink({ title, email, url, mailed }: OneTimeLink): void {
+	void openOverlay(close => (
+		<Sheet
+			title={title}
+			onClose={close}
+			footer={
+				<Button
+					label={t("admin.members.copyLink")}
+					icon="copy-outline"
+					onPress={() => copyText(url)}
+				/>
+			}
+		>
+			<View className="gap-3 px-4">
+				<Notice
+					kind={mailed ? "success" : "info"}
+					message={t(mailed ? "admin.members.mailed" : "admin.members.notMailed", { email })}
+				/>
+				<Text
+					selectable
+					variant="small"
+					className="rounded-2xl bg-field p-3"
+				>
+					{url}
+				</Text>
+				<Text
+					variant="caption"
+					tone="muted"
+				>
+					{t("admin.members.linkOnce")}
+				</Text>
+			</View>
+		</Sheet>
+	))
+}

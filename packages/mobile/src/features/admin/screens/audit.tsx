@@ -1,0 +1,113 @@
+import type { AuditEntry } from "@bcs/shared/api/audit"
+import { dateInJapan } from "@bcs/shared/rules/japanTime"
+import { useState, type ReactNode } from "react"
+import { View } from "react-native"
+import { showError } from "@/components/dialogs"
+import { Facts } from "@/components/facts"
+import { ItemRow } from "@/components/itemRow"
+import { Notice } from "@/components/notice"
+import { openOverlay } from "@/components/overlay/overlay.store"
+import { Sheet } from "@/components/overlay/sheet"
+import { PagedList } from "@/components/pagedList"
+import { ScreenHeader } from "@/components/screenHeader"
+import { Text } from "@/components/text"
+import { detailText, fieldText, outcomeOf, sentenceOf } from "@/features/admin/auditText"
+import { chooseAuditFilter, EVERYTHING } from "@/features/admin/components/auditFilterSheet"
+import { saveExport } from "@/features/transfers/saveExport"
+import { formatDate, formatDateTime, joinFacts } from "@/lib/format"
+import { t } from "@/lib/i18n"
+import { usePagedItems } from "@/lib/queries"
+
+function showEntry(entry: AuditEntry): void {
+	// Ids mean nothing to a reader. The export has them.
+	const fields = Object.keys(entry.detail).filter(field => !/Ids?$/.test(field))
+
+	void openOverlay(close => (
+		<Sheet
+			title={t(`audit.actions.${entry.action}.label`)}
+			onClose={close}
+		>
+			<View className="px-4">
+				<Facts
+					facts={[
+						{ label: t("audit.time"), value: formatDateTime(entry.at) },
+						{ label: t("audit.actor"), value: entry.user?.displayName ?? t("audit.system") },
+						{ label: t("audit.device"), value: entry.deviceName },
+						{ label: t("audit.address"), value: entry.ip },
+						entry.targetType === "request" && { label: t("audit.request"), value: entry.targetId },
+						...fields.map(field => ({ label: fieldText(field), value: detailText(entry, field) }))
+					]}
+				/>
+			</View>
+		</Sheet>
+	))
+}
+
+function AuditRow({ entry }: { entry: AuditEntry }): ReactNode {
+	const outcome = outcomeOf(entry)
+
+	return (
+		<ItemRow
+			title={sentenceOf(entry)}
+			subtitle={joinFacts(formatDateTime(entry.at), entry.deviceName, entry.ip)}
+			onPress={() => showEntry(entry)}
+		>
+			{outcome !== "" && (
+				<Text
+					variant="small"
+					tone={entry.action.endsWith("refused") ? "danger" : "ink"}
+					numberOfLines={2}
+				>
+					{outcome}
+				</Text>
+			)}
+		</ItemRow>
+	)
+}
+
+export function AuditScreen(): ReactNode {
+	const [choice, setChoice] = useState(EVERYTHING)
+	const { member, action, dateFrom, dateTo } = choice
+	const params = { userId: member?.id, action: action || undefined, dateFrom: dateFrom || undefined, dateTo: dateTo || undefined }
+	const entries = usePagedItems<AuditEntry>("/audit", params)
+
+	const summary = joinFacts(
+		member?.displayName,
+		action && t(`audit.actions.${action}.label`),
+		(dateFrom || dateTo) && `${dateFrom && formatDate(dateFrom)} – ${dateTo && formatDate(dateTo)}`
+	)
+
+	function exportCsv(): Promise<void> {
+		return saveExport({ path: "/audit/export.csv", params, name: `audit-${dateInJapan(new Date())}.csv`, mime: "text/csv" }).catch(
+			showError
+		)
+	}
+
+	return (
+		<>
+			<ScreenHeader
+				actions={[
+					{
+						label: t("audit.filter"),
+						icon: "filter-outline",
+						onPress: async () => setChoice((await chooseAuditFilter(choice)) ?? choice)
+					},
+					{ label: t("audit.export"), icon: "download-outline", needs: { online: true }, onPress: exportCsv }
+				]}
+			/>
+			{summary !== "" && (
+				<Notice
+					className="mx-4 my-2"
+					message={summary}
+					action={{ label: t("audit.showAll"), onPress: () => setChoice(EVERYTHING) }}
+				/>
+			)}
+			<PagedList
+				list={entries}
+				keyOf={entry => String(entry.id)}
+				renderItem={entry => <AuditRow entry={entry} />}
+				empty={{ icon: "reader-outline", title: t("audit.none"), message: t("audit.noneHint") }}
+			/>
+		</>
+	)
+}

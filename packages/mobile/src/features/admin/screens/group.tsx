@@ -1,0 +1,119 @@
+import { groupName, type Group, type Member } from "@bcs/shared/api/members"
+import { xor } from "es-toolkit"
+import { useState, type ReactNode } from "react"
+import { askForText } from "@/components/askForText"
+import { attempt, confirm } from "@/components/dialogs"
+import { noResults } from "@/components/emptyState"
+import { useLeaveGuard } from "@/components/form/useLeaveGuard"
+import { ItemRow } from "@/components/itemRow"
+import { Loaded } from "@/components/loaded"
+import { Notice } from "@/components/notice"
+import { PagedList } from "@/components/pagedList"
+import { ScreenHeader } from "@/components/screenHeader"
+import { SearchBar } from "@/components/searchBar"
+import { api } from "@/lib/api"
+import { joinFacts } from "@/lib/format"
+import { t } from "@/lib/i18n"
+import { goBack, type ScreenProps } from "@/lib/navigation"
+import { useApiQuery, usePagedItems } from "@/lib/queries"
+import { refreshQueries } from "@/lib/queryClient"
+
+function renameGroup(group: Group): Promise<unknown> {
+	return askForText({
+		title: t("admin.groups.rename"),
+		label: t("admin.groups.name"),
+		initial: group.name,
+		schema: groupName,
+		save: name => api.patch(`/groups/${group.id}`, { name })
+	})
+}
+
+async function deleteGroup(group: Group): Promise<void> {
+	const agreed = await confirm({
+		title: t("admin.groups.deleteTitle", { name: group.name }),
+		confirmLabel: t("common.delete"),
+		destructive: true
+	})
+
+	if (agreed && (await attempt(() => api.delete(`/groups/${group.id}`), t("admin.groups.deleted")))) {
+		goBack()
+	}
+}
+
+function GroupMembers({ group }: { group: Group }): ReactNode {
+	const [q, setQ] = useState("")
+	const members = usePagedItems<Member>("/members", { q: q || undefined })
+
+	// Kept apart from the saved members, so that a refresh in between loses no tick.
+	const [ticks, setTicks] = useState<Record<string, boolean>>({})
+	const chosen = new Set([...group.memberIds, ...Object.keys(ticks)].filter(id => ticks[id] ?? true))
+	const isChanged = xor([...chosen], group.memberIds).length > 0
+	const isFixed = group.builtIn === "everyone"
+
+	useLeaveGuard(isChanged)
+
+	async function save(): Promise<void> {
+		if (await attempt(() => api.patch(`/groups/${group.id}`, { memberIds: [...chosen] }), t("common.saved"))) {
+			await refreshQueries()
+			setTicks({})
+		}
+	}
+
+	return (
+		<>
+			<ScreenHeader
+				title={group.name}
+				actions={[
+					!isFixed && {
+						label: t("common.save"),
+						needs: { online: true },
+						blockedBecause: !isChanged && t("admin.groups.unchanged"),
+						onPress: save
+					}
+				]}
+				menu={[
+					!isFixed && {
+						label: t("admin.groups.rename"),
+						icon: "pencil-outline",
+						needs: { online: true },
+						onPress: () => renameGroup(group)
+					},
+					!group.builtIn && {
+						label: t("admin.groups.delete"),
+						icon: "trash-outline",
+						destructive: true,
+						needs: { online: true },
+						onPress: () => deleteGroup(group)
+					}
+				]}
+			/>
+			{group.builtIn && (
+				<Notice
+					className="mx-4 mb-2"
+					message={t(`admin.groups.about.${group.builtIn}`)}
+				/>
+			)}
+			<SearchBar
+				label={t("admin.members.search")}
+				onSearch={setQ}
+			/>
+			<PagedList
+				list={members}
+				keyOf={member => member.id}
+				empty={noResults()}
+				renderItem={({ id, displayName, email, status }) => (
+					<ItemRow
+						title={displayName}
+						subtitle={joinFacts(displayName !== email && email, status !== "active" && t(`audit.values.${status}`))}
+						selected={isFixed ? undefined : chosen.has(id)}
+						onPress={isFixed ? undefined : () => setTicks({ ...ticks, [id]: !chosen.has(id) })}
+					/>
+				)}
+			/>
+		</>
+	)
+}
+
+export function GroupScreen({ route }: ScreenProps<"Group">): ReactNode {
+	return <Loaded query={useApiQuery<Group>(`/groups/${route.params.groupId}`)}>{group => <GroupMembers group={group} />}</Loaded>
+}

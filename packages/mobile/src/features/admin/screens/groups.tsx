@@ -1,0 +1,47 @@
+import { groupName, type Group } from "@bcs/shared/api/members"
+import type { ReactNode } from "react"
+import { askForText } from "@/components/askForText"
+import { noResults } from "@/components/emptyState"
+import { ItemRow } from "@/components/itemRow"
+import { PagedList } from "@/components/pagedList"
+import { ScreenHeader } from "@/components/screenHeader"
+import { api } from "@/lib/api"
+import { joinFacts } from "@/lib/format"
+import { t } from "@/lib/i18n"
+import { openScreen } from "@/lib/navigation"
+import { usePagedItems } from "@/lib/queries"
+
+function createGroup(): Promise<unknown> {
+	return askForText({
+		title: t("admin.groups.create"),
+		label: t("admin.groups.name"),
+		schema: groupName,
+		save: async name => openScreen("Group", { groupId: (await api.post<Group>("/groups", { name })).data.id })
+	})
+}
+
+export function GroupsScreen(): ReactNode {
+	const groups = usePagedItems<Group>("/groups")
+
+	return (
+		<>
+			<ScreenHeader actions={[{ label: t("admin.groups.create"), icon: "add", needs: { online: true }, onPress: createGroup }]} />
+			<PagedList
+				list={groups}
+				keyOf={group => group.id}
+				empty={noResults()}
+				renderItem={group => (
+					<ItemRow
+						icon="people-outline"
+						title={group.name}
+						subtitle={joinFacts(
+							t("admin.groups.size", { count: group.memberIds.length }),
+							group.builtIn && t(`admin.groups.about.${group.builtIn}`)
+						)}
+						onPress={() => openScreen("Group", { groupId: group.id })}
+					/>
+				)}
+			/>
+		</>
+	)
+}

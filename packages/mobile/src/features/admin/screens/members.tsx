@@ -1,0 +1,50 @@
+import type { Member } from "@bcs/shared/api/members"
+import { useState, type ReactNode } from "react"
+import { View } from "react-native"
+import { Badge } from "@/components/badge"
+import { noResults } from "@/components/emptyState"
+import { ItemRow } from "@/components/itemRow"
+import { PagedList } from "@/components/pagedList"
+import { ScreenHeader } from "@/components/screenHeader"
+import { inviteMember } from "@/features/admin/components/inviteSheet"
+import { openMemberMenu } from "@/features/admin/memberMenu"
+import { t } from "@/lib/i18n"
+import { usePagedItems } from "@/lib/queries"
+
+export function MembersScreen(): ReactNode {
+	const [q, setQ] = useState("")
+	const members = usePagedItems<Member>("/members", { q: q || undefined })
+
+	return (
+		<>
+			<ScreenHeader
+				search={{ label: t("admin.members.search"), onSearch: setQ }}
+				actions={[{ label: t("admin.members.invite"), icon: "person-add-outline", needs: { online: true }, onPress: inviteMember }]}
+			/>
+			<PagedList
+				list={members}
+				keyOf={member => member.id}
+				empty={noResults()}
+				renderItem={member => (
+					<ItemRow
+						icon="person-circle-outline"
+						title={member.displayName}
+						subtitle={member.displayName === member.email ? undefined : member.email}
+						onMenu={() => openMemberMenu(member)}
+						trailing={
+							<View className="items-end gap-1">
+								{member.role === "admin" && <Badge label={t("audit.values.admin")} />}
+								{member.status !== "active" && (
+									<Badge
+										label={t(`audit.values.${member.status}`)}
+										tone={member.status === "invited" ? "warning" : "danger"}
+									/>
+								)}
+							</View>
+						}
+					/>
+				)}
+			/>
+		</>
+	)
+}

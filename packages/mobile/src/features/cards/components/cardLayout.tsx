@@ -1,0 +1,41 @@
+import type { Card } from "@bcs/shared/api/cards"
+import type { ReactNode } from "react"
+import { attempt } from "@/components/dialogs"
+import { Notice } from "@/components/notice"
+import { VersionPreview } from "@/components/preview/versionPreview"
+import { PreviewScreen, ScrollScreen } from "@/components/scrollScreen"
+import { api } from "@/lib/api"
+import { t } from "@/lib/i18n"
+
+/** A card's picture if it has one, how its reading stands, and then the screen's own content. */
+export function CardLayout({ card, children }: { card: Card; children: ReactNode }): ReactNode {
+	if (!card.imageVersionId) {
+		return <ScrollScreen>{children}</ScrollScreen>
+	}
+
+	return (
+		<PreviewScreen
+			preview={
+				<VersionPreview
+					versionId={card.imageVersionId}
+					mime="image/jpeg"
+					name={t("cards.card")}
+				/>
+			}
+		>
+			{card.ocrStatus === "queued" && <Notice message={t("cards.readingHint")} />}
+			{card.ocrStatus === "failed" && card.personName === "" && (
+				<Notice
+					kind="warning"
+					message={t("cards.readingFailed")}
+					action={{
+						label: t("common.retry"),
+						needs: { online: true },
+						onPress: () => attempt(() => api.post(`/cards/${card.id}/ocr`))
+					}}
+				/>
+			)}
+			{children}
+		</PreviewScreen>
+	)
+}

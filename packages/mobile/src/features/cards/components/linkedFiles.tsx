@@ -1,0 +1,138 @@
+import { linkNote, type CardLink } from "@bcs/shared/api/cards"
+import type { FileEntry } from "@bcs/shared/api/files"
+import type { ReactNode } from "react"
+import { View } from "react-native"
+import { askForText } from "@/components/askForText"
+import { Button } from "@/components/button"
+import { attempt, inform } from "@/components/dialogs"
+import { SectionTitle } from "@/components/facts"
+import { ItemIcon } from "@/components/itemIcon"
+import { ItemRow } from "@/components/itemRow"
+import { openMenu } from "@/components/menu"
+import { Notice } from "@/components/notice"
+import { Text } from "@/components/text"
+import { pickFile } from "@/features/files/pickers/pickFile"
+import { api } from "@/lib/api"
+import { errorText } from "@/lib/errorText"
+import { t } from "@/lib/i18n"
+import { useMe } from "@/lib/me"
+import { openScreen } from "@/lib/navigation"
+import { usePagedItems } from "@/lib/queries"
+
+function linkWithNote(cardId: string, file: FileEntry, initial?: string | null): Promise<unknown> {
+	return askForText({
+		title: file.name,
+		label: t("cards.note"),
+		initial: initial ?? "",
+		confirmLabel: initial === undefined ? t("cards.confirmLink") : undefined,
+		schema: linkNote,
+		save: note => api.post(`/cards/${cardId}/links`, { fileId: file.id, note })
+	})
+}
+
+function LinkRow({ cardId, link }: { cardId: string; link: CardLink }): ReactNode {
+	const { user } = useMe()
+	const { file, note, addedBy } = link
+	const title = file?.name ?? t("cards.hiddenFile")
+	const canUnlink = file !== undefined || user.role === "admin" || user.id === addedBy.id
+
+	function openLinkMenu(): void {
+		openMenu(title, [
+			file && {
+				label: t("cards.editNote"),
+				icon: "pencil-outline",
+				needs: { online: true },
+				onPress: () => linkWithNote(cardId, file, note ?? null)
+			},
+			{
+				label: t("cards.unlink"),
+				icon: "unlink-outline",
+				destructive: true,
+				needs: { online: true },
+				onPress: () => attempt(() => api.delete(`/cards/${cardId}/links/${link.id}`), t("cards.unlinked"))
+			}
+		])
+	}
+
+	return (
+		<ItemRow
+			title={title}
+			isFileName={file !== undefined}
+			icon="lock-closed-outline"
+			leading={
+				file && (
+					<ItemIcon
+						kind="file"
+						name={file.name}
+					/>
+				)
+			}
+			subtitle={t("cards.linkedBy", { name: addedBy.displayName })}
+			onMenu={canUnlink ? openLinkMenu : undefined}
+			onPress={() =>
+				file
+					? openScreen("File", { fileId: file.id })
+					: inform(t("common.noAccess"), t("cards.noAccessHint", { name: addedBy.displayName }))
+			}
+		>
+			{note && <Text variant="small">{note}</Text>}
+		</ItemRow>
+	)
+}
+
+export function LinkedFiles({ cardId }: { cardId: string }): ReactNode {
+	const { items, error, hasMore, loadMore, refetch } = usePagedItems<CardLink>(`/cards/${cardId}/links`)
+
+	async function linkFile(): Promise<void> {
+		const file = await pickFile({ title: t("cards.link") })
+
+		if (file) {
+			await linkWithNote(cardId, file, items?.find(link => link.fileId === file.id)?.note)
+		}
+	}
+
+	return (
+		<>
+			<SectionTitle title={t("cards.links")} />
+			{error && !items && (
+				<Notice
+					kind="warning"
+					message={errorText(error)}
+					action={{ label: t("common.retry"), onPress: refetch }}
+				/>
+			)}
+			{items?.length === 0 ? (
+				<Text
+					variant="small"
+					tone="muted"
+				>
+					{t("cards.noLinks")}
+				</Text>
+			) : (
+				<View className="-mx-4 -mt-2">
+					{items?.map(link => (
+						<LinkRow
+							key={link.id}
+							cardId={cardId}
+							link={link}
+						/>
+					))}
+				</View>
+			)}
+			{hasMore && (
+				<Button
+					variant="plain"
+					label={t("cards.moreLinks")}
+					onPress={loadMore}
+				/>
+			)}
+			<Button
+				variant="secondary"
+				icon="link-outline"
+				label={t("cards.link")}
+				needs={{ online: true }}
+				onPress={linkFile}
+			/>
+		</>
+	)
+}

@@ -1,0 +1,78 @@
+import { cardFields, type Card, type CardFields } from "@bcs/shared/api/cards"
+import { mapValues } from "es-toolkit"
+import { useEffect, type ReactNode } from "react"
+import { useFormState } from "react-hook-form"
+import { FormText } from "@/components/form/fields"
+import { FormBody } from "@/components/form/formScreen"
+import { useApiForm } from "@/components/form/useApiForm"
+import { Loaded } from "@/components/loaded"
+import { ScrollScreen } from "@/components/scrollScreen"
+import { useCard } from "@/features/cards/card.query"
+import { CardLayout } from "@/features/cards/components/cardLayout"
+import { api } from "@/lib/api"
+import { t } from "@/lib/i18n"
+import { goBack, replaceScreen, type ScreenProps } from "@/lib/navigation"
+import { showToast } from "@/lib/toast"
+
+const KINDS: Partial<Record<keyof CardFields, "email" | "phone">> = { email: "email", phone: "phone" }
+
+function fieldsOf(card: Card | undefined): CardFields {
+	return mapValues(cardFields.shape, (_schema, field) => card?.[field] ?? "")
+}
+
+function CardForm({ card, save }: { card?: Card; save: (fields: CardFields) => Promise<unknown> }): ReactNode {
+	const form = useApiForm({ schema: cardFields, defaultValues: fieldsOf(card), save })
+	const { reset, control } = form
+
+	// The form tracks which fields were typed in only while something reads that.
+	void useFormState({ control }).dirtyFields
+
+	// Recognition's result fills the fields that the member has not touched.
+	useEffect(() => reset(fieldsOf(card), { keepDirtyValues: true, keepErrors: true }), [card, reset])
+
+	return (
+		<FormBody form={form}>
+			{cardFields.keyof().options.map(field => (
+				<FormText
+					key={field}
+					form={form}
+					name={field}
+					kind={KINDS[field]}
+					autoComplete="off"
+					label={t(`cards.fields.${field}`)}
+				/>
+			))}
+		</FormBody>
+	)
+}
+
+export function NewCardScreen(): ReactNode {
+	return (
+		<ScrollScreen>
+			<CardForm save={async fields => replaceScreen("Card", { cardId: (await api.post<Card>("/cards", fields)).data.id })} />
+		</ScrollScreen>
+	)
+}
+
+export function EditCardScreen({ route }: ScreenProps<"EditCard">): ReactNode {
+	const { cardId } = route.params
+
+	async function save(fields: CardFields): Promise<void> {
+		await api.patch(`/cards/${cardId}`, fields)
+		showToast(t("common.saved"))
+		goBack()
+	}
+
+	return (
+		<Loaded query={useCard(cardId)}>
+			{card => (
+				<CardLayout card={card}>
+					<CardForm
+						card={card}
+						save={save}
+					/>
+				</CardLayout>
+			)}
+		</Loaded>
+	)
+}
