@@ -1,8 +1,9 @@
 import NetInfo from "@react-native-community/netinfo"
 
-export function onNetworkChange(listener: (connected: boolean) => void): () => void {
-	// Its own test of reachability would call Google. The app asks its server instead.
-	NetInfo.configure({ reachabilityShouldRun: () => false })
+// Its own test of reachability would call Google. The app asks its server instead.
+// Configuring drops every listener, so it is done once.
+NetInfo.configure({ reachabilityShouldRun: () => false })
 
+export function onNetworkChange(listener: (connected: boolean) => void): () => void {
 	return NetInfo.addEventListener(({ isConnected }) => isConnected !== null && listener(isConnected))
 }

@@ -1,11 +1,20 @@
 import type { SignedIn } from "@bcs/shared/api/accounts"
+import { ApiError } from "@bcs/shared/errors"
 import { api, isApiError } from "@/lib/api"
 import { describeDevice } from "@/lib/device"
 import { ExplainedError } from "@/lib/errorText"
 import { t } from "@/lib/i18n"
 import { installId } from "@/lib/installId"
+import { checkAccess } from "@/lib/me"
 import { preferences } from "@/lib/preferences"
-import { holdSession, startSession } from "@/lib/session.store"
+import { holdSession, startSession, useSession } from "@/lib/session.store"
+
+/** A sign-in that its network refused. It is kept in memory only, and only while the blocked screen shows. */
+let refused: { email: string; password: string } | null = null
+
+useSession.subscribe(({ hold }) => {
+	refused = hold && refused
+})
 
 export function lastEmail(): string {
 	return preferences.getString("email") ?? ""
@@ -21,9 +30,24 @@ export async function signIn(email: string, password: string): Promise<void> {
 		startSession({ token: data.token, userId: data.userId })
 	} catch (error) {
 		if (isApiError(error, "ip_blocked")) {
+			refused = { email, password }
+
 			return holdSession({ code: "ip_blocked", details: error.details })
 		}
 
 		throw isApiError(error, "unauthenticated") ? new ExplainedError(t("accounts.wrongCredentials")) : error
+	}
+}
+
+/** Tries again whatever was refused, the session or the sign-in, and throws the refusal if it still stands. */
+export async function retryAccess(): Promise<void> {
+	if (!refused) {
+		return useSession.getState().session ? checkAccess() : undefined
+	}
+
+	await signIn(refused.email, refused.password)
+
+	if (!useSession.getState().session) {
+		throw new ApiError("ip_blocked")
 	}
 }

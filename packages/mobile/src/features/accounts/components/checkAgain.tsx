@@ -3,25 +3,16 @@ import type { ReactNode } from "react"
 import { Button } from "@/components/button"
 import { endsAccess } from "@/components/dialogs"
 import { Notice } from "@/components/notice"
+import { retryAccess } from "@/features/accounts/signIn"
 import { signOut } from "@/features/accounts/signOut"
 import { errorText } from "@/lib/errorText"
 import { t } from "@/lib/i18n"
-import { checkAccess } from "@/lib/me"
 import { liftHold, useSession } from "@/lib/session.store"
 
 /** The two ways on from a refusal. `unchanged` is said when the server still refuses. */
 export function CheckAgain({ unchanged }: { unchanged: string }): ReactNode {
 	const signedIn = useSession(state => state.session !== null)
-	const { mutate, isPending, error } = useMutation({ mutationFn: checkAccess })
-
-	if (!signedIn) {
-		return (
-			<Button
-				label={t("accounts.backToSignIn")}
-				onPress={liftHold}
-			/>
-		)
-	}
+	const { mutate, isPending, error } = useMutation({ mutationFn: retryAccess })
 
 	return (
 		<>
@@ -38,8 +29,8 @@ export function CheckAgain({ unchanged }: { unchanged: string }): ReactNode {
 			/>
 			<Button
 				variant="plain"
-				label={t("accounts.signOut")}
-				onPress={signOut}
+				label={t(signedIn ? "accounts.signOut" : "accounts.backToSignIn")}
+				onPress={signedIn ? signOut : liftHold}
 			/>
 		</>
 	)

@@ -1,17 +1,92 @@
+import { blockedDetails } from "@bcs/shared/api/networks"
 import type { ErrorDetails } from "@bcs/shared/errors"
+import { openURL } from "expo-linking"
 import type { ReactNode } from "react"
+import { View } from "react-native"
+import { Button } from "@/components/button"
+import { showError } from "@/components/dialogs"
 import { GateScreen } from "@/components/gateScreen"
+import { openOverlay } from "@/components/overlay/overlay.store"
+import { type GroupRow, RowGroup } from "@/components/rowGroup"
 import { CheckAgain } from "@/features/accounts/components/checkAgain"
+import { RecoverySheet } from "@/features/networks/components/recoverySheet"
+import { useRetryOnNetworkChange } from "@/features/networks/hooks/useRetryOnNetworkChange"
+import { WaitingScans } from "@/features/transfers/components/waitingScans"
+import { sendScan } from "@/features/transfers/outbox/outbox"
+import { scanDocument } from "@/lib/camera"
+import { copyText } from "@/lib/clipboard"
 import { t } from "@/lib/i18n"
+import { useSession } from "@/lib/session.store"
+
+async function scanForLater(): Promise<void> {
+	const pages = await scanDocument()
+
+	if (pages.length > 0) {
+		await sendScan({ pages, source: "scan" })
+	}
+}
+
+/** Writes the request for the member. A phone with no mail app gets the address copied instead. */
+function contactRow(label: string, email: string, ip: string | null): GroupRow {
+	const subject = encodeURIComponent(t("networks.blocked.mailSubject"))
+	const body = encodeURIComponent(t("networks.blocked.mailBody", { ip: ip ?? t("networks.unreadable") }))
+	const url = `mailto:${encodeURIComponent(email).replace("%40", "@")}?subject=${subject}&body=${body}`
+
+	return { label, hint: email, icon: "mail-outline", onPress: () => openURL(url).catch(() => copyText(email)) }
+}
 
 export function BlockedScreen({ refusal }: { refusal: ErrorDetails }): ReactNode {
+	const { ip, administrators, supportEmail, canRecover } = blockedDetails.parse(refusal)
+	const signedIn = useSession(state => state.session !== null)
+
+	useRetryOnNetworkChange()
+
 	return (
 		<GateScreen
 			icon="globe-outline"
 			title={t("errors.ip_blocked")}
-			message={refusal.ip ?? undefined}
+			message={t(canRecover ? "networks.blocked.adviceToAdmin" : "networks.blocked.advice")}
 		>
-			<CheckAgain unchanged={t("errors.ip_blocked")} />
+			<RowGroup
+				rows={[
+					{
+						label: ip ?? t("networks.unreadable"),
+						hint: t("networks.yourAddress"),
+						icon: "copy-outline",
+						checked: false,
+						blockedBecause: ip === null && t("networks.blocked.unreadableHint"),
+						onPress: () => copyText(ip ?? "")
+					},
+					canRecover && {
+						label: t("networks.recovery.use"),
+						icon: "key-outline",
+						onPress: () => openOverlay(close => <RecoverySheet onClose={close} />)
+					}
+				]}
+			/>
+			<RowGroup
+				title={t("networks.blocked.ask")}
+				rows={[
+					...administrators.map(({ displayName, email }) => contactRow(displayName, email, ip)),
+					supportEmail !== null &&
+						(canRecover || administrators.length === 0) &&
+						contactRow(t("networks.blocked.support"), supportEmail, ip)
+				]}
+			/>
+			{signedIn && (
+				<View className="gap-2">
+					<Button
+						variant="secondary"
+						icon="scan-outline"
+						label={t("networks.blocked.scan")}
+						onPress={() => scanForLater().catch(showError)}
+					/>
+					<View className="overflow-hidden rounded-2xl">
+						<WaitingScans />
+					</View>
+				</View>
+			)}
+			<CheckAgain unchanged={t("networks.blocked.unchanged")} />
 		</GateScreen>
 	)
 }

@@ -1,0 +1,140 @@
+import type { CreateIpRuleBody, CutOffMember, Impact, ImpactBody } from "@bcs/shared/api/networks"
+import { ANY_NETWORK, MAX_RULES_AT_ONCE } from "@bcs/shared/rules/networks"
+import { useMutation } from "@tanstack/react-query"
+import { chunk, sumBy } from "es-toolkit"
+import { type ReactNode, useState } from "react"
+import { View } from "react-native"
+import { Button } from "@/components/button"
+import { ItemRow } from "@/components/itemRow"
+import { openMenu } from "@/components/menu"
+import { Notice } from "@/components/notice"
+import type { Close } from "@/components/overlay/overlay.store"
+import { Sheet } from "@/components/overlay/sheet"
+import { Text } from "@/components/text"
+import { fetchImpact } from "@/features/networks/networks.query"
+import { api } from "@/lib/api"
+import { errorText } from "@/lib/errorText"
+import { formatDate, formatDateTime, joinFacts } from "@/lib/format"
+import { t } from "@/lib/i18n"
+
+const NETWORKS_SHOWN = 3
+const MEMBERS_SHOWN = 100
+
+type Props = { change: ImpactBody; first: Impact; confirmLabel: string; close: Close<boolean> }
+
+/** Each for that member alone, so that one person's home is not opened to everyone. */
+function rulesCovering({ user, networks }: CutOffMember, cidrs = networks.map(network => network.cidr)): CreateIpRuleBody[] {
+	return cidrs.map(cidr => ({ cidr, principalType: "user", principalId: user.id }))
+}
+
+function MemberRow({ member, cover }: { member: CutOffMember; cover: (rules: CreateIpRuleBody[]) => void }): ReactNode {
+	const { user, networks, entirely, from } = member
+
+	const offer = (): void =>
+		openMenu(user.displayName, [
+			{ label: t("networks.impact.coverOne"), icon: "add-circle-outline", onPress: () => cover(rulesCovering(member)) },
+			{
+				label: t("networks.impact.coverAnywhere"),
+				hint: t("networks.form.anyHint"),
+				icon: "cellular-outline",
+				onPress: () => cover(rulesCovering(member, [ANY_NETWORK]))
+			}
+		])
+
+	return (
+		<ItemRow
+			icon="person-circle-outline"
+			title={user.displayName}
+			onMenu={offer}
+		>
+			<Text
+				variant="caption"
+				tone={entirely ? "danger" : "muted"}
+			>
+				{joinFacts(
+					t(entirely ? "networks.impact.entirely" : "networks.impact.partly"),
+					from && t("networks.impact.from", { time: formatDateTime(from) })
+				)}
+			</Text>
+			{networks.slice(0, NETWORKS_SHOWN).map(({ cidr, lastSeenAt }) => (
+				<Text
+					key={cidr}
+					variant="caption"
+					tone="muted"
+				>
+					{joinFacts(cidr, formatDate(lastSeenAt))}
+				</Text>
+			))}
+			{networks.length > NETWORKS_SHOWN && (
+				<Text
+					variant="caption"
+					tone="muted"
+				>
+					{t("networks.andMore", { count: networks.length - NETWORKS_SHOWN })}
+				</Text>
+			)}
+		</ItemRow>
+	)
+}
+
+export function ImpactSheet({ change, first, confirmLabel, close }: Props): ReactNode {
+	const [{ cutOff }, setImpact] = useState(first)
+
+	const { mutate, isPending, error } = useMutation({
+		mutationFn: async (wanted: CreateIpRuleBody[]) => {
+			for (const rules of chunk(wanted, MAX_RULES_AT_ONCE)) {
+				await api.post("/ip-rules/batch", { rules })
+			}
+
+			setImpact(await fetchImpact(change))
+		}
+	})
+
+	const isHarmless = cutOff.length === 0
+
+	return (
+		<Sheet
+			title={t(change.change === "enforce" ? "networks.impact.enforceTitle" : "networks.impact.changeTitle")}
+			onClose={() => close()}
+			footer={
+				<>
+					{error && (
+						<Notice
+							kind="danger"
+							message={errorText(error)}
+						/>
+					)}
+					{!isHarmless && (
+						<Button
+							label={t("networks.impact.coverAll", { count: sumBy(cutOff, member => member.networks.length) })}
+							busy={isPending}
+							onPress={() => mutate(cutOff.flatMap(member => rulesCovering(member)))}
+						/>
+					)}
+					<Button
+						variant={isHarmless ? "primary" : "secondary"}
+						label={isHarmless ? confirmLabel : t("networks.impact.anyway", { action: confirmLabel })}
+						disabled={isPending}
+						onPress={() => close(true)}
+					/>
+				</>
+			}
+		>
+			<View className="px-4 pb-1">
+				<Notice
+					kind={isHarmless ? "success" : "warning"}
+					title={isHarmless ? t("networks.impact.nobody") : t("networks.impact.some", { count: cutOff.length })}
+					message={t(isHarmless ? "networks.impact.nobodyHint" : "networks.impact.someHint")}
+				/>
+			</View>
+			{cutOff.slice(0, MEMBERS_SHOWN).map(member => (
+				<MemberRow
+					key={member.user.id}
+					member={member}
+					cover={mutate}
+				/>
+			))}
+			{cutOff.length > MEMBERS_SHOWN && <ItemRow title={t("networks.andMore", { count: cutOff.length - MEMBERS_SHOWN })} />}
+		</Sheet>
+	)
+}

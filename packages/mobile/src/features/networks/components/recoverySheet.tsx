@@ -1,0 +1,76 @@
+import { recoverNetworkBody } from "@bcs/shared/api/networks"
+import type { ReactNode } from "react"
+import { confirm } from "@/components/dialogs"
+import { FormText } from "@/components/form/fields"
+import { FormSheet } from "@/components/form/formScreen"
+import { useApiForm } from "@/components/form/useApiForm"
+import { Text } from "@/components/text"
+import { lastEmail, retryAccess } from "@/features/accounts/signIn"
+import { api, isApiError } from "@/lib/api"
+import { ExplainedError } from "@/lib/errorText"
+import { t } from "@/lib/i18n"
+import { installId } from "@/lib/installId"
+import { navigationRef, openScreen } from "@/lib/navigation"
+
+const schema = recoverNetworkBody.pick({ password: true, code: true })
+
+async function offerRules(): Promise<void> {
+	const question = { title: t("networks.recovery.doneTitle"), message: t("networks.recovery.doneMessage") }
+
+	if (
+		(await confirm({ ...question, confirmLabel: t("networks.recovery.openRules"), cancelLabel: t("common.close") })) &&
+		navigationRef.isReady()
+	) {
+		openScreen("IpRules")
+	}
+}
+
+async function recover(typed: { password: string; code: string }): Promise<void> {
+	try {
+		await api.post("/auth/recover-network", { ...typed, email: lastEmail(), installId: installId() })
+	} catch (error) {
+		throw isApiError(error, "unauthenticated") ? new ExplainedError(t("networks.recovery.wrong")) : error
+	}
+
+	await retryAccess()
+
+	void offerRules()
+}
+
+export function RecoverySheet({ onClose }: { onClose: () => void }): ReactNode {
+	const form = useApiForm({ schema, defaultValues: { password: "", code: "" }, save: recover })
+
+	return (
+		<FormSheet
+			form={form}
+			title={t("networks.recovery.use")}
+			submitLabel={t("networks.recovery.submit")}
+			worksOffline
+			onClose={onClose}
+		>
+			<Text
+				variant="small"
+				tone="muted"
+			>
+				{t("networks.recovery.hint")}
+			</Text>
+			<FormText
+				form={form}
+				name="code"
+				kind="code"
+				autoComplete="off"
+				label={t("networks.recovery.code")}
+				placeholder="XXXX-XXXX-XXXX-XXXX"
+				enterKeyHint="next"
+				onSubmitEditing={() => form.setFocus("password")}
+			/>
+			<FormText
+				form={form}
+				name="password"
+				kind="password"
+				label={t("accounts.password")}
+				submitsForm
+			/>
+		</FormSheet>
+	)
+}

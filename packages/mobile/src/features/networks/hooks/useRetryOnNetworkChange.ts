@@ -1,0 +1,23 @@
+import { debounce, noop } from "es-toolkit"
+import { useEffect } from "react"
+import { AppState } from "react-native"
+import { retryAccess } from "@/features/accounts/signIn"
+import { onNetworkChange } from "@/lib/networkChanges"
+
+// A change of network is reported several times, and before the new one carries traffic.
+const SETTLE_MS = 1000
+
+/** Also on coming back to the app: people leave it to join the office Wi-Fi or start a VPN. It never polls, as each refusal is audited. */
+export function useRetryOnNetworkChange(): void {
+	useEffect(() => {
+		const retry = debounce(() => void retryAccess().catch(noop), SETTLE_MS)
+		const stopListening = onNetworkChange(connected => connected && retry())
+		const foreground = AppState.addEventListener("change", state => state === "active" && retry())
+
+		return () => {
+			retry.cancel()
+			stopListening()
+			foreground.remove()
+		}
+	}, [])
+}

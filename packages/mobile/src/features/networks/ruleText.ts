@@ -1,0 +1,26 @@
+import type { IpRule } from "@bcs/shared/api/networks"
+import { ANY_NETWORK, type RangeWarning } from "@bcs/shared/rules/networks"
+import { formatDateTime, joinFacts } from "@/lib/format"
+import { t } from "@/lib/i18n"
+import type { NamedRange } from "./networks.query"
+
+export function rangeText(cidr: string): string {
+	return cidr === ANY_NETWORK ? t("networks.anyNetwork") : cidr
+}
+
+export function ruleName({ label, cidr }: IpRule): string {
+	return label || rangeText(cidr)
+}
+
+/** What the name leaves unsaid: the range, the people and the end. */
+export function ruleFacts({ label, cidr, principalName, expiresAt }: IpRule): string {
+	return joinFacts(
+		label && rangeText(cidr),
+		principalName ?? t("networks.everyone"),
+		expiresAt && t("networks.until", { time: formatDateTime(expiresAt) })
+	)
+}
+
+export function warningText(warning: RangeWarning<NamedRange>): string {
+	return t(`networks.warnings.${warning.kind}`, { name: "other" in warning ? warning.other.name : undefined })
+}

@@ -1,0 +1,91 @@
+import type { RefusedAttempts } from "@bcs/shared/api/networks"
+import { networkAround } from "@bcs/shared/rules/addresses"
+import { useMutation } from "@tanstack/react-query"
+import type { ReactNode } from "react"
+import { View } from "react-native"
+import { Badge } from "@/components/badge"
+import { Button } from "@/components/button"
+import { attempt, confirm } from "@/components/dialogs"
+import { ItemRow } from "@/components/itemRow"
+import { PagedList } from "@/components/pagedList"
+import { Text } from "@/components/text"
+import { hoursFromNow } from "@/features/networks/ruleForm"
+import { api } from "@/lib/api"
+import { formatDateTime, formatNumber, joinFacts } from "@/lib/format"
+import { t } from "@/lib/i18n"
+import { usePagedItems } from "@/lib/queries"
+
+const LOOKS = {
+	device: { icon: "phone-portrait-outline", tone: "success" },
+	password: { icon: "key-outline", tone: "warning" },
+	none: { icon: "help-circle-outline", tone: "muted" }
+} as const
+
+async function allowForDay({ user, ip, proof }: RefusedAttempts): Promise<void> {
+	const question = { title: t("networks.refusals.sureTitle", { name: user.displayName }), message: t("networks.refusals.sureMessage") }
+
+	if (ip === null || (proof !== "device" && !(await confirm({ ...question, confirmLabel: t("networks.refusals.allow") })))) {
+		return
+	}
+
+	const rule = { cidr: networkAround(ip), label: t("networks.refusals.ruleLabel"), expiresAt: hoursFromNow("day") }
+
+	await attempt(() => api.post("/ip-rules", { ...rule, principalType: "user", principalId: user.id }), t("networks.refusals.allowed"))
+}
+
+function RefusalRow({ attempts }: { attempts: RefusedAttempts }): ReactNode {
+	const { user, ip, count, lastAt, proof, allowedNow } = attempts
+	const { mutate, isPending } = useMutation({ mutationFn: allowForDay })
+
+	return (
+		<ItemRow
+			icon={LOOKS[proof].icon}
+			title={user.displayName}
+			subtitle={joinFacts(
+				ip ?? t("networks.unreadable"),
+				t("networks.refusals.times", { count, times: formatNumber(count) }),
+				formatDateTime(lastAt)
+			)}
+			trailing={
+				allowedNow && (
+					<Badge
+						tone="success"
+						label={t("networks.covered")}
+					/>
+				)
+			}
+		>
+			<Text
+				variant="caption"
+				tone={LOOKS[proof].tone}
+			>
+				{t(`networks.refusals.proof.${proof}`)}
+			</Text>
+			{ip !== null && !allowedNow && (
+				<Button
+					variant="plain"
+					className="-mb-2 -ml-4 self-start"
+					label={t("networks.refusals.allow")}
+					needs={{ online: true }}
+					busy={isPending}
+					onPress={() => mutate(attempts)}
+				/>
+			)}
+		</ItemRow>
+	)
+}
+
+export function RefusalsScreen(): ReactNode {
+	const refusals = usePagedItems<RefusedAttempts>("/ip-refusals")
+
+	return (
+		<View className="w-full max-w-2xl flex-1 self-center">
+			<PagedList
+				list={refusals}
+				keyOf={({ user, ip }) => `${user.id} ${ip}`}
+				renderItem={attempts => <RefusalRow attempts={attempts} />}
+				empty={{ icon: "shield-checkmark-outline", title: t("networks.refusals.none"), message: t("networks.refusals.noneHint") }}
+			/>
+		</View>
+	)
+}

@@ -1,0 +1,108 @@
+import type { CreateIpRuleBody, IpRule } from "@bcs/shared/api/networks"
+import { networkAround } from "@bcs/shared/rules/addresses"
+import { type ReactNode, useState } from "react"
+import { useWatch } from "react-hook-form"
+import { Button } from "@/components/button"
+import { FormText, FormToggle } from "@/components/form/fields"
+import { FormScreen } from "@/components/form/formScreen"
+import { useApiForm } from "@/components/form/useApiForm"
+import { Loaded } from "@/components/loaded"
+import { ADDRESS_INPUT } from "@/features/networks/components/addressInput"
+import { RangePreview } from "@/features/networks/components/rangePreview"
+import { RuleOptions } from "@/features/networks/components/ruleOptions"
+import { rangesOpenTo, useEnforcement, useRules } from "@/features/networks/networks.query"
+import { updateRule } from "@/features/networks/ruleActions"
+import { fieldsOf, ruleForm } from "@/features/networks/ruleForm"
+import { api } from "@/lib/api"
+import { ExplainedError } from "@/lib/errorText"
+import { t } from "@/lib/i18n"
+import { goBack, type ScreenProps } from "@/lib/navigation"
+import { useApiQuery } from "@/lib/queries"
+import { showToast } from "@/lib/toast"
+
+async function saveRule(id: string | undefined, body: CreateIpRuleBody): Promise<void> {
+	if (!id) {
+		await api.post("/ip-rules", body)
+		showToast(t("networks.added"))
+	} else if (!(await updateRule(id, body))) {
+		throw new ExplainedError(t("networks.form.notSaved"))
+	}
+
+	goBack()
+}
+
+function RuleForm({ rule }: { rule: Partial<IpRule> }): ReactNode {
+	const form = useApiForm({ schema: ruleForm, defaultValues: fieldsOf(rule), save: body => saveRule(rule.id, body) })
+	const [cidr, anyNetwork, principal] = useWatch({ control: form.control, name: ["cidr", "anyNetwork", "principal"] })
+	const [unfolded, setUnfolded] = useState(rule.id !== undefined)
+	const others = useRules().items?.filter(other => other.id !== rule.id) ?? []
+	const ip = useEnforcement().data?.ip
+
+	return (
+		<FormScreen form={form}>
+			{!(anyNetwork && principal) && (
+				<>
+					<FormText
+						{...ADDRESS_INPUT}
+						form={form}
+						name="cidr"
+						label={t("networks.form.cidr")}
+						placeholder="203.0.113.0/24"
+						hint={cidr ? undefined : t("networks.form.cidrHint")}
+					/>
+					{ip && !cidr && (
+						<Button
+							variant="secondary"
+							icon="locate-outline"
+							label={t("networks.form.useMine")}
+							onPress={() => form.setValue("cidr", networkAround(ip), { shouldDirty: true, shouldValidate: true })}
+						/>
+					)}
+					<RangePreview
+						typed={cidr}
+						others={rangesOpenTo(others, principal?.id ?? null)}
+					/>
+				</>
+			)}
+			<FormText
+				form={form}
+				name="label"
+				label={t("networks.form.label")}
+				placeholder={t("networks.form.labelExample")}
+				submitsForm
+			/>
+			{unfolded ? (
+				<RuleOptions
+					form={form}
+					currentEnd={rule.expiresAt}
+				/>
+			) : (
+				<Button
+					variant="plain"
+					icon="chevron-down"
+					className="-ml-4 self-start"
+					label={t("networks.form.more")}
+					onPress={() => setUnfolded(true)}
+				/>
+			)}
+			{rule.id !== undefined && (
+				<FormToggle
+					form={form}
+					name="enabled"
+					label={t("networks.form.enabled")}
+				/>
+			)}
+		</FormScreen>
+	)
+}
+
+export function NewRuleScreen({ route }: ScreenProps<"NewIpRule">): ReactNode {
+	return <RuleForm rule={{ cidr: route.params?.cidr }} />
+}
+
+export function EditRuleScreen({ route }: ScreenProps<"IpRule">): ReactNode {
+	// A form filled from a remembered copy would undo another administrator's change.
+	const query = useApiQuery<IpRule>(`/ip-rules/${route.params.ruleId}`, {}, { gcTime: 0, meta: { inMemoryOnly: true } })
+
+	return <Loaded query={query}>{rule => <RuleForm rule={rule} />}</Loaded>
+}
