@@ -13,7 +13,6 @@ type Fixtures = {
 }
 
 export const test = base.extend<Fixtures>({
-	// eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
 	baseURL: ({}, use) => use(serverUrl()),
 
 	admin: async ({ locale }, use) => use(await createAdmin(locale?.startsWith("ja") ? "ja" : "en")),

@@ -3,6 +3,7 @@ import { compact } from "es-toolkit"
 import { type ReactNode, useLayoutEffect, useState } from "react"
 import { View } from "react-native"
 import type { Action, Entries } from "@/components/actions"
+import { backButton } from "@/components/backButton"
 import { Button, IconButton } from "@/components/button"
 import { type MenuEntry, openMenu } from "@/components/menu"
 import { type Search, SearchBar } from "@/components/searchBar"
@@ -49,7 +50,9 @@ export function ScreenHeader({ title, actions, menu, search, onCancel }: Props):
 		navigation.setOptions({
 			...(title !== undefined && { title }),
 			headerRight: buttons.length > 0 ? () => <HeaderButtons buttons={buttons} /> : undefined,
-			...cancelOptions(onCancel)
+			headerLeft: onCancel
+				? () => <HeaderButtons buttons={[{ label: t("common.cancel"), icon: "close", onPress: onCancel }]} />
+				: backButton
 		})
 	}, [navigation, title, actions, menu, search, searching, onCancel])
 
@@ -62,10 +65,6 @@ export function ScreenHeader({ title, actions, menu, search, onCancel }: Props):
 			/>
 		)
 	)
-}
-
-function cancelOptions(onCancel: Props["onCancel"]): object {
-	return { headerLeft: onCancel && (() => <HeaderButtons buttons={[{ label: t("common.cancel"), icon: "close", onPress: onCancel }]} />) }
 }
 
 function HeaderButtons({ buttons }: { buttons: Action[] }): ReactNode {

@@ -1,10 +1,9 @@
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from "@react-navigation/native-stack"
 import type { ComponentType, ReactElement, ReactNode } from "react"
-import { Platform, View } from "react-native"
-import { IconButton } from "@/components/button"
+import { View } from "react-native"
+import { backButton } from "@/components/backButton"
 import { OfflineStrip } from "@/components/offlineStrip"
 import { t } from "@/lib/i18n"
-import { goBack } from "@/lib/navigation"
 import { useColor } from "@/lib/theme"
 import type { Route } from "@/navigation/routes"
 
@@ -19,19 +18,6 @@ function underStrip({ children }: { children: ReactElement }): ReactElement {
 	)
 }
 
-// The browser's stock back button is under 44 wide, and labelled in English.
-function backButton({ canGoBack }: { canGoBack?: boolean }): ReactNode {
-	return (
-		canGoBack && (
-			<IconButton
-				icon="chevron-back"
-				label={t("common.back")}
-				onPress={goBack}
-			/>
-		)
-	)
-}
-
 /** `tabs` is the first screen of the outermost stack, and brings its own headers. */
 export function Stack({ routes, tabs }: { routes: Record<string, Route>; tabs?: ComponentType }): ReactNode {
 	const options: NativeStackNavigationOptions = {
@@ -41,7 +27,7 @@ export function Stack({ routes, tabs }: { routes: Record<string, Route>; tabs?: 
 		headerBackTitle: t("common.back"),
 		headerBackButtonMenuEnabled: false,
 		headerTitleStyle: { fontSize: 18, fontWeight: "600" },
-		...(Platform.OS === "web" && { headerLeft: backButton })
+		headerLeft: backButton
 	}
 
 	return (
