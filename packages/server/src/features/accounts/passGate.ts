@@ -8,7 +8,7 @@ import { checkNetwork, ipBlocked, noteAdmission } from "@/features/networks/admi
 import { noteAddress } from "@/features/networks/memberAddresses"
 import { principalIds } from "@/features/rights/viewerOf"
 import type { RequestContext } from "@/platform/context"
-import { prepared } from "@/platform/database/prepared"
+import { precompiled } from "@/platform/database/prepared"
 import type { Services } from "@/platform/services"
 
 export const SESSION_IDLE_HOURS = 30 * 24
@@ -18,6 +18,20 @@ type Attempt = Pick<FastifyRequest, "method" | "url">
 export function requestTarget({ method, url }: Attempt): AuditTarget {
 	return { type: "request", id: `${method} ${url.replace(/\?.*/s, "").slice(0, 200)}` }
 }
+
+const findSession = precompiled((db, { tokenHash, usedAfter }: { tokenHash: Buffer; usedAfter: string }) =>
+	db
+		.selectFrom("sessions")
+		.innerJoin("devices", "devices.id", "sessions.deviceId")
+		.innerJoin("users", "users.id", "devices.userId")
+		.innerJoin("organisations", "organisations.id", "users.orgId")
+		.select(["sessions.orgId", "sessions.deviceId", "sessions.ended", "sessions.lastUsedAt", "sessions.lastIp"])
+		.select(["devices.userId", "devices.status as deviceStatus", "devices.name as deviceName", "devices.requestedAt"])
+		.select(["users.role", "users.status as userStatus", "organisations.rootFolderId"])
+		.select(["organisations.ipEnforced", "organisations.rulesRevision", principalIds.as("principalIds")])
+		.where("sessions.tokenHash", "=", tokenHash)
+		.where("sessions.lastUsedAt", ">", usedAfter)
+)
 
 async function noteActivity(context: RequestContext): Promise<void> {
 	const { db, caller, now } = context
@@ -31,19 +45,11 @@ async function noteActivity(context: RequestContext): Promise<void> {
 export async function passGate(services: Services, tokenHash: Buffer, ip: string | null, attempt: Attempt): Promise<RequestContext> {
 	const now = services.now()
 
-	const session = await services.db
-		.selectFrom("sessions")
-		.innerJoin("devices", "devices.id", "sessions.deviceId")
-		.innerJoin("users", "users.id", "devices.userId")
-		.innerJoin("organisations", "organisations.id", "users.orgId")
-		.select(["sessions.orgId", "sessions.deviceId", "sessions.ended", "sessions.lastUsedAt", "sessions.lastIp"])
-		.select(["devices.userId", "devices.status as deviceStatus", "devices.name as deviceName", "devices.requestedAt"])
-		.select(["users.role", "users.status as userStatus", "organisations.rootFolderId"])
-		.select(["organisations.ipEnforced", "organisations.rulesRevision", principalIds.as("principalIds")])
-		.where("sessions.tokenHash", "=", tokenHash)
-		.where("sessions.lastUsedAt", ">", subHours(now, SESSION_IDLE_HOURS).toISOString())
-		.modifyEnd(prepared)
-		.executeTakeFirstOrThrow(() => new ApiError("unauthenticated"))
+	const [session] = await findSession(services.db, { tokenHash, usedAfter: subHours(now, SESSION_IDLE_HOURS).toISOString() })
+
+	if (!session) {
+		throw new ApiError("unauthenticated")
+	}
 
 	const { orgId, userId, deviceId, role, rootFolderId, deviceStatus, deviceName, requestedAt } = session
 	const context = {

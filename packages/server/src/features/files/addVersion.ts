@@ -1,36 +1,28 @@
 import { invalidField } from "@bcs/shared/errors"
-import { sql } from "kysely"
+import { sql, type Insertable } from "kysely"
 import { v7 as timeOrderedId } from "uuid"
 import { recordVoucherEvent } from "@/features/vouchers/voucherEvents"
 import type { StoredObject } from "@/platform/blobs/contents"
-import { prepared } from "@/platform/database/prepared"
+import type { Tables } from "@/platform/database/db"
+import { precompiled } from "@/platform/database/prepared"
 import type { TreeChange } from "./changeTree"
 
 export type Content = StoredObject & { mime: string; restoredFrom?: number }
 
+const insertNext = precompiled((db, row: Omit<Insertable<Tables["fileVersions"]>, "number">) =>
+	db
+		.insertInto("fileVersions")
+		.values({ ...row, number: sql`(select coalesce(max(number), 0) + 1 from file_versions where file_id = ${row.fileId})` })
+		.returning("number")
+)
+
 export async function insertVersion({ db, caller, now }: TreeChange, id: string, fileId: string, content: Content): Promise<number> {
 	const { objectKey, size, sha256, mime, restoredFrom = null } = content
 
-	const { number } = await db
-		.insertInto("fileVersions")
-		.values({
-			id,
-			orgId: caller.orgId,
-			fileId,
-			number: sql`(select coalesce(max(number), 0) + 1 from file_versions where file_id = ${fileId})`,
-			objectKey,
-			size,
-			sha256,
-			mime,
-			restoredFrom,
-			createdBy: caller.userId,
-			createdAt: now()
-		})
-		.returning("number")
-		.modifyEnd(prepared)
-		.executeTakeFirstOrThrow()
+	const made = { id, orgId: caller.orgId, fileId, createdBy: caller.userId, createdAt: now() }
+	const [row] = await insertNext(db, { ...made, objectKey, size, sha256, mime, restoredFrom })
 
-	return number
+	return row?.number ?? NaN
 }
 
 /** Appends a version to a file that the caller may edit, makes it current, and returns its number. */

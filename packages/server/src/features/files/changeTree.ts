@@ -1,11 +1,21 @@
 import { sql } from "kysely"
 import { inTransaction, type Caller, type Context } from "@/platform/context"
-import { prepared } from "@/platform/database/prepared"
+import { precompiled } from "@/platform/database/prepared"
 
 declare const locked: unique symbol
 
 /** A context inside `changeTree`. Its clock stands still, so that everything in one change bears one time. */
 export type TreeChange<Who extends Context["caller"] = Caller> = Context<Who> & { [locked]: true }
+
+type Lock = "shared" | "exclusive"
+
+const takeLock = precompiled(
+	(_db, { orgId, userId, deviceId, at }: Record<"orgId" | "userId" | "deviceId" | "at", string>, lock: Lock) => sql`
+		select ${sql.raw(lock === "shared" ? "pg_advisory_xact_lock_shared" : "pg_advisory_xact_lock")}(hashtext('tree'), hashtext(${orgId})),
+			set_config('bcs.user_id', ${userId}, true),
+			set_config('bcs.device_id', ${deviceId}, true),
+			set_config('bcs.at', ${at}, true)`
+)
 
 /**
  * The transaction in which items change. Triggers journal each change under the caller's name.
@@ -13,19 +23,14 @@ export type TreeChange<Who extends Context["caller"] = Caller> = Context<Who> & 
  */
 export function changeTree<Who extends Context["caller"], Result>(
 	context: Context<Who>,
-	lock: "shared" | "exclusive",
+	lock: Lock,
 	work: (change: TreeChange<Who>) => Promise<Result>
 ): Promise<Result> {
 	return inTransaction(context, async transaction => {
 		const { orgId, userId, deviceId } = context.caller
 		const at = context.now()
 
-		await sql`
-			select ${sql.raw(lock === "shared" ? "pg_advisory_xact_lock_shared" : "pg_advisory_xact_lock")}(hashtext('tree'), hashtext(${orgId})),
-				set_config('bcs.user_id', ${userId ?? ""}, true),
-				set_config('bcs.device_id', ${deviceId ?? ""}, true),
-				set_config('bcs.at', ${at.toISOString()}, true)
-			${prepared}`.execute(transaction.db)
+		await takeLock(transaction.db, { orgId, userId: userId ?? "", deviceId: deviceId ?? "", at: at.toISOString() }, lock)
 
 		return work({ ...transaction, now: () => at } as TreeChange<Who>)
 	})

@@ -5,7 +5,7 @@ import { recordView } from "@/features/audit/recordAudit"
 import { visibleItems, type Reader } from "@/features/rights/access"
 import type { RequestContext } from "@/platform/context"
 import { requireItem, toFileEntry, toFolderEntry, type FoundItem } from "./items.queries"
-import { selectVersions, toVersion } from "./versions.queries"
+import { requireCurrentVersion, toVersion, type FileVersion } from "./versions.queries"
 
 /** The way down from the root as the caller knows it. A hidden ancestor is left out with everything above it. */
 export async function pathTo(reader: Reader, item: Pick<FoundItem, "id" | "lineage">): Promise<Folder["path"]> {
@@ -26,20 +26,18 @@ export async function describeFolder(reader: Reader, id: string): Promise<Folder
 	return { ...toFolderEntry(folder), parentId: path.at(-1)?.id ?? null, path }
 }
 
-export async function toStoredFile(reader: Reader, file: FoundItem): Promise<StoredFile> {
-	const version = await selectVersions(reader.db).where("version.id", "=", file.currentVersionId).executeTakeFirstOrThrow()
-
+function toStoredFile({ file, version }: FileVersion): StoredFile {
 	return { ...toFileEntry(file), folderId: file.parentId ?? "", currentVersion: toVersion(version) }
 }
 
 export async function describeFile(reader: Reader, id: string): Promise<StoredFile> {
-	return toStoredFile(reader, await requireItem(reader, "file", id, "view"))
+	return toStoredFile(await requireCurrentVersion(reader, id))
 }
 
 export async function viewFile(context: RequestContext, id: string): Promise<FileDetail> {
-	const file = await requireItem(context, "file", id, "view")
+	const current = await requireCurrentVersion(context, id)
 
-	await recordView(context, { type: "file", id }, { name: file.name })
+	await recordView(context, { type: "file", id }, { name: current.file.name })
 
-	return { ...(await toStoredFile(context, file)), path: await pathTo(context, file) }
+	return { ...toStoredFile(current), path: await pathTo(context, current.file) }
 }

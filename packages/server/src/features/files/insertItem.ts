@@ -3,21 +3,24 @@ import type { Insertable } from "kysely"
 import { v7 as timeOrderedId } from "uuid"
 import type { Actor } from "@/platform/context"
 import type { Tables } from "@/platform/database/db"
-import { prepared } from "@/platform/database/prepared"
+import { precompiled } from "@/platform/database/prepared"
 import type { TreeChange } from "./changeTree"
 import { freeName, nameColumns } from "./itemNames"
 
 export type NewItem = { kind: ItemKind; parentId: string | null; name: string } & Partial<Insertable<Tables["items"]>>
 
-/** The new item's id, or null when a live item of that folder has the name. */
-export async function insertItem({ db, caller, now }: TreeChange<Actor>, item: NewItem): Promise<string | null> {
-	const row = await db
+const insertUnlessTaken = precompiled((db, row: Insertable<Tables["items"]>) =>
+	db
 		.insertInto("items")
-		.values({ id: timeOrderedId(), orgId: caller.orgId, ownerId: caller.userId, updatedAt: now(), ...item, ...nameColumns(item.name) })
+		.values(row)
 		.onConflict(conflict => conflict.columns(["parentId", "name"]).where("deletedAt", "is", null).doNothing())
 		.returning("id")
-		.modifyEnd(prepared)
-		.executeTakeFirst()
+)
+
+/** The new item's id, or null when a live item of that folder has the name. */
+export async function insertItem({ db, caller, now }: TreeChange<Actor>, item: NewItem): Promise<string | null> {
+	const defaults = { id: timeOrderedId(), orgId: caller.orgId, ownerId: caller.userId, updatedAt: now() }
+	const [row] = await insertUnlessTaken(db, { ...defaults, ...item, ...nameColumns(item.name) })
 
 	return row?.id ?? null
 }

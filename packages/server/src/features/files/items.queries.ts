@@ -3,9 +3,9 @@ import { ApiError } from "@bcs/shared/errors"
 import { levelOf, rankOf, type Level } from "@bcs/shared/rules/rights"
 import { sql, type Selectable, type SelectQueryBuilder } from "kysely"
 import { demand, isLive, rankIn, visibleItems, type ItemQuery, type ItemTables, type Reader } from "@/features/rights/access"
+import { readerQuery } from "@/features/rights/readerQuery"
 import type { Viewer } from "@/platform/context"
 import type { Tables } from "@/platform/database/db"
-import { prepared } from "@/platform/database/prepared"
 
 const COLUMNS = [
 	"id",
@@ -35,18 +35,31 @@ export function selectEntries(query: ItemQuery, viewer: Viewer): SelectQueryBuil
 	])
 }
 
-export async function findItem(
-	reader: Reader,
-	kind: ItemKind,
-	id: string,
-	options: { inTrash?: boolean } = {}
-): Promise<FoundItem | undefined> {
-	return selectEntries(visibleItems(reader, options), reader.caller)
-		.select(["rights.scopeId", "place.lineage", (options.inTrash ? isLive.$castTo<boolean>() : sql<boolean>`true`).as("live")])
-		.where("item.id", "=", id)
-		.where("item.kind", "=", kind)
-		.modifyEnd(prepared)
-		.executeTakeFirst()
+export function selectFound(reader: Reader, inTrash: boolean): SelectQueryBuilder<ItemTables, "item" | "rights" | "place", FoundItem> {
+	return selectEntries(visibleItems(reader, { inTrash }), reader.caller).select([
+		"rights.scopeId",
+		"place.lineage",
+		(inTrash ? isLive.$castTo<boolean>() : sql<boolean>`true`).as("live")
+	])
+}
+
+const selectItem = readerQuery((reader, { kind, id }: { kind: ItemKind; id: string }, inTrash: boolean) =>
+	selectFound(reader, inTrash).where("item.id", "=", id).where("item.kind", "=", kind)
+)
+
+export async function findItem(reader: Reader, kind: ItemKind, id: string, { inTrash = false } = {}): Promise<FoundItem | undefined> {
+	return (await selectItem(reader, { kind, id }, inTrash))[0]
+}
+
+export function demandItem<Found extends FoundItem>({ caller }: Reader, found: Found | undefined, level: Level): Found {
+	const item = demand(found, level)
+
+	// Cards' images lie outside Files, and change only through their cards.
+	if (level !== "view" && item.lineage[0] !== caller.rootFolderId) {
+		throw new ApiError("forbidden")
+	}
+
+	return item
 }
 
 /** The item, if the caller holds the level on it. Deleted items count only with `inTrash`. */
@@ -57,14 +70,7 @@ export async function requireItem(
 	level: Level,
 	options: { inTrash?: boolean } = {}
 ): Promise<FoundItem> {
-	const item = demand(await findItem(reader, kind, id, options), level)
-
-	// Cards' images lie outside Files, and change only through their cards.
-	if (level !== "view" && item.lineage[0] !== reader.caller.rootFolderId) {
-		throw new ApiError("forbidden")
-	}
-
-	return item
+	return demandItem(reader, await findItem(reader, kind, id, options), level)
 }
 
 function commonFields(row: EntryRow): Pick<Entry, "id" | "name" | "level" | "updatedAt" | "keepsOldRights"> {

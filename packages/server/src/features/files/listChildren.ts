@@ -3,6 +3,7 @@ import { itemKind, type ChildrenQuery, type Entry, type ItemKind } from "@bcs/sh
 import { sql } from "kysely"
 import { z } from "zod"
 import { holds, isLive, itemsOf, visibleItems, type Reader } from "@/features/rights/access"
+import { readerQuery } from "@/features/rights/readerQuery"
 import { beyond, cursorText, mapPage, readCursor, toPage } from "@/platform/database/paging"
 import { requireItem, selectEntries, toEntry, type EntryRow } from "./items.queries"
 
@@ -25,39 +26,51 @@ async function foldersUnderHiddenParents({ db, caller }: Reader): Promise<string
 	return rows.map(row => row.id)
 }
 
+type Place = { folderId: string; adopted: string[]; afterKey: string | number; afterId: string; limit: number }
+type Shape = Pick<ChildrenQuery, "sort" | "direction"> & { kind: ItemKind; adopts: boolean; continues: boolean }
+
+// The folder was just found alive, so only each child's own deletion is left to look at.
+const selectChildren = readerQuery((reader, { folderId, adopted, afterKey, afterId, limit }: Place, shape: Shape) => {
+	const { column } = ORDERS[shape.sort]
+
+	return selectEntries(visibleItems(reader, { inTrash: true }), reader.caller)
+		.select(`${column} as sortKey`)
+		.where("item.deletedAt", "is", null)
+		.where("item.kind", "=", sql.lit(shape.kind))
+		.where(
+			shape.adopts
+				? sql<boolean>`(item.parent_id = ${folderId} or item.id = any(${adopted}))`
+				: sql<boolean>`item.parent_id = ${folderId}`
+		)
+		.where(beyond([column, "item.id"], shape.continues ? [afterKey, afterId] : undefined, shape.direction))
+		.orderBy(column, shape.direction)
+		.orderBy("item.id", shape.direction)
+		.limit(limit)
+})
+
 export async function listChildren(reader: Reader, folderId: string, query: ChildrenQuery): Promise<Page<Entry>> {
 	await requireItem(reader, "folder", folderId, "view")
 
-	const { column, key } = ORDERS[query.sort]
-	const [cursorKind, ...position] = readCursor(query.cursor, z.tuple([itemKind, key, id])) ?? []
+	const { sort, direction, limit } = query
+	const [cursorKind, afterKey = "", afterId = ""] = readCursor(query.cursor, z.tuple([itemKind, ORDERS[sort].key, id])) ?? []
 	const kinds: ItemKind[] = query.kind ? [query.kind] : cursorKind === "file" ? ["file"] : ["folder", "file"]
 	const rows: (EntryRow & { sortKey: string | number })[] = []
 
 	for (const kind of kinds) {
 		const isMembersRoot = folderId === reader.caller.rootFolderId && reader.caller.role !== "admin"
 		const adopted = kind === "folder" && isMembersRoot ? await foldersUnderHiddenParents(reader) : []
+		const shape = { sort, direction, kind, adopts: adopted.length > 0, continues: kind === cursorKind }
 
-		const found = await selectEntries(visibleItems(reader), reader.caller)
-			.select(`${column} as sortKey`)
-			.where("item.kind", "=", kind)
-			.where(
-				adopted.length > 0
-					? sql<boolean>`(item.parent_id = ${folderId} or item.id = any(${adopted}))`
-					: sql<boolean>`item.parent_id = ${folderId}`
-			)
-			.where(beyond([column, "item.id"], kind === cursorKind ? position : undefined, query.direction))
-			.orderBy(column, query.direction)
-			.orderBy("item.id", query.direction)
-			.limit(query.limit + 1 - rows.length)
-			.execute()
-
-		if (rows.push(...found) > query.limit) {
+		if (
+			rows.push(...(await selectChildren(reader, { folderId, adopted, afterKey, afterId, limit: limit + 1 - rows.length }, shape))) >
+			limit
+		) {
 			break
 		}
 	}
 
 	return mapPage(
-		toPage(rows, query.limit, row => [row.kind, row.sortKey, row.id]),
+		toPage(rows, limit, row => [row.kind, row.sortKey, row.id]),
 		toEntry
 	)
 }

@@ -1,9 +1,12 @@
 import { ApiError } from "@bcs/shared/errors"
 import type { FastifyReply, FastifyRequest } from "fastify"
 import parseRange from "range-parser"
-import { recordAudit } from "@/features/audit/recordAudit"
+import { recordRead } from "@/features/audit/recordAudit"
 import { attachmentHeaders } from "@/platform/attachment"
 import { refuseIfDeleted, requireVersion } from "./versions.queries"
+
+// Setting a stream up costs more than sending this much.
+const SENT_WHOLE_BYTES = 256 * 1024
 
 /** One range of bytes is honoured. Anything else that is no error gets the whole file, as HTTP allows. */
 function requestedRange({ headers }: FastifyRequest, reply: FastifyReply, size: number, etag: string): parseRange.Range | undefined {
@@ -36,9 +39,10 @@ export async function sendContent(request: FastifyRequest, reply: FastifyReply, 
 	const etag = `"${version.sha256}"`
 	const range = requestedRange(request, reply, version.size, etag)
 
-	await recordAudit(context, "download", { type: "file", id: file.id }, { name: file.name, version: version.number, range })
+	await recordRead(context, "download", { type: "file", id: file.id }, { name: file.name, version: version.number, range })
 
-	const body = await context.contents.read(context.caller.orgId, version, range)
+	const length = range ? range.end - range.start + 1 : version.size
+	const body = await context.contents[length <= SENT_WHOLE_BYTES ? "readAll" : "read"](context.caller.orgId, version, range)
 
 	if (range) {
 		reply.code(206).header("content-range", `bytes ${range.start}-${range.end}/${version.size}`)
@@ -47,7 +51,7 @@ export async function sendContent(request: FastifyRequest, reply: FastifyReply, 
 	return reply
 		.headers({
 			...attachmentHeaders(file.name, version.mime),
-			"content-length": range ? range.end - range.start + 1 : version.size,
+			"content-length": length,
 			"accept-ranges": "bytes",
 			"x-content-sha256": version.sha256,
 			etag

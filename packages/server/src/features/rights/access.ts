@@ -22,14 +22,15 @@ export function rankIn(viewer: Viewer, scopeColumn: string = "rights.scopeId"): 
 	)`
 }
 
-/** The same rule as a condition, in a form that lets the planner start from the member's grants. */
+/** The same rule as a condition, in a form that lets the planner start from the member's grants or from the row. */
 export function holds(viewer: Viewer, level: Level, scopeColumn: string = "rights.scopeId"): RawBuilder<SqlBool> {
 	if (viewer.role === "admin") {
 		return sql`true`
 	}
 
-	return sql`${sql.ref(scopeColumn)} in (
-		select folder_id from folder_grants where principal_id = any(${viewer.principalIds}) and rank >= ${sql.lit(rankOf(level))}
+	return sql`exists (
+		select from (select folder_id as held_id from folder_grants where principal_id = any(${viewer.principalIds}) and rank >= ${sql.lit(rankOf(level))}) held
+		where held_id = ${sql.ref(scopeColumn)}
 	)`
 }
 

@@ -1,5 +1,7 @@
-import { sql } from "kysely"
+import { mapValues } from "es-toolkit"
+import { sql, type CompiledQuery } from "kysely"
 import pg from "pg"
+import type { Db } from "./db"
 
 const MARK = "/* prepared */"
 const statementNames = new Map<string, string>()
@@ -9,6 +11,50 @@ const statementNames = new Map<string, string>()
  * forms, and not searches, whose best plan depends on their values.
  */
 export const prepared = sql.raw(MARK)
+
+/** Stands for a value while a query is built. */
+class Slot {
+	readonly name: string
+
+	constructor(name: string) {
+		this.name = name
+	}
+
+	[Symbol.toPrimitive](): never {
+		throw new Error(`${this.name} can only be passed to the query as it is.`)
+	}
+}
+
+/** A query builder, or raw SQL. */
+export type Statement<Row> = { compile: (db: Db) => CompiledQuery<Row> }
+
+export type Precompiled<Values, Form, Row> = (db: Db, values: Values, form: Form) => Promise<Row[]>
+
+/**
+ * A prepared statement that is also built only once, since building a query costs the server more than running it.
+ * `build` gets stand-ins for `values`, and may only pass them on. Whatever changes the statement's text belongs in `form`.
+ */
+export function precompiled<Values extends object, Row, Form = void>(
+	build: (db: Db, values: Values, form: Form) => Statement<Row>
+): Precompiled<Values, Form, Row> {
+	const forms = new Map<string, CompiledQuery<Row>>()
+
+	function compile(db: Db, values: Values, form: Form): CompiledQuery<Row> {
+		const query = build(db, mapValues(values, (_value, name) => new Slot(String(name))) as Values, form).compile(db)
+
+		return { ...query, sql: `${query.sql} ${MARK}` }
+	}
+
+	return async (db, values, form) => {
+		const key = `${JSON.stringify(form)} ${Object.keys(values).join()}`
+		const query = forms.get(key) ?? compile(db, values, form)
+		const parameters = query.parameters.map(given => (given instanceof Slot ? values[given.name as keyof Values] : given))
+
+		forms.set(key, query)
+
+		return (await db.executeQuery<Row>({ ...query, parameters })).rows
+	}
+}
 
 /** Kysely names no statement, and pg prepares only named ones. */
 export class PreparingClient extends pg.Client {
