@@ -6,11 +6,13 @@ import { closeTalliesJob } from "./audit/writeRefusals"
 import { readCardJob } from "./cards/photographCard"
 import { forgetAddressesJob } from "./networks/memberAddresses"
 import { forgetRewindPreviewsJob } from "./rewind/forgetPreviews"
+import { purgeTrashJob } from "./trash/purgeTrash"
 import { recogniseVoucherJob } from "./vouchers/recogniseVoucher"
 
 export const jobs: Job[] = [
 	confirmPairingJob,
 	forgetRewindPreviewsJob,
+	purgeTrashJob,
 	sendMailJob,
 	readCardJob,
 	housekeepingJob,
