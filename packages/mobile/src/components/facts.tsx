@@ -21,7 +21,7 @@ export function Facts({ facts }: { facts: Entries<Fact> }): ReactNode {
 						<Text
 							variant="small"
 							tone="muted"
-							className="max-w-2/5 py-2"
+							className="max-w-1/2 py-2"
 						>
 							{label}
 						</Text>

@@ -8,7 +8,7 @@ export function LongName({ name }: { name: string }): ReactNode {
 
 	return (
 		<span
-			className="block truncate text-base text-ink"
+			className="block truncate text-left text-base text-ink"
 			title={name}
 		>
 			{characters.length > 2 * KEPT_AT_THE_END ? (

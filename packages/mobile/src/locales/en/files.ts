@@ -41,6 +41,7 @@ export const files = {
 	},
 	searchAll: "Search all folders by name",
 	tree: "Folder tree",
+	treeShort: "Tree",
 	fold: "Collapse %{name}",
 	unfold: "Expand %{name}",
 	showMore: "Show more",

@@ -44,6 +44,7 @@ export const files: Translation<typeof english> = {
 	},
 	searchAll: "すべてのフォルダから名前で検索",
 	tree: "フォルダツリー",
+	treeShort: "ツリー",
 	fold: "%{name} を折りたたむ",
 	unfold: "%{name} を展開",
 	showMore: "さらに表示",

@@ -10,7 +10,8 @@ import { useMe } from "@/lib/me"
 type Props = { path: Crumb[]; onOpen: (folderId: string) => void; trailing?: ReactNode }
 
 export function Breadcrumbs({ path, onOpen, trailing }: Props): ReactNode {
-	const crumbs = crumbsOf(path, useMe().rootFolderId)
+	const { rootFolderId, organisation } = useMe()
+	const crumbs = crumbsOf(path, rootFolderId)
 	const scroller = useRef<ScrollView>(null)
 
 	return (
@@ -35,7 +36,7 @@ export function Breadcrumbs({ path, onOpen, trailing }: Props): ReactNode {
 							numberOfLines={1}
 							className="max-w-56 px-1"
 						>
-							{name}
+							{index === 0 ? organisation.name : name}
 						</Text>
 					) : (
 						<Fragment key={id}>

@@ -1,7 +1,8 @@
-import { type ReactNode } from "react"
+import type { ReactNode } from "react"
 import { ScrollView, View } from "react-native"
 import { create } from "zustand"
 import { Button, IconButton } from "@/components/button"
+import { Icon } from "@/components/icon"
 import { ItemIcon } from "@/components/itemIcon"
 import { Spinner } from "@/components/spinner"
 import { Text } from "@/components/text"
@@ -37,6 +38,29 @@ export function FolderTree(props: TreeProps): ReactNode {
 				aboveCurrent={[rootFolderId, ...path.map(({ id }) => id)]}
 			/>
 		</ScrollView>
+	)
+}
+
+/** On a phone the tree opens in a sheet. */
+export function TreeButton({ onPress }: { onPress: () => unknown }): ReactNode {
+	return (
+		<Touchable
+			aria-label={t("files.tree")}
+			className="flex-row items-center gap-1 px-3"
+			onPress={onPress}
+		>
+			<Icon
+				name="list-outline"
+				size={18}
+				tone="action"
+			/>
+			<Text
+				variant="label"
+				tone="action"
+			>
+				{t("files.treeShort")}
+			</Text>
+		</Touchable>
 	)
 }
 

@@ -2,7 +2,6 @@ import type { Entry } from "@bcs/shared/api/files"
 import { CommonActions, StackActions, useNavigation } from "@react-navigation/native"
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
-import { IconButton } from "@/components/button"
 import { noResults } from "@/components/emptyState"
 import { openMenu } from "@/components/menu"
 import { Notice } from "@/components/notice"
@@ -13,7 +12,7 @@ import { AdminWelcome } from "@/features/admin/components/adminWelcome"
 import { Breadcrumbs } from "@/features/files/components/breadcrumbs"
 import { EntryRow } from "@/features/files/components/entryRow"
 import { FolderHeader, uploadAction } from "@/features/files/components/folderHeader"
-import { FolderTree } from "@/features/files/components/folderTree"
+import { FolderTree, TreeButton } from "@/features/files/components/folderTree"
 import { downloadEntry, itemEntries } from "@/features/files/files.menus"
 import { useEntries, useFolder } from "@/features/files/files.query"
 import { useSelection } from "@/features/files/hooks/useSelection"
@@ -117,16 +116,7 @@ function Contents({ folderId, jumpTo }: ContentsProps): ReactNode {
 				<Breadcrumbs
 					path={folder ? [...folder.path, folder] : []}
 					onOpen={jumpTo}
-					trailing={
-						!wide && (
-							<IconButton
-								icon="git-network-outline"
-								tone="muted"
-								label={t("files.tree")}
-								onPress={() => chooseFromTree({ folderId, jumpTo })}
-							/>
-						)
-					}
+					trailing={!wide && <TreeButton onPress={() => chooseFromTree({ folderId, jumpTo })} />}
 				/>
 			)}
 			<PagedList
