@@ -13,7 +13,7 @@ import { demandItem, requireItem, selectFound, type FoundItem } from "./items.qu
 
 export type VersionRow = Selectable<Tables["fileVersions"]> & { authorName: string }
 
-function selectVersions(db: Db): SelectQueryBuilder<Tables & { version: Tables["fileVersions"] }, "version" | "users", VersionRow> {
+export function selectVersions(db: Db): SelectQueryBuilder<Tables & { version: Tables["fileVersions"] }, "version" | "users", VersionRow> {
 	return db
 		.selectFrom("fileVersions as version")
 		.innerJoin("users", "users.id", "version.createdBy")
