@@ -1,11 +1,17 @@
 import type { AuditEntry } from "@bcs/shared/api/audit"
-import { isPlainObject } from "es-toolkit"
-import { joinFacts } from "@/lib/format"
+import { instant } from "@bcs/shared/api/common"
+import { isEqual, isPlainObject } from "es-toolkit"
+import { formatDateTime, joinFacts } from "@/lib/format"
 import { t } from "@/lib/i18n"
 import { audit } from "@/locales/en/audit"
 
 function isKeyOf<Table extends object>(table: Table, key: unknown): key is keyof Table {
 	return typeof key === "string" && Object.hasOwn(table, key)
+}
+
+/** Ids mean nothing to a reader. The export has them. */
+export function shownFields(detail: object): string[] {
+	return Object.keys(detail).filter(field => !/(^id|Ids?)$/.test(field))
 }
 
 export function fieldText(field: string): string {
@@ -16,7 +22,7 @@ export function fieldText(field: string): string {
 const CODED = /^(code|role|status|deviceStatus|docType|source|principalType)$/
 const CODED_CHANGES = /^(grant_change|device_(approve|reject|revoke))$/
 
-export function valueText(value: unknown, isCoded = false): string {
+function valueText(value: unknown, isCoded = false): string {
 	if (value === null || value === undefined || value === "") {
 		return t("common.notSet")
 	}
@@ -26,12 +32,16 @@ export function valueText(value: unknown, isCoded = false): string {
 	}
 
 	if (isPlainObject(value)) {
-		return Object.entries(value)
-			.map(([field, inner]) => `${fieldText(field)}: ${valueText(inner, CODED.test(field))}`)
+		return shownFields(value)
+			.map(field => `${fieldText(field)}: ${valueText(value[field], CODED.test(field))}`)
 			.join(t("audit.comma"))
 	}
 
 	const text = String(value)
+
+	if (instant.safeParse(text).success) {
+		return formatDateTime(text)
+	}
 
 	return (isCoded || typeof value === "boolean") && isKeyOf(audit.values, text) ? t(`audit.values.${text}`) : text
 }
@@ -48,6 +58,19 @@ export function sentenceOf({ user, action, detail }: AuditEntry): string {
 	})
 }
 
+function changeText(entry: AuditEntry): string {
+	const { before, after } = entry.detail
+
+	if (!isPlainObject(before) || !isPlainObject(after)) {
+		return `${detailText(entry, "before")} → ${detailText(entry, "after")}`
+	}
+
+	return shownFields(after)
+		.filter(field => !isEqual(before[field], after[field]))
+		.map(field => `${fieldText(field)}: ${valueText(before[field], CODED.test(field))} → ${valueText(after[field], CODED.test(field))}`)
+		.join(t("audit.comma"))
+}
+
 /** What the sentence leaves out and a reader asks next: the cause of a refusal, or the change itself. */
 export function outcomeOf(entry: AuditEntry): string {
 	const { detail } = entry
@@ -55,6 +78,6 @@ export function outcomeOf(entry: AuditEntry): string {
 	return joinFacts(
 		...["code", "principal", "member"].map(field => field in detail && detailText(entry, field)),
 		...["to", "count", "reason"].map(field => Boolean(detail[field]) && `${fieldText(field)}: ${detailText(entry, field)}`),
-		"before" in detail && "after" in detail ? `${detailText(entry, "before")} → ${detailText(entry, "after")}` : null
+		"before" in detail && "after" in detail ? changeText(entry) : null
 	)
 }

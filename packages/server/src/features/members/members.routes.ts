@@ -63,6 +63,10 @@ export const memberRoutes: Routes = {
 			reply.code(201).send(await changeAccess(context, change => createGroup(change, body)))
 		)
 
+		app.get("/groups/:id", { schema: { params: idParams, response: { 200: group } } }, ({ context, params }) =>
+			requireGroup(context, params.id)
+		)
+
 		app.patch(
 			"/groups/:id",
 			{ schema: { params: idParams, body: updateGroupBody, response: { 200: group } } },

@@ -11,7 +11,7 @@ import { Sheet } from "@/components/overlay/sheet"
 import { PagedList } from "@/components/pagedList"
 import { ScreenHeader } from "@/components/screenHeader"
 import { Text } from "@/components/text"
-import { detailText, fieldText, outcomeOf, sentenceOf } from "@/features/admin/auditText"
+import { detailText, fieldText, outcomeOf, sentenceOf, shownFields } from "@/features/admin/auditText"
 import { chooseAuditFilter, EVERYTHING } from "@/features/admin/components/auditFilterSheet"
 import { saveExport } from "@/features/transfers/saveExport"
 import { formatDate, formatDateTime, joinFacts } from "@/lib/format"
@@ -19,9 +19,6 @@ import { t } from "@/lib/i18n"
 import { usePagedItems } from "@/lib/queries"
 
 function showEntry(entry: AuditEntry): void {
-	// Ids mean nothing to a reader. The export has them.
-	const fields = Object.keys(entry.detail).filter(field => !/Ids?$/.test(field))
-
 	void openOverlay(close => (
 		<Sheet
 			title={t(`audit.actions.${entry.action}.label`)}
@@ -35,7 +32,7 @@ function showEntry(entry: AuditEntry): void {
 						{ label: t("audit.device"), value: entry.deviceName },
 						{ label: t("audit.address"), value: entry.ip },
 						entry.targetType === "request" && { label: t("audit.request"), value: entry.targetId },
-						...fields.map(field => ({ label: fieldText(field), value: detailText(entry, field) }))
+						...shownFields(entry.detail).map(field => ({ label: fieldText(field), value: detailText(entry, field) }))
 					]}
 				/>
 			</View>
