@@ -11,7 +11,7 @@ export const PREVIEW_CACHING = { staleTime: "static", gcTime: 2 * 60_000, meta: 
 const CHARACTERS_AT_ONCE = 8192
 
 // Through axios, not the image component: that would hide a refusal, and keep an unencrypted copy on disk.
-async function fetchPreview(versionId: string, page: number, size: PreviewSize, signal: AbortSignal): Promise<PreviewImage> {
+export async function fetchPreview(versionId: string, page: number, size: PreviewSize, signal?: AbortSignal): Promise<PreviewImage> {
 	const { data, headers } = await api.get<ArrayBuffer>(`/versions/${versionId}/preview`, {
 		params: { page, size },
 		responseType: "arraybuffer",

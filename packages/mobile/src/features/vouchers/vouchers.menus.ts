@@ -1,13 +1,20 @@
-import type { Me } from "@bcs/shared/api/accounts"
 import type { Entry } from "@bcs/shared/api/files"
-import type { Entries } from "@/components/actions"
+import { type Entries, needsEdit } from "@/components/actions"
 import type { MenuEntry } from "@/components/menu"
-import type { GroupRow } from "@/components/rowGroup"
+import { fileAsVoucher } from "@/features/vouchers/addVouchers"
+import { t } from "@/lib/i18n"
+import { openScreen } from "@/lib/navigation"
 
-export function vouchersMoreRows(_me: Me): Entries<GroupRow> {
-	return []
-}
+export function vouchersItemEntries(item: Entry): Entries<MenuEntry> {
+	if (item.kind !== "file") {
+		return []
+	}
 
-export function vouchersItemEntries(_item: Entry): Entries<MenuEntry> {
-	return []
+	const { voucherId } = item
+
+	return [
+		voucherId
+			? { label: t("vouchers.add.open"), icon: "receipt-outline", onPress: () => openScreen("Voucher", { voucherId }) }
+			: { label: t("vouchers.add.fileAs"), icon: "receipt-outline", needs: needsEdit(item.level), onPress: () => fileAsVoucher(item) }
+	]
 }

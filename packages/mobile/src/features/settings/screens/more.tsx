@@ -8,7 +8,6 @@ import { adminMoreRows } from "@/features/admin/admin.menus"
 import { networksMoreRows } from "@/features/networks/networks.menus"
 import { transfersMoreRows } from "@/features/transfers/transfers.menus"
 import { trashMoreRows } from "@/features/trash/trash.menus"
-import { vouchersMoreRows } from "@/features/vouchers/vouchers.menus"
 import { t } from "@/lib/i18n"
 import { useMe } from "@/lib/me"
 import { openScreen } from "@/lib/navigation"
@@ -59,8 +58,7 @@ export function MoreScreen(): ReactNode {
 				rows={[
 					{ label: t("files.share.withMe"), icon: "people-outline", onPress: () => openScreen("SharedWithMe") },
 					...transfersMoreRows(me),
-					...trashMoreRows(me),
-					...vouchersMoreRows(me)
+					...trashMoreRows(me)
 				]}
 			/>
 			{role === "admin" && (

@@ -1,0 +1,95 @@
+import type { FileEntry } from "@bcs/shared/api/files"
+import { type Voucher, type VoucherSource, voucherSource } from "@bcs/shared/api/vouchers"
+import { Button } from "@/components/button"
+import { attempt, showError } from "@/components/dialogs"
+import { Dialog } from "@/components/overlay/dialog"
+import { openOverlay } from "@/components/overlay/overlay.store"
+import { sendScan } from "@/features/transfers/outbox/outbox"
+import { api } from "@/lib/api"
+import { scanDocument } from "@/lib/camera"
+import { chooseFiles } from "@/lib/filePicker"
+import { t } from "@/lib/i18n"
+import type { LocalFile } from "@/lib/localFile"
+import { openScreen } from "@/lib/navigation"
+
+type Answer<Value> = { value: Value; label: string }
+
+/** A dialog stacks its buttons from the bottom up. */
+function choose<Value>(title: string, message: string, answers: Answer<Value>[], dismissible: boolean): Promise<Value | undefined> {
+	return openOverlay<Value>(close => (
+		<Dialog
+			title={title}
+			message={message}
+			onClose={() => dismissible && close()}
+			buttons={
+				<>
+					{dismissible && (
+						<Button
+							variant="plain"
+							className="w-full"
+							label={t("common.cancel")}
+							onPress={() => close()}
+						/>
+					)}
+					{[...answers].reverse().map(({ value, label }) => (
+						<Button
+							key={label}
+							variant="secondary"
+							className="w-full"
+							label={label}
+							onPress={() => close(value)}
+						/>
+					))}
+				</>
+			}
+		/>
+	))
+}
+
+/** One document's failure stops no other. */
+async function keep(documents: LocalFile[][], source: VoucherSource): Promise<void> {
+	const failures: unknown[] = []
+
+	for (const pages of documents) {
+		await sendScan({ pages, source }).catch(error => failures.push(error))
+	}
+
+	if (failures.length > 0) {
+		showError(failures[0])
+	}
+}
+
+export async function scanVouchers(): Promise<void> {
+	const pages = await scanDocument().catch(error => (showError(error), []))
+	const count = pages.length
+
+	const answers = [
+		{ value: true, label: t("vouchers.add.together") },
+		{ value: false, label: t("vouchers.add.apart", { count }) }
+	]
+
+	// There is no way to cancel, and the pages are kept even if the question is swept away, as at a sign-out.
+	const together = count > 1 && (await choose(t("vouchers.add.howMany", { count }), t("vouchers.add.howManyHint"), answers, false))
+
+	await keep(together ? [pages] : pages.map(page => [page]), "scan")
+}
+
+export async function uploadVouchers(source: VoucherSource): Promise<void> {
+	const files = await chooseFiles().catch(error => (showError(error), []))
+
+	await keep(
+		files.map(file => [file]),
+		source
+	)
+}
+
+export async function fileAsVoucher({ id, name }: FileEntry): Promise<void> {
+	const answers = voucherSource.options.map(value => ({ value, label: t(`vouchers.source.${value}`) }))
+	const source = await choose(t("vouchers.add.fileAs"), t("vouchers.add.fileAsHint", { name }), answers, true)
+
+	if (source) {
+		await attempt(async () =>
+			openScreen("Voucher", { voucherId: (await api.post<Voucher>(`/files/${id}/voucher`, { source })).data.id })
+		)
+	}
+}

@@ -1,0 +1,127 @@
+import { reason } from "@bcs/shared/api/common"
+import type { VoucherDetail } from "@bcs/shared/api/vouchers"
+import { type ReactNode, useState } from "react"
+import { View } from "react-native"
+import { type Entries, needsEdit } from "@/components/actions"
+import { askForText } from "@/components/askForText"
+import { attempt, showError } from "@/components/dialogs"
+import { Facts } from "@/components/facts"
+import { Loaded } from "@/components/loaded"
+import type { MenuEntry } from "@/components/menu"
+import { VersionPreview } from "@/components/preview/versionPreview"
+import { ScreenHeader } from "@/components/screenHeader"
+import { PreviewScreen } from "@/components/scrollScreen"
+import { Segments } from "@/components/segments"
+import { DownloadControl } from "@/features/transfers/components/downloadControl"
+import { queueUploads } from "@/features/transfers/transfers"
+import { offerUndo } from "@/features/trash/offerUndo"
+import { EditHistory } from "@/features/vouchers/components/editHistory"
+import { VoucherEditor } from "@/features/vouchers/components/voucherEditor"
+import { VoucherNotices } from "@/features/vouchers/components/voucherNotices"
+import { printVoucher } from "@/features/vouchers/printVouchers"
+import { useVoucher } from "@/features/vouchers/vouchers.query"
+import { api } from "@/lib/api"
+import { chooseFiles } from "@/lib/filePicker"
+import { formatDateTime, joinFacts } from "@/lib/format"
+import { t } from "@/lib/i18n"
+import { goBack, openScreen, type ScreenProps } from "@/lib/navigation"
+import { canPrint } from "@/lib/print"
+import { isWithdrawn } from "@/lib/queries"
+
+async function deleteVoucher({ id, fileId, name }: VoucherDetail): Promise<void> {
+	const given = await askForText({
+		title: t("vouchers.deleteTitle"),
+		message: t("vouchers.deleteHint"),
+		label: t("vouchers.deleteReason"),
+		confirmLabel: t("common.delete"),
+		destructive: true,
+		schema: reason.min(1, "reason_required"),
+		save: text => api.delete(`/vouchers/${id}`, { data: { reason: text } })
+	})
+
+	if (given) {
+		offerUndo([{ kind: "file", id: fileId, name }])
+		goBack()
+	}
+}
+
+function menuFor(voucher: VoucherDetail): Entries<MenuEntry> {
+	const { fileId, level, deleted } = voucher
+	const needs = needsEdit(level)
+
+	return [
+		canPrint && {
+			label: t("vouchers.print"),
+			icon: "print-outline",
+			needs: { online: true },
+			onPress: () => printVoucher(voucher).catch(showError)
+		},
+		!deleted && { label: t("vouchers.showFile"), icon: "document-outline", onPress: () => openScreen("File", { fileId }) },
+		!deleted && {
+			label: t("vouchers.replace"),
+			icon: "cloud-upload-outline",
+			needs,
+			onPress: () => attempt(async () => queueUploads(await chooseFiles({ multiple: false }), { fileId }))
+		},
+		!deleted && { label: t("common.delete"), icon: "trash-outline", needs, destructive: true, onPress: () => deleteVoucher(voucher) }
+	]
+}
+
+export function VoucherScreen({ route }: ScreenProps<"Voucher">): ReactNode {
+	const query = useVoucher(route.params.voucherId)
+
+	return (
+		<>
+			<ScreenHeader menu={query.data && !isWithdrawn(query.error) ? menuFor(query.data) : undefined} />
+			<Loaded query={query}>
+				{voucher => (
+					<Details
+						key={voucher.id}
+						voucher={voucher}
+					/>
+				)}
+			</Loaded>
+		</>
+	)
+}
+
+function Details({ voucher }: { voucher: VoucherDetail }): ReactNode {
+	const [tab, setTab] = useState<"details" | "history">("details")
+	const { currentVersionId: versionId, name, mime, size, sha256, confirmedBy, confirmedAt } = voucher
+
+	return (
+		<PreviewScreen
+			preview={
+				<VersionPreview
+					versionId={versionId}
+					mime={mime}
+					name={name}
+				/>
+			}
+		>
+			<Segments
+				options={(["details", "history"] as const).map(value => ({ value, label: t(`vouchers.${value}`) }))}
+				value={tab}
+				onChange={setTab}
+			/>
+			{/* Hidden and not unmounted, so that a look at the history loses nothing typed. */}
+			<View className={tab === "details" ? "gap-4" : "hidden"}>
+				<VoucherNotices voucher={voucher} />
+				<VoucherEditor voucher={voucher} />
+				<Facts
+					facts={[
+						{ label: t("vouchers.savedAt"), value: formatDateTime(voucher.savedAt) },
+						{ label: t("vouchers.search.submittedBy"), value: voucher.submittedBy.displayName },
+						{
+							label: t("vouchers.confirmedBy"),
+							value: joinFacts(confirmedBy?.displayName, confirmedAt && formatDateTime(confirmedAt))
+						},
+						{ label: t("vouchers.fileName"), value: name }
+					]}
+				/>
+				<DownloadControl file={{ versionId, name, size, sha256, mime }} />
+			</View>
+			{tab === "history" && <EditHistory voucher={voucher} />}
+		</PreviewScreen>
+	)
+}

@@ -1,0 +1,69 @@
+import { docType, type Voucher, type VoucherEdit, type VoucherField, voucherSource, type VoucherTotals } from "@bcs/shared/api/vouchers"
+import { formatDate, formatNumber, formatYen, joinFacts } from "@/lib/format"
+import { t } from "@/lib/i18n"
+import type { Tone } from "@/lib/theme"
+
+type Status = "deleted" | "confirmed" | "queued" | "failed" | "unconfirmed"
+
+const TONES: Record<Status, Tone> = { deleted: "danger", confirmed: "muted", queued: "action", failed: "danger", unconfirmed: "warning" }
+
+/** An attribute as it is shown. The history holds every value as text. */
+export function valueText(field: VoucherField, value: string | number): string {
+	switch (field) {
+		case "txDate":
+		case "receivedDate":
+			return formatDate(String(value))
+		case "amountYen":
+			return formatYen(Number(value))
+		case "docType":
+			return t(`vouchers.docType.${docType.parse(value)}`)
+		case "source":
+			return t(`vouchers.source.${voucherSource.parse(value)}`)
+		default:
+			return String(value)
+	}
+}
+
+export function attributeText(voucher: Voucher, field: VoucherField): string {
+	const value = voucher[field]
+
+	return value === null ? "" : valueText(field, value)
+}
+
+export function statusOf({ deleted, confirmed, ocrStatus }: Voucher): { label: string; tone: Tone } {
+	const reading = ocrStatus === "queued" || ocrStatus === "failed" ? ocrStatus : "unconfirmed"
+	const status = deleted ? "deleted" : confirmed ? "confirmed" : reading
+
+	return { label: t(`vouchers.status.${status}`), tone: TONES[status] }
+}
+
+/** A line of history as its heading and, unless that says it all, its old and new values. */
+export function editText({ field, oldValue, newValue }: VoucherEdit): { title: string; change?: string } {
+	if (field === "deleted") {
+		return { title: t(newValue === "true" ? "vouchers.edits.deleted" : "vouchers.edits.restored") }
+	}
+
+	const [from, to] = [oldValue, newValue].map(value => {
+		if (value === null) {
+			return t("vouchers.edits.empty")
+		}
+
+		return field === "file" ? t("vouchers.edits.version", { number: value }) : valueText(field, value)
+	})
+
+	return { title: t(`vouchers.fields.${field}`), change: t("vouchers.edits.change", { from, to }) }
+}
+
+export function totalsText({ count, totalYen, withoutAmount, complete }: VoucherTotals): { figures: string; caveats: string } {
+	return {
+		figures: t("vouchers.totals", { count, number: formatNumber(count), total: formatYen(totalYen) }),
+		caveats: joinFacts(
+			!complete && t("vouchers.onlyVisible"),
+			withoutAmount > 0 && t("vouchers.withoutAmount", { count: withoutAmount })
+		)
+	}
+}
+
+export function choicesOf<Value extends string>(field: VoucherField, values: readonly Value[]): { value: Value; label: string }[] {
+	return values.map(value => ({ value, label: valueText(field, value) }))
+}
