@@ -5,6 +5,7 @@ import { sql, type RawBuilder } from "kysely"
 import { z } from "zod"
 import type { Reader } from "@/features/rights/access"
 import { beyond, readCursor } from "@/platform/database/paging"
+import { prepared } from "@/platform/database/prepared"
 import { marked, scopeWords } from "./searchMarks"
 import { dateBounds, matches } from "./voucherConditions"
 
@@ -19,25 +20,11 @@ const ORDERS = {
 	saved: { column: "savedAt", day: sql`(saved_at at time zone 'UTC' + interval '9 hours')::date`, position: instant }
 } as const
 
-const WIDENING = 8
+/** A period is made this much longer than the matches so far say it must be. */
+const MARGIN = 1.5
 
 function rangeToOrderBy(filter: VoucherFilter): keyof typeof ORDERS {
 	return (["date", "received"] as const).find(range => filter[`${range}From`] || filter[`${range}To`]) ?? "saved"
-}
-
-/** The first days of ever longer periods that end on the list's first day. The last of them is the whole list. */
-function* periodStarts({ first, walked, last }: Extent): Generator<string> {
-	const end = Date.parse(first)
-
-	for (
-		let length = Math.max(end - Date.parse(walked ?? last), millisecondsInDay) * WIDENING;
-		end - length > Date.parse(last);
-		length *= WIDENING
-	) {
-		yield new Date(end - length).toISOString().slice(0, 10)
-	}
-
-	yield last
 }
 
 /**
@@ -70,7 +57,7 @@ export async function findHits(reader: Reader, query: VouchersQuery, walkLength:
 	const { rows } = await sql<Extent>`
 		select (select ${day} ${listed} ${latestFirst} limit 1) as first,
 			(select ${day} ${listed} ${latestFirst} limit 1 offset ${walkLength}) as walked,
-			(select ${day} ${listed} order by ${key}, voucher.id limit 1) as last`.execute(reader.db)
+			(select ${day} ${listed} order by ${key}, voucher.id limit 1) as last ${prepared}`.execute(reader.db)
 
 	const [extent] = rows
 
@@ -80,15 +67,16 @@ export async function findHits(reader: Reader, query: VouchersQuery, walkLength:
 
 	const scopes = await scopeWords(reader)
 
-	for (const start of periodStarts(extent)) {
-		const period = { ...query, [`${range}From`]: start, [`${range}To`]: extent.first }
+	const [end, wholeLength] = [Date.parse(extent.first), Date.parse(extent.first) - Date.parse(extent.last)]
+	let length = Math.max(end - Date.parse(extent.walked), millisecondsInDay)
+
+	do {
+		length = Math.min((length * MARGIN * (query.limit + 1)) / Math.max(hits.length, 0.5), wholeLength)
+
+		const period = { ...query, [`${range}From`]: new Date(end - length).toISOString().slice(0, 10), [`${range}To`]: extent.first }
 
 		hits = await hitsAmong(sql`select * from vouchers voucher where ${marked(reader, period, scopes)} offset 0`, period)
-
-		if (hits.length > query.limit) {
-			break
-		}
-	}
+	} while (hits.length <= query.limit && length < wholeLength)
 
 	return hits
 }

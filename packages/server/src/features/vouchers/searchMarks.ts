@@ -5,6 +5,7 @@ import { EARLIEST_VOUCHER_DATE } from "@bcs/shared/rules/vouchers"
 import { compact, windowed } from "es-toolkit"
 import { sql, type RawBuilder } from "kysely"
 import { holds, type Reader } from "@/features/rights/access"
+import { prepared } from "@/platform/database/prepared"
 import { allOf, type Condition } from "./voucherConditions"
 
 /** Past this many, checking a row against each scope's mark costs more than reading the row. */
@@ -62,6 +63,7 @@ export async function scopeWords({ db, caller }: Reader): Promise<string[] | und
 		.select("id")
 		.where(holds(caller, "view", "folders.id"))
 		.limit(MAX_SCOPES + 1)
+		.modifyEnd(prepared)
 		.execute()
 
 	return scopes.length > MAX_SCOPES ? undefined : scopes.map(scope => `scope ${scope.id}`)
