@@ -4,6 +4,7 @@ import { confirmPairingJob } from "@/platform/operation/installation"
 import { housekeepingJob } from "./accounts/housekeeping"
 import { closeTalliesJob } from "./audit/writeRefusals"
 import { readCardJob } from "./cards/photographCard"
+import { sweepObjectsJob } from "./files/sweepObjects"
 import { forgetAddressesJob } from "./networks/memberAddresses"
 import { forgetRewindPreviewsJob } from "./rewind/forgetPreviews"
 import { purgeTrashJob } from "./trash/purgeTrash"
@@ -16,6 +17,7 @@ export const jobs: Job[] = [
 	sendMailJob,
 	readCardJob,
 	housekeepingJob,
+	sweepObjectsJob,
 	closeTalliesJob,
 	forgetAddressesJob,
 	recogniseVoucherJob

@@ -6,6 +6,7 @@ import { tmpdir } from "node:os"
 import { join } from "node:path"
 import { CreateBucketCommand, PutObjectCommand, DeleteObjectCommand, S3Client } from "@aws-sdk/client-s3"
 import { retry } from "es-toolkit"
+import { ensureProgram } from "../../../../scripts/programs"
 
 export async function freePorts(count: number) {
 	const servers = Array.from({ length: count }, () => createServer().listen(0, "127.0.0.1"))
@@ -33,7 +34,7 @@ export async function startSeaweed(extraArguments: string[] = []) {
 	}
 
 	const child = spawn(
-		"weed",
+		ensureProgram("weed"),
 		[
 			...["server", `-dir=${folder}`, "-ip=127.0.0.1", "-master.telemetry=false", "-master.peers=none", "-filer", "-s3"],
 			...["-s3.port.iceberg=0", "-volume.max=100", "-master.volumeSizeLimitMB=4096", "-volume.minFreeSpace=0"],

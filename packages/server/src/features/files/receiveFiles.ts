@@ -5,6 +5,7 @@ import type { FastifyRequest } from "fastify"
 import mimeTypes from "mime"
 import type { z } from "zod"
 import { passGate } from "@/features/accounts/passGate"
+import { begunAt, LONGEST_UPLOAD_MS } from "@/platform/blobs/objectKeys"
 import type { RequestContext } from "@/platform/context"
 import type { Content } from "./addVersion"
 import { claimKey, settleKey } from "./idempotency"
@@ -133,6 +134,10 @@ export async function receiveFiles<Fields>(request: FastifyRequest, upload: Uplo
 
 			if (earlier) {
 				return earlier
+			}
+
+			if (received.files.some(file => Date.now() - begunAt(file.objectKey).getTime() > LONGEST_UPLOAD_MS)) {
+				throw new ApiError("unavailable", {}, "The upload took more than a day. Send it again.")
 			}
 
 			const id = await upload.commit(change, received)

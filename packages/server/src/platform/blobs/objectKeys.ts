@@ -1,8 +1,16 @@
 import { v7, validate, version } from "uuid"
 
+/** An older object may not be committed, which is what lets the sweep take one that no row names. */
+export const LONGEST_UPLOAD_MS = 24 * 3_600_000
+
 /** A version 7 UUID, so the key itself tells when its upload began. */
 export function newObjectKey(): string {
-	return v7()
+	// Left to itself, the library never lets its time go back, and so would keep a wrong clock's time after it was set right.
+	return v7({ msecs: Date.now() })
+}
+
+export function begunAt(objectKey: string): Date {
+	return new Date(parseInt(objectKey.slice(0, 13).replace("-", ""), 16))
 }
 
 /** Where an object lies in the store. A key's first six digits change every 4.7 hours, so concurrent uploads share a folder and its sync. */
@@ -18,5 +26,5 @@ export function parseStoreKey(storeKey: string): { orgId: string; objectKey: str
 		return null
 	}
 
-	return { orgId, objectKey, begunAt: new Date(parseInt(objectKey.slice(0, 13).replace("-", ""), 16)) }
+	return { orgId, objectKey, begunAt: begunAt(objectKey) }
 }
