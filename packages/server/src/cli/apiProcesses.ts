@@ -28,7 +28,9 @@ export async function forkListeners({ config, log }: Services): Promise<Running>
 	let serving = false
 
 	function fork(): Worker {
-		const child = cluster.fork({ DATABASE_URL: config.databaseUrl }).on("error", err => log.warn({ err }, "an API process did not answer"))
+		// Each sync to disk occupies one of libuv's threads, of which there are otherwise four.
+		const env = { DATABASE_URL: config.databaseUrl, UV_THREADPOOL_SIZE: process.env.UV_THREADPOOL_SIZE ?? "16" }
+		const child = cluster.fork(env).on("error", err => log.warn({ err }, "an API process did not answer"))
 
 		children.add(child)
 

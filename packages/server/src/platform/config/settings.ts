@@ -10,7 +10,9 @@ const PAIRS = [
 	["TLS_CERT", "TLS_KEY"],
 	["TLS_KEY", "TLS_CERT"],
 	["S3_ENDPOINT", "S3_BUCKET"],
-	["S3_BUCKET", "S3_ENDPOINT"]
+	["S3_BUCKET", "S3_ENDPOINT"],
+["S3_ENDPOINT", "AWS_ACCESS_KEY_ID"],
+["S3_ENDPOINT", "AWS_SECRET_ACCESS_KEY"]
 ] as const
 
 function wholeNumber(least: number, most: number) {
@@ -48,6 +50,8 @@ export const settingsSchema = z
 		DATABASE_URL: address(/^postgres(ql)?$/, "postgresql://user:password@host/database").optional(),
 		S3_ENDPOINT: address(/^https?$/, "https://s3.example.jp").optional(),
 		S3_BUCKET: z.string().optional(),
+		AWS_ACCESS_KEY_ID: z.string().optional(),
+		AWS_SECRET_ACCESS_KEY: z.string().optional(),
 		MASTER_KEY: masterKeySchema.optional(),
 		SMTP_URL: address(/^smtps?$/, "smtps://user:password@mail.example.jp").optional(),
 		MAIL_FROM: z.string().includes("@", "must hold an email address").optional(),

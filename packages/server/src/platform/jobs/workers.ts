@@ -3,12 +3,13 @@ import { setTimeout as sleep } from "node:timers/promises"
 import { groupBy } from "es-toolkit"
 import { parseCronItems, run, type Runner, type Task, type WorkerEvents } from "graphile-worker"
 import { openSession } from "@/platform/database/sessionLock"
+import { RECOGNITION_PROCESSES } from "@/platform/decoder/decoder"
 import type { Services } from "@/platform/services"
 import { freeAbandonedJobs, markAlive } from "./abandonedJobs"
 import type { Job } from "./job"
 import { queueLogger } from "./queueLogger"
 
-const CONCURRENCY: Record<string, number> = { general: 3, recognition: 1 }
+const CONCURRENCY: Record<string, number> = { general: 3, recognition: RECOGNITION_PROCESSES }
 const LOOK_FOR_ABANDONED_MS = 3000
 const RETRY_MS = 1000
 const SHUTDOWN_GRACE_MS = 25_000
