@@ -26,7 +26,7 @@ export const rewind: Translation<typeof english> = {
 		deleted: "削除 %{number}件",
 		restored: "復元 %{number}件"
 	},
-	scope: { device: "この端末分", member: "このメンバー分", everyone: "全員" },
+	scope: { device: "端末単位", member: "メンバー単位", everyone: "全員" },
 	takesBack: {
 		device: "%{moment} 以降に、%{member}さんが「%{device}」で行った変更を元に戻します。他の変更はそのまま残ります。",
 		member: "%{moment} 以降に、%{member}さんがすべての端末で行った変更を元に戻します。他のメンバーの変更はそのまま残ります。",

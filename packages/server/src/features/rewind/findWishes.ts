@@ -1,12 +1,13 @@
 import type { LeftReason } from "@bcs/shared/api/rewind"
-import { sql, type Selectable } from "kysely"
+import { sql, type Selectable, type SqlBool } from "kysely"
 import type { Reader } from "@/features/rights/access"
-import type { Db, Tables } from "@/platform/database/db"
+import type { Tables } from "@/platform/database/db"
 import {
 	boundedIds,
 	foldersEverInside,
 	loadNodes,
 	obstaclesBelow,
+	rewindOfChange,
 	type Earlier,
 	type JournalRange,
 	type RewindNode,
@@ -32,26 +33,34 @@ export type Wish = {
 	left?: LeftReason
 }
 
-async function rangeOf(db: Db, { moment, onlyUserId, onlyDeviceId, undoesId, horizon }: RewindRequest): Promise<JournalRange> {
+async function rangeOf(
+	{ db, caller }: Reader,
+	{ moment, onlyUserId, onlyDeviceId, undoesId, horizon }: RewindRequest
+): Promise<JournalRange> {
 	if (undoesId) {
-		// A rewind holds the organisation's exclusive lock, so nobody else's change lies between its first and last.
 		const undone = await db
 			.selectFrom("rewinds")
 			.select(["firstChangeId", "lastChangeId"])
 			.where("id", "=", undoesId)
 			.executeTakeFirstOrThrow()
 
-		return { seen: sql`change.id >= ${undone.firstChangeId}`, takenBack: sql`(change.id <= ${undone.lastChangeId})` }
+		return {
+			seen: sql`change.id >= ${undone.firstChangeId}`,
+			takenBack: sql`change.id <= ${undone.lastChangeId}`,
+			kept: sql`change.id > ${undone.lastChangeId}`
+		}
 	}
 
-	return {
-		seen: sql`change.at > ${new Date(moment ?? 0)}`,
-		takenBack: sql`(
-			change.id <= ${horizon}
-			and ${onlyUserId ? sql`change.user_id is not distinct from ${onlyUserId}` : sql`true`}
-			and ${onlyDeviceId ? sql`change.device_id is not distinct from ${onlyDeviceId}` : sql`true`}
-		)`
-	}
+	const takenBack = sql<SqlBool>`(
+		change.id <= ${horizon}
+		and ${onlyUserId ? sql`change.user_id is not distinct from ${onlyUserId}` : sql`true`}
+		and ${onlyDeviceId ? sql`change.device_id is not distinct from ${onlyDeviceId}` : sql`true`}
+	)`
+
+	// Otherwise a first try that did not go back far enough would stand in the way of the second.
+	const ownEarlierRewind = sql`(change.id <= ${horizon} and change.user_id is not distinct from ${caller.userId} and ${rewindOfChange} is not null)`
+
+	return { seen: sql`change.at > ${new Date(moment ?? 0)}`, takenBack, kept: sql`not (${takenBack} or ${ownEarlierRewind})` }
 }
 
 /** A node and those above it, by whichever link is given. It ends early, with `loops`, where the links run in a circle. */
@@ -120,7 +129,7 @@ function earlierOf(node: RewindNode): Earlier {
 
 /** Every item that would have to change for the tree to stand as it stood, before rights and rules are considered. */
 export async function findWishes(reader: Reader, request: RewindRequest): Promise<{ nodes: RewindNodes; wishes: Wish[] }> {
-	const range = await rangeOf(reader.db, request)
+	const range = await rangeOf(reader, request)
 	const nodes: RewindNodes = new Map()
 	const changed = await loadChanged(reader, request, range, nodes)
 	const earlierById = new Map(changed.map(node => [node.id, earlierOf(node)]))
@@ -131,7 +140,7 @@ export async function findWishes(reader: Reader, request: RewindRequest): Promis
 
 		return (
 			node.lastKeptChangeId === 0 &&
-			chain.some(folder => earlierById.get(folder.id)?.deleted ?? (folder.deleted && folder.lastKeptChangeId < earlier.changeId))
+			chain.some(folder => earlierById.get(folder.id)?.deleted ?? (folder.deleted && folder.lastChangeId < earlier.changeId))
 		)
 	}
 

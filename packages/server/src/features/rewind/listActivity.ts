@@ -7,6 +7,7 @@ import { z } from "zod"
 import { requireItem } from "@/features/files/items.queries"
 import { holds, type Reader } from "@/features/rights/access"
 import { beyond, readCursor, toPage } from "@/platform/database/paging"
+import { rewindOfChange } from "./rewindNodes"
 
 // Room for the largest rewind with several changes to each item. Older moments are reached by their date.
 const CHANGES_ON_TIMELINE = 4 * MAX_REWIND_ITEMS
@@ -26,10 +27,7 @@ export async function listActivity(reader: Reader, folderId: string, { cursor, l
 		with recent as (
 			select change.id, change.item_id, change.user_id, change.device_id, change.at, before_deleted, after_deleted,
 				before_version_id <> after_version_id as overwritten, before_name <> after_name as renamed, before_parent_id <> after_parent_id as moved,
-				(
-					select id from rewinds
-					where org_id = change.org_id and applied_at = change.at and change.id between first_change_id and last_change_id
-				) as rewind_id
+				${rewindOfChange} as rewind_id
 			from changes change
 			where change.org_id = ${caller.orgId} and change.user_id ${folder.rank < rankOf("manage") ? sql`= ${caller.userId}` : sql`is not null`}
 				and (before_parent_id = any(${ids}) or after_parent_id = any(${ids}))

@@ -56,6 +56,7 @@ export async function planRewind(reader: Reader, request: RewindRequest): Promis
 
 	const essence = steps.map(({ node, earlier, trash, restore, move, name, content }) => [
 		node.id,
+		node.lastChangeId,
 		earlier.changeId,
 		trash,
 		restore,

@@ -155,6 +155,24 @@ test("narrowed to one member, it leaves what a colleague changed afterwards and 
 	})
 })
 
+test("a narrowed rewind that did not go back far enough is followed by one that does", async () => {
+	const { admin, member, project, moment } = await startProject()
+	const file = await admin.upload(project, "a.txt")
+	const beforeOverwriting = await moment()
+
+	await member.upload(project, "a.txt", "scrambled")
+
+	const beforeRenaming = await moment()
+
+	await rename(member, file, "a.locked")
+
+	for (const at of [beforeRenaming, beforeOverwriting]) {
+		expect(leftOf(await rewind(admin, project, at, { deviceId: member.deviceId }))).toEqual({})
+	}
+
+	expect(await treeOf(admin, project)).toEqual({ "a.txt": "a.txt" })
+})
+
 test("a member with edit rewinds one of their own devices, and nobody else's changes", async () => {
 	const { admin, member, project, moment } = await startProject()
 	const laptop = new Client(member.url, member.email)

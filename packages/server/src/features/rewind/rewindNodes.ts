@@ -5,8 +5,13 @@ import { sql, type RawBuilder, type SqlBool } from "kysely"
 import { rankIn, type Reader } from "@/features/rights/access"
 import { isBeingPurged } from "@/features/trash/trash.queries"
 
-/** Which rows of the journal, named `change`, a rewind looks at, and which of those it takes back. */
-export type JournalRange = { seen: RawBuilder<SqlBool>; takenBack: RawBuilder<SqlBool> }
+/** Which rows of the journal, named `change`, a rewind looks at, and of those, which it takes back and which it must keep. */
+export type JournalRange = Record<"seen" | "takenBack" | "kept", RawBuilder<SqlBool>>
+
+/** The id of the rewind that wrote a `change`, or null. A rewind holds the exclusive lock, so its changes are an unbroken run. */
+export const rewindOfChange = sql<string | null>`(
+	select id from rewinds where org_id = change.org_id and applied_at = change.at and change.id between first_change_id and last_change_id
+)`
 
 export type Place = { parentId: string | null; rightsFromId: string | null }
 
@@ -28,7 +33,8 @@ export type RewindNode = Place & {
 	contentDiffers: boolean
 	/** Its folder when the range begins, whoever moved it since. */
 	firstParentId: string | null
-	/** The last change in the range that is not taken back, or 0. */
+	/** Each 0 where the range has none. */
+	lastChangeId: number
 	lastKeptChangeId: number
 }
 
@@ -41,7 +47,7 @@ async function selectNodes({ db, caller }: Reader, range: JournalRange, ids: str
 			item.built_in is not null as built_in, item.voucher_id is not null as voucher, item.deleted_at is not null as deleted,
 			item.purged_at is not null or ${isBeingPurged(sql`item.id`)} as purged,
 			coalesce(history.first_parent_id, item.parent_id) as first_parent_id,
-			coalesce(history.last_kept_id, 0) as last_kept_change_id,
+			coalesce(history.last_id, 0) as last_change_id, coalesce(history.last_kept_id, 0) as last_kept_change_id,
 			coalesce(old.sha256 <> (select sha256 from file_versions where id = item.current_version_id), false) as content_differs,
 			case when first.id is not null then json_build_object(
 				'changeId', first.id, 'name', coalesce(first.before_name, item.name), 'deleted', coalesce(first.before_deleted, true),
@@ -51,8 +57,8 @@ async function selectNodes({ db, caller }: Reader, range: JournalRange, ids: str
 		cross join lateral (select * from items where id = wanted.id offset 0) item
 		cross join lateral (select scope_id from folders where id = item.rights_folder_id offset 0) rights
 		cross join lateral (
-			select min(id) filter (where ${range.takenBack}) as first_id, max(id) filter (where not ${range.takenBack}) as last_kept_id,
-				(array_agg(before_parent_id order by id))[1] as first_parent_id
+			select min(id) filter (where ${range.takenBack}) as first_id, max(id) filter (where ${range.kept}) as last_kept_id,
+				max(id) as last_id, (array_agg(before_parent_id order by id))[1] as first_parent_id
 			from (select * from changes where item_id = item.id offset 0) change where ${range.seen}
 		) history
 		left join lateral (select * from changes where id = history.first_id offset 0) first on true
@@ -130,6 +136,6 @@ export function obstaclesBelow(reader: Reader, range: JournalRange, folderIds: s
 			select id from items where voucher_id is not null and parent_id in (${below})
 			union
 			select item_id from changes change
-			where org_id = ${reader.caller.orgId} and ${range.seen} and not ${range.takenBack} and after_parent_id in (${below})`
+			where org_id = ${reader.caller.orgId} and ${range.seen} and ${range.kept} and after_parent_id in (${below})`
 	)
 }

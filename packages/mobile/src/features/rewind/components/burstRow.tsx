@@ -10,9 +10,10 @@ import { joinFacts } from "@/lib/format"
 import { t } from "@/lib/i18n"
 import { classes } from "@/lib/theme"
 
-/** One stop on the timeline. A large burst stands out by its ground, its weight and its icon. */
+/** One stop on the timeline. A large burst is bold, and has a warning too unless it only added things. */
 export function BurstRow({ burst, onPress }: { burst: Burst; onPress: () => void }): ReactNode {
-	const standsOut = burst.itemCount >= NOTABLE_BURST_ITEMS && !burst.rewindId
+	const isLarge = burst.itemCount >= NOTABLE_BURST_ITEMS
+	const standsOut = burst.itemCount - burst.counts.added >= NOTABLE_BURST_ITEMS && !burst.rewindId
 
 	return (
 		<View className="flex-row px-4">
@@ -33,7 +34,7 @@ export function BurstRow({ burst, onPress }: { burst: Burst; onPress: () => void
 			>
 				<View className="flex-1 gap-0.5">
 					<Text
-						variant={standsOut ? "strong" : "body"}
+						variant={isLarge ? "strong" : "body"}
 						numberOfLines={2}
 					>
 						{burstTitle(burst)}

@@ -10,7 +10,7 @@ import { showSnackbar } from "@/components/snackbar.store"
 import { Text } from "@/components/text"
 import { TrashIcon } from "@/features/trash/components/trashIcon"
 import { t } from "@/lib/i18n"
-import { openFolder, openScreen, openTab } from "@/lib/navigation"
+import { openFolder, openScreen } from "@/lib/navigation"
 
 const ROWS_WITHOUT_A_LIST = 8
 
@@ -19,7 +19,7 @@ function openItem({ kind, id }: RestoredItem): void {
 		return openFolder(id)
 	}
 
-	return kind === "file" ? openScreen("File", { fileId: id }) : openTab("CardsTab")
+	return kind === "file" ? openScreen("File", { fileId: id }) : openScreen("Card", { cardId: id })
 }
 
 function placeText({ folderName }: RestoredItem): string {

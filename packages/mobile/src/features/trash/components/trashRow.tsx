@@ -2,9 +2,9 @@ import type { TrashEntry } from "@bcs/shared/api/trash"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { needsEdit } from "@/components/actions"
-import { IconButton } from "@/components/button"
 import { ItemRow } from "@/components/itemRow"
 import { Text } from "@/components/text"
+import { RestoreButton } from "@/features/trash/components/restoreButton"
 import { TrashIcon } from "@/features/trash/components/trashIcon"
 import { restoreEntries } from "@/features/trash/restoreItems"
 import { placeOf, timeLeftOf } from "@/features/trash/trashText"
@@ -37,11 +37,10 @@ export function TrashRow({ entry, inside, selected, onToggle }: Props): ReactNod
 			onLongPress={onToggle}
 			control={
 				!selecting && (
-					<IconButton
-						icon="arrow-undo-outline"
-						tone="action"
+					<RestoreButton
+						className="pr-3"
 						label={t("trash.restoreNamed", { name })}
-						needs={needsEdit(level)}
+						held={level}
 						onPress={() => restoreEntries([entry])}
 					/>
 				)
@@ -54,7 +53,7 @@ export function TrashRow({ entry, inside, selected, onToggle }: Props): ReactNod
 					numberOfLines={1}
 					className="flex-1"
 				>
-					{inside ? (content ? formatSize(content.size) : t("trash.folder")) : placeOf(entry)}
+					{inside ? (content ? formatSize(content.size) : t("trash.folder")) : placeOf(entry, 1)}
 				</Text>
 				<Text
 					variant="caption"

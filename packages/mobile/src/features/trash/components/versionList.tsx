@@ -1,7 +1,6 @@
 import type { StoredFile, Version } from "@bcs/shared/api/files"
 import type { ReactNode } from "react"
 import { View } from "react-native"
-import { needsEdit } from "@/components/actions"
 import { Badge } from "@/components/badge"
 import { Button } from "@/components/button"
 import { SectionTitle } from "@/components/facts"
@@ -9,6 +8,7 @@ import { Notice } from "@/components/notice"
 import { LoadingState } from "@/components/spinner"
 import { Text } from "@/components/text"
 import { Touchable } from "@/components/touchable"
+import { RestoreButton } from "@/features/trash/components/restoreButton"
 import { showVersion } from "@/features/trash/components/versionSheet"
 import { restoreVersion, versionFacts, versionTitle } from "@/features/trash/versions"
 import { errorText } from "@/lib/errorText"
@@ -69,19 +69,11 @@ function VersionRow({ file, version }: { file: StoredFile; version: Version }): 
 					tone="success"
 				/>
 			) : (
-				<Touchable
-					aria-label={t("trash.versions.restoreNumber", { number: version.number })}
-					className="items-end justify-center pl-2"
-					needs={needsEdit(file.level)}
+				<RestoreButton
+					label={t("trash.versions.restoreNumber", { number: version.number })}
+					held={file.level}
 					onPress={() => restoreVersion(file, version)}
-				>
-					<Text
-						variant="label"
-						tone="action"
-					>
-						{t("trash.restore")}
-					</Text>
-				</Touchable>
+				/>
 			)}
 		</View>
 	)
