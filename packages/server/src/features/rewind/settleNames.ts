@@ -12,11 +12,14 @@ export function takesNewSlot(wish: Wish): boolean {
 	return wish.restore || wish.move || wish.name !== wish.node.name
 }
 
+// Asked as a seek in the order of the names' index. Asked as an equality, stale statistics can make it read the folder once per name.
 async function occupants(db: Db, parentIds: (string | null)[], names: string[]): Promise<{ id: string; parentId: string; name: string }[]> {
 	const { rows } = await sql<{ id: string; parentId: string; name: string }>`
 		select item.* from unnest(${parentIds}::uuid[], ${names}::text[]) slot(parent_id, name), lateral (
-			select id, parent_id, name from items where parent_id = slot.parent_id and name = slot.name collate "C" and deleted_at is null offset 0
-		) item`.execute(db)
+			select id, parent_id, name from items
+			where (parent_id, name) >= (slot.parent_id, slot.name collate "C") and deleted_at is null order by parent_id, name limit 1
+		) item
+		where item.parent_id = slot.parent_id and item.name = slot.name collate "C"`.execute(db)
 
 	return rows
 }
