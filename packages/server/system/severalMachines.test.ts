@@ -77,12 +77,27 @@ test("two servers act as one, and killing either loses nothing", async () => {
 
 	const scans = await Promise.all(
 		Array.from({ length: 20 }, (_, index) =>
-			sendVoucher(index % 2 ? admin : adminInOsaka, { name: "scan.pdf" }, pdfOf(receiptLines({ amount: 1100 + index })), "application/pdf")
+			sendVoucher(
+				index % 2 ? admin : adminInOsaka,
+				{ name: "scan.pdf" },
+				pdfOf(receiptLines({ amount: 1100 + index })),
+				"application/pdf"
+			)
 		)
 	)
 
 	// Both are reading scans at this moment.
-	await expect.poll(() => tokyo.query("select distinct locked_by from graphile_worker.jobs where task_identifier = 'recognise_voucher' and locked_by is not null").then(pools => pools.length), { timeout: 60_000 }).toBe(2)
+	await expect
+		.poll(
+			() =>
+				tokyo
+					.query(
+						"select distinct locked_by from graphile_worker.jobs where task_identifier = 'recognise_voucher' and locked_by is not null"
+					)
+					.then(pools => pools.length),
+			{ timeout: 60_000 }
+		)
+		.toBe(2)
 	await tokyoServer.stop("SIGKILL")
 	await workload.progress(40)
 	await workload.stop()

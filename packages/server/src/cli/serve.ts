@@ -9,13 +9,9 @@ import { OperatorError } from "@/platform/operatorError"
 import type { Services } from "@/platform/services"
 import { forkListeners, listen, type Running } from "./apiProcesses"
 import { withInstallation } from "./installation"
+import { stopSignal } from "./stopSignal"
 
 type Options = { only?: "api" | "workers" }
-
-/** The handlers stay, as Ctrl-C arrives twice under npm and the second must not cut the shutdown short. */
-function stopSignal(): Promise<unknown> {
-	return new Promise(resolve => ["SIGINT", "SIGTERM", "SIGHUP"].forEach(signal => process.on(signal, resolve)))
-}
 
 async function checkContents(services: Services): Promise<void> {
 	const reason = await reasonToKeepBytes(services)

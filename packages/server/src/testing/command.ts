@@ -14,7 +14,10 @@ export function commandWith(settings: Settings, program = BUILT) {
 	const url = `http://127.0.0.1:${settings.PORT}`
 
 	function start(args: string[]) {
-		return spawn(process.execPath, [program, ...args], { env: { PATH: process.env.PATH, ...settings }, stdio: ["ignore", "pipe", "pipe"] })
+		return spawn(process.execPath, [program, ...args], {
+			env: { PATH: process.env.PATH, ...settings },
+			stdio: ["ignore", "pipe", "pipe"]
+		})
 	}
 
 	async function run(...args: string[]) {

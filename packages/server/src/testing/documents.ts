@@ -1,4 +1,4 @@
-import { createCanvas, GlobalFonts, PDFDocument } from "@napi-rs/canvas"
+import { createCanvas, GlobalFonts, PDFDocument, type SKRSContext2D } from "@napi-rs/canvas"
 import { japaneseFontFile } from "@/platform/decoder/packageFile"
 
 /** A line of print. A tab parts a label at the left from a value at the right, "^" centres it, and "#" makes it large. */
@@ -13,7 +13,7 @@ function heightOf(lines: Lines) {
 	return 2 * MARGIN + lines.reduce((sum, line) => sum + LINE_HEIGHT * (line.includes("#") ? 1.6 : 1), 0)
 }
 
-function print(context, lines: Lines, width: number) {
+function print(context: Pick<SKRSContext2D, "fillStyle" | "font" | "fillText" | "measureText">, lines: Lines, width: number) {
 	let y = MARGIN
 
 	context.fillStyle = "#1c1b22"

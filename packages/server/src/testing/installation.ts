@@ -1,7 +1,7 @@
 import { chmodSync, existsSync, mkdtempSync, readFileSync, rmSync } from "node:fs"
 import { tmpdir } from "node:os"
 import { join } from "node:path"
-import { onTestFinished } from "vitest"
+import { onTestFailed, onTestFinished } from "vitest"
 import { startPrivateCluster } from "@/platform/database/privateCluster"
 import { withSession } from "@/platform/database/sessionLock"
 import { commandWith, type Settings } from "./command"
@@ -52,6 +52,7 @@ export async function newInstallation(settings: Settings = {}, program?: string)
 			const server = await bcs.serve(...args)
 
 			onTestFinished(async () => void (await server.stop()))
+			onTestFailed(() => console.error(server.output().slice(-3000)))
 
 			return server
 		}

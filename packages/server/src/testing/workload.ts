@@ -91,7 +91,10 @@ export function startWorkload(clients: Client[]) {
 		progress(writes: number) {
 			const goal = acknowledged.length + writes
 
-			return vi.waitFor(() => expect(acknowledged.length, failures.at(-1)).toBeGreaterThanOrEqual(goal), { timeout: 90_000, interval: 10 })
+			return vi.waitFor(() => expect(acknowledged.length, failures.at(-1)).toBeGreaterThanOrEqual(goal), {
+				timeout: 90_000,
+				interval: 10
+			})
 		}
 	}
 }

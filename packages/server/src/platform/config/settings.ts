@@ -11,8 +11,8 @@ const PAIRS = [
 	["TLS_KEY", "TLS_CERT"],
 	["S3_ENDPOINT", "S3_BUCKET"],
 	["S3_BUCKET", "S3_ENDPOINT"],
-["S3_ENDPOINT", "AWS_ACCESS_KEY_ID"],
-["S3_ENDPOINT", "AWS_SECRET_ACCESS_KEY"]
+	["S3_ENDPOINT", "AWS_ACCESS_KEY_ID"],
+	["S3_ENDPOINT", "AWS_SECRET_ACCESS_KEY"]
 ] as const
 
 function wholeNumber(least: number, most: number) {
