@@ -163,3 +163,27 @@ test("a stored file is filed as a voucher, and a colleague's save loses nothing 
 	await button(page, "Save").click()
 	await expect.poll(() => admin.get(`/vouchers/${voucher.id}`)).toMatchObject({ counterparty: "Mine", amountYen: 50_000 })
 })
+
+test("two pages are kept as one voucher, which is deleted with a reason and still found by an administrator", async ({ page, admin }) => {
+	await openAs(page, admin, "vouchers")
+	await pick(page, () => button(page, "Scan voucher").first().click(), { "one.jpg": pictureOf(["1"]), "two.jpg": pictureOf(["2"]) })
+	await dialogButton(page, "As one voucher").click()
+	await row(page, "one.pdf").filter({ hasText: "No date" }).click()
+	await expect(text(page, "1 / 2")).toBeVisible()
+
+	await field(page, "Counterparty").fill("Never saved")
+	await fromMenu(page, "Delete")
+	await field(page, "Reason for deleting").fill("Scanned by mistake")
+	await dialogButton(page, "Delete").click()
+	await dialogButton(page, "Discard").click()
+	await expect(text(page, "No vouchers yet")).toBeVisible()
+
+	await button(page, "Search vouchers").click()
+	await button(page, "More conditions").click()
+	await button(page, /^Deleted vouchers/).click()
+	await menuItem(page, "Only deleted").click()
+	await dialogButton(page, "Search").click()
+	await row(page, "one.pdf").click()
+	await tab(page, "Edit history").click()
+	await expect(historyLines(page).filter({ hasText: "Deleted" })).toContainText(/Scanned by mistake.*Taro/)
+})

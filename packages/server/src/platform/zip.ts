@@ -1,8 +1,11 @@
 import { PassThrough, type Readable } from "node:stream"
+import { setImmediate } from "node:timers/promises"
 import { formatInJapan } from "@bcs/shared/rules/japanTime"
 import ZipStream from "zip-stream"
 
 export type ZipEntry = { name: string; savedAt: Date | string; body: Readable }
+
+const PIECES_AT_ONCE = 4096
 
 /** A ZIP that asks for each entry when the reader has taken the one before. A failure destroys it, so a broken archive never looks whole. */
 export function zipStream(entries: AsyncIterable<ZipEntry>): Readable {
@@ -31,12 +34,25 @@ export function zipStream(entries: AsyncIterable<ZipEntry>): Readable {
 		})
 	}
 
+	// The writer puts out the whole directory at once, in 19 pieces an entry. Queued one by one, they would take 7 KB an entry.
+	async function finish(): Promise<void> {
+		const pieces: Buffer[] = []
+
+		zip.unpipe()
+		zip.on("data", (piece: Buffer) => pieces.push(piece) === PIECES_AT_ONCE && output.write(Buffer.concat(pieces.splice(0))))
+		zip.once("end", () => output.end(Buffer.concat(pieces))).resume()
+
+		await setImmediate()
+
+		zip.finalize()
+	}
+
 	async function write(): Promise<void> {
 		for await (const entry of entries) {
 			await append(entry)
 		}
 
-		zip.finalize()
+		await finish()
 	}
 
 	zip.on("error", error => output.destroy(error)).pipe(output)

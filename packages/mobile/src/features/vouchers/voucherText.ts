@@ -1,4 +1,13 @@
-import { docType, type Voucher, type VoucherEdit, type VoucherField, voucherSource, type VoucherTotals } from "@bcs/shared/api/vouchers"
+import {
+	docType,
+	type Duplicate,
+	type Voucher,
+	type VoucherEdit,
+	type VoucherField,
+	voucherSource,
+	type VoucherTotals
+} from "@bcs/shared/api/vouchers"
+import { compact } from "es-toolkit"
 import { formatDate, formatNumber, formatYen, joinFacts } from "@/lib/format"
 import { t } from "@/lib/i18n"
 import type { Tone } from "@/lib/theme"
@@ -52,6 +61,13 @@ export function editText({ field, oldValue, newValue }: VoucherEdit): { title: s
 	})
 
 	return { title: t(`vouchers.fields.${field}`), change: t("vouchers.edits.change", { from, to }) }
+}
+
+export function duplicateText([first, second]: Duplicate[]): string {
+	return compact([
+		first && t(`vouchers.duplicate.${first.same}`, { person: first.submittedBy.displayName, date: formatDate(first.savedAt) }),
+		second && t("vouchers.duplicate.more")
+	]).join("\n")
 }
 
 export function totalsText({ count, totalYen, withoutAmount, complete }: VoucherTotals): { figures: string; caveats: string } {

@@ -103,7 +103,7 @@ export const vouchers = {
 	savedAt: "Saved (Japan time)",
 	confirmedBy: "Confirmed by",
 	fileName: "File name",
-	showFile: "Show in Files",
+	showFile: "Open the file’s details",
 	replace: "Replace the file",
 	deleteTitle: "Delete this voucher?",
 	deleteHint: "It goes to the trash but is never erased. Administrators can still find it.",

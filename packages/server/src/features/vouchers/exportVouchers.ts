@@ -1,4 +1,4 @@
-import { Readable } from "node:stream"
+import { PassThrough, Readable } from "node:stream"
 import type { Voucher, VoucherFilter } from "@bcs/shared/api/vouchers"
 import { splitExtension } from "@bcs/shared/rules/names"
 import { groupBy } from "es-toolkit"
@@ -53,18 +53,35 @@ function readBatch(context: RequestContext, filter: VoucherFilter, cursor: strin
 		})
 }
 
+/** A CSV file that gathers rows now and is read later. It keeps them as bytes, which take a fraction of the rows' memory. */
+function gatheredTable(header: string[]): { add: (row: CsvCell[]) => void; close: () => Promise<Readable> } {
+	const rows = new PassThrough({ objectMode: true })
+	const bytes = csvStream(header, rows).toArray()
+
+	return {
+		add: row => void rows.write(row),
+		async close() {
+			rows.end()
+
+			return Readable.from(await bytes)
+		}
+	}
+}
+
 /** The tables come last, so that they describe exactly the files that went before. */
 async function* entriesOf(context: RequestContext, filter: VoucherFilter): AsyncGenerator<ZipEntry> {
-	const index: CsvCell[][] = []
-	const history: CsvCell[][] = []
+	const index = gatheredTable(INDEX_HEADER)
+	const history = gatheredTable(HISTORY_HEADER)
+	let serial = 0
 	let cursor: string | undefined
 
 	do {
 		const batch = await readBatch(context, filter, cursor)
 
 		for (const voucher of batch.items) {
-			const serial = index.length + 1
 			const files = new Map<string | null, ExportedFile>()
+
+			serial++
 
 			for (const version of batch.versions[voucher.fileId] ?? []) {
 				const file = { path: pathOf(serial, voucher, version), sha256: version.sha256 }
@@ -72,22 +89,22 @@ async function* entriesOf(context: RequestContext, filter: VoucherFilter): Async
 				files.set(String(version.number), file)
 
 				if (version.id === voucher.currentVersionId) {
-					index.push(indexRow(serial, voucher, version.number, file))
+					index.add(indexRow(serial, voucher, version.number, file))
 				}
 
 				yield { name: file.path, savedAt: version.createdAt, body: await context.contents.read(context.caller.orgId, version) }
 			}
 
 			for (const edit of batch.edits[voucher.id] ?? []) {
-				history.push(historyRow(serial, voucher, toEdit(edit), edit.field === "file" ? files.get(edit.oldValue) : undefined))
+				history.add(historyRow(serial, voucher, toEdit(edit), edit.field === "file" ? files.get(edit.oldValue) : undefined))
 			}
 		}
 
 		cursor = batch.nextCursor ?? undefined
 	} while (cursor)
 
-	yield { name: "index.csv", savedAt: context.now(), body: csvStream(INDEX_HEADER, Readable.from(index)) }
-	yield { name: "history.csv", savedAt: context.now(), body: csvStream(HISTORY_HEADER, Readable.from(history)) }
+	yield { name: "index.csv", savedAt: context.now(), body: await index.close() }
+	yield { name: "history.csv", savedAt: context.now(), body: await history.close() }
 
 	if (context.caller.role !== "admin") {
 		yield { name: PARTIAL_NOTICE.name, savedAt: context.now(), body: Readable.from([Buffer.from(PARTIAL_NOTICE.text)]) }

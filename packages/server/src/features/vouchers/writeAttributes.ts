@@ -19,10 +19,8 @@ type Write = {
 /** The one way in which attributes change: with their history and an audit entry. A caller with no member is recognition. */
 export async function writeAttributes(context: Context, { voucher, values, changes, reason, also }: Write): Promise<void> {
 	const { db, caller, now } = context
-	const changed = pick(
-		values,
-		changes.map(change => change.field)
-	)
+	const fields = changes.map(change => change.field)
+	const changed = pick(values, fields)
 	const { counterparty, ledgerRef, memo } = { ...voucher, ...changed }
 
 	await db
@@ -54,18 +52,8 @@ export async function writeAttributes(context: Context, { voucher, values, chang
 			.execute()
 	}
 
-	await recordAudit(
-		context,
-		"voucher_edit",
-		{ type: "voucher", id: voucher.id },
-		{
-			name: voucher.name,
-			before: pick(
-				voucher,
-				changes.map(change => change.field)
-			),
-			after: changed,
-			reason
-		}
-	)
+	const before = { ...pick(voucher, fields), ...(also.confirmedAt && { confirmed: false }) }
+	const after = { ...changed, ...(also.confirmedAt && { confirmed: true }) }
+
+	await recordAudit(context, "voucher_edit", { type: "voucher", id: voucher.id }, { name: voucher.name, before, after, reason })
 }

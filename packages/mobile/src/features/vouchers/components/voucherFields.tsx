@@ -1,23 +1,21 @@
-import { docType, type VoucherDetail, type VoucherField, voucherSource } from "@bcs/shared/api/vouchers"
+import { docType, type VoucherField, voucherSource } from "@bcs/shared/api/vouchers"
 import { hasValidCheckDigit, parseRegistrationNumber } from "@bcs/shared/rules/registrationNumber"
 import type { ReactNode } from "react"
 import { useFormState, useWatch } from "react-hook-form"
-import { type Availability, useWhyUnavailable } from "@/components/actions"
+import { useWhyUnavailable } from "@/components/actions"
 import { FormChoice, FormText } from "@/components/form/fields"
 import { Notice } from "@/components/notice"
 import { Text } from "@/components/text"
 import { Fold } from "@/features/vouchers/components/fold"
 import { Proposal } from "@/features/vouchers/components/proposal"
-import type { VoucherForm } from "@/features/vouchers/hooks/useVoucherForm"
+import type { VoucherEditor } from "@/features/vouchers/hooks/useVoucherEditor"
 import { attributeText, choicesOf } from "@/features/vouchers/voucherText"
 import { joinFacts } from "@/lib/format"
 import { t } from "@/lib/i18n"
 
 const FOLDED = ["source", "receivedDate", "registrationNumber", "ledgerRef", "memo"] as const
 
-type Props = { form: VoucherForm; voucher: VoucherDetail; availability: Availability }
-
-export function VoucherFields({ form, voucher, availability }: Props): ReactNode {
+export function VoucherFields({ form, voucher, availability }: VoucherEditor): ReactNode {
 	const readOnly = useWhyUnavailable(availability) !== null
 	const { errors } = useFormState({ control: form.control })
 	const registration = parseRegistrationNumber(useWatch({ control: form.control, name: "registrationNumber" }))

@@ -1,39 +1,37 @@
-import type { Duplicate, VoucherDetail } from "@bcs/shared/api/vouchers"
+import type { VoucherDetail } from "@bcs/shared/api/vouchers"
 import { compact } from "es-toolkit"
 import type { ReactNode } from "react"
-import { needsEdit } from "@/components/actions"
+import { type Action, needsEdit } from "@/components/actions"
 import { attempt } from "@/components/dialogs"
 import { Notice } from "@/components/notice"
 import { Text } from "@/components/text"
+import { duplicateText } from "@/features/vouchers/voucherText"
 import { api } from "@/lib/api"
-import { formatDate } from "@/lib/format"
 import { t } from "@/lib/i18n"
 import { openScreen } from "@/lib/navigation"
 
-export function duplicateText([first, second]: Duplicate[]): string {
-	return compact([
-		first && t(`vouchers.duplicate.${first.same}`, { person: first.submittedBy.displayName, date: formatDate(first.savedAt) }),
-		second && t("vouchers.duplicate.more")
-	]).join("\n")
+export function readAgain({ id, level }: VoucherDetail): Action {
+	return {
+		label: t("vouchers.readAgain"),
+		icon: "refresh",
+		needs: needsEdit(level),
+		onPress: () => attempt(() => api.post(`/vouchers/${id}/ocr`))
+	}
 }
 
-function Recognition({ voucher: { id, level, ocrStatus, proposed } }: { voucher: VoucherDetail }): ReactNode {
+function Recognition({ voucher }: { voucher: VoucherDetail }): ReactNode {
+	const { ocrStatus, proposed } = voucher
+
 	if (ocrStatus === "queued") {
 		return <Notice message={t("vouchers.reading")} />
 	}
 
 	if (ocrStatus === "failed") {
-		const retry = {
-			label: t("vouchers.readAgain"),
-			needs: needsEdit(level),
-			onPress: () => attempt(() => api.post(`/vouchers/${id}/ocr`))
-		}
-
 		return (
 			<Notice
 				kind="warning"
 				message={t("vouchers.readFailed")}
-				action={retry}
+				action={readAgain(voucher)}
 			/>
 		)
 	}

@@ -16,8 +16,10 @@ import { DownloadControl } from "@/features/transfers/components/downloadControl
 import { queueUploads } from "@/features/transfers/transfers"
 import { offerUndo } from "@/features/trash/offerUndo"
 import { EditHistory } from "@/features/vouchers/components/editHistory"
-import { VoucherEditor } from "@/features/vouchers/components/voucherEditor"
-import { VoucherNotices } from "@/features/vouchers/components/voucherNotices"
+import { SaveBar } from "@/features/vouchers/components/saveBar"
+import { VoucherFields } from "@/features/vouchers/components/voucherFields"
+import { readAgain, VoucherNotices } from "@/features/vouchers/components/voucherNotices"
+import { useVoucherEditor } from "@/features/vouchers/hooks/useVoucherEditor"
 import { printVoucher } from "@/features/vouchers/printVouchers"
 import { useVoucher } from "@/features/vouchers/vouchers.query"
 import { api } from "@/lib/api"
@@ -56,6 +58,7 @@ function menuFor(voucher: VoucherDetail): Entries<MenuEntry> {
 			needs: { online: true },
 			onPress: () => printVoucher(voucher).catch(showError)
 		},
+		!deleted && !voucher.confirmed && readAgain(voucher),
 		!deleted && { label: t("vouchers.showFile"), icon: "document-outline", onPress: () => openScreen("File", { fileId }) },
 		!deleted && {
 			label: t("vouchers.replace"),
@@ -87,41 +90,45 @@ export function VoucherScreen({ route }: ScreenProps<"Voucher">): ReactNode {
 
 function Details({ voucher }: { voucher: VoucherDetail }): ReactNode {
 	const [tab, setTab] = useState<"details" | "history">("details")
+	const editor = useVoucherEditor(voucher)
 	const { currentVersionId: versionId, name, mime, size, sha256, confirmedBy, confirmedAt } = voucher
 
 	return (
-		<PreviewScreen
-			preview={
-				<VersionPreview
-					versionId={versionId}
-					mime={mime}
-					name={name}
+		<>
+			<PreviewScreen
+				preview={
+					<VersionPreview
+						versionId={versionId}
+						mime={mime}
+						name={name}
+					/>
+				}
+			>
+				<Segments
+					options={(["details", "history"] as const).map(value => ({ value, label: t(`vouchers.${value}`) }))}
+					value={tab}
+					onChange={setTab}
 				/>
-			}
-		>
-			<Segments
-				options={(["details", "history"] as const).map(value => ({ value, label: t(`vouchers.${value}`) }))}
-				value={tab}
-				onChange={setTab}
-			/>
-			{/* Hidden and not unmounted, so that a look at the history loses nothing typed. */}
-			<View className={tab === "details" ? "gap-4" : "hidden"}>
-				<VoucherNotices voucher={voucher} />
-				<VoucherEditor voucher={voucher} />
-				<Facts
-					facts={[
-						{ label: t("vouchers.savedAt"), value: formatDateTime(voucher.savedAt) },
-						{ label: t("vouchers.search.submittedBy"), value: voucher.submittedBy.displayName },
-						{
-							label: t("vouchers.confirmedBy"),
-							value: joinFacts(confirmedBy?.displayName, confirmedAt && formatDateTime(confirmedAt))
-						},
-						{ label: t("vouchers.fileName"), value: name }
-					]}
-				/>
-				<DownloadControl file={{ versionId, name, size, sha256, mime }} />
-			</View>
-			{tab === "history" && <EditHistory voucher={voucher} />}
-		</PreviewScreen>
+				{/* Hidden and not unmounted, so that a look at the history loses nothing typed. */}
+				<View className={tab === "details" ? "gap-4" : "hidden"}>
+					<VoucherNotices voucher={voucher} />
+					<VoucherFields {...editor} />
+					<Facts
+						facts={[
+							{ label: t("vouchers.savedAt"), value: formatDateTime(voucher.savedAt) },
+							{ label: t("vouchers.search.submittedBy"), value: voucher.submittedBy.displayName },
+							{
+								label: t("vouchers.confirmedBy"),
+								value: joinFacts(confirmedBy?.displayName, confirmedAt && formatDateTime(confirmedAt))
+							},
+							{ label: t("vouchers.fileName"), value: name }
+						]}
+					/>
+					<DownloadControl file={{ versionId, name, size, sha256, mime }} />
+				</View>
+				{tab === "history" && <EditHistory voucher={voucher} />}
+			</PreviewScreen>
+			{tab === "details" && !voucher.deleted && <SaveBar {...editor} />}
+		</>
 	)
 }

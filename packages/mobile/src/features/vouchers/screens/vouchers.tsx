@@ -26,7 +26,7 @@ export function VouchersScreen(): ReactNode {
 	const search = useVoucherSearch()
 	const vouchers = useVouchers(search.filter)
 	const conditions = conditionsOf(search)
-	const scan: Action = { label: t("vouchers.add.scan"), icon: "scan-outline", onPress: scanVouchers }
+	const scan: Action = { label: t("vouchers.add.scan"), icon: "camera-outline", onPress: scanVouchers }
 
 	function download(): Promise<void> {
 		const name = `vouchers-${formatInJapan(new Date(), "yyyyMMdd-HHmm")}.zip`

@@ -1,17 +1,18 @@
 import type { VoucherDetail } from "@bcs/shared/api/vouchers"
-import { type ReactNode, useRef } from "react"
-import { needsEdit } from "@/components/actions"
-import { Button } from "@/components/button"
+import { useRef } from "react"
+import { useFormState } from "react-hook-form"
+import { type Availability, needsEdit } from "@/components/actions"
 import { inform, showError } from "@/components/dialogs"
-import { FormBody } from "@/components/form/formScreen"
-import { VoucherFields } from "@/features/vouchers/components/voucherFields"
-import { duplicateText } from "@/features/vouchers/components/voucherNotices"
-import { useVoucherForm } from "@/features/vouchers/hooks/useVoucherForm"
+import { useLeaveGuard } from "@/components/form/useLeaveGuard"
+import { useVoucherForm, type VoucherForm } from "@/features/vouchers/hooks/useVoucherForm"
 import { nextToConfirm } from "@/features/vouchers/vouchers.query"
 import { useVoucherSearch } from "@/features/vouchers/voucherSearch.store"
+import { duplicateText } from "@/features/vouchers/voucherText"
 import { t } from "@/lib/i18n"
 import { goBack, replaceScreen } from "@/lib/navigation"
 import { showToast } from "@/lib/toast"
+
+export type VoucherEditor = { form: VoucherForm; voucher: VoucherDetail; availability: Availability; saveAndNext: () => Promise<void> }
 
 async function openNext(): Promise<void> {
 	const next = await nextToConfirm(useVoucherSearch.getState().filter)
@@ -32,7 +33,8 @@ function newWarning(before: VoucherDetail, saved: VoucherDetail): [title: string
 	return reason && before.keepPaper.length === 0 ? [t("vouchers.keepPaper.title"), t(`vouchers.keepPaper.${reason}`)] : undefined
 }
 
-export function VoucherEditor({ voucher }: { voucher: VoucherDetail }): ReactNode {
+/** The form, with what follows a save. */
+export function useVoucherEditor(voucher: VoucherDetail): VoucherEditor {
 	const movingOn = useRef(false)
 	const availability = { needs: needsEdit(voucher.level), blockedBecause: voucher.deleted && t("vouchers.isDeleted") }
 
@@ -50,6 +52,11 @@ export function VoucherEditor({ voucher }: { voucher: VoucherDetail }): ReactNod
 		}
 	})
 
+	const { isDirty, isSubmitting } = useFormState({ control: form.control })
+
+	// A save may itself leave the screen.
+	useLeaveGuard(isDirty && !isSubmitting)
+
 	function saveAndNext(): Promise<void> {
 		movingOn.current = true
 
@@ -58,27 +65,5 @@ export function VoucherEditor({ voucher }: { voucher: VoucherDetail }): ReactNod
 		})
 	}
 
-	return (
-		<>
-			<FormBody
-				form={form}
-				{...availability}
-			>
-				<VoucherFields
-					form={form}
-					voucher={voucher}
-					availability={availability}
-				/>
-			</FormBody>
-			{!voucher.confirmed && (
-				<Button
-					{...availability}
-					variant="secondary"
-					className="-mt-2"
-					label={t("vouchers.saveAndNext")}
-					onPress={saveAndNext}
-				/>
-			)}
-		</>
-	)
+	return { form, voucher, availability, saveAndNext }
 }

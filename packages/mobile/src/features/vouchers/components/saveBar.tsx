@@ -1,0 +1,38 @@
+import type { ReactNode } from "react"
+import { useFormState } from "react-hook-form"
+import { View } from "react-native"
+import { BottomBar } from "@/components/bottomBar"
+import { Button } from "@/components/button"
+import { FormError } from "@/components/form/submit"
+import type { VoucherEditor } from "@/features/vouchers/hooks/useVoucherEditor"
+import { t } from "@/lib/i18n"
+
+/** Always in reach, so that a voucher whose proposals are right takes one tap. */
+export function SaveBar({ form, voucher: { confirmed }, availability, saveAndNext }: VoucherEditor): ReactNode {
+	const { isSubmitting } = useFormState({ control: form.control })
+	const shared = { ...availability, className: "grow" }
+
+	return (
+		<BottomBar>
+			<FormError form={form} />
+			<View className="flex-row flex-wrap gap-2">
+				<Button
+					{...shared}
+					variant={confirmed ? "primary" : "secondary"}
+					label={t("common.save")}
+					busy={isSubmitting && confirmed}
+					disabled={isSubmitting}
+					onPress={form.submit}
+				/>
+				{!confirmed && (
+					<Button
+						{...shared}
+						label={t("vouchers.saveAndNext")}
+						busy={isSubmitting}
+						onPress={saveAndNext}
+					/>
+				)}
+			</View>
+		</BottomBar>
+	)
+}
