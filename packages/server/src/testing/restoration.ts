@@ -93,3 +93,14 @@ export async function treeOf(client: Client, folder: { id: string }, prefix = ""
 
 	return tree
 }
+
+export async function startProject() {
+	const company = await startFrozenCompany()
+
+	return { ...company, project: await company.admin.createFolder("Project", company.admin.shared) }
+}
+
+/** Why each item was left, by its name. */
+export function leftOf(preview: { left: { name: string; reason: string }[] }) {
+	return Object.fromEntries(preview.left.map(item => [item.name, item.reason]))
+}
