@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto"
 import { ApiError } from "@bcs/shared/errors"
 import compress from "@fastify/compress"
-import helmet from "@fastify/helmet"
 import multipart from "@fastify/multipart"
 import swagger from "@fastify/swagger"
 import Fastify, { LogController, type FastifyBaseLogger } from "fastify"
+import helmet from "helmet"
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod"
 import { addressReader } from "@/features/networks/callerAddress"
 import type { Api } from "@/platform/routing"
@@ -66,7 +66,8 @@ export function buildApp(services: Services): Api {
 		body === "" ? done(null, undefined) : parseJson(request, String(body), done)
 	)
 
-	app.register(helmet, {
+	// Fastify's own plugin would build this again for each request.
+	const setSecurityHeaders = helmet({
 		contentSecurityPolicy: {
 			directives: {
 				imgSrc: ["'self'", "data:", "blob:"],
@@ -76,6 +77,8 @@ export function buildApp(services: Services): Api {
 			}
 		}
 	})
+
+	app.addHook("onRequest", (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()))
 	app.register(compress, { globalDecompression: false, encodings: ["gzip"], threshold: 4096, zlibOptions: { level: 3 } })
 	app.register(swagger, {
 		openapi: {

@@ -49,7 +49,11 @@ export const fileRoutes: Routes = {
 
 		app.get(
 			"/folders/:id/children",
-			{ schema: { params: idParams, querystring: childrenQuery, response: { 200: pageOf(entry) } } },
+			{
+				schema: { params: idParams, querystring: childrenQuery, response: { 200: pageOf(entry) } },
+				// `toEntry` names each field, and checking them again was a third of the time for a long list.
+				serializerCompiler: () => page => JSON.stringify(page)
+			},
 			({ context, params, query }) => listChildren(context, params.id, query)
 		)
 
