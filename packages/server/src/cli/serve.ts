@@ -38,6 +38,9 @@ async function announce(services: Services): Promise<void> {
 async function serve(services: Services, { only }: Options, stopping: Promise<unknown>): Promise<void> {
 	const running: Running[] = []
 
+	// The queue drops some promises during a long outage of the database. Its workers start again by themselves.
+	process.on("unhandledRejection", err => services.log.error({ err }, "a background task failed"))
+
 	await checkContents(services)
 
 	if (only !== "workers") {

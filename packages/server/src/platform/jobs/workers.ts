@@ -26,6 +26,8 @@ function runLane(services: Services, lane: string, jobs: Job[], events: WorkerEv
 		logger: queueLogger(services.log),
 		concurrency: CONCURRENCY[lane],
 		noHandleSignals: true,
+		// Unbatched, the queue leaves a failure to record a job's outcome unhandled, which ends the process.
+		preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
 		taskList: Object.fromEntries(jobs.map(job => [job.name, taskOf(job)])),
 		parsedCronItems: parseCronItems(
 			jobs.flatMap(({ name, schedule, maxAttempts }) =>
@@ -45,7 +47,8 @@ async function workShift(services: Services, jobs: Job[], stopping: AbortSignal)
 
 	session.once("end", end)
 	stopping.addEventListener("abort", end, { signal: shift.signal })
-	events.on("worker:fatalError", end).on("pool:create", ({ workerPool }) => markAlive(session, workerPool.id).catch(end))
+	events.on("worker:fatalError", end).on("pool:fatalError", end)
+	events.on("pool:create", ({ workerPool }) => markAlive(session, workerPool.id).catch(end))
 
 	try {
 		for (const [lane, laneJobs] of Object.entries(groupBy(jobs, job => job.lane))) {
