@@ -1,3 +1,4 @@
+import { startBuiltServer } from "../packages/server/src/testing/builtServer"
 import { PASSWORD } from "../packages/server/src/testing/client"
 import { button, dialogButton, expectAccessible, field, openAs, row, signIn, text } from "./support/app"
 import { createOrganisation, newEmail } from "./support/company"
@@ -85,4 +86,23 @@ test("a reset link sets a new password and signs the member in on their approved
 
 	await expect(row(page, "Shared")).toBeVisible()
 	expect(await member.outcome("POST", "/auth/sign-in", member.signInBody())).toBe("401 unauthenticated")
+})
+
+test("the link that a new server prints creates the first company, and opens its files", async ({ page }) => {
+	const server = await startBuiltServer({ PROCESSES: "1" })
+
+	try {
+		await expect.poll(server.output).toContain("#token=")
+		await page.goto(`${server.url}/app/link${/#token=\S+/.exec(server.output())?.[0]}`)
+		await field(page, "Company name").fill("さくら商事株式会社")
+		await field(page, "Your name").fill("Taro")
+		await field(page, "Email address").fill("ｔａｒｏ＠example.co.jp")
+		await field(page, "Password").fill(PASSWORD)
+		await button(page, "Create company").click()
+
+		await expect(row(page, "Shared")).toBeVisible()
+		await expect(text(page, "さくら商事株式会社")).toBeVisible()
+	} finally {
+		await server.stop()
+	}
 })

@@ -4,10 +4,10 @@ import { type Color, useColor } from "@/lib/theme"
 
 export type IconName = keyof typeof Ionicons.glyphMap
 
-type Props = { name: IconName; size?: number; tone?: Color | "white" }
+export type IconProps = { name: IconName; size?: number; tone?: Color | "white" }
 
 /** Always decorative: the control or text beside it carries the meaning. */
-export function Icon({ name, size = 22, tone = "ink" }: Props): ReactNode {
+export function Icon({ name, size = 22, tone = "ink" }: IconProps): ReactNode {
 	const color = useColor(tone === "white" ? "ink" : tone)
 
 	return (

@@ -75,6 +75,7 @@ export function PagedList<Item>({ list, renderItem, keyOf, empty, header, footer
 				ListFooterComponent={hasMore && !error ? <LoadingState /> : footer}
 				onEndReached={loadMore}
 				onEndReachedThreshold={3}
+				drawDistance={250}
 				refreshing={pulled}
 				onRefresh={refetch && refresh}
 				// Left on, a new first row would be inserted above the top of the screen, out of sight.

@@ -3,6 +3,7 @@ import { StatusBar } from "expo-status-bar"
 import { type ReactNode, useEffect } from "react"
 import { View } from "react-native"
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context"
+import { CrashBoundary } from "@/components/crashBoundary"
 import { useOverlays } from "@/components/overlay/overlay.store"
 import { OverlayHost } from "@/components/overlay/overlayHost"
 import { PlatformRoot } from "@/components/platformRoot"
@@ -66,7 +67,9 @@ export function App(): ReactNode {
 						collapsable={false}
 						className="flex-1 bg-page"
 					>
-						<Gate />
+						<CrashBoundary>
+							<Gate />
+						</CrashBoundary>
 					</View>
 					{/* Mounted anew with each session, as wiping the cache leaves its observers on the old entries. */}
 					<Overlays key={`${token}-${held}`} />

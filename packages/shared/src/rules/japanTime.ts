@@ -1,5 +1,5 @@
 import { UTCDateMini } from "@date-fns/utc"
-import { format } from "date-fns"
+import { format } from "date-fns/format"
 
 // Japan keeps no summer time, and a plain offset needs no time zone data on the phone.
 const HOUR_MS = 3_600_000

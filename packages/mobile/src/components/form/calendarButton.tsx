@@ -1,6 +1,7 @@
 import { formatInJapan } from "@bcs/shared/rules/japanTime"
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker"
-import { format, parse } from "date-fns"
+import { format } from "date-fns/format"
+import { parse } from "date-fns/parse"
 import { type ReactNode, useState } from "react"
 import { Platform, View } from "react-native"
 import { Button, IconButton } from "@/components/button"

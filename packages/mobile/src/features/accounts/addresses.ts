@@ -18,8 +18,9 @@ export function readServerAddress(typed: string): string | null {
 
 /** Reads `https://server/app/link#token=…` or `bcs://link?server=…#token=…`, also from the middle of a pasted message. */
 export function readOneTimeLink(text: string): OneTimeLink | null {
-	const [, address, token] =
-		/([a-z]+:\/\/[^\s#]*\blink\b[^\s#]*?)[#?&]token=([\w-]+)/i.exec(text.normalize("NFKC").slice(0, 10_000)) ?? []
+	const words = text.normalize("NFKC").split(/[^\w:/?#&=%.~[\]-]+/)
+	const [address, rest = ""] = words.find(word => word.includes("/link") && word.includes("token="))?.split(/[#?&]token=/) ?? []
+	const token = /^[\w-]+/.exec(rest)?.[0]
 
 	if (!address || !token) {
 		return null

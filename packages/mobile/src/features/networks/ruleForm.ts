@@ -3,7 +3,7 @@ import { type CreateIpRuleBody, type IpRule, typedCidr } from "@bcs/shared/api/n
 import { parseDate } from "@bcs/shared/rules/dates"
 import { endOfJapanDay } from "@bcs/shared/rules/japanTime"
 import { ANY_NETWORK, ruleLabel } from "@bcs/shared/rules/networks"
-import { addHours } from "date-fns"
+import { addHours } from "date-fns/addHours"
 import { z } from "zod"
 
 const HOURS = { day: 24, week: 7 * 24 }

@@ -1,5 +1,5 @@
 import type { Enforcement } from "@bcs/shared/api/networks"
-import { differenceInDays } from "date-fns"
+import { differenceInDays } from "date-fns/differenceInDays"
 import type { ReactNode } from "react"
 import { Notice } from "@/components/notice"
 import { formatDateTime } from "@/lib/format"

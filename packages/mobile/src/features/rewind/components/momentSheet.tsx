@@ -1,7 +1,7 @@
 import { type Person, plainDate } from "@bcs/shared/api/common"
 import { dateInJapan, startOfJapanDay } from "@bcs/shared/rules/japanTime"
 import { minutesIntoDay } from "@bcs/shared/rules/restoration"
-import { addMinutes } from "date-fns"
+import { addMinutes } from "date-fns/addMinutes"
 import type { ReactNode } from "react"
 import { z } from "zod"
 import { FormChoice, FormText } from "@/components/form/fields"

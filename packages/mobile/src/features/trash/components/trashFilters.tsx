@@ -1,7 +1,7 @@
 import type { Person } from "@bcs/shared/api/common"
 import type { TrashFilter } from "@bcs/shared/api/trash"
 import { dateInJapan } from "@bcs/shared/rules/japanTime"
-import { subDays } from "date-fns"
+import { subDays } from "date-fns/subDays"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { Icon } from "@/components/icon"
