@@ -19,6 +19,8 @@ export function PlatformRoot({ children }: { children: ReactNode }): ReactNode {
 				offset={64}
 				mobileOffset={{ top: 64 }}
 				visibleToasts={1}
+				// A toast must not swallow the next tap on what lies under it.
+				style={{ pointerEvents: "none" }}
 			/>
 		</>
 	)

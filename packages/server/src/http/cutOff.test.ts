@@ -1,10 +1,10 @@
 import { randomBytes } from "node:crypto"
 import { once } from "node:events"
-import { request } from "node:http"
 import { json } from "node:stream/consumers"
 import { setTimeout } from "node:timers/promises"
 import { beforeAll, test } from "vitest"
 import { ELSEWHERE, only, startGuardedCompany } from "@/testing/networks"
+import { startDownload, startUpload } from "@/testing/runningTransfers"
 
 // More than the kernel's buffers hold, so that the server is still sending while the reader dawdles.
 const SIZE = 32 * 2 ** 20
@@ -26,17 +26,12 @@ const LOSSES = {
 async function startTransfers() {
 	const member = (await admin.addMember()).from(ELSEWHERE)
 	const rule = await admin.post("/ip-rules", { cidr: ELSEWHERE, ...only(member) })
-	const [download] = await once(request(`${member.url}/versions/${versionId}/content`, { headers: member.headers() }).end(), "response")
+	const download = await startDownload(member, versionId)
+	const upload = startUpload(member, member.id)
 
-	const upload = request(`${member.url}/folders/${member.shared}/files`, {
-		method: "POST",
-		headers: { ...member.headers(), "content-type": "multipart/form-data; boundary=edge" }
-	}).on("error", () => undefined)
-
-	upload.write(`--edge\r\nContent-Disposition: form-data; name="file"; filename="${member.id}"\r\n\r\n${"x".repeat(100_000)}`)
 	await member.get("/me")
 
-	return { member, rule, download: download.on("error", () => undefined), upload }
+	return { member, rule, download, upload }
 }
 
 async function readAll(download) {

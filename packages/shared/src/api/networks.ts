@@ -76,9 +76,9 @@ export const enforcement = z.object({
 	covered: z.boolean(),
 	/** Set when only rules that expire do. */
 	coveredUntil: instant.nullish(),
-	/** The /64s that members arrive from while no IPv6 rule exists. */
+	/** The /64s that members arrive from while no IPv6 rule for everyone exists. */
 	missingIpv6: z.array(z.string()),
-	/** How many pairs of member and address were refused lately and still would be. */
+	/** How many pairs of member and address had the right password in the last day, and would still be refused. */
 	openRefusals: z.number(),
 	recoveryCodesLeft: z.number(),
 	recoveries: z.array(z.object({ user: person, ip: z.string(), at: instant }))

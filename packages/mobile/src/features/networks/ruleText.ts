@@ -12,12 +12,12 @@ export function ruleName({ label, cidr }: IpRule): string {
 	return label || rangeText(cidr)
 }
 
-/** What the name leaves unsaid: the range, the people and the end. */
+/** What the name leaves unsaid: the range, the end and the people. The people come last, as a long name is cut short. */
 export function ruleFacts({ label, cidr, principalName, expiresAt }: IpRule): string {
 	return joinFacts(
 		label && rangeText(cidr),
-		principalName ?? t("networks.everyone"),
-		expiresAt && t("networks.until", { time: formatDateTime(expiresAt) })
+		expiresAt && t("networks.until", { time: formatDateTime(expiresAt) }),
+		principalName ?? t("networks.everyone")
 	)
 }
 

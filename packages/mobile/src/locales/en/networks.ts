@@ -69,7 +69,7 @@ export const networks = {
 		cidr: "Address or range",
 		cidrHint: "Your provider's contract gives your fixed IP address.",
 		useMine: "Use the network I am on",
-		savedAs: "Saved as %{cidr}",
+		savedAs: "Will be saved as %{cidr}",
 		single: "Only %{ip}",
 		span: "%{first} to %{last}",
 		size: "%{size} addresses",

@@ -5,8 +5,9 @@ import { queryBuilderOn } from "@/platform/database/connect"
 import type { AuditTarget } from "./recordAudit"
 import { writeRefusals, type Refusal } from "./writeRefusals"
 
-// Past the budget an answer is held back, which slows a flood to about 250 requests a second.
-const PAUSE_PER_REFUSAL_MS = 4
+// Past the budget an answer is held back, which slows a flood to about 100 requests a second.
+// The longest pause also delays the cut-off of that member's transfers, so it must stay short.
+const PAUSE_PER_REFUSAL_MS = 10
 const MAX_PAUSE_MS = 1000
 
 type Batch = { refusals: Refusal[]; written: Promise<void>; hasStarted: boolean }

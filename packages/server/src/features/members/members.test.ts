@@ -1,36 +1,12 @@
-import { text } from "node:stream/consumers"
 import { addDays } from "date-fns"
-import { SMTPServer } from "smtp-server"
-import { expect, onTestFinished, test, vi } from "vitest"
+import { expect, test, vi } from "vitest"
 import { listSupportRequests } from "@/features/support/supportRequests"
 import { Client, PASSWORD } from "@/testing/client"
+import { startMailbox } from "@/testing/mailbox"
 import { startCompany, startServer } from "@/testing/server"
 
 const accept = (client, { invitationToken }) =>
 	client.outcome("POST", "/auth/invitations/accept", { token: invitationToken, displayName: "Ken", password: PASSWORD })
-
-async function startMailbox() {
-	const mails = []
-
-	const smtp = new SMTPServer({
-		authOptional: true,
-		disabledCommands: ["STARTTLS"],
-		disableReverseLookup: true,
-		onData: (stream, { envelope }, done) =>
-			text(stream).then(source => {
-				mails.push({
-					to: envelope.rcptTo.map(each => each.address).join(),
-					source: source.replaceAll("=\r\n", "").replaceAll("=3D", "=")
-				})
-				done()
-			})
-	})
-
-	await new Promise(resolve => smtp.listen(0, "127.0.0.1", resolve))
-	onTestFinished(() => new Promise(resolve => smtp.close(resolve)))
-
-	return { url: `smtp://127.0.0.1:${smtp.server.address().port}`, mailsTo: address => mails.filter(mail => mail.to === address) }
-}
 
 test("invitations, resets and support requests arrive by SMTP, and no link waits in the queue as text", async () => {
 	const mailbox = await startMailbox()

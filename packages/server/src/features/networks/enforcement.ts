@@ -3,6 +3,7 @@ import { ApiError } from "@bcs/shared/errors"
 import { networkAround } from "@bcs/shared/rules/addresses"
 import { MAX_PAGE_SIZE } from "@bcs/shared/rules/limits"
 import { indexRules, rulesAdmitting, ruleState } from "@bcs/shared/rules/networks"
+import { differenceInHours } from "date-fns"
 import { uniq } from "es-toolkit"
 import { organisationOf } from "@/features/accounts/organisation"
 import { requireAdministrator } from "@/features/accounts/recover"
@@ -33,7 +34,7 @@ export async function describeEnforcement(context: RequestContext, proxyTrouble:
 	]
 
 	const ends = rulesAdmitting(index, caller.principalIds, caller.ip, now).map(rule => rule.expiresAt)
-	const hasIpv6 = rules.some(rule => rule.cidr.includes(":"))
+	const hasIpv6 = rules.some(rule => rule.principalId === null && rule.cidr.includes(":"))
 
 	return {
 		enforced: (await organisationOf(context)).ipEnforced,
@@ -42,7 +43,7 @@ export async function describeEnforcement(context: RequestContext, proxyTrouble:
 		covered: ends.length > 0,
 		coveredUntil: ends.includes(null) ? null : (ends.sort().at(-1) ?? null),
 		missingIpv6: hasIpv6 ? [] : uniq(uncovered.filter(ip => ip.includes(":")).map(networkAround)).slice(0, MAX_SUGGESTIONS),
-		openRefusals: refusals.length,
+		openRefusals: refusals.filter(({ proof, lastAt }) => proof !== "none" && differenceInHours(now, lastAt) < 24).length,
 		recoveryCodesLeft: await countRecoveryCodes(context),
 		recoveries: await recentRecoveries(context)
 	}

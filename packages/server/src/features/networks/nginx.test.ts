@@ -1,13 +1,12 @@
 import { spawn } from "node:child_process"
 import { randomBytes } from "node:crypto"
-import { once } from "node:events"
 import { mkdtemp, readFile, writeFile } from "node:fs/promises"
-import { request } from "node:http"
 import { join } from "node:path"
 import { buffer } from "node:stream/consumers"
 import { retry } from "es-toolkit"
 import { expect, inject, onTestFinished, test } from "vitest"
 import { meFromSocket, startGuardedCompany } from "@/testing/networks"
+import { startDownload } from "@/testing/runningTransfers"
 import { freePorts } from "@/testing/seaweed"
 import { ensureProgram } from "../../../../../scripts/programs"
 
@@ -49,8 +48,7 @@ test("behind the documented nginx, callers have their own addresses, cannot clai
 	expect(await meFromSocket(member, "::1", port)).toBe("403 ::1")
 
 	const file = await admin.from(admin.ip, `http://127.0.0.1:${port}`).upload(admin.shared, "big.bin", randomBytes(48 * 2 ** 20))
-	const options = { localAddress: "127.0.0.2", headers: member.from(null).headers() }
-	const [download] = await once(request(`http://127.0.0.1:${port}/versions/${file.currentVersion.id}/content`, options).end(), "response")
+	const download = await startDownload(member.from(null, `http://127.0.0.1:${port}`), file.currentVersion.id, "127.0.0.2")
 
 	await admin.send("DELETE", `/ip-rules/${rule.id}`)
 	await expect.poll(async () => (await admin.list("/ip-refusals"))[0].ip, { timeout: 30_000, interval: 250 }).toBe("127.0.0.2")

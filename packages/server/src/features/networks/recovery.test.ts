@@ -1,5 +1,7 @@
 import { expect, test } from "vitest"
+import { startMailbox } from "@/testing/mailbox"
 import { ELSEWHERE, inHours, standing, startGuardedCompany } from "@/testing/networks"
+import { startServer } from "@/testing/server"
 import { recoverNetwork } from "./enforcement"
 
 function recover(person, code, changed = {}) {
@@ -64,6 +66,26 @@ test("codes die on renewal and on demotion, and are no use on a revoked device",
 	await admin.post(`/devices/${second.deviceId}/approve`)
 
 	expect(await recover(second, latest)).toBe("ok")
+})
+
+test("the other administrators are mailed when a code is used", async () => {
+	const mailbox = await startMailbox()
+	const { admin, server } = await startGuardedCompany(await startServer({ smtpUrl: mailbox.url }))
+	const second = await admin.addMember("Second", { role: "admin" })
+
+	await recover(admin, (await admin.post("/recovery-codes")).codes[0])
+	await server.startWorkers()
+
+	await expect
+		.poll(
+			() =>
+				mailbox
+					.mailsTo(second.email)
+					.map(mail => mail.source)
+					.join(),
+			{ timeout: 30_000 }
+		)
+		.toContain(`Taro used a recovery code, and may get in from ${ELSEWHERE}`)
 })
 
 test("guessing codes is throttled", async () => {

@@ -19,7 +19,7 @@ test("refused attempts are grouped by member and address, with how far each had 
 		{ ip: "192.0.2.2", count: 1, proof: "password", allowedNow: false },
 		{ ip: "192.0.2.1", count: 1, proof: "none", allowedNow: false }
 	])
-	expect((await admin.get("/ip-enforcement")).openRefusals).toBe(2)
+	expect((await admin.get("/ip-enforcement")).openRefusals).toBe(1)
 })
 
 test("a flood through two servers leaves a bounded log that still counts every refusal", async () => {

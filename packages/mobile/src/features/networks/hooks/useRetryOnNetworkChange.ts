@@ -3,6 +3,7 @@ import { useEffect } from "react"
 import { AppState } from "react-native"
 import { retryAccess } from "@/features/accounts/signIn"
 import { onNetworkChange } from "@/lib/networkChanges"
+import { useSession } from "@/lib/session.store"
 
 // A change of network is reported several times, and before the new one carries traffic.
 const SETTLE_MS = 1000
@@ -13,6 +14,11 @@ export function useRetryOnNetworkChange(): void {
 		const retry = debounce(() => void retryAccess().catch(noop), SETTLE_MS)
 		const stopListening = onNetworkChange(connected => connected && retry())
 		const foreground = AppState.addEventListener("change", state => state === "active" && retry())
+
+		// The refusal may be one kept from an earlier start, on another network.
+		if (useSession.getState().session) {
+			retry()
+		}
 
 		return () => {
 			retry.cancel()

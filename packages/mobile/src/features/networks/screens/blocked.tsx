@@ -3,11 +3,12 @@ import type { ErrorDetails } from "@bcs/shared/errors"
 import { openURL } from "expo-linking"
 import type { ReactNode } from "react"
 import { View } from "react-native"
-import { Button } from "@/components/button"
+import { Button, IconButton } from "@/components/button"
 import { showError } from "@/components/dialogs"
 import { GateScreen } from "@/components/gateScreen"
 import { openOverlay } from "@/components/overlay/overlay.store"
 import { type GroupRow, RowGroup } from "@/components/rowGroup"
+import { Text } from "@/components/text"
 import { CheckAgain } from "@/features/accounts/components/checkAgain"
 import { RecoverySheet } from "@/features/networks/components/recoverySheet"
 import { useRetryOnNetworkChange } from "@/features/networks/hooks/useRetryOnNetworkChange"
@@ -35,6 +36,35 @@ function contactRow(label: string, email: string, ip: string | null): GroupRow {
 	return { label, hint: email, icon: "mail-outline", onPress: () => openURL(url).catch(() => copyText(email)) }
 }
 
+function SeenAddress({ ip }: { ip: string | null }): ReactNode {
+	return (
+		<View className="min-h-15 flex-row items-center rounded-3xl bg-card py-2 pr-1 pl-4">
+			<View className="flex-1">
+				<Text
+					variant="caption"
+					tone="muted"
+				>
+					{t("networks.yourAddress")}
+				</Text>
+				<Text
+					selectable
+					variant={ip && ip.length < 30 ? "strong" : "small"}
+				>
+					{ip ?? t("networks.blocked.unreadableHint")}
+				</Text>
+			</View>
+			{ip !== null && (
+				<IconButton
+					icon="copy-outline"
+					tone="muted"
+					label={t("common.copy")}
+					onPress={() => copyText(ip)}
+				/>
+			)}
+		</View>
+	)
+}
+
 export function BlockedScreen({ refusal }: { refusal: ErrorDetails }): ReactNode {
 	const { ip, administrators, supportEmail, canRecover } = blockedDetails.parse(refusal)
 	const signedIn = useSession(state => state.session !== null)
@@ -47,16 +77,9 @@ export function BlockedScreen({ refusal }: { refusal: ErrorDetails }): ReactNode
 			title={t("errors.ip_blocked")}
 			message={t(canRecover ? "networks.blocked.adviceToAdmin" : "networks.blocked.advice")}
 		>
+			<SeenAddress ip={ip} />
 			<RowGroup
 				rows={[
-					{
-						label: ip ?? t("networks.unreadable"),
-						hint: t("networks.yourAddress"),
-						icon: "copy-outline",
-						checked: false,
-						blockedBecause: ip === null && t("networks.blocked.unreadableHint"),
-						onPress: () => copyText(ip ?? "")
-					},
 					canRecover && {
 						label: t("networks.recovery.use"),
 						icon: "key-outline",
