@@ -1,0 +1,31 @@
+
+function project(platform) {
+	const { transform, transformIgnorePatterns, setupFiles, moduleNameMapper } = require(`jest-expo/${platform}/jest-preset`)
+
+	return {
+		preset: `jest-expo/${platform}`,
+		displayName: platform,
+		roots: ["<rootDir>/src"],
+		// The fake has no native side, so one platform is enough for it.
+		testPathIgnorePatterns: platform === "ios" ? [] : ["/src/fake/"],
+		testEnvironment: "<rootDir>/src/testing/environment.ts",
+		resolver: "react-native-worklets/jest/resolver",
+		transform,
+		transformIgnorePatterns: transformIgnorePatterns.map(pattern => pattern.replace("(?!(", "(?!(@shopify|@noble|")),
+		setupFiles: [...setupFiles, "@shopify/flash-list/jestSetup", "react-native-gesture-handler/jestSetup"],
+		setupFilesAfterEnv: ["<rootDir>/src/testing/nativeModules.ts"],
+		moduleNameMapper: {
+			"\\.css$": "<rootDir>/src/testing/stylesheet.ts",
+			...moduleNameMapper,
+			// React Native's XMLHttpRequest has no native side here, and would answer every request with nothing.
+			"^axios$": require.resolve("axios/dist/node/axios.cjs")
+		}
+	}
+}
+
+module.exports = {
+	projects: [project("ios"), project("android")],
+	globalSetup: "<rootDir>/src/testing/startServer.ts",
+	globalTeardown: "<rootDir>/src/testing/stopServer.ts",
+	testTimeout: 90_000
+}

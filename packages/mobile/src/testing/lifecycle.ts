@@ -1,0 +1,113 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- each start of the app loads its modules anew */
+import type { Client } from "../../../server/src/testing/client"
+import type { Line } from "../../../server/src/testing/line"
+import { newPhone } from "./phone"
+
+const { setTimeout: realTimeout, setInterval: realInterval } = globalThis
+const secondHands = new Set<() => void>()
+
+/** The phone's connection to the server, new for each test. */
+export let line: Line
+
+function trackTimers() {
+	const { process } = phone
+
+	function tracked(start: typeof realTimeout | typeof realInterval) {
+		return (callback: () => void, ms?: number, ...rest: []) => {
+			const timer = start(callback, ms, ...rest)
+
+			process.onKill.push(() => clearTimeout(timer))
+
+			if (start === realInterval && ms === 1000) {
+				secondHands.add(() => (timer as unknown as { _destroyed: boolean })._destroyed || callback())
+			}
+
+			return timer
+		}
+	}
+
+	Object.assign(globalThis, { setTimeout: tracked(realTimeout), setInterval: tracked(realInterval) })
+}
+
+/** Runs the app's once-a-second timers as if this much time had passed. */
+export function letSecondsPass(seconds: number) {
+	for (let second = 0; second < seconds; second++) {
+		secondHands.forEach(tick => tick())
+	}
+}
+
+export function killApp() {
+	phone.process.alive = false
+	phone.process.onKill.splice(0).reverse().forEach(stop => stop())
+	Object.assign(globalThis, { setTimeout: realTimeout, setInterval: realInterval })
+}
+
+export function startProcess() {
+	killApp()
+	phone.process = { alive: true, onKill: [], onNetwork: [] }
+	jest.resetModules()
+	trackTimers()
+}
+
+export function setConnected(isConnected: boolean) {
+	line[isConnected ? "up" : "down"]()
+	phone.process.onNetwork.forEach(listener => listener({ isConnected }))
+}
+
+export async function until(check: () => unknown) {
+	for (let tries = 600; ; tries--) {
+		try {
+			return await check()
+		} catch (error) {
+			if (tries === 0) {
+				throw error
+			}
+
+			await new Promise(resolve => realTimeout(resolve, 50))
+		}
+	}
+}
+
+/** Starts everything but the screens, as after a kill if it was running. */
+export function launchWithoutScreens() {
+	startProcess()
+
+	const app = {
+		...(require("@/lib/session.store") as typeof import("@/lib/session.store")),
+		...(require("@/lib/connection.store") as typeof import("@/lib/connection.store")),
+		...(require("@/lib/queryClient") as typeof import("@/lib/queryClient")),
+		...(require("@/lib/api") as typeof import("@/lib/api")),
+		...(require("@/lib/camera") as typeof import("@/lib/camera")),
+		...(require("@/features/transfers/transfers") as typeof import("@/features/transfers/transfers")),
+		...(require("@/features/transfers/saveExport") as typeof import("@/features/transfers/saveExport")),
+		...(require("@/features/transfers/queue/queue") as typeof import("@/features/transfers/queue/queue")),
+		...(require("@/features/transfers/queue/transfers.store") as typeof import("@/features/transfers/queue/transfers.store")),
+		...(require("@/features/transfers/outbox/outbox") as typeof import("@/features/transfers/outbox/outbox")),
+		...(require("@/features/transfers/outbox/outbox.store") as typeof import("@/features/transfers/outbox/outbox.store"))
+	}
+
+	require("@/lib/serverAddress").setServerAddress(line.url)
+	require("@/lib/offlineCache").startOfflineCache()
+	require("@/lib/watchConnection").watchConnection()
+	require("@/features/transfers/startTransfers").startTransfers()
+
+	return app
+}
+
+export function launchAs({ token, id }: Client) {
+	const app = launchWithoutScreens()
+
+	app.startSession({ token, userId: id })
+
+	return app
+}
+
+beforeEach(async () => {
+	globalThis.phone = newPhone()
+	line = await outside.startLine()
+})
+
+afterEach(() => {
+	killApp()
+	line.close()
+})

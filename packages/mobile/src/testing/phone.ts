@@ -1,0 +1,53 @@
+import { randomUUID } from "node:crypto"
+import { mkdirSync, readdirSync, writeFileSync } from "node:fs"
+import { join } from "node:path"
+import { pathToFileURL } from "node:url"
+
+/** What a phone keeps while the app is killed and started again, and what its camera and pickers will answer. */
+export function newPhone() {
+	const root = join(outside.scratch, randomUUID())
+
+	for (const folder of ["documents", "cache", "system"]) {
+		mkdirSync(join(root, folder), { recursive: true })
+	}
+
+	return {
+		root,
+		stores: new Map<string, { encryptionKey?: string; values: Map<string, unknown> }>(),
+		keychain: new Map<string, string>(),
+		freeBytes: 2 ** 36,
+		largestRead: 0,
+		cameraAllowed: true,
+		/** Null where the phone has no scanner. */
+		scannerPages: [] as string[] | null,
+		photo: null as string | null,
+		picked: [] as { uri: string; name: string; mimeType: string }[],
+		handedOver: [] as string[],
+		settingsOpened: 0,
+		/** The app's present process. The native side ignores one that was killed. */
+		process: { alive: true, onKill: [] as (() => void)[], onNetwork: [] as ((state: { isConnected: boolean }) => void)[] },
+
+		/** A file as a picker or the camera leaves it. */
+		leaveFile(content: Uint8Array | string) {
+			const path = join(root, "system", randomUUID())
+
+			writeFileSync(path, content)
+
+			return pathToFileURL(path).href
+		},
+
+		documents() {
+			return readdirSync(join(root, "documents"), { recursive: true, withFileTypes: true })
+				.filter(entry => entry.isFile())
+				.map(entry => join(entry.parentPath, entry.name))
+		},
+
+		storedText() {
+			return JSON.stringify([...this.stores.values()].map(({ values }) => [...values]))
+		}
+	}
+}
+
+declare global {
+	var phone: ReturnType<typeof newPhone>
+}

@@ -1,0 +1,2 @@
+// Only Metro compiles the stylesheet.
+export {}

@@ -1,0 +1,98 @@
+import { once } from "node:events"
+import { createServer, type IncomingMessage, request, type ServerResponse } from "node:http"
+import type { AddressInfo } from "node:net"
+import { OFFICE } from "./client"
+
+type Fault = {
+	/** Applies once, to the next request whose "METHOD /path" matches. */
+	on: RegExp
+	/** The reply stops after so many bytes, and the connection stays open. */
+	stallAfter?: number
+	cutAfter?: number
+	/** The server does the work, and its answer never arrives. */
+	holdReply?: boolean
+	flipByte?: boolean
+	ignoreRange?: boolean
+}
+
+export type Line = Awaited<ReturnType<typeof startLine>>
+
+async function passOn(reply: IncomingMessage, outgoing: ServerResponse, { stallAfter, cutAfter, flipByte }: Partial<Fault>) {
+	let left = stallAfter ?? cutAfter ?? Infinity
+
+	outgoing.writeHead(reply.statusCode ?? 502, reply.headers)
+
+	for await (const chunk of reply) {
+		if (flipByte) {
+			chunk[0] ^= 1
+			flipByte = false
+		}
+
+		await new Promise(resolve => outgoing.write(chunk.subarray(0, left), resolve))
+
+		left -= chunk.length
+
+		if (left <= 0) {
+			return cutAfter === undefined ? undefined : outgoing.socket?.end()
+		}
+	}
+
+	outgoing.end()
+}
+
+/** A weak mobile connection in front of a server. To the server it is a trusted proxy, with the caller at `ip`. */
+export async function startLine(serverUrl: string) {
+	const faults: Fault[] = []
+	const seen: { call: string; range?: string; status?: number }[] = []
+	let isUp = true
+
+	const relay = createServer((incoming, outgoing) => {
+		if (!isUp) {
+			return incoming.socket.destroy()
+		}
+
+		const entry: (typeof seen)[number] = { call: `${incoming.method} ${incoming.url}`, range: incoming.headers.range }
+		const place = faults.findIndex(({ on }) => on.test(entry.call))
+		const [fault] = place < 0 ? [] : faults.splice(place, 1)
+		const { range, ...headers } = incoming.headers
+
+		const onward = request(serverUrl + incoming.url, {
+			method: incoming.method,
+			headers: { ...headers, ...(range && !fault?.ignoreRange && { range }), "x-forwarded-for": line.ip }
+		})
+
+		seen.push(entry)
+		outgoing.on("close", () => onward.destroy())
+		onward.on("error", () => outgoing.destroy())
+		onward.on("response", reply => {
+			entry.status = reply.statusCode
+
+			if (!fault?.holdReply) {
+				passOn(reply, outgoing, fault ?? {}).catch(() => outgoing.destroy())
+			}
+		})
+		incoming.pipe(onward)
+	})
+
+	await once(relay.listen(0, "127.0.0.1"), "listening")
+
+	const line = {
+		url: `http://127.0.0.1:${(relay.address() as AddressInfo).port}`,
+		ip: OFFICE,
+		fail: (fault: Fault) => void faults.push(fault),
+		calls: (pattern: RegExp) => seen.filter(({ call }) => pattern.test(call)),
+		up() {
+			isUp = true
+		},
+		down() {
+			isUp = false
+			relay.closeAllConnections()
+		},
+		close() {
+			line.down()
+			relay.close()
+		}
+	}
+
+	return line
+}
