@@ -1,4 +1,3 @@
-
 function project(platform) {
 	const { transform, transformIgnorePatterns, setupFiles, moduleNameMapper } = require(`jest-expo/${platform}/jest-preset`)
 
@@ -6,9 +5,7 @@ function project(platform) {
 		preset: `jest-expo/${platform}`,
 		displayName: platform,
 		roots: ["<rootDir>/src"],
-		// The fake has no native side, so one platform is enough for it.
-		testPathIgnorePatterns: platform === "ios" ? [] : ["/src/fake/"],
-		testEnvironment: "<rootDir>/src/testing/environment.ts",
+		testEnvironment: "<rootDir>/src/testing/environment.mjs",
 		resolver: "react-native-worklets/jest/resolver",
 		transform,
 		transformIgnorePatterns: transformIgnorePatterns.map(pattern => pattern.replace("(?!(", "(?!(@shopify|@noble|")),
@@ -25,7 +22,7 @@ function project(platform) {
 
 module.exports = {
 	projects: [project("ios"), project("android")],
-	globalSetup: "<rootDir>/src/testing/startServer.ts",
-	globalTeardown: "<rootDir>/src/testing/stopServer.ts",
+	globalSetup: "<rootDir>/src/testing/startServer.mjs",
+	globalTeardown: "<rootDir>/src/testing/stopServer.mjs",
 	testTimeout: 90_000
 }

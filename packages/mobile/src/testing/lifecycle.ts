@@ -38,7 +38,10 @@ export function letSecondsPass(seconds: number) {
 
 export function killApp() {
 	phone.process.alive = false
-	phone.process.onKill.splice(0).reverse().forEach(stop => stop())
+	phone.process.onKill
+		.splice(0)
+		.reverse()
+		.forEach(stop => stop())
 	Object.assign(globalThis, { setTimeout: realTimeout, setInterval: realInterval })
 }
 

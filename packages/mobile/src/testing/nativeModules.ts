@@ -60,11 +60,14 @@ jest.doMock("react-native-document-scanner-plugin", () => ({
 	}
 }))
 
-jest.doMock("expo-sharing", () => ({ shareAsync: async (uri: string) => void phone.handedOver.push(require("node:url").fileURLToPath(uri)) }))
+jest.doMock("expo-sharing", () => ({
+	shareAsync: async (uri: string) => void phone.handedOver.push(require("node:url").fileURLToPath(uri))
+}))
 jest.doMock("expo-linking", () => ({ openSettings: async () => void phone.settingsOpened++ }))
 jest.doMock("expo-device", () => ({ deviceName: "Hanako's phone", modelName: "Test phone", osName: "Test OS", osVersion: "1" }))
 jest.doMock("expo-localization", () => ({ getLocales: () => [{ languageCode: "en" }] }))
 jest.doMock("burnt", () => ({ toast: () => {} }))
+jest.doMock("@react-native-community/datetimepicker", () => ({ __esModule: true, default: () => null }))
 jest.doMock("uniwind", () => ({ useCSSVariable: () => "#000000" }))
 
 jest.doMock("@react-native-community/netinfo", () => ({

@@ -76,7 +76,9 @@ export class FileSystemDownloadTask extends Task {
 			let bytesWritten = reply.statusCode === 206 ? offset : 0
 
 			if (Number(reply.statusCode) >= 300) {
-				throw new Error(`Unable to download a file: ${Platform.OS === "ios" ? "server returned " : ""}HTTP ${reply.resume().statusCode}`)
+				throw new Error(
+					`Unable to download a file: ${Platform.OS === "ios" ? "server returned " : ""}HTTP ${reply.resume().statusCode}`
+				)
 			}
 
 			fs.appendFileSync(partial, "")
@@ -109,7 +111,12 @@ export class FileSystemUploadTask extends Task {
 		const body = uploadType ? Buffer.concat([Buffer.from(opening), content, Buffer.from("\r\n--boundary--\r\n")]) : content
 
 		try {
-			const reply = await this.ask(url, "POST", { ...(uploadType && { "Content-Type": "multipart/form-data; boundary=boundary" }), ...headers }, body)
+			const reply = await this.ask(
+				url,
+				"POST",
+				{ ...(uploadType && { "Content-Type": "multipart/form-data; boundary=boundary" }), ...headers },
+				body
+			)
 
 			this.events.emit("progress", { bytesSent: body.length })
 

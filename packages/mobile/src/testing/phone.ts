@@ -2,10 +2,12 @@ import { randomUUID } from "node:crypto"
 import { mkdirSync, readdirSync, writeFileSync } from "node:fs"
 import { join } from "node:path"
 import { pathToFileURL } from "node:url"
+import type { Client } from "../../../server/src/testing/client"
+import type { Line } from "../../../server/src/testing/line"
 
 /** What a phone keeps while the app is killed and started again, and what its camera and pickers will answer. */
 export function newPhone() {
-	const root = join(outside.scratch, randomUUID())
+	const root = join(String(process.env.PHONES_DIR), randomUUID())
 
 	for (const folder of ["documents", "cache", "system"]) {
 		mkdirSync(join(root, folder), { recursive: true })
@@ -49,5 +51,7 @@ export function newPhone() {
 }
 
 declare global {
+	/** From the test environment. */
+	var outside: { startCompany: () => Promise<Client>; startLine: () => Promise<Line> }
 	var phone: ReturnType<typeof newPhone>
 }

@@ -15,7 +15,12 @@ beforeAll(async () => {
 })
 
 function scanOf(name = `${randomUUID()}.png`, pageCount = 1, folderId = undefined) {
-	const pages = Array.from({ length: pageCount }, () => ({ uri: phone.leaveFile(PICTURE), name, size: PICTURE.length, mime: "image/png" }))
+	const pages = Array.from({ length: pageCount }, () => ({
+		uri: phone.leaveFile(PICTURE),
+		name,
+		size: PICTURE.length,
+		mime: "image/png"
+	}))
 
 	return { name, pages, folderId, source: "scan" }
 }

@@ -169,9 +169,18 @@ test("uploads keep their exact names, and each bad one fails alone with its reas
 	const folder = await admin.createFolder(randomUUID())
 	const names = ["100%25.txt", '見積 "2"[a].jpg']
 
-	await app.queueUploads([picked("a/b"), { ...picked("huge"), size: 2 ** 31 + 1 }, ...names.map(name => picked(name))], { folderId: folder.id })
+	await app.queueUploads([picked("a/b"), { ...picked("huge"), size: 2 ** 31 + 1 }, ...names.map(name => picked(name))], {
+		folderId: folder.id
+	})
 
-	await until(() => expect(app.allTransfers().map(({ failure, status }) => failure ?? status)).toEqual(["problems.name_slash", "errors.too_large", "done", "done"]))
+	await until(() =>
+		expect(app.allTransfers().map(({ failure, status }) => failure ?? status)).toEqual([
+			"problems.name_slash",
+			"errors.too_large",
+			"done",
+			"done"
+		])
+	)
 	expect(await admin.namesIn(folder)).toEqual(names)
 	await until(() => expect(phone.documents()).toEqual([]))
 })

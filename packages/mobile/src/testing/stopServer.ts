@@ -1,3 +1,0 @@
-export default function stopServer() {
-	return (globalThis as unknown as { stopServer: () => Promise<void> }).stopServer()
-}
