@@ -1,5 +1,6 @@
 import { sha256 } from "@noble/hashes/sha2.js"
 import { bytesToHex } from "@noble/hashes/utils.js"
+import { throttle } from "es-toolkit/function"
 import { isNamed, openSlot } from "@/lib/originFiles.web"
 
 // Runs as a browser's worker, one job each. Only there are a file's bytes on disk as they come, and hashing leaves the screen free.
@@ -30,9 +31,10 @@ function tell(news: FileNews): void {
 	self.postMessage(news)
 }
 
+const report = throttle((bytesDone: number) => tell({ outcome: "progress", bytesDone }), REPORT_EVERY_MS)
+
 async function download(file: OpenFile, url: string, authorization: string): Promise<FileOutcome> {
 	let at = file.getSize()
-	let toldAt = 0
 
 	const headers = { Authorization: authorization, ...(at > 0 && { Range: `bytes=${at}-` }) }
 	const reply = await fetch(url, { headers, signal: stop.signal, cache: "no-store" })
@@ -56,11 +58,7 @@ async function download(file: OpenFile, url: string, authorization: string): Pro
 		}
 
 		at += value.length
-
-		if (Date.now() - toldAt >= REPORT_EVERY_MS) {
-			toldAt = Date.now()
-			tell({ outcome: "progress", bytesDone: at })
-		}
+		report(at)
 	}
 
 	return { outcome: "done" }

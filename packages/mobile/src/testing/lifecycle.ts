@@ -9,6 +9,13 @@ const secondHands = new Set<() => void>()
 /** The phone's connection to the server, new for each test. */
 export let line: Line
 
+// These hold no state, and loading them is most of a start's time.
+for (const name of ["axios", "date-fns", "es-toolkit", "i18n-js", "zod"]) {
+	const library = require(name)
+
+	jest.doMock(name, () => library)
+}
+
 function trackTimers() {
 	const { process } = phone
 
@@ -57,8 +64,8 @@ export function setConnected(isConnected: boolean) {
 	phone.process.onNetwork.forEach(listener => listener({ isConnected }))
 }
 
-export async function until(check: () => unknown) {
-	for (let tries = 600; ; tries--) {
+export async function until<Result>(check: () => Result): Promise<Awaited<Result>> {
+	for (let tries = 400; ; tries--) {
 		try {
 			return await check()
 		} catch (error) {

@@ -37,12 +37,10 @@ export class FileSystemDirectory extends Place {
 	}
 
 	listAsRecords() {
-		return fs
-			.readdirSync(this.path, { withFileTypes: true })
-			.map(entry => ({
-				isDirectory: entry.isDirectory(),
-				uri: pathToFileURL(join(this.path, entry.name)).href.replace(/[[\]^|]/g, encodeURIComponent)
-			}))
+		return fs.readdirSync(this.path, { withFileTypes: true }).map(entry => ({
+			isDirectory: entry.isDirectory(),
+			uri: pathToFileURL(join(this.path, entry.name)).href.replace(/[[\]^|]/g, encodeURIComponent)
+		}))
 	}
 }
 

@@ -2,18 +2,12 @@
 
 // Everything that the tests replace. Each is a library's native side, answering from `phone`.
 
-jest.doMock("../../../../node_modules/expo-file-system/src/ExpoFileSystem", () => ({
-	__esModule: true,
-	default: {
-		...require("./nativeFiles"),
-		...require("./nativeTasks"),
-		documentDirectory: `file://${phone.root}/documents/`,
-		cacheDirectory: `file://${phone.root}/cache/`,
-		get availableDiskSpace() {
-			return phone.freeBytes
-		}
-	}
-}))
+jest.doMock("../../../../node_modules/expo-file-system/src/ExpoFileSystem", () => {
+	const folders = { documentDirectory: `file://${phone.root}/documents/`, cacheDirectory: `file://${phone.root}/cache/` }
+	const module = { ...require("./nativeFiles"), ...require("./nativeTasks"), ...folders }
+
+	return Object.defineProperty(module, "availableDiskSpace", { get: () => phone.freeBytes })
+})
 
 jest.doMock("react-native-mmkv", () => ({
 	createMMKV({ id, encryptionKey }: { id: string; encryptionKey?: string }) {

@@ -7,7 +7,7 @@ import { handOver, holdFile } from "@/lib/deviceFiles"
 import type { LocalFile } from "@/lib/localFile"
 import { TransferError } from "@/lib/transferError"
 import { failureOf } from "./failure"
-import { enqueue } from "./queue/queue"
+import { enqueue, whenTidy } from "./queue/queue"
 import { changeTransfer, findTransfer, isActive, putTransfers, slotOf, type Transfer, type Upload } from "./queue/transfers.store"
 
 export type DownloadableFile = { versionId: string; name: string; size: number; sha256: string; mime: string }
@@ -41,6 +41,8 @@ export async function queueUploads(files: LocalFile[], target: UploadTarget): Pr
 			? { path: `/folders/${target.folderId}/files` }
 			: { path: `/files/${target.fileId}/upload`, reason: target.reason }
 	const accepted: Upload[] = []
+
+	await whenTidy()
 
 	for (const file of files) {
 		const upload: Upload = { ...newTask(), ...place, kind: "upload", name: file.name, mime: file.mime, bytesTotal: file.size }

@@ -17,6 +17,7 @@ export const accounts = {
 	sessionEnded: "Your session has ended. Sign in again.",
 	forgot: "Forgot your password?",
 	forgotMessage: "Ask your company's administrator to reset it. You will get a link with which to choose a new one.",
+	openInApp: "Open in the app",
 	pasteLink: "Use an invitation link",
 	pasteLinkMessage: "Paste the whole link from your invitation or password reset.",
 	linkLabel: "Link",

@@ -20,6 +20,7 @@ export const accounts: Translation<typeof english> = {
 	sessionEnded: "セッションが終了しました。もう一度ログインしてください。",
 	forgot: "パスワードをお忘れの場合",
 	forgotMessage: "社内の管理者にパスワードの再設定をご依頼ください。新しいパスワードを設定するためのリンクが発行されます。",
+	openInApp: "アプリで開く",
 	pasteLink: "招待リンクをお持ちの場合",
 	pasteLinkMessage: "招待またはパスワード再設定のリンクを、そのまま貼り付けてください。",
 	linkLabel: "リンク",

@@ -7,6 +7,7 @@ import { GateScreen } from "@/components/gateScreen"
 import { LoadingState } from "@/components/spinner"
 import type { OneTimeLink } from "@/features/accounts/addresses"
 import { LinkForm } from "@/features/accounts/components/linkForm"
+import { OpenInApp } from "@/features/accounts/components/openInApp"
 import { closeLink } from "@/features/accounts/link.store"
 import { api, isApiError } from "@/lib/api"
 import { errorText } from "@/lib/errorText"
@@ -41,6 +42,7 @@ export function LinkScreen({ link }: { link: OneTimeLink }): ReactNode {
 						asksForServerAddress() && { label: t("accounts.server"), value: server }
 					]}
 				/>
+				{info.purpose !== "setup" && <OpenInApp token={token} />}
 				<LinkForm
 					purpose={info.purpose}
 					token={token}

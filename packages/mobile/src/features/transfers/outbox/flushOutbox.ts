@@ -35,7 +35,9 @@ async function send({ id, ownerId, name, folderId, docType, source, pages }: Wai
 	const unwatch = useSession.subscribe(({ session }) => session?.userId !== ownerId && stop.abort())
 	const control = {
 		signal: stop.signal,
-		onProgress: progressMeter(null, ({ bytesDone }) => useOutbox.setState({ sending: { id, bytesDone } }))
+		onProgress: progressMeter(null, ({ bytesDone }) =>
+			useOutbox.setState(({ sending }) => (sending?.id === id ? { sending: { id, bytesDone } } : {}))
+		)
 	}
 
 	try {

@@ -1,3 +1,5 @@
+import { throttle } from "es-toolkit"
+
 const SHOWN_EVERY_MS = 200
 const SPEED_OVER_MS = 3000
 
@@ -7,12 +9,8 @@ export type Progress = { bytesDone: number; bytesPerSecond: number }
 export function progressMeter(bytesTotal: number | null, show: (progress: Progress) => void): (bytes: number) => void {
 	let samples: { at: number; bytes: number }[] = []
 
-	return bytes => {
+	return throttle((bytes: number) => {
 		const at = Date.now()
-
-		if (at - (samples.at(-1)?.at ?? 0) < SHOWN_EVERY_MS) {
-			return
-		}
 
 		samples = samples.filter(sample => at - sample.at < SPEED_OVER_MS && sample.bytes <= bytes)
 
@@ -22,7 +20,7 @@ export function progressMeter(bytesTotal: number | null, show: (progress: Progre
 		show({
 			// An upload counts its form's fields too.
 			bytesDone: Math.min(bytes, bytesTotal ?? bytes),
-			bytesPerSecond: oldest ? ((bytes - oldest.bytes) * 1000) / (at - oldest.at) : 0
+			bytesPerSecond: oldest && at > oldest.at ? ((bytes - oldest.bytes) * 1000) / (at - oldest.at) : 0
 		})
-	}
+	}, SHOWN_EVERY_MS)
 }

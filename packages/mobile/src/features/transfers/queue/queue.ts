@@ -34,6 +34,10 @@ export function onTransferEnd(listener: Listener): () => void {
 	return () => listeners.delete(listener)
 }
 
+export function whenTidy(): Promise<void> {
+	return tidying
+}
+
 export function mayTransfer(): boolean {
 	const { session, hold } = useSession.getState()
 
@@ -42,7 +46,14 @@ export function mayTransfer(): boolean {
 
 async function run(transfer: Transfer, signal: AbortSignal): Promise<void> {
 	const { id, kind, bytesTotal } = transfer
-	const onProgress = progressMeter(bytesTotal, progress => !signal.aborted && changeTransfer(id, progress))
+	const onProgress = progressMeter(bytesTotal, progress => {
+		const current = findTransfer(id)
+
+		// The last report may come after the bytes have ended.
+		if (!signal.aborted && current?.status === "running" && !("checking" in current && current.checking)) {
+			changeTransfer(id, progress)
+		}
+	})
 
 	changeTransfer(id, { status: "running", failure: undefined, checking: false, bytesPerSecond: 0 })
 
