@@ -1,12 +1,10 @@
 import { range, sortBy, sumBy } from "es-toolkit"
 import { Image } from "paddleocr"
-import sharp from "sharp"
 import type { ScanQuality } from "@/platform/decoder/results"
 import { scaleFor, type Page } from "@/platform/previews/pages"
 import { withPages } from "@/platform/previews/withPages"
+import { againstPaper, pixelsOf } from "./layout/pixels"
 import { scannedDensityOf } from "./scannedImage"
-
-type Pixels = { data: Buffer; width: number; height: number }
 
 const MAX_PAGES_INSPECTED = 10
 const SAMPLE_PIXELS = 2_000_000
@@ -17,7 +15,7 @@ const PRINT_AT_200_DPI = 19
 const FINE_PRINT_AT_200_DPI = 12.5
 
 /** A colour scan of a black and white page still has tinted paper and fringes. A grey one has none at all. */
-function hasColour({ data }: Pixels): boolean {
+function hasColour({ data }: Image): boolean {
 	let tinted = 0
 
 	for (let at = 0; at < data.length; at += 3) {
@@ -30,12 +28,15 @@ function hasColour({ data }: Pixels): boolean {
 }
 
 /** The size of a typical character, from the blots of ink on the page. Null when there is too little print to tell. */
-async function printSizeIn({ data, width, height }: Pixels): Promise<number | null> {
-	const grey = sharp(data, { raw: { width, height, channels: 3 } }).greyscale()
-	const [sharpened, surroundings] = await Promise.all([grey.clone().raw().toBuffer(), grey.blur(12).raw().toBuffer()])
-	const ink = sharpened.map((value, at) => (value < 0.85 * (surroundings[at] ?? 0) ? 255 : 0))
+async function printSizeIn(picture: Image): Promise<number | null> {
+	const { data, width, height } = await againstPaper(picture, 0.3)
 
-	const blots = new Image(width, height, 1, ink)
+	const blots = new Image(
+		width,
+		height,
+		1,
+		data.map(value => (value < 200 ? 255 : 0))
+	)
 		.contours({ minArea: 8 })
 		.filter(blot => blot.width < 3 * blot.height && blot.height < 3 * blot.width)
 		.map(blot => ({ size: Math.max(blot.width, blot.height) }))
@@ -49,8 +50,7 @@ async function printSizeIn({ data, width, height }: Pixels): Promise<number | nu
 
 async function inspectPage(page: Page, density: number): Promise<Omit<ScanQuality, "bornDigital">> {
 	const scale = Math.min(density, scaleFor(page, SAMPLE_PIXELS))
-	const { data, info } = await (await page.draw(scale)).raw().toBuffer({ resolveWithObject: true })
-	const sample = { data, width: info.width, height: info.height }
+	const sample = await pixelsOf(await page.draw(scale))
 	const printSize = await printSizeIn(sample)
 	const wouldFillA4 = page.width * page.height * density ** 2 >= A4_AT_200_DPI
 

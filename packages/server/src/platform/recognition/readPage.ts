@@ -1,7 +1,7 @@
 import { sumBy } from "es-toolkit"
 import type { Page } from "@/platform/previews/pages"
 import { loadEngines } from "./engines/loadEngines"
-import { readPicture } from "./layout/readPicture"
+import { readPicture, type Treatment } from "./layout/readPicture"
 import { readTextLayer } from "./layout/readTextLayer"
 import type { Row } from "./layout/rows"
 import { scannedDensityOf } from "./scannedImage"
@@ -14,8 +14,8 @@ function isLegible(rows: Row[]): boolean {
 }
 
 /** What a PDF states is exact, so it comes first. A scanner's own hidden text is not trusted over the picture. */
-export async function readPage(page: Page): Promise<Row[]> {
+export async function readPage(page: Page, treatment: Treatment = "plain"): Promise<Row[]> {
 	const stated = page.pdf && (await scannedDensityOf(page.pdf)) === null ? await readTextLayer(page.pdf) : []
 
-	return isLegible(stated) ? stated : readPicture(await loadEngines(), page)
+	return isLegible(stated) ? stated : readPicture(await loadEngines(), page, treatment)
 }

@@ -15,6 +15,6 @@ export type Engines = {
 	isUpsideDown: (strip: Image) => Promise<number>
 	/** Sure of digits, Latin letters and most kanji. It has almost no kana. */
 	read: (strip: Image) => Promise<Glyph[]>
-	/** Slower and less sure, but it knows kana. */
-	readJapanese: (strip: Image) => Promise<Glyph[]>
+	/** Slower and less sure, but it knows kana. Each `look`, from 0 to 2, reads in another way and makes other mistakes. */
+	readJapanese: (strip: Image, look: number) => Promise<Glyph[]>
 }

@@ -20,6 +20,18 @@ async function openModel(name: string): Promise<ort.InferenceSession> {
 	return ort.InferenceSession.create(await readAsset(`${name}_infer.onnx`), { logSeverityLevel: 3 })
 }
 
+function indexOfLargest(values: Float32Array): number {
+	let best = 0
+
+	for (let index = 1; index < values.length; index++) {
+		if ((values[index] as number) > (values[best] as number)) {
+			best = index
+		}
+	}
+
+	return best
+}
+
 /** The library's own decoding gives only a text and its mean confidence. Merging with Tesseract needs each character's place. */
 function decodeGlyphs(scores: Float32Array, steps: number, alphabet: string[]): Glyph[] {
 	const glyphs: Glyph[] = []
@@ -28,7 +40,7 @@ function decodeGlyphs(scores: Float32Array, steps: number, alphabet: string[]): 
 
 	for (let step = 0; step < steps; step++) {
 		const row = scores.subarray(step * alphabet.length, (step + 1) * alphabet.length)
-		const best = row.reduce((found, score, index) => (score > (row[found] ?? 0) ? index : found), 0)
+		const best = indexOfLargest(row)
 		const confidence = row[best] ?? 0
 		const last = glyphs.at(-1)
 

@@ -1,7 +1,7 @@
 import { MAX_AMOUNT_YEN } from "@bcs/shared/rules/amounts"
 import { groupBy, median, sumBy, uniq, uniqBy } from "es-toolkit"
 import type { Row } from "@/platform/recognition/layout/rows"
-import { containsItsTax, isFollowedByCash, totalsFromCash, totalsFromSubtotals, valuesOf } from "./arithmetic"
+import { containsItsTax, isBeforeTax, isFollowedByCash, totalsFromCash, totalsFromSubtotals, valuesOf } from "./arithmetic"
 import { choose, type Choice } from "./choice"
 import { figuresIn, type Figure, type Role } from "./figures"
 
@@ -66,13 +66,14 @@ export function findAmount(rows: Row[]): Choice<number> & { isLabelled: boolean 
 	const fromSubtotals = totalsFromSubtotals(figures)
 	const usual = { pitch: median(figures.map(({ piece }) => pitchOf(piece))), height: median(figures.map(({ piece }) => piece.height)) }
 	const signed = figures.filter(figure => figure.hasYenSign)
+	const isTicket = uniqBy(signed, figure => figure.value).length === 1 && figures.filter(figure => figure.value >= 100).length <= 3
 	const largestTendered = Math.max(0, ...valuesOf(figures, "tendered"))
 
 	function scoreOf(value: number): number {
 		const seen = (byValue[value] ?? []).filter(figure => WEIGHTS[figure.role] > 0)
 		const counted = seen.filter(figure => figure.role !== "tendered")
 		const isTaxed = containsItsTax(figures, value)
-		const paidInCash = fromCash.includes(value) ? 3.5 : isFollowedByCash(figures, value) ? 2.5 : 0
+		const paidInCash = fromCash.includes(value) ? 3.5 : isFollowedByCash(figures, value) ? 3 : 0
 		const isBorneOut = seen.length > 1 || isTaxed || paidInCash > 0 || fromSubtotals.includes(value)
 		const lacksSign = signed.length >= 2 && !seen.some(figure => figure.hasYenSign)
 		const isFaint = seen.every(figure => figure.piece.confidence < 0.8)
@@ -88,9 +89,11 @@ export function findAmount(rows: Row[]): Choice<number> & { isLabelled: boolean 
 			fromSubtotals.includes(value) && (isTaxed || seen.some(figure => figure.role !== "item")) ? 2 : 0,
 			seen.length > 1 ? 0.5 : 0,
 			signed.length > 0 && signed.every(figure => figure.value <= value) && !lacksSign && counted.length > 0 ? 1 : 0,
+			isTicket && !isFaint && counted.some(figure => figure.hasYenSign) ? 2 : 0,
 			!isBorneOut && (lacksSign || isFaint) ? -2.5 : 0,
 			!isBorneOut && largestTendered > 0 && value > largestTendered ? -2 : 0,
-			value < 10 ? -3 : 0
+			isBeforeTax(figures, value) ? -4 : 0,
+			value < 10 && !seen.some(figure => figure.hasYenSign) ? -6 : 0
 		]
 
 		return sumBy(evidence, points => points)

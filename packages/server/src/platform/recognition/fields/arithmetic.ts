@@ -25,7 +25,10 @@ export function totalsFromCash(figures: Figure[]): number[] {
 export function isFollowedByCash(figures: Figure[], total: number): boolean {
 	const at = figures.findIndex(figure => figure.value === total)
 
-	return figures.some((cash, index) => at >= 0 && index > at && cash.value > total && figures[index + 1]?.value === cash.value - total)
+	return figures.some(
+		(cash, index) =>
+			at >= 0 && index > at && cash.value > total && cash.value % 100 === 0 && figures[index + 1]?.value === cash.value - total
+	)
 }
 
 /** A subtotal with tax added, or a discount taken off, or both. */
@@ -37,6 +40,13 @@ export function totalsFromSubtotals(figures: Figure[]): number[] {
 	return valuesOf(figures, "subtotal").flatMap(subtotal =>
 		[0, ...taxes].flatMap(tax => reductions.filter(reduction => tax + reduction > 0).map(reduction => subtotal + tax - reduction))
 	)
+}
+
+/** Some forms call the sum before tax 合計 too. */
+export function isBeforeTax(figures: Figure[], value: number): boolean {
+	const totals = valuesOf(figures, "billed", "total", "paid")
+
+	return valuesOf(figures, "tax").some(tax => tax > 0 && totals.includes(value + tax))
 }
 
 /** Whether the tax printed is the tax inside this total, at one rate or split between both. */

@@ -32,11 +32,14 @@ async function linesOf(row: Row): Promise<Line[]> {
 	const lines: (Line & { right: number })[] = []
 
 	for (const piece of row.pieces.filter(({ text }) => !CONTACT.test(text))) {
-		const { text } = await piece.readClosely()
+		const { text } = await piece.readClosely(3)
 		const last = lines.at(-1)
 
 		if (last && piece.left - last.right < 1.5 * piece.height && Math.abs(piece.height / last.height - 1) < 0.25) {
-			Object.assign(last, { text: `${last.text} ${text}`, right: piece.right })
+			// Where two boxes overlap, the edge of a character in one is read as a stray mark in the other.
+			const rest = piece.left < last.right ? text.replace(/^[!-~](?=\p{Script=Han})/u, "") : text
+
+			Object.assign(last, { text: `${last.text} ${rest}`, right: piece.right })
 		} else {
 			lines.push({ text, height: piece.height, right: piece.right })
 		}

@@ -1,18 +1,21 @@
 import { calendarDate, parseDate } from "@bcs/shared/rules/dates"
-import { groupBy, sumBy } from "es-toolkit"
+import { groupBy, mapValues, sumBy } from "es-toolkit"
 import type { Row } from "@/platform/recognition/layout/rows"
 import { choose, type Candidate, type Choice } from "./choice"
-import { compact, labelAbove, pieceAt } from "./labels"
+import { compact, labelNear, pieceAt } from "./labels"
 
+type Parts = Record<string, string | undefined>
 type Mention = { dates: string[]; isLoose: boolean; start: number; end: number }
 
 // A day that runs into the time, as in 1/513:15, has one digit.
-const DAY = String.raw`([0-3] ?\d(?!\d?:)|[0-3]\d(?=\d\d?:)|\d(?=\d\d:)|\d(?!\d))`
-const YEAR = String.raw`(?:(令 ?和|平 ?成|(?<![A-Z])[RH]\.?) ?(元|\d ?\d?)|(2 ?0 ?\d ?\d)|(?<![\d¥,.:/-])(\d\d?))`
-const NUMERIC = new RegExp(
-	String.raw`${YEAR} *([年/.,-]|\p{Script=Han}(?= *\d+ *月))[ -]*([01]? ?\d) *([月/.,-]|\p{Script=Han}(?= *\d+ *日))[ -]*${DAY}( *[日曰])?`,
-	"gu"
-)
+const DAY = String.raw`(?<day>[0-3] ?\d(?!\d?:)|[0-3]\d(?=\d\d?:)|\d(?=\d\d:)|\d(?!\d))(?<dayMark> *[日曰])?`
+const ERA_YEAR = String.raw`(?<era>令 ?和|平 ?成|(?<![A-Z])[RH]\.?) ?(?<eraYear>元|\d ?\d?)`
+const YEAR = String.raw`(?:${ERA_YEAR}|(?<year>2 ?0 ?\d ?\d)|(?<![\d¥,.:/-])(?<shortYear>\d\d?))`
+
+// A small 年 or 月 is misread or lost more often than the digits around it.
+const FIRST = String.raw` *(?<first>[年/.,、-]|\p{Script=Han}(?= *\d+ *月)|(?<=20\d\d *)(?=\d\d?月))[ -]*`
+const SECOND = String.raw` *(?<second>[月/.,、-]|\p{Script=Han}(?= *\d+ *日))[ -]*`
+const NUMERIC = new RegExp(String.raw`${YEAR}${FIRST}(?<month>[01]? ?\d)${SECOND}${DAY}`, "gu")
 
 const MONTHS = ["jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec"]
 const ENGLISH = new RegExp(String.raw`(?:(\d\d?)[ -]*)?(${MONTHS.join("|")})[a-z]*[ .-]*(?:(\d\d?)(?:st|nd|rd|th)?[, ]+)?(20\d\d)`, "gi")
@@ -20,40 +23,42 @@ const ENGLISH = new RegExp(String.raw`(?:(\d\d?)[ -]*)?(${MONTHS.join("|")})[a-z
 const OWN_DATE =
 	/発行|請求(年月)?日|領収(年月)?日|取引日|取扱日|利用(年月)?日|見積(年月)?日|作成日|買上日|購入日|売上日|精算|出庫|日付|issue|invoicedate|datepaid|^date/i
 const OTHER_DATE =
-	/期限|期日|有効|納期|納品|納入|締|期間|予定|入庫|入館|入場|振込|振替|引落|前回|次回|失効|開催|公演|搭乗|支払日|注文日|due|until|expir|valid|period/i
+	/期限|期日|有効|納期|納品|納入|締|期間|予定|入庫|入館|入場|振込|振替|引落|前回|次回|失効|開催|公演|搭乗|支払日|注文日|電話|TEL|FAX|due|until|expir|valid|period/i
 const WEEKDAYS = "日月火水木金土"
 
 function datesOfShortYear(year: number, month: number, day: number): string[] {
-	// Until Reiwa 20, a small year is far more likely to be of that era than of the 2000s or Heisei.
+	// A small year is far more likely to be of Reiwa than of the 2000s or of Heisei.
 	const years = year < 13 ? [2018 + year] : [2000 + year, ...(year <= 31 ? [1988 + year] : [])]
 
 	return years.flatMap(full => calendarDate(full, month, day) ?? [])
 }
 
+/** Phone, street and slip numbers also come in groups of digits. */
+function looksLikeDate({ year, shortYear, first, month, second, day }: Parts, after: string): boolean {
+	const runsOn = /^([-/.]\d|\d(?!\d?:\d))/.test(after)
+
+	if (year) {
+		return !runsOn && (first === "-") === (second === "-")
+	}
+
+	const isPadded = shortYear?.length === 2 && (first !== "-" || `${month}${day}`.length === 4)
+
+	return !runsOn && first === second && first !== "," && (!shortYear || isPadded)
+}
+
 function numericMentions(text: string): Mention[] {
 	return Array.from(text.matchAll(NUMERIC)).flatMap(match => {
-		const [, era, eraYear, year, shortYear, first, month, second, day, dayMark] = match.map(part => part && compact(part))
+		const parts: Parts = mapValues({ ...match.groups }, part => part && compact(part))
+		const { era = "", eraYear, year, shortYear, first, month, second, day, dayMark } = parts
 		const end = match.index + match[0].length
-		const isWorded = first === "年" || second === "月"
-		const parsed = parseDate(`${era ?? ""}${eraYear ?? year}/${month}/${day}`)
+		const isWorded = first === "年" || second === "月" || Boolean(dayMark)
+		const parsed = parseDate(`${era}${eraYear ?? year}/${month}/${day}`)
+		const inFull = "value" in parsed ? [parsed.value] : []
+		const dates = shortYear ? datesOfShortYear(Number(shortYear), Number(month), Number(day)) : inFull
 
-		// Phone, street and slip numbers also come in three groups.
-		if (
-			!isWorded &&
-			!dayMark &&
-			(first !== second || first === "," || /^[-/.]?\d(?!\d?:\d)/.test(text.slice(end))) &&
-			!(year && first !== "-" && second !== "-" && !/^[\d,]/.test(text.slice(end)))
-		) {
-			return []
-		}
-
-		if (shortYear && !isWorded && (shortYear.length < 2 || (first === "-" && `${month}${day}`.length < 4))) {
-			return []
-		}
-
-		const dates = shortYear ? datesOfShortYear(Number(shortYear), Number(month), Number(day)) : "value" in parsed ? [parsed.value] : []
-
-		return [{ dates, isLoose: Boolean(shortYear) && !isWorded, start: match.index, end }]
+		return isWorded || looksLikeDate(parts, text.slice(end))
+			? [{ dates, isLoose: !!shortYear && !isWorded, start: match.index, end }]
+			: []
 	})
 }
 
@@ -71,13 +76,13 @@ export function mentionsOfDates(text: string): Mention[] {
 }
 
 function weekdayScore(date: string, after: string): number {
-	const printed = /^\(?([日月火水木金土士])[)曜]/.exec(after)?.[1]?.replace("士", "土")
+	const printed = /^\(?([日月火水木金土士±])[)曜]/.exec(after)?.[1]?.replace(/[士±]/, "土")
 
 	if (!printed) {
 		return 0
 	}
 
-	return printed === WEEKDAYS[new Date(date).getUTCDay()] ? 2 : -2.5
+	return printed === WEEKDAYS[new Date(date).getUTCDay()] ? 2 : -3.5
 }
 
 function candidatesIn(rows: Row[], rowIndex: number, today: string): Candidate<string>[] {
@@ -86,7 +91,7 @@ function candidatesIn(rows: Row[], rowIndex: number, today: string): Candidate<s
 	return mentionsOfDates(row.text).flatMap(({ dates, isLoose, start, end }, index, all) => {
 		const before = compact(row.text.slice(all[index - 1]?.end ?? 0, start)).slice(-12)
 		const after = compact(row.text.slice(end))
-		const label = /\p{L}/u.test(before) ? before : labelAbove(rows, rowIndex, pieceAt(row, start))
+		const label = /\p{L}/u.test(before) ? before : labelNear(rows, rowIndex, pieceAt(row, start))
 		const isOther = OTHER_DATE.test(label) || /^(\(.\))?(~|まで|迄|から|より|締)/.test(after) || before.endsWith("~")
 		const hasTime = /^.{0,5}\d[:時]\d\d/.test(after)
 		const context = (isLoose ? 2 : 3) + (isOther ? -3 : OWN_DATE.test(label) || after.startsWith("発行") ? 2 : 0) + (hasTime ? 1 : 0)

@@ -4,14 +4,14 @@ import type { Row } from "@/platform/recognition/layout/rows"
 import { compact } from "./labels"
 
 const TITLES: [DocumentType, RegExp][] = [
-	["receipt", /領.?[収收].?[書証]|領収$|レシート|買上.?(票|明細)|売上票|利用(証明|明細|控)|receipt/i],
+	["receipt", /領.?収.?[書証正]|^.?収[書証]$|領収$|レシート|買上.?(票|明細)|売上票|利用(証明|明細|控)|receipt/i],
 	["quote", /見積.?書|御見積$|quotation|estimate/i],
 	// Receipts call themselves 適格請求書 too.
 	["invoice", /(?<!適格|簡易)請求(明細)?書|^適格請求書$|invoice/i],
 	["contract", /契約書|覚書|合意書|agreement|contract/i]
 ]
 
-const TILL_WORDS = /釣|預|レジ|現[金計]|買上|領収|[内外]税|\d\d:\d\d/
+const TILL_WORDS = /\d時\d+分|印紙税|釣|預|レジ|現[金計]|買上|領収|[内外]税|\d\d:\d\d/
 
 /** The largest title decides, since an invoice may mention a receipt or a quote in its small print. */
 export function findDocumentType(rows: Row[]): DocumentType | null {

@@ -1,6 +1,6 @@
 import type { Piece, Row } from "@/platform/recognition/layout/rows"
 import { mentionsOfDates } from "./date"
-import { compact, labelAbove, pieceAt } from "./labels"
+import { compact, labelNear, pieceAt } from "./labels"
 
 export type Role =
 	"billed" | "total" | "price" | "subtotal" | "taxable" | "tax" | "tendered" | "change" | "paid" | "discount" | "aside" | "item"
@@ -9,7 +9,6 @@ export type Role =
 export type Figure = {
 	value: number
 	role: Role
-	row: number
 	hasYenSign: boolean
 	/** Written as a formal receipt writes its amount: ¥1,000-, 金1,000円 or ¥1,000(税込). */
 	isFormal: boolean
@@ -21,8 +20,8 @@ const KEI = "(?:計|言十|[針訂討許封升十])"
 
 /** The first that matches decides. */
 const ROLES: [Role, RegExp][] = [
-	["aside", /点数|個数|数量|人数|残高|残額|前回|繰越|入金|累計|獲得|付与|番号|単価|距離|時間|No\.?$|TEL|FAX|[#@〒×]$/i],
-	["change", /釣|[钓約鈞]銭?.?$|つり|返金|change/i],
+	["aside", /点数|個数|数量|人数|残高|残額|前回|繰越|入金|累計|獲得|付与|番号|単価|距離|時間|No\.?$|TEL|FAX|[@〒×]$/i],
+	["change", /釣|[鉤約鈞]銭?.?$|つり|返金|change/i],
 	["tendered", /預|あずかり|投入|受取金|tender/i],
 	["billed", /請求(金額|額|合計|総額)|領収(金額|額|合計)|見積(金額|額|合計|総額)|契約金額|amountdue|amountpaid/i],
 	["discount", /(値引|割引|還元|クーポン|ポイント|源泉|discount)(?!後)/i],
@@ -41,18 +40,26 @@ const ROLES: [Role, RegExp][] = [
 ]
 
 const NUMBER =
-	/(?<![\d.:/])(?:([-▲△]) ?)?([¥半羊夫Y] *)?([-▲△])?(\d{1,3}(?: ?[,.、] {0,2}\d{3})+(?!\d)|(?<=¥ *)\d{1,3}(?: \d{3})+(?![\d,.])|(?<=¥ *)\d(?: \d){2,}(?![\d,.])|\d+)/g
+	/(?<![\d/]|\d[-.:])(?:([-▲△]) ?)?([¥半羊夫Y] *)?([-▲△])?(\d{1,3}(?: ?[,.、] {0,2}\d{3})+(?!\d)|(?<=¥ *)\d{1,3}(?: \d{3})+(?![\d,.])|(?<=¥ *)\d(?: \d){2,}(?![\d,.])|\d+)/g
 const NOT_MONEY = /^(?: *(?:[%点個名枚人件本回泊階号番年時分秒]|[kK]m|[pP](?![a-z])|ポイント)|[:/]|[.-] ?\d|\.? ?\d+ ?%)/
+
+const YEN_AFTER = /^ *(円|[巴丹月門円H](?![\p{L}\d]))/u
+const FORMAL_ENDING = /^ *円? *(\.?[-ー一也]( |$)|\((消[^\d抜別]{2,6}|税[^\d抜別]{0,3})\))/
 
 function roleOf(label: string): Role {
 	// 税込合計 and 合計(税込) are totals, whatever else they say about tax.
-	const plain = label.replace(/\((消費)?税[^抜別)]{0,3}\)|税込み?|税[认达迟辺入边送達認](?=.)/g, "").replace(/[:¥*・]+$/, "")
+	const plain = label.replace(/\((消費)?税[^抜別)]{0,3}\)|税込み?|税[遅辺入送達認](?=.)/g, "").replace(/[:¥*・]+$/, "")
 
 	return ROLES.find(([, pattern]) => pattern.test(plain))?.[0] ?? "item"
 }
 
 function withoutDates(text: string): string {
 	return mentionsOfDates(text).reduce((rest, { start, end }) => rest.slice(0, start) + "/".repeat(end - start) + rest.slice(end), text)
+}
+
+/** Numbers that begin with a zero or run long without commas are codes. */
+function isCode(written: string, hasSign: boolean): boolean {
+	return /^0\d/.test(written) || (/^\d{8}/.test(written) && !hasSign)
 }
 
 function figuresInRow(rows: Row[], rowIndex: number): Figure[] {
@@ -64,42 +71,32 @@ function figuresInRow(rows: Row[], rowIndex: number): Figure[] {
 
 	for (const match of text.matchAll(NUMBER)) {
 		const [whole, minusBefore, sign, minusAfter, written = ""] = match
-		const digits = written.replace(/\D/g, "")
-		const after = text.slice(match.index + whole.length)
-		const piece = pieceAt(row, match.index + whole.length - 1)
-		const isCode =
-			/^0\d/.test(digits) ||
-			digits.length > (digits === written && !sign ? 7 : 12) ||
-			(minusBefore && /\d/.test(text[match.index - 1] ?? ""))
+		const end = match.index + whole.length
+		const after = text.slice(end)
+		const piece = pieceAt(row, end - 1)
 
-		if (!piece || isCode || NOT_MONEY.test(after)) {
+		if (!piece || isCode(written, Boolean(sign)) || NOT_MONEY.test(after)) {
 			continue
 		}
 
 		const label = compact(text.slice(labelStart, match.index))
-		const hasYenSign = Boolean(sign) || /^ *円/.test(after)
-		const isAlone = !/\p{L}/u.test(label) && (hasYenSign || digits !== written)
+		const isAfterKin = /(^|[^\p{L}]|券)金$/u.test(label)
+		const hasYenSign = Boolean(sign) || isAfterKin || YEN_AFTER.test(after)
+		const looksLikeMoney = hasYenSign || /\D/.test(written)
+		const hasLabel = /\p{L}/u.test(label)
 		const previous = figures.at(-1)
 
 		// In 合計 3 ¥500 the count has lost its 点, and the label belongs to the second number.
-		const inherits = previous && !/\p{L}{2}/u.test(label) && !previous.hasYenSign && previous.value < 100
-		const role = inherits
-			? previous.role
-			: roleOf(isAlone && row.pieces.every(other => !/\p{L}{2}/u.test(other.text)) ? labelAbove(rows, rowIndex, piece) : label)
+		const count = previous && !/\p{L}{2}/u.test(label) && !previous.hasYenSign && previous.value < 100 ? figures.pop() : undefined
+		const role = count?.role ?? roleOf(hasLabel || !looksLikeMoney ? label : labelNear(rows, rowIndex, piece))
 
-		if (inherits) {
-			figures.pop()
-		}
-
-		labelStart = match.index + whole.length
+		labelStart = end
 
 		figures.push({
-			value: Number(digits),
-			role: (minusBefore || minusAfter) && role !== "paid" && role !== "total" ? "discount" : role,
-			row: rowIndex,
+			value: Number(written.replace(/\D/g, "")),
+			role: (minusBefore || minusAfter) && role !== "paid" ? "discount" : role,
 			hasYenSign,
-			isFormal:
-				(hasYenSign && /^ *円? *(\.?[-ー一也]( |$)|\(税|\(消費税等?[^\d]{0,3}\))/.test(after)) || /(^|[^\p{L}]|券)金$/u.test(label),
+			isFormal: isAfterKin || (looksLikeMoney && FORMAL_ENDING.test(after)),
 			piece
 		})
 	}

@@ -43,7 +43,7 @@ export function findRegistrationNumber(rows: Row[]): string | null {
 	const numbers = rows.flatMap(row => {
 		const text = compact(row.text).replaceAll("-", "")
 		// After its label, the T may have been read as 1 or 7, or not at all.
-		const pattern = /登.番号|事業者/.test(text) ? /(?<!\d)[17]?(\d{13})(?!\d)/g : /(?<![A-Z])T(\d{13})(?!\d)/g
+		const pattern = /[登番香].?号|事業者/.test(text) ? /(?<!\d)[17]?(\d{13})(?!\d)/g : /(?<![A-Z])T(\d{13})(?!\d)/g
 
 		return Array.from(text.matchAll(pattern), match => `T${match[1]}`)
 	})

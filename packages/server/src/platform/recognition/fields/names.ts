@@ -1,3 +1,6 @@
+import { foldForSearch } from "@bcs/shared/rules/text"
+import { minBy, range } from "es-toolkit"
+import { distance } from "fastest-levenshtein"
 import { compact } from "./labels"
 
 const FORMS = String.raw`株式会社|有限会社|合同会社|合資会社|合名会社|\([株有同]\)|(?:一般|公益)[社財]団法人|(?:医療|学校|宗教|社会福祉|独立行政|特定非営利活動|NPO|税理士|弁護士|司法書士|監査)法人|協同組合`
@@ -8,21 +11,49 @@ export const LEGAL_FORM = new RegExp(String.raw`${FORMS}|\b(?:Co\.?,? ?Ltd|Inc|L
 export const LEGAL_FORM_HINT = /株|[式限同]会|会社|法人|組合|\(有\)|Ltd|Inc\b|LLC|Corp|K\.K/i
 
 export const ADDRESS =
-	/〒|^\d{3}-\d{4}(?!-)|^(?:東京都|北海道|京都府|大阪府|.{2,3}県).{1,6}[市区郡町村]|[市区郡町村].*\d+(?:丁目(?!店)|番|号(?!店)|-\d)|^\D{1,4}[市区]\D{1,6}[区町]\D*\d|\d ?(?:階|F)$/
+	/〒|丁目\d|^\d{3}-\d{4}(?!-)|^(?:東京都|北海道|京都府|大阪府|.{2,3}県).{1,6}[市区郡町村]|[市区郡町村].*\d+(?:丁[目自](?!店)|番|号(?!店)|-\d)|^\D{1,4}[市区]\D{1,6}[区町]\D*\d|\d ?(?:階|F)$/
 
 const JAPANESE = String.raw`[\p{Script=Han}ぁ-ヿ]`
 
-/** Mends what recognition and letter-spacing do to a name, and drops the label and ornaments around it. */
+const MENDS: [RegExp, string][] = [
+	[/^.*?(?:(?:事業者|会社|店舗|加盟店)名称?[^\p{L}(]*|(?:事業者|発行[元者]|販売[元者]|運営(?:会社)?|店名|請求[元者])[ :]+)/u, ""],
+	[/(?:TEL|電話|Tel|登録番号|\(?0\d{1,4}[-()]\d|お客(?:様|さま)(?:相談|セン|窓口)|コールセンター).*$/, ""],
+	[/\p{Script=Han}式会社|株\p{Script=Han}会社|株式\p{Script=Han}社|株式会[^社]?$/u, "株式会社"],
+	[/^.(?=\([株有]\).{2})/, ""],
+	[/(?<=[ァ-ヶ])[一-](?=[ァ-ヶ ]|$)/g, "ー"],
+	[/(?<=[A-Z]{2})0(?=[A-Z]|20\d\d$)/g, "O"],
+	[/ー+/g, "ー"],
+	// Letter-spacing, as in 山 田 商 店.
+	[new RegExp(`(?<=^| )(${JAPANESE}) (?=${JAPANESE}( |$))`, "gu"), "$1"],
+	[/[『』「」【】[\]<>《》_|"〓]/g, " "],
+	[/^(?:(?!\([株有同]\))[^\p{L}\d]|[ーッァィゥェォっ])+/u, ""],
+	[/(?:[^\p{L}\d.)]|(?<!Inc|Ltd|Corp|Co|K)\.| 印)+$/iu, ""],
+	[/\s+/g, " "]
+]
+
+/** Mends what recognition does to a name, and drops the label and ornaments around it. */
 export function tidyName(text: string): string {
-	const name = text
-		.replace(/^.*?(?:事業者名?|会社名|発行[元者]|販売[元者]|運営(?:会社)?|店舗?名|請求[元者]|加盟店名?)(?:称)?[ :]+/, "")
-		.replace(/(?:TEL|電話|Tel|登録番号|\(?0\d{1,4}[-()]\d).*$/, "")
-		.replace(/(?<=[ァ-ヶ])[一-](?!\d)/g, "ー")
-		.replace(/ー+/g, "ー")
-		.replace(new RegExp(`(?<=^| )(${JAPANESE}) (?=${JAPANESE}( |$))`, "gu"), "$1")
-		.replace(/[『』「」【】[\]<>《》_|"〓]/g, " ")
-		.replace(/^(?:(?!\([株有同]\))[^\p{L}\d]|[ーッァィゥェォっ])+|(?:[^\p{L}\d.)]|(?<![A-Za-z])\.| [印®])+$/gu, "")
-		.replace(/\s+/g, " ")
+	const name = MENDS.reduce((rest, [pattern, replacement]) => rest.replace(pattern, replacement), text.slice(0, 200))
 
 	return /^(\w )+\w$/.test(name) ? compact(name) : name
+}
+
+/** Recognition drops and swaps the marks that part ヒ, ビ and ピ. */
+function unmarked(text: string): string {
+	return foldForSearch(text)
+		.normalize("NFD")
+		.replace(/[\u3099\u309a]/g, "")
+}
+
+/** The part of a line that spells this name, give or take one misread character in three, without cutting a word in two. */
+export function spellingIn(line: string, name: string): string | undefined {
+	const [plain, wanted] = [compact(line), unmarked(name)]
+	const isInsideWord = (at: number): boolean => at > 0 && /^([ァ-ヶー]{2}|[A-Za-z]{2})$/.test(plain.slice(at - 1, at + 1))
+	const cuts = range(plain.length + 1).filter(at => !isInsideWord(at))
+	const parts = cuts.flatMap(start =>
+		cuts.filter(end => end > start && Math.abs(end - start - wanted.length) <= 2).map(end => plain.slice(start, end))
+	)
+	const closest = minBy(parts, part => distance(unmarked(part), wanted) + 0.1 * Math.abs(part.length - wanted.length))
+
+	return closest && distance(unmarked(closest), wanted) <= (wanted.length < 4 ? 0 : 0.4 * wanted.length) ? closest : undefined
 }

@@ -1,23 +1,27 @@
+import { maxBy } from "es-toolkit"
 import type { VoucherReading } from "@/platform/decoder/results"
-import type { Row } from "@/platform/recognition/layout/rows"
+import { legibilityOf, type Row } from "@/platform/recognition/layout/rows"
 import { findAmount } from "./amount"
+import { firstOf } from "./choice"
 import { findCounterparty } from "./counterparty"
 import { findDate } from "./date"
 import { findDocumentType } from "./documentType"
 import { findIssuerPhones, findRegistrationNumber } from "./identifiers"
 
-export async function voucherFieldsIn(rows: Row[], today: string): Promise<VoucherReading> {
+/** From one reading of the document, or from several, each of which fills what the earlier ones left. */
+export async function voucherFieldsIn(readings: Row[][], today: string): Promise<VoucherReading> {
+	const rows = maxBy(readings, legibilityOf) ?? []
 	const docType = findDocumentType(rows)
-	const date = findDate(rows, today)
-	const amount = findAmount(rows)
-	const counterparty = await findCounterparty(rows, docType)
+	const date = firstOf(readings.map(reading => findDate(reading, today)))
+	const amount = firstOf(readings.map(findAmount))
+	const counterparty = await findCounterparty(readings, docType)
 
 	return {
 		txDate: date.value,
 		amountYen: amount.value,
 		counterparty: counterparty.value,
 		docType,
-		registrationNumber: findRegistrationNumber(rows),
+		registrationNumber: findRegistrationNumber(readings.flat()),
 		phoneNumbers: findIssuerPhones(rows),
 		alternatives: { txDate: date.alternatives, amountYen: amount.alternatives, counterparty: counterparty.alternatives }
 	}

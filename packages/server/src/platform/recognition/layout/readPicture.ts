@@ -1,29 +1,26 @@
-import { meanBy, once, orderBy, partition, sumBy } from "es-toolkit"
-import { Image } from "paddleocr"
-import sharp, { type Sharp } from "sharp"
+import { orderBy, partition, sumBy } from "es-toolkit"
+import type { Image } from "paddleocr"
 import { scaleFor, sizeAt, type Page } from "@/platform/previews/pages"
-import type { Engines, Glyph, Quad } from "@/platform/recognition/engines/engines"
+import type { Engines, Quad } from "@/platform/recognition/engines/engines"
 import { aspectOf, centreOf, directionOf, heightOf, turned, widthOf } from "./geometry"
-import { mergeReadings } from "./mergeReadings"
-import { rowsOf, tidy, type Piece, type Row } from "./rows"
+import { pixelsOf, restored, sharpOf } from "./pixels"
+import { readStrip } from "./readStrip"
+import { rowsOf, type Piece, type Row } from "./rows"
+
+/** "restored" is slower, and is for print that could not be read as it is. */
+export type Treatment = "plain" | "restored"
 
 const READING_PIXELS = 3_000_000
-const FINDING_PIXELS = 600_000
+const FINDING_PIXELS: Record<Treatment, number> = { plain: 500_000, restored: 900_000 }
 
 // Time grows with the text. A page with more than this is a contract or a statement, whose heading and foot are what matter.
 const MAX_PIECES = 240
 
-async function pixelsOf(picture: Sharp): Promise<Image> {
-	const { data, info } = await picture.raw().toBuffer({ resolveWithObject: true })
-
-	return new Image(info.width, info.height, 3, data)
-}
-
-async function findQuads(engines: Engines, picture: Image): Promise<Quad[]> {
-	const { width, height, data } = picture
-	const wanted = sizeAt(picture, Math.min(1.5, Math.sqrt(FINDING_PIXELS / (width * height))))
+async function findQuads(engines: Engines, picture: Image, pixels: number): Promise<Quad[]> {
+	const { width, height } = picture
+	const wanted = sizeAt(picture, Math.min(1.5, Math.sqrt(pixels / (width * height))))
 	const [across, down] = [wanted.width, wanted.height].map(side => Math.min(4000, Math.max(1, Math.round(side / 32)) * 32))
-	const small = await pixelsOf(sharp(data, { raw: { width, height, channels: 3 } }).resize(across, down, { fit: "fill" }))
+	const small = await pixelsOf(sharpOf(picture).resize(across, down, { fit: "fill" }))
 
 	return (await engines.findText(small)).map(
 		quad => quad.map(({ x, y }) => ({ x: (x * width) / small.width, y: (y * height) / small.height })) as Quad
@@ -54,13 +51,6 @@ async function turnUpright(engines: Engines, picture: Image, block: Quad[]): Pro
 	return lead > 0 ? block.map(quad => turned(turned(quad))) : block
 }
 
-function readingOf(glyphs: Glyph[]): { text: string; confidence: number } {
-	return {
-		text: tidy(glyphs.map(glyph => glyph.character).join("")),
-		confidence: glyphs.length > 0 ? meanBy(glyphs, glyph => glyph.confidence) : 0
-	}
-}
-
 async function readBlock(engines: Engines, picture: Image, block: Quad[]): Promise<Row[]> {
 	const direction = directionOf(block)
 
@@ -77,26 +67,19 @@ async function readBlock(engines: Engines, picture: Image, block: Quad[]): Promi
 	downThePage.splice(MAX_PIECES / 2, Math.max(0, placed.length - MAX_PIECES))
 
 	for (const { quad, ...place } of downThePage) {
-		const strip = picture.cropRotated(quad)
-		const glyphs = await engines.read(strip)
-
-		pieces.push({
-			...place,
-			...readingOf(glyphs),
-			height: heightOf(quad),
-			readClosely: once(async () => readingOf(mergeReadings(glyphs, await engines.readJapanese(strip))))
-		})
+		pieces.push({ ...place, ...(await readStrip(engines, picture.cropRotated(quad))), height: heightOf(quad) })
 	}
 
 	return rowsOf(pieces)
 }
 
 /** The text of a page in any of the four rotations, from top to bottom. */
-export async function readPicture(engines: Engines, page: Page): Promise<Row[]> {
-	const picture = await pixelsOf(await page.draw(scaleFor(page, READING_PIXELS)))
+export async function readPicture(engines: Engines, page: Page, treatment: Treatment): Promise<Row[]> {
+	const drawn = await pixelsOf(await page.draw(scaleFor(page, READING_PIXELS)))
+	const picture = treatment === "restored" ? await restored(drawn) : drawn
 	const rows: Row[] = []
 
-	for (const block of blocksOf(await findQuads(engines, picture))) {
+	for (const block of blocksOf(await findQuads(engines, picture, FINDING_PIXELS[treatment]))) {
 		rows.push(...(await readBlock(engines, picture, await turnUpright(engines, picture, block))))
 	}
 

@@ -1,16 +1,16 @@
-import { maxBy, meanBy, sortBy } from "es-toolkit"
+import { maxBy, meanBy, sortBy, sumBy } from "es-toolkit"
+
+/** `confidence` runs from 0 to 1. */
+export type Reading = { text: string; confidence: number }
 
 /** A stretch of text, placed on the page as it would be if held upright. */
-export type Piece = {
-	text: string
-	/** From 0 to 1. */
-	confidence: number
+export type Piece = Reading & {
 	left: number
 	right: number
 	middle: number
 	height: number
-	/** A second, costly reading that includes kana. */
-	readClosely: () => Promise<{ text: string; confidence: number }>
+	/** A costly reading that includes kana. Three looks spell better than one. */
+	readClosely: (looks: 1 | 3) => Promise<Reading>
 }
 
 /** The pieces that stand side by side, from left to right. */
@@ -52,6 +52,12 @@ export function rowsOf(pieces: Piece[]): Row[] {
 			height: Math.max(...row.map(piece => piece.height))
 		}
 	})
+}
+
+export function legibilityOf(rows: Row[]): number {
+	const pieces = rows.flatMap(row => row.pieces)
+
+	return sumBy(pieces, piece => piece.text.length * piece.confidence) / (1 + sumBy(pieces, piece => piece.text.length))
 }
 
 /** The form in which every rule sees text. */

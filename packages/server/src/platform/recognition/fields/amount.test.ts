@@ -1,0 +1,53 @@
+import { expect, test } from "vitest"
+import { rowsIn } from "@/testing/rows"
+import { findAmount } from "./amount"
+
+test.each([
+	["cash and change", "合計 ¥1,100 / お預り ¥5,000 / お釣り ¥3,900", 1100],
+	["a yen sign read as 4", "合計 41,100 / お預り ¥5,000 / お釣り ¥3,900", 1100],
+	["a yen sign read as 4, paid by card", "小計  ¥1,100 / 合計  41,100 / (内消費税  ¥100) / クレジット  ¥1,100", 1100],
+	["a true 41,100", "小計  ¥41,100 / 合計  41,100 / お預り  ¥50,000 / お釣り  ¥8,900", 41_100],
+	["a misread digit that the sums correct", "小計  ¥1,380 / 合計  ¥1,330 / (内消費税  ¥125) / お預り  ¥2,000 / お釣り  ¥620", 1380],
+	["tax added", "小計  ¥1,000 / 外税 10%  ¥100 / 合計  ¥1,100 / 合計点数  3点", 1100],
+	["two rates", "小計  ¥1,500 / 8%対象  ¥1,000 / 外税8%  ¥80 / 10%対象  ¥500 / 外税10%  ¥50 / 税合計  ¥130 / 合 計  ¥1,630", 1630],
+	["a coupon", "小計  ¥2,000 / クーポン値引  -¥300 / 合計  ¥1,700 / (内消費税等  ¥154) / 次回500円引きクーポン", 1700],
+	["points spent after the total", "合計  ¥3,300 / (内消費税  ¥300) / ポイント利用  ¥300 / クレジット  ¥3,000", 3300],
+	["a prepaid card's balance", "合計  ¥151 / 交通系支払  ¥151 / 交通系残高  ¥12,480", 151],
+	["no 合計 label", "2点  @1,600 / 部門01  3,200 / 内税対象計  ¥3,200 / 内税 10.0%  (¥291) / 信1  ¥3,200", 3200],
+	["unreadable labels", "¥480 / ¥520 / ¥1,000 / ¥5,000 / ¥4,000", 1000],
+	["a count beside the total", "合計  3  ¥980 / 現金  ¥1,000 / お釣  ¥20", 980],
+	["お預り合計", "合計  ¥216 / お預り合計  ¥256 / お釣り  ¥40", 216],
+	["a taxi", "メーター運賃  ¥2,300円 / 迎車料金  ¥400円 / 運賃料金計  ¥2,700円 / 合計  ¥2,700円 / 車両番号 001234", 2700],
+	["a car park", "入庫 10:15 / 出庫 12:40 / 駐車料金  1,200円 / 投入金額  2,000円 / 釣銭  800円", 1200],
+	["a ticket machine", "取引内容:乗車券  金800円 / 伝票番号 83372", 800],
+	["a ticket with one price", "入場券 / 一般  ¥2,300 / No.004512", 2300],
+	["a formal receipt", "領収書 / 山田 様 / #¥33,000- / 但し お品代として / 税抜金額  ¥30,000 / 消費税額等  ¥3,000", 33_000],
+	["a formal receipt in words", "領収証 / 金 50,000円也 / 収入印紙 200円", 50_000],
+	["withholding tax", "ご請求金額  ¥99,790 / 小計  100,000 / 消費税  10,000 / 合計  110,000 / 源泉徴収税  -10,210", 99_790],
+	[
+		"a statement's boxes",
+		"前回御請求額  御入金額  今回御買上額  消費税  今回御請求額\n      88,000    88,000        50,000   5,000        55,000",
+		55_000
+	],
+	["合計 before tax", "合計  1,000,000円 / 消費税  100,000円 / 税込合計  1,100,000円", 1_100_000],
+	["English", "Subtotal  ¥2,000 / Tax (10%)  ¥200 / Total  ¥2,200 / Amount due  ¥2,200 JPY", 2200]
+])("the total is found with %s", (_, text, total) => {
+	expect(findAmount(rowsIn(text)).value).toBe(total)
+})
+
+test.each([
+	["dollars", "Subtotal  $20.00 / Tax  $2.00 / Total  $22.00"],
+	["whole dollars", "Total  USD 1,200"],
+	["only items", "コーヒー  ¥480 / サンドイッチ  ¥620"],
+	["only what was handed over", "お預り  ¥5,000"],
+	["a total that lost its sign and has nothing to bear it out", "コーヒー  ¥480 / ケーキ  ¥620 / 合計  41,100"],
+	["two totals", "合計  ¥1,200 / 合計  ¥3,400"],
+	["a refund", "返品 / 合計  -¥1,100 / (内消費税  -¥100)"],
+	["nothing", "ありがとうございました"]
+])("nothing is proposed for %s", (_, text) => {
+	expect(findAmount(rowsIn(text)).value).toBeNull()
+})
+
+test("doubtful totals are offered instead", () => {
+	expect(findAmount(rowsIn("合計  ¥1,200 / 合計  ¥3,400")).alternatives).toEqual([3400, 1200])
+})
