@@ -1,3 +1,4 @@
+import type { Page } from "@playwright/test"
 import { OFFICE, type Client } from "../packages/server/src/testing/client"
 import {
 	actOn,
@@ -18,6 +19,11 @@ import { expect, test } from "./support/fixtures"
 const HOTEL = "198.51.100.9"
 const BLOCKED = "Access from this network is not allowed"
 
+async function signInOnOwnDevice(page: Page, client: Client) {
+	await openAs(page, Object.assign(client.from(client.ip), { token: "ended" }))
+	await signIn(page, client)
+}
+
 async function guardOffice(admin: Client) {
 	await admin.post("/ip-rules", { cidr: OFFICE, label: "Head office" })
 	await admin.put("/ip-enforcement", { enforced: true })
@@ -31,7 +37,9 @@ test("an administrator turns the restriction on, covers who would be cut off, an
 	const enforce = page.getByRole("switch", { name: "Allow listed networks only" })
 
 	await member.from(HOTEL).get("/me")
-	await openAs(page, admin, "admin/ip-rules")
+	await signInOnOwnDevice(page, admin)
+	await expect(row(page, "Shared")).toBeVisible()
+	await page.goto("/app/admin/ip-rules")
 	await enforce.click()
 	await dialogButton(page, "Add the network I am on").click()
 	await field(page, "Label (optional)").fill("Head office")
@@ -77,8 +85,7 @@ test("acceptance 3: signing in from outside shows the network message and is aud
 	member
 }) => {
 	await guardOffice(admin)
-	await openAs(page, Object.assign(member.from(HOTEL), { token: "ended" }))
-	await signIn(page, member)
+	await signInOnOwnDevice(page, member.from(HOTEL))
 	await expect(page.getByRole("heading", { name: BLOCKED })).toBeVisible()
 	await expect(text(page, HOTEL)).toBeVisible()
 	await expect(text(page, admin.email)).toBeVisible()

@@ -15,7 +15,7 @@ const RANGE = new RegExp(String.raw`(?<![\w./])${ADDRESS}(\s*/\s*[\w.]*|\s*[-~]\
 const EDGE = String.raw`[\s,;:#"'|=*・•\-，、；：＃]+`
 const EDGES = new RegExp(`^${EDGE}|${EDGE}$`, "g")
 
-function readLine(text: string, number: number, isFirst: boolean): ListLine {
+function readLine(text: string, number: number, isTitle: boolean): ListLine {
 	const refused = (problem: Problem): ListLine => ({ number, text, verdict: "refused", problem })
 
 	if (text.length > MAX_LINE_LENGTH) {
@@ -24,7 +24,6 @@ function readLine(text: string, number: number, isFirst: boolean): ListLine {
 
 	const folded = foldWidth(text)
 	const found = RANGE.exec(folded)
-	const isTitle = isFirst && !found && !/[a-z\d]\.[a-z\d]|\d,\d/i.test(folded)
 
 	if (isTitle || /^(#|\/\/)/.test(folded)) {
 		return { number, text, verdict: "skipped" }
@@ -53,11 +52,19 @@ function readLine(text: string, number: number, isFirst: boolean): ListLine {
 	return isProblem(message) ? refused(message) : { number, text, verdict: "rule", range: typed.range, label }
 }
 
-/** A verdict for each line that is not blank. A label may stand before or after the range; a title row and `#` comments are skipped. */
+/** Anything like a mistyped address or a host name is no title, so that it is refused and not passed over. */
+function couldBeTitle(text: string): boolean {
+	return text.length <= MAX_LINE_LENGTH && !RANGE.test(foldWidth(text)) && !/[a-z\d]\.[a-z\d]|\d,\d/i.test(foldWidth(text))
+}
+
+/** A verdict for each line that is not blank. A label may stand before or after the range; title rows and `#` comments are skipped. */
 export function parseRuleList(pasted: string): ListLine[] {
-	return dropInvisible(pasted)
+	const lines = dropInvisible(pasted)
 		.split(/\r\n|[\r\n]/)
 		.map((text, index) => ({ text: text.trim(), number: index + 1 }))
-		.filter(({ text }) => /[^\s,;"]/.test(text))
-		.map(({ text, number }, index) => readLine(text, number, index === 0))
+		.filter(({ text }) => /[^\s,;"`|-]/.test(text))
+
+	const firstRule = lines.findIndex(({ text }) => !couldBeTitle(text))
+
+	return lines.map(({ text, number }, index) => readLine(text, number, firstRule === -1 || index < firstRule))
 }

@@ -89,7 +89,8 @@ test("any text is either refused or read as a range that reads back as itself", 
 
 test("a pasted list is read however its columns are laid out", () => {
 	const pasted = [
-		"\ufeffIPv4アドレス,拠点名",
+		"\ufeff拠点一覧",
+		"IPv4アドレス,拠点名",
 		"203.0.113.0/24,本社（東京）",
 		"",
 		"大阪支店\t１９８．５１．１００．９",
@@ -101,6 +102,7 @@ test("a pasted list is read however its columns are laid out", () => {
 	]
 
 	expect(verdicts(pasted.join("\r\n"))).toEqual([
+		"skipped",
 		"skipped",
 		"203.0.113.0/24|本社（東京）",
 		"198.51.100.9/32|大阪支店",

@@ -18,7 +18,7 @@ export function foldWidth(text: string): string {
 
 /** Copying from a web page or a chat brings these along unseen. */
 export function dropInvisible(text: string): string {
-	return text.replace(/[\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g, "")
+	return text.replace(/[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g, "")
 }
 
 function whyUnreadable(text: string): Problem {
