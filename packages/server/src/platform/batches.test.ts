@@ -1,0 +1,26 @@
+import { setImmediate as tick } from "node:timers/promises"
+import { expect, test } from "vitest"
+import { inBatches } from "./batches"
+
+test("those who arrive during a flush share the next one, and a failed flush fails only its own callers", async () => {
+	const flushes = []
+	const add = inBatches(items => new Promise((resolve, reject) => flushes.push({ items, resolve, reject })))
+	const first = add("a")
+
+	await tick()
+
+	let laterAreDone = false
+	const later = Promise.all([add("b"), add("c")]).then(() => (laterAreDone = true))
+
+	flushes[0].reject(new Error("the disk failed"))
+
+	await expect(first).rejects.toThrow("the disk failed")
+	await tick()
+
+	expect(flushes.map(flush => flush.items)).toEqual([["a"], ["b", "c"]])
+	expect(laterAreDone).toBe(false)
+
+	flushes[1].resolve()
+
+	expect(await later).toBe(true)
+})
