@@ -67,7 +67,7 @@ export function RowGroup({ title, footnote, rows }: Props): ReactNode {
 									variant="small"
 									tone="muted"
 									numberOfLines={1}
-									className="max-w-1/2"
+									style={{ maxWidth: "50%" }}
 								>
 									{value}
 								</Text>

@@ -9,6 +9,9 @@ import type { Route } from "@/navigation/routes"
 
 const Native = createNativeStackNavigator()
 
+// The browser's header leaves room for one button only, so a long title would run under the others. A phone ignores these.
+const TITLE_GIVES_WAY = { headerTitleContainerStyle: { flexShrink: 1 }, headerRightContainerStyle: { flexBasis: "auto" } }
+
 function underStrip({ children }: { children: ReactElement }): ReactElement {
 	return (
 		<View className="flex-1">
@@ -21,6 +24,7 @@ function underStrip({ children }: { children: ReactElement }): ReactElement {
 /** `tabs` is the first screen of the outermost stack, and brings its own headers. */
 export function Stack({ routes, tabs }: { routes: Record<string, Route>; tabs?: ComponentType }): ReactNode {
 	const options: NativeStackNavigationOptions = {
+		...TITLE_GIVES_WAY,
 		headerShadowVisible: false,
 		headerTintColor: useColor("ink"),
 		headerBackButtonDisplayMode: "minimal",

@@ -34,7 +34,8 @@ export function Breadcrumbs({ path, onOpen, trailing }: Props): ReactNode {
 							variant="label"
 							tone="muted"
 							numberOfLines={1}
-							className="max-w-56 px-1"
+							className="px-1"
+							style={{ maxWidth: index === 0 ? 240 : 160 }}
 						>
 							{index === 0 ? organisation.name : name}
 						</Text>
@@ -48,7 +49,7 @@ export function Breadcrumbs({ path, onOpen, trailing }: Props): ReactNode {
 									variant="label"
 									tone="action"
 									numberOfLines={1}
-									className="max-w-40"
+									style={{ maxWidth: 140 }}
 								>
 									{name}
 								</Text>
