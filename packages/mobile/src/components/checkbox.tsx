@@ -2,7 +2,7 @@ import type { ReactNode } from "react"
 import { View } from "react-native"
 import type { Availability } from "@/components/actions"
 import { Icon } from "@/components/icon"
-import { Text } from "@/components/text"
+import { LabelWithHint } from "@/components/labelWithHint"
 import { Touchable } from "@/components/touchable"
 import { classes } from "@/lib/theme"
 
@@ -32,17 +32,11 @@ export function Checkbox({ label, hint, value, onChange, ...availability }: Togg
 			onPress={() => onChange(!value)}
 		>
 			<CheckMark checked={value} />
-			<View className="flex-1 py-1">
-				<Text>{label}</Text>
-				{hint && (
-					<Text
-						variant="caption"
-						tone="muted"
-					>
-						{hint}
-					</Text>
-				)}
-			</View>
+			<LabelWithHint
+				label={label}
+				hint={hint}
+				className="flex-1 py-1"
+			/>
 		</Touchable>
 	)
 }

@@ -4,7 +4,7 @@ import type { Action, Entries } from "@/components/actions"
 import { Icon } from "@/components/icon"
 import { openOverlay } from "@/components/overlay/overlay.store"
 import { Sheet } from "@/components/overlay/sheet"
-import { Text } from "@/components/text"
+import { LabelWithHint } from "@/components/labelWithHint"
 import { Touchable } from "@/components/touchable"
 
 export type MenuEntry = Action & { hint?: string }
@@ -42,17 +42,12 @@ export function openMenu(title: string, entries: Entries<MenuEntry>): void {
 								tone={destructive ? "danger" : "ink"}
 							/>
 						)}
-						<View className="flex-1">
-							<Text tone={destructive ? "danger" : "ink"}>{label}</Text>
-							{hint && (
-								<Text
-									variant="caption"
-									tone="muted"
-								>
-									{hint}
-								</Text>
-							)}
-						</View>
+						<LabelWithHint
+							label={label}
+							hint={hint}
+							destructive={destructive}
+							className="flex-1"
+						/>
 						{checked && (
 							<Icon
 								name="checkmark"

@@ -4,6 +4,7 @@ import { View } from "react-native"
 import type { Action, Entries } from "@/components/actions"
 import { CountBadge } from "@/components/badge"
 import { Icon } from "@/components/icon"
+import { LabelWithHint } from "@/components/labelWithHint"
 import { Text } from "@/components/text"
 import { Touchable } from "@/components/touchable"
 import { classes } from "@/lib/theme"
@@ -51,17 +52,12 @@ export function RowGroup({ title, footnote, rows }: Props): ReactNode {
 								index > 0 && "border-t border-separator/60"
 							)}
 						>
-							<View className="shrink grow">
-								<Text tone={destructive ? "danger" : "ink"}>{label}</Text>
-								{hint && (
-									<Text
-										variant="caption"
-										tone="muted"
-									>
-										{hint}
-									</Text>
-								)}
-							</View>
+							<LabelWithHint
+								label={label}
+								hint={hint}
+								destructive={destructive}
+								className="shrink grow"
+							/>
 							{value && (
 								<Text
 									variant="small"

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import type { ToggleProps } from "@/components/checkbox"
-import { Text } from "@/components/text"
+import { LabelWithHint } from "@/components/labelWithHint"
 import { Touchable } from "@/components/touchable"
 import { classes } from "@/lib/theme"
 
@@ -16,17 +16,11 @@ export function SwitchRow({ label, hint, value, onChange, className, ...availabi
 			className={classes("flex-row items-center gap-4", className)}
 			onPress={() => onChange(!value)}
 		>
-			<View className="flex-1 py-2">
-				<Text>{label}</Text>
-				{hint && (
-					<Text
-						variant="caption"
-						tone="muted"
-					>
-						{hint}
-					</Text>
-				)}
-			</View>
+			<LabelWithHint
+				label={label}
+				hint={hint}
+				className="flex-1 py-2"
+			/>
 			<View className={classes("w-13 rounded-full p-0.5", value ? "items-end bg-success-fill" : "items-start bg-separator")}>
 				<View className="size-7 rounded-full bg-white shadow-sm" />
 			</View>

@@ -4,7 +4,7 @@ import { ja } from "@/locales/ja"
 
 const japanese = flattenObject(ja)
 const english = Object.entries(flattenObject(en))
-	.filter(([key]) => !key.endsWith(".one"))
+	.filter(([key]) => key in japanese || !key.endsWith(".one"))
 	.map(([key, sentence]) => ({ key: key in japanese ? key : key.replace(/\.other$/, ""), sentence: String(sentence) }))
 
 const placeholdersIn = (sentence: string) => sentence.match(/%\{\w+\}/g)?.sort() ?? []
