@@ -1,11 +1,12 @@
 import { readdirSync, readFileSync } from "node:fs"
 import { join } from "node:path"
 import { expect, onTestFinished, test } from "vitest"
-import { newInstallation, scratchFolder } from "@/testing/installation"
+import { startPrivateCluster } from "@/platform/database/privateCluster"
+import { newInstallation, rowsOf, scratchFolder } from "@/testing/installation"
 import { startSeaweed } from "@/testing/seaweed"
 import { expectNothingLost, startWorkload } from "@/testing/workload"
 
-test("a backup made under load restores elsewhere, into S3, exactly as of its snapshot", async () => {
+test("a backup made under load restores into an outside database and S3, exactly as of its snapshot", async () => {
 	const [original, seaweed] = await Promise.all([newInstallation(), startSeaweed()])
 	const folder = join(scratchFolder(), "backup")
 
@@ -33,7 +34,18 @@ test("a backup made under load restores elsewhere, into S3, exactly as of its sn
 		expect(readFileSync(join(entry.parentPath, entry.name)).includes(original.masterKey())).toBe(false)
 	}
 
-	const restored = await newInstallation({ ...seaweed.env, MASTER_KEY: original.masterKey() })
+	const outside = await startPrivateCluster(scratchFolder())
+
+	onTestFinished(outside.stop)
+
+	// The role that the manual asks for, which is no superuser.
+	await rowsOf(outside.url, "create role provider login createrole; alter database bcs owner to provider")
+
+	const restored = await newInstallation({
+		...seaweed.env,
+		DATABASE_URL: outside.url.replace("//bcs@", "//provider@"),
+		MASTER_KEY: original.masterKey()
+	})
 
 	expect(await restored.succeed("restore", folder)).toMatch(/Revocations made after that must be redone[^]*Purge is paused/)
 

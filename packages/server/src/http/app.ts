@@ -46,6 +46,7 @@ export function buildApp(services: Services): Api {
 	const app = Fastify({
 		loggerInstance: services.log as FastifyBaseLogger,
 		logController: new LogController({ disableRequestLogging: true }),
+		https: services.config.tls,
 		genReqId: () => randomUUID(),
 		return503OnClosing: false,
 		exposeHeadRoutes: false

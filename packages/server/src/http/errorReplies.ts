@@ -1,6 +1,7 @@
 import { ApiError, invalidInput } from "@bcs/shared/errors"
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify"
 import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod"
+import pg from "pg"
 import { requestTarget } from "@/features/accounts/passGate"
 import { recordRefusal } from "@/features/audit/recordRefusal"
 
@@ -29,11 +30,13 @@ function toApiError(error: FastifyError): ApiError {
 		return error.statusCode === 413 ? new ApiError("too_large", {}, error.message) : new ApiError("invalid", {}, error.message)
 	}
 
-	if (DISK_FULL.has(error.code)) {
+	if (DISK_FULL.has(error.code) || error.message?.includes("No space left on device")) {
 		return new ApiError("storage_full")
 	}
 
-	return new ApiError(DATABASE_AWAY.test(error.code) || CONNECTION_LOST.test(error.message) ? "unavailable" : "internal")
+	const endedSession = error instanceof pg.DatabaseError && error.severity !== "ERROR"
+
+	return new ApiError(endedSession || DATABASE_AWAY.test(error.code) || CONNECTION_LOST.test(error.message) ? "unavailable" : "internal")
 }
 
 export async function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {

@@ -20,7 +20,7 @@ function print(context: Pick<SKRSContext2D, "fillStyle" | "font" | "fillText" | 
 
 	for (const line of lines) {
 		const scale = line.includes("#") ? 1.6 : 1
-		const [left, right = ""] = line.replace(/[#^]/g, "").split("\t")
+		const [left = "", right = ""] = line.replace(/[#^]/g, "").split("\t")
 
 		y += LINE_HEIGHT * scale
 		context.font = `${30 * scale}px Print`
