@@ -37,7 +37,7 @@ Open ${server.url}/app/ and sign in as the administrator:
   Email     ${admin.email}
   Password  ${admin.password}
 
-That first browser is approved for you. If it still shows Device Pending, press "Check again".
+It shows Device Pending, and the demo approves this first browser for you: press "Check again" (再確認).
 
 To approve a second browser, sign in from a private window as ${member.email} or ${accountant.email} (Accounting),
 with the same password. It waits on Device Pending. In the first browser open More, then Devices (その他, then 端末) and

@@ -6,7 +6,7 @@ import { requestTarget } from "@/features/accounts/passGate"
 import { recordRefusal } from "@/features/audit/recordRefusal"
 
 const DISK_FULL = new Set(["53100", "ENOSPC"])
-const DATABASE_AWAY = /^(08|57P0|53300|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)/
+const DATABASE_AWAY = /^(08|57P0|57014|53300|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)/
 
 // pg gives these no code of its own. The last is the private cluster's socket, gone while it restarts.
 const CONNECTION_LOST =

@@ -2,6 +2,9 @@ import { sql } from "kysely"
 import { deriveKey } from "@/platform/secrets"
 import type { Db } from "./db"
 
+// One bad plan must not hold an organisation's tree lock for ever.
+const STATEMENT_TIMEOUT = "120s"
+
 /**
  * Requests log in under a role that owns nothing, so it can neither drop nor disable the triggers that keep history.
  * Makes that role where it is missing, and returns its connection string.
@@ -18,6 +21,7 @@ export async function prepareRequestRole(ownerDb: Db, ownerUrl: string, masterKe
 
 		await sql`
 			${sql.raw(existing.rows.length > 0 ? "alter" : "create")} role ${role} login password ${sql.lit(password)};
+			alter role ${role} set statement_timeout = ${sql.lit(STATEMENT_TIMEOUT)};
 			grant usage on schema public to ${role};
 			grant select, insert, update, delete on all tables in schema public to ${role};
 			grant usage on all sequences in schema public to ${role};
