@@ -2,7 +2,7 @@ import type { Entry, FileEntry, FolderEntry, ItemKind } from "@bcs/shared/api/fi
 import { ApiError } from "@bcs/shared/errors"
 import { levelOf, rankOf, type Level } from "@bcs/shared/rules/rights"
 import { sql, type Selectable, type SelectQueryBuilder } from "kysely"
-import { demand, isLive, rankIn, visibleItems, type ItemQuery, type ItemTables, type Reader } from "@/features/rights/access"
+import { demand, isLive, rankIn, visibleItems, type ItemId, type ItemQuery, type ItemTables, type Reader } from "@/features/rights/access"
 import { readerQuery } from "@/features/rights/readerQuery"
 import type { Viewer } from "@/platform/context"
 import type { Tables } from "@/platform/database/db"
@@ -35,8 +35,12 @@ export function selectEntries(query: ItemQuery, viewer: Viewer): SelectQueryBuil
 	])
 }
 
-export function selectFound(reader: Reader, inTrash: boolean): SelectQueryBuilder<ItemTables, "item" | "rights" | "place", FoundItem> {
-	return selectEntries(visibleItems(reader, { inTrash }), reader.caller).select([
+export function selectFound(
+	reader: Reader,
+	only: ItemId,
+	inTrash: boolean
+): SelectQueryBuilder<ItemTables, "item" | "rights" | "place", FoundItem> {
+	return selectEntries(visibleItems(reader, { inTrash, only }), reader.caller).select([
 		"rights.scopeId",
 		"place.lineage",
 		(inTrash ? isLive.$castTo<boolean>() : sql<boolean>`true`).as("live")
@@ -44,7 +48,7 @@ export function selectFound(reader: Reader, inTrash: boolean): SelectQueryBuilde
 }
 
 const selectItem = readerQuery((reader, { kind, id }: { kind: ItemKind; id: string }, inTrash: boolean) =>
-	selectFound(reader, inTrash).where("item.id", "=", id).where("item.kind", "=", kind)
+	selectFound(reader, id, inTrash).where("item.kind", "=", kind)
 )
 
 export async function findItem(reader: Reader, kind: ItemKind, id: string, { inTrash = false } = {}): Promise<FoundItem | undefined> {

@@ -13,8 +13,7 @@ const WALK_LENGTH = 20_000
 
 /** Checks the rights of one candidate after another, and stops when the page is full. */
 function visibleAmong(reader: Reader, candidates: RawBuilder<unknown>, { kind, limit }: SearchQuery): Promise<EntryRow[]> {
-	const entry = selectEntries(visibleItems(reader), reader.caller)
-		.where(sql<boolean>`item.id = candidate.id`)
+	const entry = selectEntries(visibleItems(reader, { only: sql`candidate.id` }), reader.caller)
 		.where("item.parentId", "is not", null)
 		.where(sql<boolean>`place.lineage[1] in (${reader.caller.rootFolderId})`)
 		.where(eb => eb.and({ "item.kind": kind }))

@@ -42,7 +42,7 @@ export type FileVersion = { version: VersionRow; file: FoundItem }
 
 const selectFileVersion = readerQuery(
 	(reader, { id }: { id: string }, { named, inTrash }: { named: "version" | "file"; inTrash: boolean }) =>
-		selectFound(reader, inTrash)
+		selectFound(reader, named === "file" ? id : sql`(select file_id from file_versions where id = ${id})`, inTrash)
 			.innerJoin("fileVersions as version", "version.fileId", "item.id")
 			.select([
 				"version.id as versionId",
@@ -53,11 +53,7 @@ const selectFileVersion = readerQuery(
 			])
 			.select(["version.objectKey", "version.restoredFrom", "version.createdBy", "version.createdAt"])
 			.select(sql<string>`(select display_name from users where users.id = version.created_by)`.as("authorName"))
-			.where(
-				named === "version"
-					? sql<boolean>`version.id = ${id}`
-					: sql<boolean>`item.id = ${id} and version.id = item.current_version_id`
-			)
+			.where(named === "version" ? sql<boolean>`version.id = ${id}` : sql<boolean>`version.id = item.current_version_id`)
 )
 
 function demandVersion(reader: Reader, [found]: Awaited<ReturnType<typeof selectFileVersion>>, level: Level): FileVersion {

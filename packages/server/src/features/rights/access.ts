@@ -10,6 +10,9 @@ export type Reader = { db: Db; caller: Viewer }
 export type ItemTables = Tables & { item: Tables["items"]; rights: Tables["folders"]; place: Tables["folders"] }
 export type ItemQuery = SelectQueryBuilder<ItemTables, "item" | "rights" | "place", object>
 
+/** One item's id, or SQL that gives it. */
+export type ItemId = string | RawBuilder<unknown>
+
 /** The highest of a member's own and group grants on a scope folder. */
 export function rankIn(viewer: Viewer, scopeColumn: string = "rights.scopeId"): RawBuilder<number> {
 	if (viewer.role === "admin") {
@@ -44,9 +47,12 @@ export function underDeletion(lineageColumn: string = "place.lineage"): RawBuild
 export const isLive = sql<SqlBool>`(item.deleted_at is null and not ${underDeletion()})`
 
 /** The organisation's items, with no check of rights. Start from `visibleItems` wherever a member will see the result. */
-export function itemsOf(db: Db, orgId: string): ItemQuery {
+export function itemsOf(db: Db, orgId: string, only?: ItemId): ItemQuery {
+	// Apart from the other conditions, or a planner with stale statistics finds one item by reading all of the organisation's.
+	const source = only === undefined ? sql`items` : sql`(select * from items where id = ${only} offset 0)`
+
 	return db
-		.selectFrom("items as item")
+		.selectFrom(source.as("item") as unknown as "items as item")
 		.innerJoin("folders as rights", "rights.id", "item.rightsFolderId")
 		.innerJoin("folders as place", join => join.on("place.id", "=", sql`coalesce(item.parent_id, item.id)`))
 		.where("item.orgId", "=", orgId)
@@ -54,8 +60,8 @@ export function itemsOf(db: Db, orgId: string): ItemQuery {
 }
 
 /** The one access check: the items that the caller may view. Everyone may list the root. */
-export function visibleItems({ db, caller }: Reader, { inTrash = false }: { inTrash?: boolean } = {}): ItemQuery {
-	const query = itemsOf(db, caller.orgId).where(sql<SqlBool>`(item.built_in = 'root' or ${holds(caller, "view")})`)
+export function visibleItems({ db, caller }: Reader, { inTrash = false, only }: { inTrash?: boolean; only?: ItemId } = {}): ItemQuery {
+	const query = itemsOf(db, caller.orgId, only).where(sql<SqlBool>`(item.built_in = 'root' or ${holds(caller, "view")})`)
 
 	return inTrash ? query : query.where(isLive)
 }

@@ -25,6 +25,8 @@ export function openPool(url: string, max: number, log: Logger): pg.Pool {
 		max,
 		types,
 		keepAlive: true,
+		// A new connection plans every statement again, which makes its first requests several times slower.
+		idleTimeoutMillis: 120_000,
 		connectionTimeoutMillis: 15_000,
 		Client: PreparingClient,
 		options: "-c timezone=UTC -c jit=off"

@@ -18,6 +18,8 @@ const SETTINGS = {
 	port: 5432,
 	unix_socket_permissions: "0700",
 	max_connections: 300,
+	// A plan made while a table was nearly empty lasts until the table is analysed, and an import outgrows it within seconds.
+	autovacuum_naptime: "5s",
 	// Failed statements and their details would put customers' data in the log.
 	log_min_error_statement: "panic",
 	log_error_verbosity: "terse",
