@@ -17,7 +17,6 @@ export const test = base.extend<{ line: Line }>({
 		await rm(profile, { recursive: true, force: true })
 	},
 
-	// eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
 	line: async ({}, use) => {
 		const line = await startLine(serverUrl())
 

@@ -24,6 +24,8 @@ module.exports = {
 	projects: [project("ios"), project("android")],
 	globalSetup: "<rootDir>/src/testing/startServer.mjs",
 	globalTeardown: "<rootDir>/src/testing/stopServer.mjs",
+	// An app that a test has killed may still set a timer.
+	forceExit: true,
 	// The first test to start the app also compiles it.
 	testTimeout: 240_000
 }

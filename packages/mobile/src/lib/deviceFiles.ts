@@ -13,8 +13,8 @@ const BUSY_MS = 8
 const SPARE_BYTES = 16 * 1024 * 1024
 const MAX_NAME_BYTES = 255
 
-/** Where the pickers and the camera leave their copies. */
-const PICKED = ["DocumentPicker", "ImagePicker", "captures", "forms"]
+/** Where the pickers leave their copies. */
+const PICKED = ["DocumentPicker", "ImagePicker", "forms"]
 
 export function folderOf(slot: string): Directory {
 	return new Directory(Paths.document, slot)
@@ -87,6 +87,16 @@ export async function discardStored(slot: string): Promise<void> {
 
 export function discardPicked(): void {
 	PICKED.forEach(name => removeFolder(new Directory(Paths.cache, name)))
+}
+
+/** Only at a start: when a session ends, pages just scanned may still be on their way to the outbox. */
+export function discardCaptures(): void {
+	removeFolder(new Directory(Paths.cache, "captures"))
+}
+
+/** Deletes a picker's or the camera's copy, once another is safe. */
+export function releaseFile({ uri }: LocalFile): void {
+	new File(uri).delete()
 }
 
 function removeFolder(folder: Directory): void {

@@ -77,6 +77,12 @@ export function discardPicked(): void {
 	held.clear()
 }
 
+export function discardCaptures(): void {}
+
+export function releaseFile({ uri }: LocalFile): void {
+	URL.revokeObjectURL(uri)
+}
+
 export async function sha256Of(slot: string, signal: AbortSignal): Promise<string> {
 	return (await runFileJob({ job: "hash", slot }, signal)).sha256 ?? ""
 }

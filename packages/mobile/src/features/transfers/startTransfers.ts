@@ -1,7 +1,7 @@
 import { throttle } from "es-toolkit"
 import { Platform } from "react-native"
 import { useConnection } from "@/lib/connection.store"
-import { discardPicked } from "@/lib/deviceFiles"
+import { discardCaptures, discardPicked } from "@/lib/deviceFiles"
 import { refreshQueries } from "@/lib/queryClient"
 import { onSessionEnd, useSession } from "@/lib/session.store"
 import { flushOutbox } from "./outbox/flushOutbox"
@@ -55,6 +55,7 @@ export function startTransfers(): () => void {
 		wipe()
 	}
 
+	discardCaptures()
 	carryOn()
 
 	return () => stops.forEach(stop => stop())

@@ -64,9 +64,13 @@ test("a scan waits through another member's session, and goes when its owner is 
 	const scan = scanOf()
 	const others = scanOf()
 
+	phone.scannerPages = [phone.leaveFile(PICTURE)]
+	scan.pages = await app.scanDocument()
+
+	// The session ends while the scanner is still open.
 	setConnected(false)
-	await app.sendScan(scan)
 	app.endSession()
+	await app.sendScan(scan)
 	app.startSession({ token: admin.token, userId: admin.id })
 	setConnected(true)
 	await app.sendScan(others)

@@ -1,9 +1,9 @@
 import { ApiError, invalidField } from "@bcs/shared/errors"
 import { MAX_VOUCHER_PAGES } from "@bcs/shared/api/vouchers"
-import { noop } from "es-toolkit"
+import { attempt, noop } from "es-toolkit"
 import { randomUUID } from "expo-crypto"
 import { requireSendable } from "@/features/transfers/transfers"
-import { discardStored, keepFile } from "@/lib/deviceFiles"
+import { discardStored, keepFile, releaseFile } from "@/lib/deviceFiles"
 import type { LocalFile } from "@/lib/localFile"
 import { useSession } from "@/lib/session.store"
 import { flushOutbox } from "./flushOutbox"
@@ -47,5 +47,6 @@ export async function sendScan({ pages, name = pages[0]?.name, ...attributes }: 
 		throw error
 	}
 
+	pages.forEach(page => attempt(() => releaseFile(page)))
 	void flushOutbox()
 }
