@@ -112,6 +112,18 @@ export function launchAs({ token, id }: Client) {
 	return app
 }
 
+/** A first load compiles for long enough that connections opened before it would go stale. */
+export function compileFirst(module: string) {
+	beforeAll(() => {
+		globalThis.phone = newPhone()
+		startProcess()
+		require(module)
+		killApp()
+	})
+}
+
+compileFirst("@/features/transfers/startTransfers")
+
 beforeEach(async () => {
 	globalThis.phone = newPhone()
 	line = await outside.startLine()

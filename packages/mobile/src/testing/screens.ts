@@ -1,6 +1,8 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- each start of the app loads its modules anew */
 import type { Client } from "../../../server/src/testing/client"
-import { line, startProcess, until } from "./lifecycle"
+import { compileFirst, line, startProcess, until } from "./lifecycle"
+
+compileFirst("@/navigation/app")
 
 /** The last match, which is the one in front. The library's own `getBy` would print the whole screen at every try. */
 function waitForLast<Element>(wanted: string | RegExp, find: () => Element[]) {
