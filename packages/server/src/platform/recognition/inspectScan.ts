@@ -29,13 +29,13 @@ function hasColour({ data }: Image): boolean {
 
 /** The size of a typical character, from the blots of ink on the page. Null when there is too little print to tell. */
 async function printSizeIn(picture: Image): Promise<number | null> {
-	const { data, width, height } = await againstPaper(picture, 0.3)
+	const { data, width, height } = await againstPaper(picture, 0.9)
 
 	const blots = new Image(
 		width,
 		height,
 		1,
-		data.map(value => (value < 200 ? 255 : 0))
+		data.map(value => (value < 215 ? 255 : 0))
 	)
 		.contours({ minArea: 8 })
 		.filter(blot => blot.width < 3 * blot.height && blot.height < 3 * blot.width)

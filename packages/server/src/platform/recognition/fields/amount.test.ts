@@ -42,6 +42,7 @@ test.each([
 	["only what was handed over", "お預り  ¥5,000"],
 	["a total that lost its sign and has nothing to bear it out", "コーヒー  ¥480 / ケーキ  ¥620 / 合計  41,100"],
 	["two totals", "合計  ¥1,200 / 合計  ¥3,400"],
+	["a 合計 that unlabelled tax is added to", "¥5,000 / ¥55,000 / 合計  ¥50,000"],
 	["a refund", "返品 / 合計  -¥1,100 / (内消費税  -¥100)"],
 	["nothing", "ありがとうございました"]
 ])("nothing is proposed for %s", (_, text) => {

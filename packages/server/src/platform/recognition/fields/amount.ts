@@ -67,6 +67,7 @@ export function findAmount(rows: Row[]): Choice<number> & { isLabelled: boolean 
 	const usual = { pitch: median(figures.map(({ piece }) => pitchOf(piece))), height: median(figures.map(({ piece }) => piece.height)) }
 	const signed = figures.filter(figure => figure.hasYenSign)
 	const isTicket = uniqBy(signed, figure => figure.value).length === 1 && figures.filter(figure => figure.value >= 100).length <= 3
+	const billed = valuesOf(figures, "billed").filter(value => value >= 10)
 	const largestTendered = Math.max(0, ...valuesOf(figures, "tendered"))
 
 	function scoreOf(value: number): number {
@@ -92,7 +93,9 @@ export function findAmount(rows: Row[]): Choice<number> & { isLabelled: boolean 
 			isTicket && !isFaint && counted.some(figure => figure.hasYenSign) ? 2 : 0,
 			!isBorneOut && (lacksSign || isFaint) ? -2.5 : 0,
 			!isBorneOut && largestTendered > 0 && value > largestTendered ? -2 : 0,
-			isBeforeTax(figures, value) ? -4 : 0,
+			// What is billed differs from 合計 by tax withheld or a balance carried over.
+			billed.length > 0 && !billed.includes(value) ? -3 : 0,
+			isBeforeTax(figures, value) ? -7 : 0,
 			value < 10 && !seen.some(figure => figure.hasYenSign) ? -6 : 0
 		]
 

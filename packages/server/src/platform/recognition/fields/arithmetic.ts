@@ -2,6 +2,7 @@ import { sum, uniq } from "es-toolkit"
 import type { Figure, Role } from "./figures"
 
 const TAX_RATES = [10, 8]
+const RATE_UNTIL_2014 = 5
 
 export function valuesOf(figures: Figure[], ...roles: Role[]): number[] {
 	return uniq(figures.filter(figure => roles.includes(figure.role)).map(figure => figure.value)).slice(0, 12)
@@ -24,11 +25,9 @@ export function totalsFromCash(figures: Figure[]): number[] {
 /** The same sum where the labels were unreadable: the total, then further down a round payment and its change. */
 export function isFollowedByCash(figures: Figure[], total: number): boolean {
 	const at = figures.findIndex(figure => figure.value === total)
+	const below = at < 0 ? [] : figures.slice(at + 1).filter(({ role }) => !["billed", "total", "subtotal"].includes(role))
 
-	return figures.some(
-		(cash, index) =>
-			at >= 0 && index > at && cash.value > total && cash.value % 100 === 0 && figures[index + 1]?.value === cash.value - total
-	)
+	return below.some(({ value }, index) => value > total && value % 100 === 0 && below[index + 1]?.value === value - total)
 }
 
 /** A subtotal with tax added, or a discount taken off, or both. */
@@ -42,11 +41,20 @@ export function totalsFromSubtotals(figures: Figure[]): number[] {
 	)
 }
 
+function isTaxOn(net: number, tax: number): boolean {
+	return [...TAX_RATES, RATE_UNTIL_2014].some(rate => Math.abs((net * rate) / 100 - tax) < 1)
+}
+
 /** Some forms call the sum before tax 合計 too. */
 export function isBeforeTax(figures: Figure[], value: number): boolean {
 	const totals = valuesOf(figures, "billed", "total", "paid")
 
-	return valuesOf(figures, "tax").some(tax => tax > 0 && totals.includes(value + tax))
+	// Where the labels are lost, the tax comes before the sum. Change, which can look the same, comes after the cash.
+	const isSummedUnlabelled = figures.some(
+		(tax, index) => tax.value > 0 && figures[index + 1]?.value === value + tax.value && isTaxOn(value, tax.value)
+	)
+
+	return isSummedUnlabelled || valuesOf(figures, "tax").some(tax => tax > 0 && totals.includes(value + tax))
 }
 
 /** Whether the tax printed is the tax inside this total, at one rate or split between both. */
