@@ -4,6 +4,7 @@ export const canPrint: boolean = true
 
 const STYLE = `
 	#printout { display: none; font: 10pt system-ui, sans-serif; color: #000; }
+	@page { margin: 12mm; }
 	@media print {
 		html, body { display: block !important; height: auto !important; overflow: visible !important; background: #fff !important; color-scheme: light !important; }
 		body > :not(#printout) { display: none !important; }
@@ -12,8 +13,9 @@ const STYLE = `
 		#printout table { width: 100%; margin-top: 12pt; border-collapse: collapse; }
 		#printout tr { break-inside: avoid; }
 		#printout th, #printout td { padding: 2pt 4pt; border: 0.5pt solid #888; text-align: left; white-space: pre-wrap; overflow-wrap: anywhere; min-width: 5em; }
+		#printout th { white-space: nowrap; }
 		#printout td.amount { text-align: right; white-space: nowrap; }
-		#printout img { display: block; max-width: 100%; max-height: 99vh; margin: auto; break-before: page; }
+		#printout img { display: block; max-width: 100%; max-height: 250mm; margin: auto; break-before: page; }
 	}`
 
 function element<Tag extends keyof HTMLElementTagNameMap>(

@@ -71,7 +71,7 @@ export async function findHits(reader: Reader, query: VouchersQuery, walkLength:
 	let length = Math.max(end - Date.parse(extent.walked), millisecondsInDay)
 
 	do {
-		length = Math.min((length * MARGIN * (query.limit + 1)) / Math.max(hits.length, 0.5), wholeLength)
+		length = hits.length > 0 ? Math.min((length * MARGIN * (query.limit + 1)) / hits.length, wholeLength) : wholeLength
 
 		const period = { ...query, [`${range}From`]: new Date(end - length).toISOString().slice(0, 10), [`${range}To`]: extent.first }
 
