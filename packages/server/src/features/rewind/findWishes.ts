@@ -8,6 +8,7 @@ import {
 	loadNodes,
 	obstaclesBelow,
 	rewindOfChange,
+	touchesFolders,
 	type Earlier,
 	type JournalRange,
 	type RewindNode,
@@ -92,7 +93,7 @@ async function loadChanged(reader: Reader, request: RewindRequest, range: Journa
 		reader,
 		sql`
 			select distinct item_id as id from changes change where org_id = ${orgId} and ${range.seen} and ${range.takenBack}
-				and ${inside ? sql`(before_parent_id = any(${inside}) or after_parent_id = any(${inside}))` : sql`true`}`
+				and ${inside ? touchesFolders(inside) : sql`true`}`
 	)
 
 	// These have no line in the journal: they were purged from a folder that its vouchers kept in the trash.

@@ -7,7 +7,7 @@ import { z } from "zod"
 import { requireItem } from "@/features/files/items.queries"
 import { holds, type Reader } from "@/features/rights/access"
 import { beyond, readCursor, toPage } from "@/platform/database/paging"
-import { rewindOfChange } from "./rewindNodes"
+import { rewindOfChange, touchesFolders } from "./rewindNodes"
 
 // Room for the largest rewind with several changes to each item. Older moments are reached by their date.
 const CHANGES_ON_TIMELINE = 4 * MAX_REWIND_ITEMS
@@ -30,7 +30,7 @@ export async function listActivity(reader: Reader, folderId: string, { cursor, l
 				${rewindOfChange} as rewind_id
 			from changes change
 			where change.org_id = ${caller.orgId} and change.user_id ${folder.rank < rankOf("manage") ? sql`= ${caller.userId}` : sql`is not null`}
-				and (before_parent_id = any(${ids}) or after_parent_id = any(${ids}))
+				and ${touchesFolders(ids)}
 				and exists (
 					select from items item join folders rights on rights.id = item.rights_folder_id
 					where item.id = change.item_id and item.built_in is null and ${holds(caller, "view")} offset 0

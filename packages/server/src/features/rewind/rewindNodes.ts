@@ -13,6 +13,11 @@ export const rewindOfChange = sql<string | null>`(
 	select id from rewinds where org_id = change.org_id and applied_at = change.at and change.id between first_change_id and last_change_id
 )`
 
+/** Whether a `change` happened in one of these folders, or took its item out of one. */
+export function touchesFolders(ids: string[]): RawBuilder<SqlBool> {
+	return sql`(after_parent_id = any(${ids}) or (before_parent_id <> after_parent_id and before_parent_id = any(${ids})))`
+}
+
 export type Place = { parentId: string | null; rightsFromId: string | null }
 
 /** An item before the first change that is taken back. One that did not exist yet counts as deleted. */

@@ -62,10 +62,21 @@ async function vouchersToRevive({ db, caller }: TreeChange, tree: DraftTree, ste
 		.filter(({ node }) => [node, ...foldersAboveToday(tree.nodes, node)].some(item => item.deleted))
 		.map(({ node }) => node.id)
 
+	if (revived.length === 0) {
+		return []
+	}
+
+	const candidates = sql`(
+		select unnest(${revived}::uuid[])
+		union all
+		select voucher.id from folders below, lateral (select id from items where parent_id = below.id and voucher_id is not null offset 0) voucher
+		where below.lineage && ${revived}::uuid[]
+	)`
+
 	return itemsOf(db, caller.orgId)
 		.select("item.id")
 		.where("item.voucherId", "is not", null)
-		.where(sql<boolean>`(item.id = any(${revived}) or place.lineage && ${revived}::uuid[]) and not ${isLive}`)
+		.where(sql<boolean>`item.id = any(array${candidates}) and not ${isLive}`)
 		.execute()
 }
 

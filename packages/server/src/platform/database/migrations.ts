@@ -6,6 +6,7 @@ import cards from "./migrations/0005_cards"
 import operation from "./migrations/0006_operation"
 import previews from "./migrations/0007_previews"
 import restoration from "./migrations/0008_restoration"
+import timeline from "./migrations/0009_timeline"
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, string> = {
@@ -16,5 +17,6 @@ export const migrations: Record<string, string> = {
 	"0005_cards": cards,
 	"0006_operation": operation,
 	"0007_previews": previews,
-	"0008_restoration": restoration
+	"0008_restoration": restoration,
+	"0009_timeline": timeline
 }
