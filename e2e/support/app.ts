@@ -2,6 +2,10 @@ import AxeBuilder from "@axe-core/playwright"
 import { expect, type Page } from "@playwright/test"
 import type { Client } from "../../packages/server/src/testing/client"
 
+// The benchmarks type-check this file without the browser's globals.
+declare const localStorage: { setItem: (key: string, value: string) => void }
+declare const location: { origin: string }
+
 /** From now on the server sees this page at that address. */
 export function comeFrom(page: Page, ip: string | null) {
 	return page.context().setExtraHTTPHeaders(ip ? { "x-forwarded-for": ip } : {})
