@@ -1,4 +1,5 @@
 import { isProblem } from "@bcs/shared/errors"
+import { LOCK_OUT_REASONS } from "@bcs/shared/rules/lockOut"
 import { isApiError, UnreachableError } from "@/lib/api"
 import { t } from "@/lib/i18n"
 
@@ -17,6 +18,12 @@ export function errorText(error: unknown): string {
 
 	if (!isApiError(error)) {
 		return t(error instanceof UnreachableError ? "common.unreachable" : "common.unexpected")
+	}
+
+	const lockOut = LOCK_OUT_REASONS.find(reason => error.code === "would_lock_out" && reason === error.details.reason)
+
+	if (lockOut) {
+		return t(`networks.lockOut.${lockOut}`)
 	}
 
 	const [problem] = Object.values(error.details.fields ?? {})
