@@ -75,7 +75,7 @@ test("a member uploads, downloads and opens a file, reads the list offline, and 
 	await offline.press(/^Shared$|^Shared [^w]/)
 	await offline.see("契約書.txt")
 	await offline.see("Offline – read only")
-	expect((await offline.control("Upload")).props.accessibilityState.disabled).toBe(true)
+	expect(offline.screen.queryAllByRole("button", { name: "Upload", disabled: true }).length).toBe(1)
 
 	await admin.post(`/devices/${app.deviceId}/revoke`)
 	setConnected(true)

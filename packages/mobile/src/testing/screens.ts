@@ -27,7 +27,8 @@ export async function launch({ openedBy = null as string | null } = {}) {
 	Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false })
 	phone.process.onKill.push(screen.unmount)
 
-	const control = (name: string | RegExp) => waitForLast(name, () => screen.queryAllByRole(/button|menuitem|tab/, { name }))
+	const control = (name: string | RegExp) =>
+		waitForLast(name, () => screen.queryAllByRole(/button|menuitem|tab/, { name, disabled: false }))
 
 	async function press(name: string | RegExp) {
 		library.fireEvent.press(await control(name))
