@@ -59,9 +59,22 @@ export function itemsOf(db: Db, orgId: string, only?: ItemId): ItemQuery {
 		.where("item.purgedAt", "is", null)
 }
 
+/** Cards' pictures lie outside Files. A deleted card's is its creator's and the administrators' to see, like the card. */
+function isNoHiddenCard(viewer: Viewer): RawBuilder<SqlBool> {
+	if (viewer.role === "admin") {
+		return sql`true`
+	}
+
+	return sql`(place.lineage[1] = ${viewer.rootFolderId} or not exists (
+		select from cards where image_file_id = item.id and cards.deleted_at is not null and created_by <> ${viewer.userId} offset 0
+	))`
+}
+
 /** The one access check: the items that the caller may view. Everyone may list the root. */
 export function visibleItems({ db, caller }: Reader, { inTrash = false, only }: { inTrash?: boolean; only?: ItemId } = {}): ItemQuery {
-	const query = itemsOf(db, caller.orgId, only).where(sql<SqlBool>`(item.built_in = 'root' or ${holds(caller, "view")})`)
+	const query = itemsOf(db, caller.orgId, only)
+		.where(sql<SqlBool>`(item.built_in = 'root' or ${holds(caller, "view")})`)
+		.where(isNoHiddenCard(caller))
 
 	return inTrash ? query : query.where(isLive)
 }
