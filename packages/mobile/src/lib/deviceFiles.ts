@@ -13,8 +13,8 @@ const BUSY_MS = 8
 const SPARE_BYTES = 16 * 1024 * 1024
 const MAX_NAME_BYTES = 255
 
-/** Where the pickers leave their copies. */
-const PICKED = ["DocumentPicker", "ImagePicker", "forms"]
+/** Where the pickers leave their copies, and iOS the body of an upload that was killed. */
+const PICKED = ["DocumentPicker", "ImagePicker", "forms", "uploads"]
 
 export function folderOf(slot: string): Directory {
 	return new Directory(Paths.document, slot)

@@ -46,8 +46,7 @@ export const auditAction = z.enum([
 	"group_delete",
 	"setting_change",
 	"export",
-	"support_request",
-	"backup_restore"
+	"support_request"
 ])
 
 export const auditEntry = z.object({

@@ -2,6 +2,7 @@ import type { FileEntry } from "@bcs/shared/api/files"
 import { attempt } from "@/components/dialogs"
 import { openMenu } from "@/components/menu"
 import { ensureSubfolder } from "@/features/files/createFolder"
+import { sendScan } from "@/features/transfers/outbox/outbox"
 import { queueUploads } from "@/features/transfers/transfers"
 import { scanDocument, takePhoto } from "@/lib/camera"
 import { canChooseFolder, chooseFiles, chooseFolder } from "@/lib/filePicker"
@@ -35,14 +36,22 @@ async function uploadInto(topId: string, files: LocalFile[]): Promise<void> {
 	}
 }
 
+/** What the camera took exists nowhere else, so it waits in the outbox, which outlives the session. */
+async function keepCaptures(folderId: string, captures: LocalFile[]): Promise<void> {
+	for (const capture of captures) {
+		await sendScan({ pages: [capture], folderId, asFile: true })
+	}
+}
+
 export function offerUpload(folderId: string): void {
 	const from = (choose: () => Promise<LocalFile[]>) => () => attempt(async () => uploadInto(folderId, await choose()))
+	const captured = (capture: () => Promise<LocalFile[]>) => () => attempt(async () => keepCaptures(folderId, await capture()))
 
 	openMenu(t("files.upload"), [
 		{ label: t("files.chooseFiles"), icon: "document-outline", onPress: from(() => chooseFiles()) },
 		canChooseFolder && { label: t("files.chooseFolder"), icon: "folder-open-outline", onPress: from(chooseFolder) },
-		{ label: t("files.takePhoto"), icon: "camera-outline", onPress: from(() => takePhoto().then(photo => (photo ? [photo] : []))) },
-		{ label: t("files.scan"), icon: "scan-outline", onPress: from(scanDocument) }
+		{ label: t("files.takePhoto"), icon: "camera-outline", onPress: captured(() => takePhoto().then(photo => (photo ? [photo] : []))) },
+		{ label: t("files.scan"), icon: "scan-outline", onPress: captured(scanDocument) }
 	])
 }
 

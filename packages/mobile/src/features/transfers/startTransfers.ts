@@ -45,10 +45,19 @@ function wipe(): void {
 	discardPicked()
 }
 
+function followSession(now: { session: unknown }, before: { session: unknown }): void {
+	// A picker that was open when the last session ended has queued that member's files since the wipe.
+	if (now.session && !before.session) {
+		wipe()
+	}
+
+	carryOn()
+}
+
 /** Runs the queue and the outbox whenever they can, until the returned function is called. */
 export function startTransfers(): () => void {
 	const { session, hold } = useSession.getState()
-	const stops = [useConnection.subscribe(carryOn), useSession.subscribe(carryOn), onSessionEnd(wipe), onTransferEnd(followUp)]
+	const stops = [useConnection.subscribe(carryOn), useSession.subscribe(followSession), onSessionEnd(wipe), onTransferEnd(followUp)]
 
 	// The app may have been closed in the middle of a wipe.
 	if (!session || hold?.code === "device_not_approved") {

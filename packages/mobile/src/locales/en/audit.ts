@@ -61,8 +61,7 @@ export const audit = {
 		group_delete: { label: "Group deleted", did: "%{who} deleted the group %{name}" },
 		setting_change: { label: "Setting changed", did: "%{who} changed a company setting" },
 		export: { label: "Export", did: "%{who} made an export" },
-		support_request: { label: "Support request", did: "%{who} contacted support" },
-		backup_restore: { label: "Restored from a backup", did: "%{who} restored the service from a backup" }
+		support_request: { label: "Support request", did: "%{who} contacted support" }
 	},
 	fields: {
 		name: "Name",

@@ -28,7 +28,7 @@ export const admin: Translation<typeof english> = {
 		role: "役割",
 		roleHints: {
 			member: "権限のあるフォルダを利用できます。",
-			admin: "すべてのフォルダを利用でき、端末・IP制限・メンバーを管理できます。"
+			admin: "すべてのフォルダを利用でき、端末・IPアドレス制限・メンバーを管理できます。"
 		},
 		invitationLink: "招待リンク",
 		resetLink: "パスワード再設定",

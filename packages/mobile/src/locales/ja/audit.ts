@@ -45,9 +45,9 @@ export const audit: Translation<typeof english> = {
 		ip_rule_add: { label: "IPルールの追加", did: "%{who} がIPルール「%{name}」を追加しました" },
 		ip_rule_change: { label: "IPルールの変更", did: "%{who} がIPルール「%{name}」を変更しました" },
 		ip_rule_delete: { label: "IPルールの削除", did: "%{who} がIPルール「%{name}」を削除しました" },
-		ip_enforcement: { label: "IP制限の切り替え", did: "%{who} がIP制限を切り替えました" },
-		recovery_codes: { label: "リカバリーコードの発行", did: "%{who} がリカバリーコードを発行しました" },
-		network_recovery: { label: "リカバリーコードの使用", did: "%{who} がリカバリーコードを使用しました" },
+		ip_enforcement: { label: "IPアドレス制限の切り替え", did: "%{who} がIPアドレス制限を切り替えました" },
+		recovery_codes: { label: "復旧コードの発行", did: "%{who} が復旧コードを発行しました" },
+		network_recovery: { label: "復旧コードの使用", did: "%{who} が復旧コードを使用しました" },
 		voucher_create: { label: "証憑の登録", did: "%{who} が証憑「%{name}」を登録しました" },
 		voucher_edit: { label: "証憑の編集", did: "%{who} が証憑「%{name}」を編集しました" },
 		card_create: { label: "名刺の登録", did: "%{who} が名刺を登録しました" },
@@ -64,8 +64,7 @@ export const audit: Translation<typeof english> = {
 		group_delete: { label: "グループの削除", did: "%{who} がグループ「%{name}」を削除しました" },
 		setting_change: { label: "設定の変更", did: "%{who} が組織の設定を変更しました" },
 		export: { label: "エクスポート", did: "%{who} がデータをエクスポートしました" },
-		support_request: { label: "サポートへの問い合わせ", did: "%{who} がサポートに問い合わせました" },
-		backup_restore: { label: "バックアップからの復旧", did: "%{who} がバックアップからサービスを復旧しました" }
+		support_request: { label: "サポートへの問い合わせ", did: "%{who} がサポートに問い合わせました" }
 	},
 	fields: {
 		name: "名前",
@@ -101,7 +100,7 @@ export const audit: Translation<typeof english> = {
 		cidr: "IPアドレス範囲",
 		label: "ラベル",
 		enabled: "有効",
-		enforced: "IP制限",
+		enforced: "IPアドレス制限",
 		expiresAt: "有効期限",
 		file: "ファイル",
 		folderName: "フォルダ",
@@ -149,6 +148,6 @@ export const audit: Translation<typeof english> = {
 		device_not_approved: "未承認の端末",
 		ip_blocked: "許可されていないネットワーク",
 		forbidden: "権限不足",
-		recovery_failed: "リカバリーコードの誤り"
+		recovery_failed: "復旧コードの誤り"
 	}
 }

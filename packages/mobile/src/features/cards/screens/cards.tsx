@@ -12,6 +12,7 @@ import { ScreenHeader } from "@/components/screenHeader"
 import { READING_POLL_MS } from "@/features/cards/card.query"
 import { sendForm } from "@/features/transfers/sendForm"
 import { takePhoto } from "@/lib/camera"
+import { releaseFile } from "@/lib/deviceFiles"
 import { chooseFiles } from "@/lib/filePicker"
 import { joinFacts } from "@/lib/format"
 import { t } from "@/lib/i18n"
@@ -34,7 +35,9 @@ export function CardsScreen(): ReactNode {
 
 			if (photo) {
 				setSending(true)
-				openScreen("EditCard", { cardId: (await sendForm<Card>("/cards/photo", { files: [photo] })).id })
+				openScreen("EditCard", {
+					cardId: (await sendForm<Card>("/cards/photo", { files: [photo] }).finally(() => releaseFile(photo))).id
+				})
 			}
 		})
 

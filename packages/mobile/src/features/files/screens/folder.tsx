@@ -16,6 +16,7 @@ import { FolderTree, TreeButton } from "@/features/files/components/folderTree"
 import { downloadEntry, itemEntries } from "@/features/files/files.menus"
 import { useEntries, useFolder } from "@/features/files/files.query"
 import { useSelection } from "@/features/files/hooks/useSelection"
+import { WaitingScans } from "@/features/transfers/components/waitingScans"
 import { t } from "@/lib/i18n"
 import { useMe } from "@/lib/me"
 import { openScreen } from "@/lib/navigation"
@@ -125,6 +126,7 @@ function Contents({ folderId, jumpTo }: ContentsProps): ReactNode {
 				header={
 					<>
 						{!search && folder?.builtIn === "root" && <AdminWelcome />}
+						{!search && folder && <WaitingScans folderId={folder.id} />}
 						{!search && folder?.keepsOldRights && (
 							<Notice
 								className="mx-4 mb-2"

@@ -69,10 +69,10 @@ function ScanRow({ scan: { id, name, keptAt, pages } }: { scan: WaitingScan }): 
 	)
 }
 
-/** The signed-in member's unsent vouchers. Another member's stay hidden. */
-export function WaitingScans(): ReactNode {
+/** The signed-in member's unsent scans, or those bound for one folder. Another member's stay hidden. */
+export function WaitingScans({ folderId }: { folderId?: string }): ReactNode {
 	const memberId = useSession(({ session }) => session?.userId)
-	const scans = useOutbox(state => state.scans).filter(({ ownerId }) => ownerId === memberId)
+	const scans = useOutbox(state => state.scans).filter(scan => scan.ownerId === memberId && (!folderId || scan.folderId === folderId))
 
 	if (scans.length === 0) {
 		return null

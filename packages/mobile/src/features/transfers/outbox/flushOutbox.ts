@@ -1,3 +1,4 @@
+import type { Me } from "@bcs/shared/api/accounts"
 import type { Folder } from "@bcs/shared/api/files"
 import { allows } from "@bcs/shared/rules/rights"
 import { compact, noop } from "es-toolkit"
@@ -29,7 +30,11 @@ async function usableFolder(folderId: string | undefined, { signal }: Control): 
 	}
 }
 
-async function send({ id, ownerId, name, folderId, docType, source, pages }: WaitingScan): Promise<void> {
+async function ownFolder({ signal }: Control): Promise<string> {
+	return (await api.get<Me>("/me", { signal })).data.voucherFolderId
+}
+
+async function send({ id, ownerId, name, folderId, asFile, docType, source, pages }: WaitingScan): Promise<void> {
 	const stop = new AbortController()
 	// Attempts take the session's token as it is, so none may follow a change of member.
 	const unwatch = useSession.subscribe(({ session }) => session?.userId !== ownerId && stop.abort())
@@ -49,9 +54,12 @@ async function send({ id, ownerId, name, folderId, docType, source, pages }: Wai
 			throw new TransferError("sourceGone")
 		}
 
-		const fields = { name, folderId: await usableFolder(folderId, control), docType, source }
+		const usable = await usableFolder(folderId, control)
+		const call = asFile
+			? { path: `/folders/${usable ?? (await ownFolder(control))}/files`, fields: { name } }
+			: { path: "/vouchers", fields: { name, folderId: usable, docType, source } }
 
-		await sendOnce({ path: "/vouchers", fields, files, idempotencyKey: id }, control)
+		await sendOnce({ ...call, files, idempotencyKey: id }, control)
 	} finally {
 		unwatch()
 		useOutbox.setState({ sending: null })

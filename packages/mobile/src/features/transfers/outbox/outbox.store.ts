@@ -11,6 +11,8 @@ export type WaitingScan = {
 	keptAt: string
 	name: string
 	folderId?: string
+	/** An ordinary file of one page, and no voucher. */
+	asFile?: boolean
 	docType?: DocType
 	source?: VoucherSource
 	pages: Pick<LocalFile, "name" | "mime" | "size">[]

@@ -101,6 +101,24 @@ test("a scan whose folder is gone goes to the member's own", async () => {
 	expect(await vouchersOf(scans[1])).toMatchObject([{ folderId: member.me.voucherFolderId }])
 })
 
+test("a photo taken for a folder outlives the session, and arrives as an ordinary file", async () => {
+	const app = launchAs(member)
+	const [kept, deleted] = [await admin.createFolder("Site", admin.shared), await admin.createFolder("Gone", admin.shared)]
+	const photos = [kept, deleted].map(folder => ({ ...scanOf(undefined, 1, folder.id), asFile: true }))
+
+	setConnected(false)
+	await app.sendScan(photos[0])
+	await app.sendScan(photos[1])
+	app.endSession()
+	await admin.delete(deleted)
+	app.startSession({ token: member.token, userId: member.id })
+	setConnected(true)
+
+	await isEmptied(app)
+	expect(await admin.list(`/folders/${kept.id}/children`)).toMatchObject([{ name: photos[0].name, voucherId: null }])
+	expect((await admin.list(`/folders/${member.me.voucherFolderId}/children`)).map(file => file.name)).toContain(photos[1].name)
+})
+
 test("a scan that the server cannot take is kept with its reason, and holds up no other", async () => {
 	const app = launchAs(member)
 	const broken = { ...scanOf(), docType: "unknown to this server" }

@@ -9,7 +9,7 @@ import { useSession } from "@/lib/session.store"
 import { flushOutbox } from "./flushOutbox"
 import { putScan, slotOfPage, type WaitingScan } from "./outbox.store"
 
-type Scan = Partial<Pick<WaitingScan, "name" | "folderId" | "docType" | "source">> & { pages: LocalFile[] }
+type Scan = Partial<Pick<WaitingScan, "name" | "folderId" | "asFile" | "docType" | "source">> & { pages: LocalFile[] }
 
 /** The session may end while the scanner is open. The scan is still that member's. */
 let lastMemberId = useSession.getState().session?.userId
@@ -18,7 +18,7 @@ useSession.subscribe(({ session }) => {
 	lastMemberId = session?.userId ?? lastMemberId
 })
 
-/** Makes one voucher of the pages. Resolves once they are safe on this device, whether or not they can be sent now. */
+/** Makes one voucher of the pages, or with `asFile` an ordinary file. Resolves once they are safe on this device, whether or not they can be sent now. */
 export async function sendScan({ pages, name = pages[0]?.name, ...attributes }: Scan): Promise<void> {
 	const id = randomUUID()
 	const ownerId = lastMemberId

@@ -185,6 +185,21 @@ test("uploads keep their exact names, and each bad one fails alone with its reas
 	await until(() => expect(phone.documents()).toEqual([]))
 })
 
+test("a file picked as one member's session ends is not sent by the next member", async () => {
+	const app = launchAs(await admin.addMember())
+	const folder = await admin.createFolder(randomUUID(), admin.shared)
+
+	app.endSession()
+	await app.queueUploads([picked("first member's.txt")], { folderId: folder.id })
+	app.startSession({ token: admin.token, userId: admin.id })
+	await app.queueUploads([picked("next member's.txt")], { folderId: folder.id })
+
+	await until(() =>
+		expect(Object.values(app.useTransfers.getState().byId)).toMatchObject([{ name: "next member's.txt", status: "done" }])
+	)
+	expect(await admin.namesIn(folder)).toEqual(["next member's.txt"])
+})
+
 test("an upload whose answer was lost in a kill makes one version", async () => {
 	const { file } = await stored(Buffer.from("first"))
 
