@@ -17,6 +17,7 @@ test("acceptance check 2: a revoked device is signed out at its next action, and
 
 	await openAs(page, admin, "more")
 	await row(page, "Devices").click()
+	await page.getByRole("tab", { name: "Approved" }).click()
 	await page
 		.getByRole("group", { name: /^Hanako/ })
 		.getByRole("button", { name: "Revoke" })

@@ -106,7 +106,7 @@ function DeviceRow({ device, isThisOne }: { device: Device; isThisOne: boolean }
 
 export function DevicesScreen(): ReactNode {
 	const me = useMe()
-	const [status, setStatus] = useState<(typeof VIEWS)[number]>(me.pendingDevices > 0 ? "pending" : "approved")
+	const [status, setStatus] = useState<(typeof VIEWS)[number]>("pending")
 	const devices = usePagedItems<Device>("/devices", { status })
 	const pending = usePagedItems<Device>("/devices", { status: "pending" }, { pollEvery: () => 5000 })
 
