@@ -4,10 +4,20 @@ import { button, dialogButton, expectAccessible, field, openAs, row, signIn, tex
 import { createOrganisation, newEmail } from "./support/company"
 import { expect, test } from "./support/fixtures"
 
-test("acceptance check 1: an invited member waits on Device Pending until the administrator approves", async ({ page, admin }) => {
-	const { invitationToken } = await admin.post("/members", { email: newEmail(), role: "member" })
+test("acceptance check 1: an invited member waits on Device Pending until the administrator approves", async ({
+	page,
+	newPhone,
+	admin
+}) => {
+	const adminPhone = await openAs(await newPhone(), admin, "admin/members")
 
-	await page.goto(`/app/link#token=${invitationToken}`)
+	await button(adminPhone, "Invite a member").click()
+	await field(adminPhone, "Email address").fill(newEmail())
+	await dialogButton(adminPhone, "Invite").click()
+
+	const link = new URL(await text(adminPhone, /\/app\/link#token=/).innerText())
+
+	await page.goto(link.pathname + link.hash)
 	await field(page, "Your name").fill("Hanako")
 	await field(page, "Password").fill("too short")
 	await button(page, "Create account").click()
@@ -25,9 +35,11 @@ test("acceptance check 1: an invited member waits on Device Pending until the ad
 	await expect(page.getByRole("tab")).toHaveCount(0)
 	await expectAccessible(page)
 
-	const [device] = await admin.list("/devices?status=pending")
+	await openAs(adminPhone, admin, "more")
+	await row(adminPhone, "Devices").click()
+	await button(adminPhone, "Approve").click()
+	await expect(text(adminPhone, "No device is waiting")).toBeVisible()
 
-	await admin.post(`/devices/${device.id}/approve`)
 	await page.goto("/app/")
 	await button(page, "Check again").click()
 	await expect(row(page, "Shared")).toBeVisible()

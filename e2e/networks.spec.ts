@@ -78,7 +78,7 @@ test("an administrator turns the restriction on, covers who would be cut off, an
 	await expect(field(page, "Address or range")).toHaveValue("192.0.2.77/32")
 })
 
-test("acceptance 3: signing in from outside shows the network message and is audited, and a day's allowance lets the member in", async ({
+test("acceptance check 3: signing in from outside shows the network message and is audited, and a day's allowance lets the member in", async ({
 	page,
 	newPhone,
 	admin,

@@ -27,7 +27,7 @@ async function confirmed(client: Client, values: object) {
 	return saveVoucher(client, await sendVoucher(client, { name: "paper.txt" }, crypto.randomUUID(), "text/plain"), values)
 }
 
-test("5: a scanned receipt's date, counterparty and amount appear as proposals, with system-ocr in the history", async ({
+test("acceptance check 5: a scanned receipt's date, counterparty and amount appear as proposals, with system-ocr in the history", async ({
 	page,
 	member
 }) => {
@@ -58,7 +58,7 @@ test("5: a scanned receipt's date, counterparty and amount appear as proposals, 
 test.describe("on a phone in another time zone", () => {
 	test.use({ timezoneId: "America/Los_Angeles" })
 
-	test("6: a confirmed amount changes only with a reason, and the history shows both values, the user and the reason", async ({
+	test("acceptance check 6: a confirmed amount changes only with a reason, and the history shows both values, the user and the reason", async ({
 		page,
 		member
 	}) => {
@@ -81,7 +81,7 @@ test.describe("on a phone in another time zone", () => {
 	})
 })
 
-test("7: a search by counterparty and amounts lists only the matches, and those are what is printed and downloaded", async ({
+test("acceptance check 7: a search by counterparty and amounts lists only the matches, and those are what is printed and downloaded", async ({
 	page,
 	admin
 }) => {

@@ -6,7 +6,8 @@ import { obtainMasterKey, type LocatedConfig } from "@/platform/operation/master
 import { OperatorError } from "@/platform/operatorError"
 import { openServices, type ReadyConfig, type Services } from "@/platform/services"
 
-export const KEEP_THE_KEY = "No backup holds it, and no file can be read without it. Keep a copy away from this machine and from the backups."
+export const KEEP_THE_KEY =
+	"No backup holds it, and no file can be read without it. Keep a copy away from this machine and from the backups."
 
 async function checkDatabase(url: string): Promise<void> {
 	const major = await withSession(url, postgresMajorOf).catch((error: NodeJS.ErrnoException) => {

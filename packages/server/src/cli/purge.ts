@@ -18,7 +18,9 @@ purgeCommand
 			const pairing = await confirmPairing(services)
 
 			if (pairing !== "own") {
-				throw new OperatorError(`${MISMATCHES[pairing]}\nWith --adopt-contents, stored files that it does not know will be deleted.`)
+				throw new OperatorError(
+					`${MISMATCHES[pairing]}\nWith --adopt-contents, stored files that it does not know will be deleted.`
+				)
 			}
 
 			await services.ownerPool.query("update installation set purge_paused = false")

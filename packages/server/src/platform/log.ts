@@ -16,7 +16,12 @@ export function createLog(level: string): Logger {
 	const output = destination({ dest: 2, sync: false, maxLength: 8 * 1024 * 1024 }).on("error", () => {})
 
 	return pino(
-		{ level, timestamp: pino.stdTimeFunctions.isoTime, formatters: { level: label => ({ level: label }) }, serializers: { err: describeError } },
+		{
+			level,
+			timestamp: pino.stdTimeFunctions.isoTime,
+			formatters: { level: label => ({ level: label }) },
+			serializers: { err: describeError }
+		},
 		output
 	)
 }

@@ -33,11 +33,7 @@ export async function listAudit(
 	const rows = await db
 		.selectFrom("auditEntries")
 		.select(["id", "userId", "deviceId", "ip", "action", "targetType", "targetId", "detail", "at"])
-		.select(
-			sql<
-				AuditEntry["user"]
-			>`(select json_build_object('id', id, 'displayName', display_name) from users where id = audit_entries.user_id)`.as("user")
-		)
+		.select(personWithId("auditEntries.userId").$castTo<AuditEntry["user"]>().as("user"))
 		.select(sql<string | null>`(select name from devices where id = audit_entries.device_id)`.as("deviceName"))
 		.where(eb => eb.and({ orgId: caller.orgId, userId, action }))
 		.where(dateFrom ? sql<boolean>`at >= ${startOfJapanDay(dateFrom)}` : sql<boolean>`true`)
