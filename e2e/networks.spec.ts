@@ -125,7 +125,7 @@ test("a blocked member sees nothing cached, even offline, can scan for later, an
 
 	await button(page, "Scan a voucher to send later").click()
 	await (await chooser).setFiles({ name: "receipt.png", mimeType: "image/png", buffer: png })
-	await expect(page.getByRole("heading", { name: "1 voucher waiting to be sent" })).toBeVisible()
+	await expect(page.getByRole("heading", { name: "1 scan waiting to be sent" })).toBeVisible()
 
 	await page.route("**/me", route => route.abort())
 	await page.reload()

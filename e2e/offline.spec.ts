@@ -12,7 +12,13 @@ const PICTURE = {
 	buffer: readFileSync(join(import.meta.dirname, "../packages/mobile/assets/badge.png"))
 }
 
-test("reloaded offline, a folder shows from the cache with its upload disabled", async ({ page, context, line, admin, member }) => {
+test("acceptance check 12: reloaded offline, a folder shows from the cache with its upload disabled", async ({
+	page,
+	context,
+	line,
+	admin,
+	member
+}) => {
 	const upload = button(page, "Upload").first()
 
 	await member.upload(member.shared, "契約書.pdf")
@@ -59,7 +65,7 @@ test("a scan made offline waits through sign-out and a reload in mid-send, and i
 	await page.reload()
 	await expect(text(page, OFFLINE)).toBeVisible()
 	await choose(page, () => button(page, "Scan voucher").first().click(), PICTURE)
-	await expect(text(page, "1 voucher waiting to be sent")).toBeVisible()
+	await expect(text(page, "1 scan waiting to be sent")).toBeVisible()
 	await expectAccessible(page)
 
 	await page.goto(`${line.url}/app/settings`)

@@ -9,7 +9,11 @@ import { expect } from "./support/fixtures"
 const MB = 2 ** 20
 const CONTENT = /content$/
 
-test("a 200 MB download survives a reload, the background and a cut, and passes its checksum", async ({ page, line, member }) => {
+test("acceptance check 11: a 200 MB download survives a reload, the background and a cut, and passes its checksum", async ({
+	page,
+	line,
+	member
+}) => {
 	const name = "契約書 最終(1).bin"
 	const file = await member.upload(member.shared, name, Buffer.alloc(200 * MB, randomBytes(65_537)))
 	const bar = page.getByRole("progressbar", { name })

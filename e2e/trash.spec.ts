@@ -1,7 +1,11 @@
 import { actOn, button, dialogButton, expectAccessible, field, fromMenu, menuItem, openAs, row, text } from "./support/app"
 import { expect, test } from "./support/fixtures"
 
-test("a deleted file is restored to its folder and audited, and a delete is undone at once", async ({ page, admin, member }) => {
+test("acceptance check 8: a deleted file is restored to its folder and audited, and a delete is undone at once", async ({
+	page,
+	admin,
+	member
+}) => {
 	const quotes = await member.createFolder("Quotes", member.shared)
 	const file = await member.upload(quotes, "estimate.txt")
 
@@ -102,7 +106,7 @@ test("many are restored at once, the result links to a renamed one, and an admin
 	expect((await admin.get("/me")).organisation.trashDays).toBe(90)
 })
 
-test("an older version is previewed, downloaded and restored as a third, but not by a member with view", async ({
+test("acceptance check 9: an older version is previewed, downloaded and restored as a third, but not by a member with view", async ({
 	page,
 	newPhone,
 	admin,

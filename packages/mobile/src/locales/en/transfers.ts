@@ -36,7 +36,7 @@ export const transfers = {
 	replaceVoucherHint: "“%{name}” is a voucher. Its earlier version is kept, and your reason goes into its history.",
 	reason: "Reason",
 	replace: "Replace",
-	waitingScans: { one: "1 voucher waiting to be sent", other: "%{count} vouchers waiting to be sent" },
+	waitingScans: { one: "1 scan waiting to be sent", other: "%{count} scans waiting to be sent" },
 	scanWaiting: "Kept on this device until it can be sent",
 	scanSending: "Sending",
 	pages: { one: "1 page", other: "%{count} pages" },

@@ -39,7 +39,7 @@ export const transfers: Translation<typeof english> = {
 	replaceVoucherHint: "「%{name}」は証憑です。差し替え前のバージョンは保存され、理由が変更履歴に記録されます。",
 	reason: "理由",
 	replace: "差し替える",
-	waitingScans: "送信待ちの証憑 %{count}件",
+	waitingScans: "送信待ちのスキャン %{count}件",
 	scanWaiting: "送信できるまでこの端末に保管します",
 	scanSending: "送信中",
 	pages: "%{count}ページ",
