@@ -50,11 +50,20 @@ export function detailText({ action, detail }: AuditEntry, field: string): strin
 	return valueText(detail[field], CODED.test(field) || (/^(before|after)$/.test(field) && CODED_CHANGES.test(action)))
 }
 
+const NAME_ENDS = 10
+
+/** A Japanese sentence ends with its verb, which a long name would push out of the row. */
+function shortened(name: string): string {
+	const characters = Array.from(name)
+
+	return characters.length > 2 * NAME_ENDS + 4 ? [...characters.slice(0, NAME_ENDS), "…", ...characters.slice(-NAME_ENDS)].join("") : name
+}
+
 /** Who did what, such as "Hanako deleted plan.txt". */
 export function sentenceOf({ user, action, detail }: AuditEntry): string {
 	return t(`audit.actions.${action}.did`, {
 		who: user?.displayName ?? t("audit.system"),
-		name: typeof detail.name === "string" && detail.name !== "" ? detail.name : t("audit.unnamed")
+		name: typeof detail.name === "string" && detail.name !== "" ? shortened(detail.name) : t("audit.unnamed")
 	})
 }
 
