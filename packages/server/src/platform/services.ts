@@ -3,7 +3,7 @@ import type { Logger } from "pino"
 import { createContents, type Contents } from "./blobs/contents"
 import { openObjectStore, type ObjectStore } from "./blobs/objectStore"
 import type { Config } from "./config/config"
-import { openPool, queryBuilderOn } from "./database/connect"
+import { BY_INDEX, openPool, queryBuilderOn } from "./database/connect"
 import type { Db } from "./database/db"
 import { migrate } from "./database/migrate"
 import { prepareRequestRole } from "./database/requestRole"
@@ -40,8 +40,10 @@ export async function openServices(config: ReadyConfig, now: () => Date = () => 
 	// Before the role is prepared, as a wrong key would change its password under the servers that are running.
 	await enterInstallation({ config, log, ownerPool, store })
 
-	const pool = openPool(await prepareRequestRole(queryBuilderOn(ownerPool), config.databaseUrl, config.masterKey), 16, log)
-	const db = queryBuilderOn(pool)
+	const requestUrl = await prepareRequestRole(queryBuilderOn(ownerPool), config.databaseUrl, config.masterKey)
+	const pool = openPool(requestUrl, 11, log)
+	const lookUpPool = openPool(requestUrl, 5, log, BY_INDEX)
+	const db = queryBuilderOn(pool, lookUpPool)
 
 	const decoder = createDecoder()
 
@@ -66,7 +68,7 @@ export async function openServices(config: ReadyConfig, now: () => Date = () => 
 		async close() {
 			await decoder.close()
 			await contents.close()
-			await Promise.all([store.close(), pool.end(), ownerPool.end()])
+			await Promise.all([store.close(), pool.end(), lookUpPool.end(), ownerPool.end()])
 		}
 	}
 }

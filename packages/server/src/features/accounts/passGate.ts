@@ -1,14 +1,14 @@
 import { ApiError } from "@bcs/shared/errors"
 import { refusalFor } from "@bcs/shared/rules/gate"
-import { differenceInSeconds, subHours } from "date-fns"
 import type { FastifyRequest } from "fastify"
+import { sql } from "kysely"
 import type { AuditTarget } from "@/features/audit/recordAudit"
 import { recordRefusal } from "@/features/audit/recordRefusal"
 import { checkNetwork, ipBlocked, noteAdmission } from "@/features/networks/admission"
 import { noteAddress } from "@/features/networks/memberAddresses"
 import { principalIds } from "@/features/rights/viewerOf"
 import type { RequestContext } from "@/platform/context"
-import { precompiled } from "@/platform/database/prepared"
+import { lookUp } from "@/platform/database/together"
 import type { Services } from "@/platform/services"
 
 export const SESSION_IDLE_HOURS = 30 * 24
@@ -19,7 +19,7 @@ export function requestTarget({ method, url }: Attempt): AuditTarget {
 	return { type: "request", id: `${method} ${url.replace(/\?.*/s, "").slice(0, 200)}` }
 }
 
-const findSession = precompiled((db, { tokenHash, usedAfter }: { tokenHash: Buffer; usedAfter: string }) =>
+const findSession = lookUp({ tokenHash: "text" }, (db, { tokenHash }: { tokenHash: string }) =>
 	db
 		.selectFrom("sessions")
 		.innerJoin("devices", "devices.id", "sessions.deviceId")
@@ -29,8 +29,7 @@ const findSession = precompiled((db, { tokenHash, usedAfter }: { tokenHash: Buff
 		.select(["devices.userId", "devices.status as deviceStatus", "devices.name as deviceName", "devices.requestedAt"])
 		.select(["users.role", "users.status as userStatus", "organisations.rootFolderId"])
 		.select(["organisations.ipEnforced", "organisations.rulesRevision", principalIds.as("principalIds")])
-		.where("sessions.tokenHash", "=", tokenHash)
-		.where("sessions.lastUsedAt", ">", usedAfter)
+		.where("sessions.tokenHash", "=", sql<Buffer>`decode(${tokenHash}, 'hex')`)
 )
 
 async function noteActivity(context: RequestContext): Promise<void> {
@@ -43,11 +42,10 @@ async function noteActivity(context: RequestContext): Promise<void> {
 
 /** The three checks. They read fresh state in one query, so a revocation or a changed rule holds at once in every process. */
 export async function passGate(services: Services, tokenHash: Buffer, ip: string | null, attempt: Attempt): Promise<RequestContext> {
-	const now = services.now()
+	const session = await findSession(services.db, { tokenHash: tokenHash.toString("hex") })
+	const idleSeconds = (services.now().getTime() - Date.parse(session?.lastUsedAt ?? "")) / 1000
 
-	const [session] = await findSession(services.db, { tokenHash, usedAfter: subHours(now, SESSION_IDLE_HOURS).toISOString() })
-
-	if (!session) {
+	if (!session || idleSeconds >= SESSION_IDLE_HOURS * 3600) {
 		throw new ApiError("unauthenticated")
 	}
 
@@ -78,7 +76,7 @@ export async function passGate(services: Services, tokenHash: Buffer, ip: string
 		throw new ApiError(refusal, aboutDevice ? { deviceStatus, deviceName, requestedAt } : {})
 	}
 
-	if (session.lastIp !== ip || differenceInSeconds(now, session.lastUsedAt) >= 60) {
+	if (session.lastIp !== ip || idleSeconds >= 60) {
 		await noteActivity(context)
 	}
 

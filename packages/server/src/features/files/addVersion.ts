@@ -4,23 +4,35 @@ import { v7 as timeOrderedId } from "uuid"
 import { recordVoucherEvent } from "@/features/vouchers/voucherEvents"
 import type { StoredObject } from "@/platform/blobs/contents"
 import type { Tables } from "@/platform/database/db"
-import { precompiled } from "@/platform/database/prepared"
+import { insertTogether } from "@/platform/database/together"
 import type { TreeChange } from "./changeTree"
 
 export type Content = StoredObject & { mime: string; restoredFrom?: number }
 
-const insertNext = precompiled((db, row: Omit<Insertable<Tables["fileVersions"]>, "number">) =>
-	db
-		.insertInto("fileVersions")
-		.values({ ...row, number: sql`(select coalesce(max(number), 0) + 1 from file_versions where file_id = ${row.fileId})` })
-		.returning("number")
+const insertNext = insertTogether<Omit<Insertable<Tables["fileVersions"]>, "number">, { id: string; number: number }>(
+	{
+		id: "uuid",
+		orgId: "uuid",
+		fileId: "uuid",
+		objectKey: "text",
+		size: "bigint",
+		mime: "text",
+		sha256: "text",
+		restoredFrom: "integer",
+		createdBy: "uuid",
+		createdAt: "timestamptz"
+	},
+	(columns, asked) => sql`
+		insert into file_versions (${columns}, number)
+		select ${columns}, (select coalesce(max(number), 0) + 1 from file_versions where file_id = asked.file_id) from ${asked}
+		returning id, number`
 )
 
 export async function insertVersion({ db, caller, now }: TreeChange, id: string, fileId: string, content: Content): Promise<number> {
 	const { objectKey, size, sha256, mime, restoredFrom = null } = content
 
 	const made = { id, orgId: caller.orgId, fileId, createdBy: caller.userId, createdAt: now() }
-	const [row] = await insertNext(db, { ...made, objectKey, size, sha256, mime, restoredFrom })
+	const row = await insertNext(db, { ...made, objectKey, size, sha256, mime, restoredFrom })
 
 	return row?.number ?? NaN
 }

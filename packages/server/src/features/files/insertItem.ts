@@ -1,26 +1,45 @@
 import type { ItemKind } from "@bcs/shared/api/files"
-import type { Insertable } from "kysely"
+import { sql, type Insertable } from "kysely"
 import { v7 as timeOrderedId } from "uuid"
 import type { Actor } from "@/platform/context"
 import type { Tables } from "@/platform/database/db"
-import { precompiled } from "@/platform/database/prepared"
+import { insertTogether } from "@/platform/database/together"
 import type { TreeChange } from "./changeTree"
 import { freeName, nameColumns } from "./itemNames"
 
-export type NewItem = { kind: ItemKind; parentId: string | null; name: string } & Partial<Insertable<Tables["items"]>>
+const TYPES = {
+	id: "uuid",
+	orgId: "uuid",
+	kind: "text",
+	parentId: "uuid",
+	name: "text",
+	searchName: "text",
+	sortName: "text",
+	builtIn: "text",
+	ownerId: "uuid",
+	currentVersionId: "uuid",
+	size: "bigint",
+	mime: "text",
+	voucherId: "uuid",
+	updatedAt: "timestamptz"
+}
 
-const insertUnlessTaken = precompiled((db, row: Insertable<Tables["items"]>) =>
-	db
-		.insertInto("items")
-		.values(row)
-		.onConflict(conflict => conflict.columns(["parentId", "name"]).where("deletedAt", "is", null).doNothing())
-		.returning("id")
+type ItemRow = Pick<Insertable<Tables["items"]>, keyof typeof TYPES>
+
+export type NewItem = { kind: ItemKind; parentId: string | null; name: string } & Partial<ItemRow>
+
+// In the order of their names, so that two transactions do not each wait for a name that the other has taken.
+const insertUnlessTaken = insertTogether<ItemRow, { id: string }>(
+	TYPES,
+	(columns, asked) => sql`
+		insert into items (${columns}) select ${columns} from ${asked} order by name, place
+		on conflict (parent_id, name) where deleted_at is null do nothing returning id`
 )
 
 /** The new item's id, or null when a live item of that folder has the name. */
 export async function insertItem({ db, caller, now }: TreeChange<Actor>, item: NewItem): Promise<string | null> {
-	const defaults = { id: timeOrderedId(), orgId: caller.orgId, ownerId: caller.userId, updatedAt: now() }
-	const [row] = await insertUnlessTaken(db, { ...defaults, ...item, ...nameColumns(item.name) })
+	const defaults = { id: timeOrderedId(), orgId: caller.orgId, ownerId: caller.userId, size: 0, updatedAt: now() }
+	const row = await insertUnlessTaken(db, { ...defaults, ...item, ...nameColumns(item.name) })
 
 	return row?.id ?? null
 }

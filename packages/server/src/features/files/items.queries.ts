@@ -3,7 +3,7 @@ import { ApiError } from "@bcs/shared/errors"
 import { levelOf, rankOf, type Level } from "@bcs/shared/rules/rights"
 import { sql, type Selectable, type SelectQueryBuilder } from "kysely"
 import { demand, isLive, rankIn, visibleItems, type ItemId, type ItemQuery, type ItemTables, type Reader } from "@/features/rights/access"
-import { readerQuery } from "@/features/rights/readerQuery"
+import { readerLookUp } from "@/features/rights/readerQuery"
 import type { Viewer } from "@/platform/context"
 import type { Tables } from "@/platform/database/db"
 
@@ -47,12 +47,12 @@ export function selectFound(
 	])
 }
 
-const selectItem = readerQuery((reader, { kind, id }: { kind: ItemKind; id: string }, inTrash: boolean) =>
+const selectItem = readerLookUp({ kind: "text", id: "uuid" }, (reader, { kind, id }: { kind: ItemKind; id: string }, inTrash: boolean) =>
 	selectFound(reader, id, inTrash).where("item.kind", "=", kind)
 )
 
-export async function findItem(reader: Reader, kind: ItemKind, id: string, { inTrash = false } = {}): Promise<FoundItem | undefined> {
-	return (await selectItem(reader, { kind, id }, inTrash))[0]
+export function findItem(reader: Reader, kind: ItemKind, id: string, { inTrash = false } = {}): Promise<FoundItem | undefined> {
+	return selectItem(reader, { kind, id }, inTrash)
 }
 
 export function demandItem<Found extends FoundItem>({ caller }: Reader, found: Found | undefined, level: Level): Found {

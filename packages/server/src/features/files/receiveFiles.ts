@@ -7,9 +7,10 @@ import type { z } from "zod"
 import { passGate } from "@/features/accounts/passGate"
 import { begunAt, LONGEST_UPLOAD_MS } from "@/platform/blobs/objectKeys"
 import type { RequestContext } from "@/platform/context"
+import { addTogether } from "./addTogether"
 import type { Content } from "./addVersion"
-import { claimKey, settleKey } from "./idempotency"
-import { changeTree, type TreeChange } from "./changeTree"
+import type { TreeChange } from "./changeTree"
+import { onceForKey } from "./idempotency"
 
 export type ReceivedFile = Content & { filename: string }
 export type Received<Fields> = { fields: Fields; files: [ReceivedFile, ...ReceivedFile[]] }
@@ -22,7 +23,7 @@ type Upload<Fields> = {
 	check?: (fields: Fields, filename: string) => Promise<unknown>
 	/** Slow work outside the transaction, which makes one file of those received. They are removed if it returns another. */
 	merge?: (files: Received<Fields>["files"]) => Promise<ReceivedFile>
-	/** Checks rights again and writes the rows. Returns the id of what was made, which a resend gets too. */
+	/** Checks rights again and writes the rows, and may run twice. Returns the id of what was made, which a resend gets too. */
 	commit: (change: TreeChange, received: Received<Fields>) => Promise<string>
 }
 
@@ -129,25 +130,21 @@ export async function receiveFiles<Fields>(request: FastifyRequest, upload: Uplo
 		const context: RequestContext = await passGate(request.context, request.context.caller.tokenHash, request.address, request)
 		const key = request.headers["idempotency-key"]?.toString()
 
-		return await changeTree(context, "shared", async change => {
-			const earlier = await claimKey(change, key, fingerprint)
+		return await addTogether(context, change => {
+			kept = []
 
-			if (earlier) {
-				return earlier
-			}
+			return onceForKey(change, { key, fingerprint }, async () => {
+				if (received.files.some(file => Date.now() - begunAt(file.objectKey).getTime() > LONGEST_UPLOAD_MS)) {
+					throw new ApiError("unavailable", {}, "The upload took more than a day. Send it again.")
+				}
 
-			if (received.files.some(file => Date.now() - begunAt(file.objectKey).getTime() > LONGEST_UPLOAD_MS)) {
-				throw new ApiError("unavailable", {}, "The upload took more than a day. Send it again.")
-			}
+				const id = await upload.commit(change, received)
 
-			const id = await upload.commit(change, received)
+				// From here the commit may succeed even if its answer is lost, so only the sweep may take these.
+				kept = received.files
 
-			await settleKey(change, key, id)
-
-			// From here the commit may succeed even if its answer is lost, so only the sweep may take these.
-			kept = received.files
-
-			return id
+				return id
+			})
 		})
 	} finally {
 		for (const file of stored.filter(file => !kept.includes(file))) {

@@ -1,7 +1,7 @@
 import { ApiError } from "@bcs/shared/errors"
 import type { FastifyReply, FastifyRequest } from "fastify"
 import parseRange from "range-parser"
-import { recordRead } from "@/features/audit/recordAudit"
+import { recordAudit } from "@/features/audit/recordAudit"
 import { attachmentHeaders } from "@/platform/attachment"
 import { refuseIfDeleted, requireVersion } from "./versions.queries"
 
@@ -39,7 +39,7 @@ export async function sendContent(request: FastifyRequest, reply: FastifyReply, 
 	const etag = `"${version.sha256}"`
 	const range = requestedRange(request, reply, version.size, etag)
 
-	await recordRead(context, "download", { type: "file", id: file.id }, { name: file.name, version: version.number, range })
+	await recordAudit(context, "download", { type: "file", id: file.id }, { name: file.name, version: version.number, range })
 
 	const length = range ? range.end - range.start + 1 : version.size
 	const body = await context.contents[length <= SENT_WHOLE_BYTES ? "readAll" : "read"](context.caller.orgId, version, range)

@@ -5,7 +5,7 @@ import type { Level } from "@bcs/shared/rules/rights"
 import { sql, type Selectable, type SelectQueryBuilder } from "kysely"
 import { z } from "zod"
 import type { Reader } from "@/features/rights/access"
-import { readerQuery } from "@/features/rights/readerQuery"
+import { readerLookUp } from "@/features/rights/readerQuery"
 import type { Db, Tables } from "@/platform/database/db"
 import { beyond, mapPage, readCursor, toPage } from "@/platform/database/paging"
 import { prepared } from "@/platform/database/prepared"
@@ -40,7 +40,8 @@ export function toVersion(row: VersionRow): Version {
 
 export type FileVersion = { version: VersionRow; file: FoundItem }
 
-const selectFileVersion = readerQuery(
+const selectFileVersion = readerLookUp(
+	{ id: "uuid" },
 	(reader, { id }: { id: string }, { named, inTrash }: { named: "version" | "file"; inTrash: boolean }) =>
 		selectFound(reader, named === "file" ? id : sql`(select file_id from file_versions where id = ${id})`, inTrash)
 			.innerJoin("fileVersions as version", "version.fileId", "item.id")
@@ -56,7 +57,7 @@ const selectFileVersion = readerQuery(
 			.where(named === "version" ? sql<boolean>`version.id = ${id}` : sql<boolean>`version.id = item.current_version_id`)
 )
 
-function demandVersion(reader: Reader, [found]: Awaited<ReturnType<typeof selectFileVersion>>, level: Level): FileVersion {
+function demandVersion(reader: Reader, found: Awaited<ReturnType<typeof selectFileVersion>>, level: Level): FileVersion {
 	const file = demandItem(reader, found, level)
 	const {
 		versionId: id,

@@ -1,16 +1,49 @@
+import type { Expression } from "kysely"
 import type { Viewer } from "@/platform/context"
+import { forLookUps } from "@/platform/database/connect"
 import type { Db } from "@/platform/database/db"
 import { precompiled, type Statement } from "@/platform/database/prepared"
+import { lookUp, type SqlTypes } from "@/platform/database/together"
 import type { Reader } from "./access"
 
-/** `precompiled`, for a query that runs with a member's rights. */
+type ViewerValues = Omit<Viewer, "role">
+
+const VIEWER_TYPES: SqlTypes<ViewerValues> = { orgId: "uuid", userId: "uuid", principalIds: "uuid[]", rootFolderId: "uuid" }
+
+function valuesOf({ orgId, userId, principalIds, rootFolderId }: Viewer): ViewerValues {
+	return { orgId, userId, principalIds, rootFolderId }
+}
+
+/** `precompiled`, for a page of an index that is read with a member's rights. */
 export function readerQuery<Values extends object, Row, Form = void>(
 	build: (reader: Reader, values: Values, form: Form) => Statement<Row>
 ): (reader: Reader, values: Values, form: Form) => Promise<Row[]> {
-	const run = precompiled((db: Db, values: Omit<Viewer, "role"> & Values, [role, form]: [Viewer["role"], Form]) =>
+	const run = precompiled((db: Db, values: ViewerValues & Values, [role, form]: [Viewer["role"], Form]) =>
 		build({ db, caller: { ...values, role } }, values, form)
 	)
 
-	return ({ db, caller: { orgId, userId, principalIds, rootFolderId, role } }, values, form) =>
-		run(db, { orgId, userId, principalIds, rootFolderId, ...values }, [role, form])
+	return ({ db, caller }, values, form) => run(forLookUps(db), Object.assign(valuesOf(caller), values), [caller.role, form])
+}
+
+/** `lookUp`, with a member's rights. Whatever changes the statement's text belongs in `form`. */
+export function readerLookUp<Values extends object, Row, Form = void>(
+	types: SqlTypes<Values>,
+	build: (reader: Reader, values: Values, form: Form) => Expression<Row>
+): (reader: Reader, values: Values, form: Form) => Promise<Readonly<Row> | undefined> {
+	const forms = new Map<string, ReturnType<typeof lookUp<ViewerValues & Values, Row>>>()
+
+	return ({ db, caller }, values, form) => {
+		const { role } = caller
+		const key = `${role} ${JSON.stringify(form)}`
+
+		const find =
+			forms.get(key) ??
+			lookUp<ViewerValues & Values, Row>({ ...VIEWER_TYPES, ...types } as SqlTypes<ViewerValues & Values>, (on, standIns) =>
+				build({ db: on, caller: { ...standIns, role } }, standIns, form)
+			)
+
+		forms.set(key, find)
+
+		return find(db, Object.assign(valuesOf(caller), values))
+	}
 }
