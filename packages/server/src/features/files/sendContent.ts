@@ -1,3 +1,4 @@
+import type { OutgoingHttpHeaders } from "node:http"
 import { ApiError } from "@bcs/shared/errors"
 import type { FastifyReply, FastifyRequest } from "fastify"
 import parseRange from "range-parser"
@@ -42,19 +43,22 @@ export async function sendContent(request: FastifyRequest, reply: FastifyReply, 
 	await recordAudit(context, "download", { type: "file", id: file.id }, { name: file.name, version: version.number, range })
 
 	const length = range ? range.end - range.start + 1 : version.size
-	const body = await context.contents[length <= SENT_WHOLE_BYTES ? "readAll" : "read"](context.caller.orgId, version, range)
+	const body = await context.contents[length <= SENT_WHOLE_BYTES ? "readAll" : "prepareSending"](context.caller.orgId, version, range)
 
 	if (range) {
 		reply.code(206).header("content-range", `bytes ${range.start}-${range.end}/${version.size}`)
 	}
 
+	reply.headers(attachmentHeaders(file.name, version.mime))
+	reply.headers({ "content-length": length, "accept-ranges": "bytes", "x-content-sha256": version.sha256, etag })
+
+	if (Buffer.isBuffer(body)) {
+		return reply.send(body)
+	}
+
+	reply.hijack().raw.writeHead(reply.statusCode, reply.getHeaders() as OutgoingHttpHeaders)
+
+	await body(reply.raw).catch((err: unknown) => request.log.error({ err }, "a download failed half way"))
+
 	return reply
-		.headers({
-			...attachmentHeaders(file.name, version.mime),
-			"content-length": length,
-			"accept-ranges": "bytes",
-			"x-content-sha256": version.sha256,
-			etag
-		})
-		.send(body)
 }

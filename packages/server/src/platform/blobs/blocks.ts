@@ -1,4 +1,5 @@
 import type { ByteSource } from "./objectStore"
+import { takeBlock } from "./spareBlocks"
 
 export type Block = { bytes: Buffer; index: number; last: boolean }
 
@@ -11,8 +12,17 @@ export async function* inBlocks(source: ByteSource, size: number, { adopt = fals
 	let length = 0
 	let index = 0
 
-	const joined = (): Buffer =>
-		adopt && pieces.length === 1 && pieces[0]?.buffer.byteLength === length ? pieces[0] : Buffer.concat(pieces)
+	function joined(): Buffer {
+		if (adopt && pieces.length === 1 && pieces[0]?.buffer.byteLength === length) {
+			return pieces[0]
+		}
+
+		const block = length === size ? takeBlock().subarray(0, length) : Buffer.allocUnsafe(length)
+
+		pieces.reduce((offset, piece) => offset + piece.copy(block, offset), 0)
+
+		return block
+	}
 
 	for await (const piece of source) {
 		for (let taken = 0; taken < piece.length;) {

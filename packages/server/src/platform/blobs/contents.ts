@@ -1,9 +1,10 @@
-import { Readable } from "node:stream"
+import { Readable, type Writable } from "node:stream"
 import { createCipherThreads } from "./cipherThreads"
 import { openOrganisationKey } from "./keys"
 import { storeKeyOf } from "./objectKeys"
 import type { ByteRange, ByteSource, ObjectStore } from "./objectStore"
 import { collect, readObject } from "./readObject"
+import { sendBlocks } from "./sendBlocks"
 import { writeObject } from "./writeObject"
 import type { Vault } from "./vault"
 
@@ -18,6 +19,8 @@ export type Contents = {
 	write(orgId: string, source: ByteSource): Promise<StoredObject>
 	/** Rejects if the first bytes cannot be read. Damage further on ends the stream with a DamagedObjectError. */
 	read(orgId: string, object: ObjectRef, range?: ByteRange): Promise<Readable>
+	/** Like `read`, at a fraction of its cost, for a target that is done with each piece when it calls back. The caller must start it. */
+	prepareSending(orgId: string, object: ObjectRef, range?: ByteRange): Promise<(target: Writable) => Promise<void>>
 	readAll(orgId: string, object: ObjectRef, range?: ByteRange): Promise<Buffer>
 	remove(orgId: string, objectKey: string): Promise<void>
 	/** Leaves the store open: whoever opened it closes it. */
@@ -49,6 +52,13 @@ export function createContents({ store, masterKey, wrappedKeyOf }: Options): Con
 			stream.unshift(first.value)
 
 			return stream
+		},
+
+		async prepareSending(orgId, object, range) {
+			const blocks = readObject(await vaultOf(orgId), object, range)
+			const first = await blocks.next()
+
+			return target => sendBlocks(first, blocks, target)
 		},
 
 		readAll: async (orgId, object, range) => collect(readObject(await vaultOf(orgId), object, range)),

@@ -1,8 +1,9 @@
 import * as fs from "node:fs"
 import { promisify } from "node:util"
 import { awaitedLater } from "./blocks"
-import { BLOCK_CHUNKS, SEALED_CHUNK_BYTES } from "./format"
+import { SEALED_BLOCK_BYTES } from "./format"
 import type { ByteRange, ByteSource } from "./objectStore"
+import { returnBlock, takeBlock } from "./spareBlocks"
 
 // Plain descriptors: the handles of fs/promises cost a small file more than its reads and writes do.
 const open = promisify(fs.open)
@@ -11,7 +12,6 @@ const read = promisify(fs.read)
 const write = promisify(fs.write)
 const fsync = promisify(fs.fsync)
 
-const READ_BYTES = BLOCK_CHUNKS * SEALED_CHUNK_BYTES
 const SYNC_AHEAD_BYTES = 16 * 2 ** 20
 
 async function writeWhole(file: number, bytes: Buffer): Promise<void> {
@@ -19,6 +19,8 @@ async function writeWhole(file: number, bytes: Buffer): Promise<void> {
 	for (let written = 0; written < bytes.length;) {
 		written += (await write(file, bytes, written)).bytesWritten
 	}
+
+	returnBlock(bytes)
 }
 
 /** While one piece is written the next is fetched, and earlier ones are already on their way to the disk, so the last sync is short. */
@@ -38,8 +40,8 @@ export async function writeDurably(path: string, source: ByteSource): Promise<vo
 				unsynced = 0
 			}
 
-			writing = awaitedLater(writeWhole(file, bytes))
 			unsynced += bytes.length
+			writing = awaitedLater(writeWhole(file, bytes))
 		}
 
 		await writing
@@ -56,7 +58,7 @@ export async function* readPieces(path: string, { start, end }: ByteRange = { st
 
 	try {
 		for (let position = start; position <= end;) {
-			const piece = Buffer.allocUnsafeSlow(Math.min(READ_BYTES, end + 1 - position))
+			const piece = end + 1 - position < SEALED_BLOCK_BYTES ? Buffer.allocUnsafeSlow(end + 1 - position) : takeBlock()
 			const { bytesRead } = await read(file, piece, 0, piece.length, position)
 
 			if (bytesRead === 0) {

@@ -14,6 +14,7 @@ export const SEALED_CHUNK_BYTES = CHUNK_BYTES + TAG_BYTES
 
 /** How many chunks are read, ciphered and written at a time. It is no part of the format. */
 export const BLOCK_CHUNKS = 16
+export const SEALED_BLOCK_BYTES = BLOCK_CHUNKS * SEALED_CHUNK_BYTES
 
 /** Consecutive chunks of one object. */
 export type Run = { key: Uint8Array; firstChunk: number; endsObject: boolean }
@@ -48,12 +49,14 @@ export function openHeader(organisationKey: Buffer, objectKey: string, header: B
 	return key
 }
 
-/** Uses up `plain`. */
+/** Writes the sealed bytes over the plain ones, where those have a block to themselves. */
 export function sealRun(run: Run, plain: Uint8Array): Uint8Array {
 	const count = chunkCount(plain.length)
-	const sealed = Buffer.allocUnsafe(sealedSize(plain.length))
+	const size = sealedSize(plain.length)
+	const sealed = plain.buffer.byteLength === SEALED_BLOCK_BYTES ? new Uint8Array(plain.buffer, 0, size) : Buffer.allocUnsafe(size)
 
-	for (let index = 0; index < count; index++) {
+	// From the end, as each chunk moves on by the tags before it.
+	for (let index = count - 1; index >= 0; index--) {
 		const chunk = plain.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES)
 		const [ciphertext, tag] = encrypt(run.key, chunkNonce(run, index, count), chunk)
 
@@ -61,8 +64,6 @@ export function sealRun(run: Run, plain: Uint8Array): Uint8Array {
 		sealed.set(tag, index * SEALED_CHUNK_BYTES + chunk.length)
 		release(ciphertext)
 	}
-
-	release(plain)
 
 	return sealed
 }

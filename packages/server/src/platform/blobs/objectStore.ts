@@ -12,7 +12,7 @@ export type ByteSource = AsyncIterable<Buffer> | Iterable<Buffer>
  * A full store throws the ApiError "storage_full", and one that cannot be reached "unavailable".
  */
 export type ObjectStore = {
-	/** Durable once it resolves. If it or the source throws, no bytes are left. */
+	/** Durable once it resolves. If it or the source throws, no bytes are left. It uses up the pieces. */
 	put(key: string, source: ByteSource): Promise<void>
 	/** Throws DamagedObjectError while iterating if there is no such key. A range is cut at the object's end. The pieces are the caller's to change. */
 	get(key: string, range?: ByteRange): AsyncIterable<Buffer>

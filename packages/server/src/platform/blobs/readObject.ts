@@ -2,12 +2,10 @@ import { inBlocks, mapAhead, type Block } from "./blocks"
 import { runHere } from "./cipherThreads"
 import type { ObjectRef } from "./contents"
 import { DamagedObjectError } from "./damage"
-import { BLOCK_CHUNKS, CHUNK_BYTES, HEADER_BYTES, openHeader, SEALED_CHUNK_BYTES, sealedSize } from "./format"
+import { BLOCK_CHUNKS, CHUNK_BYTES, HEADER_BYTES, openHeader, SEALED_BLOCK_BYTES, SEALED_CHUNK_BYTES, sealedSize } from "./format"
 import { storeKeyOf } from "./objectKeys"
 import type { ByteRange } from "./objectStore"
 import { BLOCKS_AHEAD, type Vault } from "./vault"
-
-const BLOCK_BYTES = BLOCK_CHUNKS * SEALED_CHUNK_BYTES
 
 export async function collect(source: AsyncIterable<Buffer>): Promise<Buffer> {
 	const pieces: Buffer[] = []
@@ -31,7 +29,7 @@ export async function* readObject(vault: Vault, { objectKey, size }: ObjectRef, 
 	const until = Math.min((Math.floor(end / CHUNK_BYTES) + 1) * SEALED_CHUNK_BYTES, sealedSize(size))
 
 	// A small object comes with its header, in one trip to the store.
-	const isSmall = until <= BLOCK_BYTES
+	const isSmall = until <= SEALED_BLOCK_BYTES
 	const head = await collect(store.get(storeKey, { start: 0, end: HEADER_BYTES + (isSmall ? until : 0) - 1 }))
 	const key = openHeader(organisationKey, objectKey, head)
 	const sealed = isSmall
@@ -39,7 +37,7 @@ export async function* readObject(vault: Vault, { objectKey, size }: ObjectRef, 
 		: store.get(storeKey, { start: HEADER_BYTES + from, end: HEADER_BYTES + until - 1 })
 
 	async function open({ bytes, index, last }: Block): Promise<Buffer> {
-		if (last && from + index * BLOCK_BYTES + bytes.length !== until) {
+		if (last && from + index * SEALED_BLOCK_BYTES + bytes.length !== until) {
 			throw new DamagedObjectError("it is cut short")
 		}
 
@@ -50,5 +48,5 @@ export async function* readObject(vault: Vault, { objectKey, size }: ObjectRef, 
 		return plain.subarray(Math.max(0, start - offset), end + 1 - offset)
 	}
 
-	yield* mapAhead(inBlocks(sealed, BLOCK_BYTES, { adopt: true }), BLOCKS_AHEAD, open)
+	yield* mapAhead(inBlocks(sealed, SEALED_BLOCK_BYTES, { adopt: true }), BLOCKS_AHEAD, open)
 }
