@@ -4,7 +4,6 @@ import compress from "@fastify/compress"
 import multipart from "@fastify/multipart"
 import swagger from "@fastify/swagger"
 import Fastify, { LogController, type FastifyBaseLogger } from "fastify"
-import helmet from "helmet"
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod"
 import { addressReader } from "@/features/networks/callerAddress"
 import type { Api } from "@/platform/routing"
@@ -15,15 +14,17 @@ import { replyWithError } from "./errorReplies"
 import { requireAdmin, requireMember } from "./gate"
 import { logRequests } from "./requestLog"
 import { routes } from "./routes"
+import { securityHeaders } from "./securityHeaders"
 
 async function serveApi(app: Api, services: Services): Promise<void> {
 	const addressOf = addressReader(services.config.trustedProxies)
 
 	await app.register(multipart)
 
-	app.addHook("onRequest", async (request, reply) => {
+	app.addHook("onRequest", (request, reply, done) => {
 		request.address = addressOf(request.raw)
 		reply.header("cache-control", "no-store")
+		done()
 	})
 
 	app.get("/", { schema: { hide: true } }, (_request, reply) => reply.redirect("/app/"))
@@ -52,6 +53,10 @@ export function buildApp(services: Services): Api {
 		exposeHeadRoutes: false
 	}).withTypeProvider<ZodTypeProvider>()
 
+	// Declared, so that every request has one shape.
+	app.decorateRequest("context", null as never)
+	app.decorateRequest("address", null)
+
 	limitConnections(app.server)
 	logRequests(app)
 
@@ -67,19 +72,13 @@ export function buildApp(services: Services): Api {
 		body === "" ? done(null, undefined) : parseJson(request, String(body), done)
 	)
 
-	// Fastify's own plugin would build this again for each request.
-	const setSecurityHeaders = helmet({
-		contentSecurityPolicy: {
-			directives: {
-				imgSrc: ["'self'", "data:", "blob:"],
-				workerSrc: ["'self'", "blob:"],
-				connectSrc: ["'self'", "blob:"],
-				upgradeInsecureRequests: null
-			}
-		}
+	const headers = securityHeaders()
+
+	app.addHook("onRequest", (_request, reply, done) => {
+		reply.headers(headers)
+		done()
 	})
 
-	app.addHook("onRequest", (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()))
 	app.register(compress, { globalDecompression: false, encodings: ["gzip"], threshold: 4096, zlibOptions: { level: 3 } })
 	app.register(swagger, {
 		openapi: {

@@ -13,7 +13,10 @@ function describeError(error: unknown): object {
 
 /** JSON lines on standard error, which leaves standard output to the commands. A full disk or a stalled reader costs lines, not service. */
 export function createLog(level: string): Logger {
-	const output = destination({ dest: 2, sync: false, maxLength: 8 * 1024 * 1024 }).on("error", () => {})
+	const output = destination({ dest: 2, sync: false, minLength: 2048, periodicFlush: 200, maxLength: 8 * 1024 * 1024 }).on(
+		"error",
+		() => {}
+	)
 
 	return pino(
 		{

@@ -1,4 +1,4 @@
-import { createHash, hkdfSync, randomBytes } from "node:crypto"
+import { hash, hkdfSync, randomBytes } from "node:crypto"
 
 /** 256 random bits. Hex, so that a token never starts with a dash or breaks at one when it is copied. */
 export function newToken(): string {
@@ -7,7 +7,7 @@ export function newToken(): string {
 
 /** How tokens and install secrets are stored. They are random, so a fast hash is enough. */
 export function hashSecret(secret: string): Buffer {
-	return createHash("sha256").update(secret).digest()
+	return hash("sha256", secret, "buffer")
 }
 
 export function deriveKey(masterKey: Buffer, purpose: string): Buffer {

@@ -27,12 +27,13 @@ export type EntryRow = Pick<Selectable<Tables["items"]>, (typeof COLUMNS)[number
 /** An item that passed the access check. `lineage` is that of the folder it lies in. */
 export type FoundItem = EntryRow & { scopeId: string; lineage: string[]; live: boolean }
 
+export const ENTRY_COLUMNS = [
+	...COLUMNS.map(column => `item.${column}` as const),
+	sql<string | null>`(select display_name from users where users.id = item.owner_id)`.as("ownerName")
+]
+
 export function selectEntries(query: ItemQuery, viewer: Viewer): SelectQueryBuilder<ItemTables, "item" | "rights" | "place", EntryRow> {
-	return query.select([
-		...COLUMNS.map(column => `item.${column}` as const),
-		rankIn(viewer).as("rank"),
-		sql<string | null>`(select display_name from users where users.id = item.owner_id)`.as("ownerName")
-	])
+	return query.select(ENTRY_COLUMNS).select(rankIn(viewer).as("rank"))
 }
 
 export function selectFound(
@@ -77,25 +78,25 @@ export async function requireItem(
 	return demandItem(reader, await findItem(reader, kind, id, options), level)
 }
 
-function commonFields(row: EntryRow): Pick<Entry, "id" | "name" | "level" | "updatedAt" | "keepsOldRights"> {
-	return {
-		id: row.id,
-		name: row.name,
-		// Only the root is shown with no grant.
-		level: levelOf(Math.max(row.rank, rankOf("view"))),
-		updatedAt: row.updatedAt,
-		keepsOldRights: row.rightsFromId !== null
-	}
+// Only the root is shown with no grant.
+function levelIn(row: EntryRow): Entry["level"] {
+	return levelOf(Math.max(row.rank, rankOf("view")))
 }
 
 export function toFolderEntry(row: EntryRow): FolderEntry {
-	return { kind: "folder", ...commonFields(row), builtIn: row.builtIn }
+	const { id, name, updatedAt, builtIn } = row
+
+	return { kind: "folder", id, name, level: levelIn(row), updatedAt, keepsOldRights: row.rightsFromId !== null, builtIn }
 }
 
 export function toFileEntry(row: EntryRow): FileEntry {
 	return {
 		kind: "file",
-		...commonFields(row),
+		id: row.id,
+		name: row.name,
+		level: levelIn(row),
+		updatedAt: row.updatedAt,
+		keepsOldRights: row.rightsFromId !== null,
 		size: row.size,
 		mime: row.mime ?? "",
 		owner: { id: row.ownerId ?? "", displayName: row.ownerName ?? "" },

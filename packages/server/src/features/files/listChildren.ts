@@ -2,10 +2,10 @@ import { id, instant, type Page } from "@bcs/shared/api/common"
 import { itemKind, type ChildrenQuery, type Entry, type ItemKind } from "@bcs/shared/api/files"
 import { sql } from "kysely"
 import { z } from "zod"
-import { holds, isLive, itemsOf, visibleItems, type Reader } from "@/features/rights/access"
+import { holds, isLive, itemsOf, visibleChildren, type Reader } from "@/features/rights/access"
 import { readerQuery } from "@/features/rights/readerQuery"
 import { beyond, cursorText, mapPage, readCursor, toPage } from "@/platform/database/paging"
-import { requireItem, selectEntries, toEntry, type EntryRow } from "./items.queries"
+import { ENTRY_COLUMNS, requireItem, toEntry, type EntryRow } from "./items.queries"
 
 const ORDERS = {
 	name: { column: "item.sortName", key: cursorText },
@@ -14,34 +14,26 @@ const ORDERS = {
 } as const
 
 /** Folders that the member may view although their parent is hidden from them. They are listed in the root. */
-async function foldersUnderHiddenParents({ db, caller }: Reader): Promise<string[]> {
-	const rows = await itemsOf(db, caller.orgId)
+const foldersUnderHiddenParents = readerQuery(({ db, caller }) =>
+	itemsOf(db, caller.orgId)
 		.select("item.id")
 		.where(holds(caller, "view", "item.id"))
 		.where(sql<boolean>`not ${holds(caller, "view", "place.scopeId")}`)
 		.where("item.parentId", "is not", null)
 		.where(isLive)
-		.execute()
-
-	return rows.map(row => row.id)
-}
+)
 
 type Place = { folderId: string; adopted: string[]; afterKey: string | number; afterId: string; limit: number }
 type Shape = Pick<ChildrenQuery, "sort" | "direction"> & { kind: ItemKind; adopts: boolean; continues: boolean }
 
-// The folder was just found alive, so only each child's own deletion is left to look at.
 const selectChildren = readerQuery((reader, { folderId, adopted, afterKey, afterId, limit }: Place, shape: Shape) => {
 	const { column } = ORDERS[shape.sort]
+	const inFolder = sql<boolean>`item.parent_id = ${folderId}`
 
-	return selectEntries(visibleItems(reader, { inTrash: true }), reader.caller)
+	return visibleChildren(reader, folderId, shape.adopts ? sql`(${inFolder} or item.id = any(${adopted}))` : inFolder)
+		.select(ENTRY_COLUMNS)
 		.select(`${column} as sortKey`)
-		.where("item.deletedAt", "is", null)
 		.where("item.kind", "=", sql.lit(shape.kind))
-		.where(
-			shape.adopts
-				? sql<boolean>`(item.parent_id = ${folderId} or item.id = any(${adopted}))`
-				: sql<boolean>`item.parent_id = ${folderId}`
-		)
 		.where(beyond([column, "item.id"], shape.continues ? [afterKey, afterId] : undefined, shape.direction))
 		.orderBy(column, shape.direction)
 		.orderBy("item.id", shape.direction)
@@ -58,7 +50,7 @@ export async function listChildren(reader: Reader, folderId: string, query: Chil
 
 	for (const kind of kinds) {
 		const isMembersRoot = folderId === reader.caller.rootFolderId && reader.caller.role !== "admin"
-		const adopted = kind === "folder" && isMembersRoot ? await foldersUnderHiddenParents(reader) : []
+		const adopted = kind === "folder" && isMembersRoot ? (await foldersUnderHiddenParents(reader, {})).map(row => row.id) : []
 		const shape = { sort, direction, kind, adopts: adopted.length > 0, continues: kind === cursorKind }
 
 		if (

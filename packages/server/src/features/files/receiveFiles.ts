@@ -1,4 +1,4 @@
-import { createHash } from "node:crypto"
+import { hash } from "node:crypto"
 import { ApiError, invalidField, invalidInput } from "@bcs/shared/errors"
 import type { MultipartFile } from "@fastify/multipart"
 import type { FastifyRequest } from "fastify"
@@ -118,9 +118,7 @@ export async function receiveFiles<Fields>(request: FastifyRequest, upload: Uplo
 
 	try {
 		const received = await storeParts(request, upload, stored)
-		const fingerprint = createHash("sha256")
-			.update(`${request.url} ${stored.map(file => file.sha256).join()}`)
-			.digest("hex")
+		const fingerprint = hash("sha256", `${request.url} ${stored.map(file => file.sha256).join()}`)
 
 		if (upload.merge) {
 			received.files = [await upload.merge(received.files)]

@@ -1,4 +1,5 @@
 import type { IncomingMessage } from "node:http"
+import type { Socket } from "node:net"
 import type { ProxyTrouble } from "@bcs/shared/api/networks"
 import { contains, firstAddress, readAddress, readRange, type Range } from "@bcs/shared/rules/addresses"
 
@@ -28,15 +29,29 @@ function trusting(trustedProxies: string[]): (address: Range) => boolean {
 export function addressReader(trustedProxies: string[]): (request: IncomingMessage) => string | null {
 	const isTrusted = trusting(trustedProxies)
 
-	return request => {
-		const hops = request.headers["x-forwarded-for"]?.toString().split(",") ?? []
-		let address = readHop(request.socket.remoteAddress ?? "")
+	function addressIn(peer: string, chain: string | undefined): string | null {
+		const hops = chain?.split(",") ?? []
+		let address = readHop(peer)
 
 		while (address && hops.length > 0 && isTrusted(address)) {
 			address = readHop(hops.pop() ?? "")
 		}
 
 		return address && firstAddress(address)
+	}
+
+	const lastRead = new WeakMap<Socket, { chain: string | undefined; address: string | null }>()
+
+	return ({ socket, headers }) => {
+		const chain = headers["x-forwarded-for"]?.toString()
+		let read = lastRead.get(socket)
+
+		if (!read || read.chain !== chain) {
+			read = { chain, address: addressIn(socket.remoteAddress ?? "", chain) }
+			lastRead.set(socket, read)
+		}
+
+		return read.address
 	}
 }
 

@@ -13,16 +13,17 @@ export type ItemQuery = SelectQueryBuilder<ItemTables, "item" | "rights" | "plac
 /** One item's id, or SQL that gives it. */
 export type ItemId = string | RawBuilder<unknown>
 
-/** The highest of a member's own and group grants on a scope folder. */
-export function rankIn(viewer: Viewer, scopeColumn: string = "rights.scopeId"): RawBuilder<number> {
+function rankOn(viewer: Viewer, scopeId: RawBuilder<unknown>): RawBuilder<number> {
 	if (viewer.role === "admin") {
 		return sql`${sql.lit(rankOf("manage"))}`
 	}
 
-	return sql`(
-		select coalesce(max(rank), 0) from folder_grants
-		where folder_id = ${sql.ref(scopeColumn)} and principal_id = any(${viewer.principalIds})
-	)`
+	return sql`(select coalesce(max(rank), 0) from folder_grants where folder_id = ${scopeId} and principal_id = any(${viewer.principalIds}))`
+}
+
+/** The highest of a member's own and group grants on a scope folder. */
+export function rankIn(viewer: Viewer, scopeColumn: string = "rights.scopeId"): RawBuilder<number> {
+	return rankOn(viewer, sql.ref(scopeColumn))
 }
 
 /** The same rule as a condition, in a form that lets the planner start from the member's grants or from the row. */
@@ -77,6 +78,28 @@ export function visibleItems({ db, caller }: Reader, { inTrash = false, only }: 
 		.where(isNoHiddenCard(caller))
 
 	return inTrash ? query : query.where(isLive)
+}
+
+/**
+ * The same check for the children of a live folder, with their ranks. Nearly every file has its folder's rights, which are worked out
+ * once. `among` says which items to look at.
+ */
+export function visibleChildren(
+	{ db, caller }: Reader,
+	folderId: string,
+	among: RawBuilder<SqlBool>
+): SelectQueryBuilder<ItemTables, "item" | "place", { rank: number }> {
+	const rankBy = (id: unknown): RawBuilder<number> => rankOn(caller, sql`(select scope_id from folders where id = ${id})`)
+	const rank = sql<number>`case when item.rights_folder_id = ${folderId} then ${rankBy(folderId)} else ${rankBy(sql`item.rights_folder_id`)} end`
+
+	return db
+		.selectFrom("items as item")
+		.innerJoin("folders as place", join => join.on("place.id", "=", folderId).on("place.orgId", "=", caller.orgId))
+		.select(rank.as("rank"))
+		.where(among)
+		.where("item.deletedAt", "is", null)
+		.where(rank, ">=", sql.lit(rankOf("view")))
+		.where(isNoHiddenCard(caller))
 }
 
 /** What a member cannot view does not exist for them. What they can view but not do is forbidden. */

@@ -1,8 +1,8 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, type PluginTransformResultArgs, type QueryResult, type UnknownRow } from "kysely"
 import pg from "pg"
 import type { Logger } from "pino"
+import { forKysely } from "./client"
 import type { Db } from "./db"
-import { PreparingClient } from "./prepared"
 
 /** Sessions run in UTC, so "2027-01-06 08:00:00.5+00" needs only rearranging, which is ten times faster than a Date. */
 function toInstant(text: string): string {
@@ -13,11 +13,14 @@ function toInstant(text: string): string {
 	return `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, -3).padEnd(3, "0").slice(0, 3)}Z`
 }
 
+const UUID_ARRAY = 2951
+
 const types = new pg.TypeOverrides()
 
 types.setTypeParser(pg.types.builtins.INT8, Number)
 types.setTypeParser(pg.types.builtins.DATE, text => text)
 types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, toInstant)
+types.setTypeParser(UUID_ARRAY, text => text.match(/[\w-]+/g)?.map(id => (id === "NULL" ? null : id)) ?? [])
 
 /**
  * For a pool that runs only look-ups by key and pages of an index. Each is planned once, and then follows its index whatever the
@@ -34,7 +37,6 @@ export function openPool(url: string, max: number, log: Logger, settings: string
 		// A new connection plans every statement again, which makes its first requests several times slower.
 		idleTimeoutMillis: 120_000,
 		connectionTimeoutMillis: 15_000,
-		Client: PreparingClient,
 		options: `-c timezone=UTC -c jit=off ${settings}`
 	})
 
@@ -45,29 +47,17 @@ export function openPool(url: string, max: number, log: Logger, settings: string
 	return pool
 }
 
-/** Names the columns once for a result, where the library does so for each row. */
-class CamelCaseColumns extends CamelCasePlugin {
+/** The client names a result's columns, once for all its rows. */
+class SnakeCaseQueries extends CamelCasePlugin {
 	override async transformResult({ result }: PluginTransformResultArgs): Promise<QueryResult<UnknownRow>> {
-		const columns = Object.keys(result.rows[0] ?? {}).map(column => [column, this.camelCase(column)] as const)
-
-		const rows = result.rows.map(row => {
-			const named: UnknownRow = {}
-
-			for (const [column, name] of columns) {
-				named[name] = row[column]
-			}
-
-			return named
-		})
-
-		return { ...result, rows }
+		return result
 	}
 }
 
 const lookUpPools = new WeakMap<Db, Db>()
 
 export function queryBuilderOn(pool: pg.Pool, lookUpPool?: pg.Pool): Db {
-	const db: Db = new Kysely({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCaseColumns()] })
+	const db: Db = new Kysely({ dialect: new PostgresDialect({ pool: forKysely(pool) }), plugins: [new SnakeCaseQueries()] })
 
 	if (lookUpPool) {
 		lookUpPools.set(db, queryBuilderOn(lookUpPool))

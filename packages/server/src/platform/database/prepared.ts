@@ -1,10 +1,7 @@
 import { mapValues } from "es-toolkit"
 import { sql, type CompiledQuery } from "kysely"
-import pg from "pg"
+import { MARK } from "./client"
 import type { Db } from "./db"
-
-const MARK = "/* prepared */"
-const statementNames = new Map<string, string>()
 
 /**
  * Ends a statement that each connection should plan once: `query.modifyEnd(prepared)`. It suits hot look-ups whose text takes few
@@ -53,22 +50,5 @@ export function precompiled<Values extends object, Row, Form = void>(
 		forms.set(key, query)
 
 		return (await db.executeQuery<Row>({ ...query, parameters })).rows
-	}
-}
-
-/** Kysely names no statement, and pg prepares only named ones. */
-export class PreparingClient extends pg.Client {
-	override query(...args: unknown[]): never {
-		const [text, values] = args
-
-		if (typeof text === "string" && text.includes(MARK)) {
-			const name = statementNames.get(text) ?? `s${statementNames.size}`
-
-			statementNames.set(text, name)
-
-			return Reflect.apply(super.query, this, [{ name, text, values }]) as never
-		}
-
-		return Reflect.apply(super.query, this, args) as never
 	}
 }
