@@ -1,17 +1,34 @@
 import { PassThrough, type Readable } from "node:stream"
-import { setImmediate } from "node:timers/promises"
+import { pipeline } from "node:stream/promises"
 import { formatInJapan } from "@bcs/shared/rules/japanTime"
 import ZipStream from "zip-stream"
+import { createSpool } from "./spool"
 
 export type ZipEntry = { name: string; savedAt: Date | string; body: Readable }
 
-const PIECES_AT_ONCE = 4096
+/** The writer would keep every entry in memory for the archive's directory. These of its parts let the directory be spooled instead. */
+type Internals = {
+	offset: number
+	_entries: unknown[] | { length: number; forEach: () => void }
+	_writeCentralFileHeader: (this: { write: (piece: Buffer | string) => void }, entry: unknown) => void
+}
+
+function takeDirectoryRecord(zip: Internals): Buffer {
+	const pieces: Buffer[] = []
+
+	zip._writeCentralFileHeader.call({ write: piece => pieces.push(Buffer.from(piece)) }, (zip._entries as unknown[]).pop())
+
+	return Buffer.concat(pieces)
+}
 
 /** A ZIP that asks for each entry when the reader has taken the one before. A failure destroys it, so a broken archive never looks whole. */
 export function zipStream(entries: AsyncIterable<ZipEntry>): Readable {
 	// Pictures and PDFs do not shrink. Deflate at level 0 costs nothing, and more programs read it from a stream than plain storing.
 	const zip = new ZipStream({ zlib: { level: 0 } })
+	const internals = zip as unknown as Internals
 	const output = new PassThrough()
+	const directory = createSpool()
+	const closed = new AbortController()
 	let abandon: (() => void) | undefined
 
 	function append({ name, savedAt, body }: ZipEntry): Promise<void> {
@@ -34,30 +51,39 @@ export function zipStream(entries: AsyncIterable<ZipEntry>): Readable {
 		})
 	}
 
-	// The writer puts out the whole directory at once, in 19 pieces an entry. Queued one by one, they would take 7 KB an entry.
-	async function finish(): Promise<void> {
-		const pieces: Buffer[] = []
+	async function write(): Promise<void> {
+		let [count, directoryBytes] = [0, 0]
 
-		zip.unpipe()
-		zip.on("data", (piece: Buffer) => pieces.push(piece) === PIECES_AT_ONCE && output.write(Buffer.concat(pieces.splice(0))))
-		zip.once("end", () => output.end(Buffer.concat(pieces))).resume()
+		for await (const entry of entries) {
+			await append(entry)
 
-		await setImmediate()
+			const record = takeDirectoryRecord(internals)
 
+			count++
+			directoryBytes += record.length
+
+			await directory.add(record)
+		}
+
+		const directoryOffset = internals.offset
+
+		await pipeline(directory.read(), zip, { end: false, signal: closed.signal })
+
+		// To close the archive, the writer counts the entries and measures how far writing their records takes it.
+		internals.offset = directoryOffset
+		internals._entries = { length: count, forEach: () => (internals.offset += directoryBytes) }
 		zip.finalize()
 	}
 
-	async function write(): Promise<void> {
-		for await (const entry of entries) {
-			await append(entry)
-		}
-
-		await finish()
-	}
-
 	zip.on("error", error => output.destroy(error)).pipe(output)
-	output.once("close", () => abandon?.())
-	write().catch(error => output.destroy(error))
+	output.once("close", () => {
+		abandon?.()
+		closed.abort()
+	})
+
+	write()
+		.finally(directory.close)
+		.catch(error => output.destroy(error))
 
 	return output
 }

@@ -4,8 +4,10 @@ import { buffer } from "node:stream/consumers"
 import { parse } from "csv-parse/sync"
 import { unzipSync } from "fflate"
 import { expect, test, vi } from "vitest"
+import { HELD_BYTES } from "@/platform/spool"
 import { zipStream } from "@/platform/zip"
 import { multipart, type Client } from "@/testing/client"
+import { fileAllAsVouchers, seedFiles } from "@/testing/seedFiles"
 import { startCompany } from "@/testing/server"
 import { fileVoucher, saveVoucher, sendVoucher } from "@/testing/vouchers"
 
@@ -99,4 +101,20 @@ test("an archive closes the file it is reading when its reader leaves, and fails
 	const failing = new Readable({ read: () => failing.destroy(new Error("damaged")) })
 
 	await expect(buffer(archiveOf(failing))).rejects.toThrow("damaged")
+})
+
+test("an export whose tables and directory outgrow memory is whole", async () => {
+	const { admin, server } = await startCompany()
+	const folder = await admin.createFolder("Archive")
+	const count = 3000
+
+	await seedFiles(server.services.pool, admin, folder, count)
+	await fileAllAsVouchers(server.services.pool, admin, folder)
+
+	const { names, index, text } = await exported(admin)
+
+	// A record of the directory is its name and 46 bytes.
+	expect(Buffer.byteLength(names.join("")) + count * 46).toBeGreaterThan(HELD_BYTES)
+	expect([...index.map(row => row.ファイル名), "index.csv", "history.csv"]).toEqual(names)
+	expect(index.map(row => text(row.ファイル名))).toEqual(Array(count).fill("0"))
 })

@@ -1,11 +1,12 @@
-import { PassThrough, Readable } from "node:stream"
+import { Readable } from "node:stream"
 import type { Voucher, VoucherFilter } from "@bcs/shared/api/vouchers"
 import { splitExtension } from "@bcs/shared/rules/names"
 import { groupBy } from "es-toolkit"
 import mimeTypes from "mime"
 import { recordAudit } from "@/features/audit/recordAudit"
 import type { RequestContext } from "@/platform/context"
-import { csvStream, type CsvCell } from "@/platform/csv"
+import { csvLine } from "@/platform/csv"
+import { createSpool, type Spool } from "@/platform/spool"
 import { zipStream, type ZipEntry } from "@/platform/zip"
 import { HISTORY_HEADER, historyRow, INDEX_HEADER, indexRow, PARTIAL_NOTICE, type ExportedFile } from "./exportTables"
 import { searchVouchers, totalVouchers } from "./searchVouchers"
@@ -53,25 +54,8 @@ function readBatch(context: RequestContext, filter: VoucherFilter, cursor: strin
 		})
 }
 
-/** A CSV file that gathers rows now and is read later. It keeps them as bytes, which take a fraction of the rows' memory. */
-function gatheredTable(header: string[]): { add: (row: CsvCell[]) => void; close: () => Promise<Readable> } {
-	const rows = new PassThrough({ objectMode: true })
-	const bytes = csvStream(header, rows).toArray()
-
-	return {
-		add: row => void rows.write(row),
-		async close() {
-			rows.end()
-
-			return Readable.from(await bytes)
-		}
-	}
-}
-
-/** The tables come last, so that they describe exactly the files that went before. */
-async function* entriesOf(context: RequestContext, filter: VoucherFilter): AsyncGenerator<ZipEntry> {
-	const index = gatheredTable(INDEX_HEADER)
-	const history = gatheredTable(HISTORY_HEADER)
+/** The originals, each of which adds its lines to the two tables. */
+async function* originals(context: RequestContext, filter: VoucherFilter, index: Spool, history: Spool): AsyncGenerator<ZipEntry> {
 	let serial = 0
 	let cursor: string | undefined
 
@@ -89,22 +73,37 @@ async function* entriesOf(context: RequestContext, filter: VoucherFilter): Async
 				files.set(String(version.number), file)
 
 				if (version.id === voucher.currentVersionId) {
-					index.add(indexRow(serial, voucher, version.number, file))
+					await index.add(csvLine(indexRow(serial, voucher, version.number, file)))
 				}
 
 				yield { name: file.path, savedAt: version.createdAt, body: await context.contents.read(context.caller.orgId, version) }
 			}
 
 			for (const edit of batch.edits[voucher.id] ?? []) {
-				history.add(historyRow(serial, voucher, toEdit(edit), edit.field === "file" ? files.get(edit.oldValue) : undefined))
+				const replaced = edit.field === "file" ? files.get(edit.oldValue) : undefined
+
+				await history.add(csvLine(historyRow(serial, voucher, toEdit(edit), replaced)))
 			}
 		}
 
 		cursor = batch.nextCursor ?? undefined
 	} while (cursor)
+}
 
-	yield { name: "index.csv", savedAt: context.now(), body: await index.close() }
-	yield { name: "history.csv", savedAt: context.now(), body: await history.close() }
+/** The tables come last, so that they describe exactly the files that went before. */
+async function* entriesOf(context: RequestContext, filter: VoucherFilter): AsyncGenerator<ZipEntry> {
+	const [index, history] = [createSpool(), createSpool()]
+
+	try {
+		await index.add(csvLine(INDEX_HEADER, { isHeader: true }))
+		await history.add(csvLine(HISTORY_HEADER, { isHeader: true }))
+
+		yield* originals(context, filter, index, history)
+		yield { name: "index.csv", savedAt: context.now(), body: Readable.from(index.read(), { objectMode: false }) }
+		yield { name: "history.csv", savedAt: context.now(), body: Readable.from(history.read(), { objectMode: false }) }
+	} finally {
+		await Promise.all([index.close(), history.close()])
+	}
 
 	if (context.caller.role !== "admin") {
 		yield { name: PARTIAL_NOTICE.name, savedAt: context.now(), body: Readable.from([Buffer.from(PARTIAL_NOTICE.text)]) }
