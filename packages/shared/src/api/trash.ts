@@ -38,6 +38,9 @@ export const trashFilter = z.object({
 })
 export const trashQuery = pageQuery.extend(trashFilter.shape)
 
+/** A menu shows them all, so the page is the largest unless asked otherwise. */
+export const deletersQuery = pageQuery.extend({ limit: pageQuery.shape.limit.unwrap().default(MAX_PAGE_SIZE) })
+
 export const restoreBody = withReason.extend({ items: z.array(trashRef).min(1, "required").max(MAX_PAGE_SIZE, "too_many_items") })
 
 export const restoredItem = trashRef.extend({
@@ -55,6 +58,7 @@ export type TrashRef = z.infer<typeof trashRef>
 export type TrashEntry = z.infer<typeof trashEntry>
 export type TrashFilter = z.infer<typeof trashFilter>
 export type TrashQuery = z.infer<typeof trashQuery>
+export type DeletersQuery = z.infer<typeof deletersQuery>
 export type RestoreBody = z.infer<typeof restoreBody>
 export type RestoredItem = z.infer<typeof restoredItem>
 export type RestoreReply = z.infer<typeof restoreReply>

@@ -1,19 +1,21 @@
 import type { FileDetail, Folder, StoredFile } from "@bcs/shared/api/files"
 import { takeRightWhile } from "es-toolkit"
-import { sql } from "kysely"
 import { recordView } from "@/features/audit/recordAudit"
 import { visibleItems, type Reader } from "@/features/rights/access"
+import { readerQuery } from "@/features/rights/readerQuery"
 import type { RequestContext } from "@/platform/context"
+import { forEachItem } from "./candidates"
 import { requireItem, toFileEntry, toFolderEntry, type FoundItem } from "./items.queries"
 import { requireCurrentVersion, toVersion, type FileVersion } from "./versions.queries"
+
+const selectNames = readerQuery((reader, { ids }: { ids: string[] }) =>
+	forEachItem(ids, only => visibleItems(reader, { inTrash: true, only }).select(["item.id", "item.name"]))
+)
 
 /** The way down from the root as the caller knows it. A hidden ancestor is left out with everything above it. */
 export async function pathTo(reader: Reader, item: Pick<FoundItem, "id" | "lineage">): Promise<Folder["path"]> {
 	const above = item.lineage.filter(id => id !== item.id)
-	const rows = await visibleItems(reader, { inTrash: true })
-		.select(["item.id", "item.name"])
-		.where(sql<boolean>`item.id = any(${above})`)
-		.execute()
+	const rows = await selectNames(reader, { ids: above })
 	const names = new Map(rows.map(row => [row.id, row.name]))
 
 	return [...above.slice(0, 1), ...takeRightWhile(above.slice(1), id => names.has(id))].map(id => ({ id, name: names.get(id) ?? "" }))

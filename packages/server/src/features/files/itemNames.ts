@@ -2,14 +2,26 @@ import type { ItemKind } from "@bcs/shared/api/files"
 import { numberedName } from "@bcs/shared/rules/names"
 import { foldForSearch } from "@bcs/shared/rules/text"
 import { range } from "es-toolkit"
+import { sql, type RawBuilder, type SqlBool } from "kysely"
 import type { Db } from "@/platform/database/db"
+
+const SORT_NAME_LENGTH = 200
 
 /** A name with the forms that it is searched and sorted by. Padding makes "scan 2" sort before "scan 10". */
 export function nameColumns(name: string): { name: string; searchName: string; sortName: string } {
 	const searchName = foldForSearch(name)
 	const padded = searchName.replace(/\d+/g, digits => digits.padStart(8, "0"))
 
-	return { name, searchName, sortName: Array.from(padded).slice(0, 200).join("") }
+	return { name, searchName, sortName: Array.from(padded).slice(0, SORT_NAME_LENGTH).join("") }
+}
+
+/** Holds for every item whose name contains what was typed, and for a few others. It reads only `sort_name`, which indexes carry. */
+export function mayContain(typed: string): RawBuilder<SqlBool> {
+	const pattern = foldForSearch(typed)
+		.replace(/[%_\\]/g, "\\$&")
+		.replace(/\d+/g, "%$&")
+
+	return sql`(sort_name like ${`%${pattern}%`} or octet_length(sort_name) >= ${SORT_NAME_LENGTH})`
 }
 
 /** The name itself if no live item of the folder has it, else "name (2)" or the first free number after that. */

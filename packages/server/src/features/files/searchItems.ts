@@ -1,45 +1,39 @@
 import { id, type Page } from "@bcs/shared/api/common"
 import type { Entry, SearchQuery } from "@bcs/shared/api/files"
 import { foldForSearch } from "@bcs/shared/rules/text"
-import { sql, type RawBuilder } from "kysely"
+import { sql } from "kysely"
 import { z } from "zod"
 import { visibleItems, type Reader } from "@/features/rights/access"
-import { beyond, mapPage, readCursor, toPage } from "@/platform/database/paging"
-import { containsText } from "@/platform/database/textSearch"
-import { selectEntries, toEntry, type EntryRow } from "./items.queries"
+import { fewFolders } from "@/features/rights/fewFolders"
+import { readerQuery } from "@/features/rights/readerQuery"
+import { mapPage, readCursor, toPage } from "@/platform/database/paging"
+import { firstAdmitted, forEachItem } from "./candidates"
+import { findInFolders, findInOrganisation } from "./findByName"
+import { selectEntries, toEntry } from "./items.queries"
 
-/** About ten milliseconds of reading in order. */
-const WALK_LENGTH = 20_000
+const selectMatches = readerQuery((reader, { ids, folded, room }: { ids: string[]; folded: string; room: number }) =>
+	forEachItem(
+		ids,
+		only =>
+			selectEntries(visibleItems(reader, { only }), reader.caller)
+				.where("item.parentId", "is not", null)
+				.where(sql<boolean>`place.lineage[1] = ${reader.caller.rootFolderId} and strpos(item.search_name, ${folded}) > 0`),
+		room
+	)
+)
 
-/** Checks the rights of one candidate after another, and stops when the page is full. */
-function visibleAmong(reader: Reader, candidates: RawBuilder<unknown>, { kind, limit }: SearchQuery): Promise<EntryRow[]> {
-	const entry = selectEntries(visibleItems(reader, { only: sql`candidate.id` }), reader.caller)
-		.where("item.parentId", "is not", null)
-		.where(sql<boolean>`place.lineage[1] in (${reader.caller.rootFolderId})`)
-		.where(eb => eb.and({ "item.kind": kind }))
-		.limit(1)
+/** Newest first. A member who sees a small part of the organisation searches only that part. */
+export async function searchItems(reader: Reader, { q, kind, cursor, limit }: SearchQuery): Promise<Page<Entry>> {
+	const [start] = readCursor(cursor, z.tuple([id])) ?? []
+	const folders = await fewFolders(reader)
 
-	return sql<EntryRow>`
-		select entry.* from (${candidates} order by id desc offset 0) candidate, lateral ${entry} entry order by candidate.id desc limit ${limit + 1}`
-		.execute(reader.db)
-		.then(result => result.rows)
-}
+	async function candidates(before: string | undefined = start, count: number): Promise<string[]> {
+		const search = { q, kind, before, count }
 
-/**
- * Newest first: items' ids are ordered by the time they were made. A common word fills its page from the newest items,
- * where the index would fetch and sort every match. Any other goes on to the index.
- */
-export async function searchItems(reader: Reader, query: SearchQuery): Promise<Page<Entry>> {
-	const { q, cursor, limit } = query
-	const remaining = sql`items where org_id = ${reader.caller.orgId} and ${beyond(["id"], readCursor(cursor, z.tuple([id])), "desc")}`
+		return (folders && (await findInFolders(reader, folders, search))) ?? findInOrganisation(reader, search)
+	}
 
-	const walked = sql`
-		select id from (select id, search_name from ${remaining} order by id desc limit ${WALK_LENGTH}) newest
-		where strpos(search_name, ${foldForSearch(q)}) > 0`
-
-	const indexed = sql`select id from (select id from ${remaining} and ${containsText("searchName", q)} offset 0) matches`
-	const newest = await visibleAmong(reader, walked, query)
-	const rows = newest.length > limit ? newest : await visibleAmong(reader, indexed, query)
+	const rows = await firstAdmitted(limit + 1, candidates, (ids, room) => selectMatches(reader, { ids, folded: foldForSearch(q), room }))
 
 	return mapPage(
 		toPage(rows, limit, row => [row.id]),

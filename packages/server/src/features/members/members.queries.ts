@@ -22,14 +22,18 @@ export function requireMember(context: Context, id: string): Promise<Member> {
 		.executeTakeFirstOrThrow(() => new ApiError("not_found"))
 }
 
-/** A company's names are few enough to fold here, by the same rule as every other search. */
+/** A company's names are few enough to fold here, by the same rule as every other search. They come as one text, parted by control characters. */
 async function idsMatching({ db, caller }: Context, typed: string): Promise<string[]> {
-	const people = await db.selectFrom("users").select(["id", "email", "displayName"]).where("orgId", "=", caller.orgId).execute()
-	const wanted = foldForSearch(typed)
+	const { ids, names } = await db
+		.selectFrom("users")
+		.select([sql<string[]>`array_agg(id)`.as("ids"), sql<string>`string_agg(display_name || chr(2) || email, chr(1))`.as("names")])
+		.where("orgId", "=", caller.orgId)
+		.executeTakeFirstOrThrow()
 
-	return people
-		.filter(person => [person.displayName, person.email].some(text => foldForSearch(text).includes(wanted)))
-		.map(person => person.id)
+	const wanted = foldForSearch(typed)
+	const folded = foldForSearch(names).split("\u0001")
+
+	return ids.filter((_id, place) => folded[place]?.includes(wanted))
 }
 
 export async function listMembers(context: Context, { q, cursor, limit }: MembersQuery, status?: "active"): Promise<Page<Member>> {

@@ -1,38 +1,39 @@
 import type { Enforcement, ProxyTrouble, SetEnforcementBody } from "@bcs/shared/api/networks"
 import { ApiError } from "@bcs/shared/errors"
 import { networkAround } from "@bcs/shared/rules/addresses"
-import { MAX_PAGE_SIZE } from "@bcs/shared/rules/limits"
 import { indexRules, rulesAdmitting, ruleState } from "@bcs/shared/rules/networks"
-import { differenceInHours } from "date-fns"
-import { uniq } from "es-toolkit"
 import { organisationOf } from "@/features/accounts/organisation"
 import { requireAdministrator } from "@/features/accounts/recover"
 import { recordAudit, type AuditDetail } from "@/features/audit/recordAudit"
 import { asOperator, inTransaction, type Context, type RequestContext } from "@/platform/context"
+import { allPages } from "@/platform/database/paging"
 import type { Services } from "@/platform/services"
 import { changeAccess, lockAccess } from "./changeAccess"
-import { seenMembers } from "./memberAddresses"
+import { ipv6Sightings, type MemberAt } from "./memberAddresses"
 import { countRecoveryCodes, recentRecoveries } from "./recovery"
-import { listRefusals } from "./refusedAddresses"
+import { latelyRefused } from "./refusedAddresses"
 import { termsOf } from "./rules.queries"
 
 const MAX_SUGGESTIONS = 5
+
+async function uncoveredIpv6(context: Context, isUncovered: (sighting: MemberAt) => boolean): Promise<string[]> {
+	const networks = new Set<string>()
+
+	for await (const sighting of allPages(cursor => ipv6Sightings(context, cursor))) {
+		if (isUncovered(sighting) && networks.add(networkAround(sighting.ip)).size === MAX_SUGGESTIONS) {
+			break
+		}
+	}
+
+	return [...networks]
+}
 
 export async function describeEnforcement(context: RequestContext, proxyTrouble: ProxyTrouble | null): Promise<Enforcement> {
 	const { db, caller } = context
 	const now = context.now()
 	const rules = (await termsOf(db, caller.orgId)).filter(rule => ruleState(rule, now) === "active")
 	const index = indexRules(rules)
-	const refusals = (await listRefusals(context, { limit: MAX_PAGE_SIZE })).items.filter(row => !row.allowedNow)
-
-	// Only approved devices count: a stranger's address must never be suggested.
-	const uncovered = [
-		...(await seenMembers(context)).flatMap(({ seen, principalIds }) =>
-			seen.map(({ ip }) => ip).filter(ip => rulesAdmitting(index, principalIds, ip, now).length === 0)
-		),
-		...refusals.flatMap(({ ip, proof }) => (proof === "device" && ip ? ip : []))
-	]
-
+	const isUncovered = ({ principalIds, ip }: MemberAt): boolean => rulesAdmitting(index, principalIds, ip, now).length === 0
 	const ends = rulesAdmitting(index, caller.principalIds, caller.ip, now).map(rule => rule.expiresAt)
 	const hasIpv6 = rules.some(rule => rule.principalId === null && rule.cidr.includes(":"))
 
@@ -42,8 +43,8 @@ export async function describeEnforcement(context: RequestContext, proxyTrouble:
 		proxyTrouble,
 		covered: ends.length > 0,
 		coveredUntil: ends.includes(null) ? null : (ends.sort().at(-1) ?? null),
-		missingIpv6: hasIpv6 ? [] : uniq(uncovered.filter(ip => ip.includes(":")).map(networkAround)).slice(0, MAX_SUGGESTIONS),
-		openRefusals: refusals.filter(({ proof, lastAt }) => proof !== "none" && differenceInHours(now, lastAt) < 24).length,
+		missingIpv6: hasIpv6 ? [] : await uncoveredIpv6(context, isUncovered),
+		openRefusals: (await latelyRefused(context)).filter(isUncovered).length,
 		recoveryCodesLeft: await countRecoveryCodes(context),
 		recoveries: await recentRecoveries(context)
 	}

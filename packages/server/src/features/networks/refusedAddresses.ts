@@ -1,13 +1,15 @@
 import { instant, type Page, type PageQuery } from "@bcs/shared/api/common"
 import { PROOFS, type Proof, type RefusedAttempts } from "@bcs/shared/api/networks"
+import { MAX_PAGE_SIZE } from "@bcs/shared/rules/limits"
 import { indexRules, rulesAdmitting } from "@bcs/shared/rules/networks"
+import { subHours } from "date-fns"
 import { groupBy, sortBy } from "es-toolkit"
 import { sql } from "kysely"
 import { z } from "zod"
 import { principalIds } from "@/features/rights/viewerOf"
 import type { Context } from "@/platform/context"
 import { beyond, cursorText, mapPage, readCursor, toPage } from "@/platform/database/paging"
-import { recentSince } from "./memberAddresses"
+import { recentSince, type MemberAt } from "./memberAddresses"
 import { termsOf } from "./rules.queries"
 
 const ADDRESSES_PER_MEMBER = 50
@@ -46,6 +48,19 @@ export async function noteRefusedAddresses({ db, caller, now }: Context, attempt
 			select ip from refused_addresses where org_id = ${orgId} and user_id = ${userId}
 			order by proof > 0 desc, last_at desc offset ${ADDRESSES_PER_MEMBER}
 		)`.execute(db)
+}
+
+/** The last day's refusals of someone who had the password or a device. */
+export function latelyRefused({ db, caller, now }: Context): Promise<MemberAt[]> {
+	return db
+		.selectFrom("refusedAddresses")
+		.select(["ip", sql<string[]>`(select ${principalIds} from users where id = refused_addresses.user_id)`.as("principalIds")])
+		.where("orgId", "=", caller.orgId)
+		.where("lastAt", ">", subHours(now(), 24).toISOString())
+		.where("proof", ">", PROOFS.indexOf("none"))
+		.orderBy("lastAt", "desc")
+		.limit(MAX_PAGE_SIZE)
+		.execute()
 }
 
 export async function listRefusals({ db, caller, now }: Context, { cursor, limit }: PageQuery): Promise<Page<RefusedAttempts>> {

@@ -2,8 +2,9 @@ import { instant, type Page, type PageQuery } from "@bcs/shared/api/common"
 import type { Burst } from "@bcs/shared/api/rewind"
 import { BURST_GAP_SECONDS, MAX_REWIND_ITEMS } from "@bcs/shared/rules/restoration"
 import { rankOf } from "@bcs/shared/rules/rights"
-import { sql } from "kysely"
+import { sql, type RawBuilder, type SqlBool } from "kysely"
 import { z } from "zod"
+import { idRows } from "@/features/files/candidates"
 import { requireItem } from "@/features/files/items.queries"
 import { holds, type Reader } from "@/features/rights/access"
 import { beyond, readCursor, toPage } from "@/platform/database/paging"
@@ -12,16 +13,45 @@ import { rewindOfChange, touchesFolders } from "./rewindNodes"
 // Room for the largest rewind with several changes to each item. Older moments are reached by their date.
 const CHANGES_ON_TIMELINE = 4 * MAX_REWIND_ITEMS
 
-/** A folder's changes in bursts, the latest first. Without manage, only the caller's own. */
-export async function listActivity(reader: Reader, folderId: string, { cursor, limit }: PageQuery): Promise<Page<Burst>> {
-	const { db, caller } = reader
-	const folder = await requireItem(reader, "folder", folderId, "edit")
+// The timeline first reads this many changes for each burst that it wants, and then eight times as many, until it has them.
+const CHANGES_PER_BURST = 10
+const WIDENING = 8
+
+/** Which changes make up a timeline, and a query for the times of about the latest `count` of them, which decide only how much is read. */
+type Journal = { touches: RawBuilder<SqlBool>; latest: (count: number) => RawBuilder<unknown> }
+
+async function journalOf({ db, caller }: Reader, folderId: string): Promise<Journal> {
+	const isInside = sql`lineage @> array[${folderId}::uuid] and ${holds(caller, "view")}`
+
+	// Nearly every change lies below the root, so its folders need no listing.
+	if (folderId === caller.rootFolderId) {
+		return {
+			touches: sql`exists (select from folders rights where id in (after_parent_id, before_parent_id) and (${isInside}) is true offset 0)`,
+			latest: () => sql`select at from changes where org_id = ${caller.orgId}`
+		}
+	}
+
+	const ids = (await sql<{ id: string }>`select id from folders rights where ${isInside}`.execute(db)).rows.map(row => row.id)
+
+	return {
+		touches: touchesFolders(ids),
+		latest: count => sql`
+			select at from ${idRows(ids)} folder, lateral (
+				select at from changes where after_parent_id = folder order by at desc limit ${Math.ceil(count / Math.ceil(ids.length / 100))}
+			) change`
+	}
+}
+
+/** The bursts among these changes. With `since`, only those that are known to have begun after it, which are whole. */
+async function burstsAmong(
+	{ db, caller }: Reader,
+	changes: RawBuilder<SqlBool>,
+	since: string | undefined,
+	{ cursor, limit }: PageQuery
+): Promise<Burst[]> {
 	const position = readCursor(cursor, z.tuple([instant, z.int()]))
-
-	const { rows: inside } = await sql<{ id: string }>`
-		select id from folders rights where lineage @> array[${folderId}::uuid] and ${holds(caller, "view")}`.execute(db)
-
-	const ids = inside.map(row => row.id)
+	const edge = sql`${since ?? "-infinity"}::timestamptz`
+	const gap = sql`${BURST_GAP_SECONDS} * interval '1 second'`
 
 	const { rows } = await sql<Burst>`
 		with recent as (
@@ -29,8 +59,7 @@ export async function listActivity(reader: Reader, folderId: string, { cursor, l
 				before_version_id <> after_version_id as overwritten, before_name <> after_name as renamed, before_parent_id <> after_parent_id as moved,
 				${rewindOfChange} as rewind_id
 			from changes change
-			where change.org_id = ${caller.orgId} and change.user_id ${folder.rank < rankOf("manage") ? sql`= ${caller.userId}` : sql`is not null`}
-				and ${touchesFolders(ids)}
+			where change.org_id = ${caller.orgId} and change.at >= ${edge} and ${changes}
 				and exists (
 					select from items item join folders rights on rights.id = item.rights_folder_id
 					where item.id = change.item_id and item.built_in is null and ${holds(caller, "view")} offset 0
@@ -38,7 +67,7 @@ export async function listActivity(reader: Reader, folderId: string, { cursor, l
 			order by change.at desc limit ${CHANGES_ON_TIMELINE}
 		), paced as (
 			select *, coalesce(
-				at - lag(at) over device > ${BURST_GAP_SECONDS} * interval '1 second' or rewind_id is distinct from lag(rewind_id) over device, true
+				at - lag(at) over device > ${gap} or rewind_id is distinct from lag(rewind_id) over device, true
 			) as opens
 			from recent window device as (partition by user_id, device_id order by at, id)
 		), bursts as (
@@ -58,8 +87,26 @@ export async function listActivity(reader: Reader, folderId: string, { cursor, l
 			(select json_build_object('id', id, 'displayName', display_name) from users where id = user_id) as user,
 			(select json_build_object('id', id, 'name', name) from devices where id = device_id) as device,
 			(select name from items where id = (select item_id from changes where id = first_id)) as sample_name
-		from bursts where ${beyond(["startedAt", "firstId"], position, "desc")}
+		from bursts where started_at > ${edge} + ${gap} and ${beyond(["startedAt", "firstId"], position, "desc")}
 		order by started_at desc, first_id desc limit ${limit + 1}`.execute(db)
 
-	return toPage(rows, limit, row => [row.startedAt, Number(row.id)])
+	return rows
+}
+
+/** A folder's changes in bursts, the latest first. Without manage, only the caller's own. */
+export async function listActivity(reader: Reader, folderId: string, page: PageQuery): Promise<Page<Burst>> {
+	const { db, caller } = reader
+	const folder = await requireItem(reader, "folder", folderId, "edit")
+	const { touches, latest } = await journalOf(reader, folderId)
+	const changes = sql<SqlBool>`change.user_id ${folder.rank < rankOf("manage") ? sql`= ${caller.userId}` : sql`is not null`} and ${touches}`
+
+	for (let count = (page.limit + 1) * CHANGES_PER_BURST; ; count *= WIDENING) {
+		const edge = sql<{ at: string }>`${latest(count)} order by at desc offset ${count} limit 1`
+		const since = count < CHANGES_ON_TIMELINE ? (await edge.execute(db)).rows[0]?.at : undefined
+		const bursts = await burstsAmong(reader, changes, since, page)
+
+		if (since === undefined || bursts.length > page.limit) {
+			return toPage(bursts, page.limit, burst => [burst.startedAt, Number(burst.id)])
+		}
+	}
 }

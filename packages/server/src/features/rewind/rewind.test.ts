@@ -1,6 +1,7 @@
 import { expect, test } from "vitest"
 import {
 	applyRewind,
+	DAY,
 	leftOf,
 	move,
 	namesInTrash,
@@ -204,4 +205,25 @@ test("the timeline groups one device's changes into bursts, and shows a rewind a
 
 	expect(await admin.namesIn(project)).toEqual(["a.txt", "b.txt", "early.txt", "next.txt"])
 	expect((await admin.list(path)).slice(0, 2).map(({ rewindId }) => rewindId)).toEqual([null, done.id])
+})
+
+test("the timeline's bursts are whole, however few of the latest changes a page needs", async () => {
+	const { admin, member, project, wait } = await startProject()
+	const sizes = [1, 25, 2, 12, 1]
+
+	for (const [burst, size] of sizes.entries()) {
+		await wait(DAY)
+
+		for (let number = 0; number < size; number++) {
+			await wait(1000)
+			await (burst % 2 ? admin : member).createFolder(`${burst}-${number}`, project)
+		}
+	}
+
+	for (const folder of [project.id, admin.root]) {
+		const bursts = await admin.list(`/folders/${folder}/activity?limit=1`)
+
+		expect(bursts.slice(0, sizes.length).map(burst => burst.counts.added)).toEqual(sizes.toReversed())
+		expect(bursts).toEqual(await admin.list(`/folders/${folder}/activity`))
+	}
 })

@@ -34,6 +34,8 @@ export type RewindNode = Place & {
 	purged: boolean
 	rank: number
 	scopeId: string
+	/** A folder's ancestors, so that one query can fetch them all. */
+	lineage: string[] | null
 	earlier: Earlier | null
 	contentDiffers: boolean
 	/** Its folder when the range begins, whoever moved it since. */
@@ -49,6 +51,7 @@ export type RewindNodes = Map<string, RewindNode>
 async function selectNodes({ db, caller }: Reader, range: JournalRange, ids: string[]): Promise<RewindNode[]> {
 	const { rows } = await sql<RewindNode>`
 		select item.id, item.kind, item.name, item.parent_id, item.rights_from_id, rights.scope_id, ${rankIn(caller)} as rank,
+			case item.kind when 'folder' then rights.lineage end as lineage,
 			item.built_in is not null as built_in, item.voucher_id is not null as voucher, item.deleted_at is not null as deleted,
 			item.purged_at is not null or ${isBeingPurged(sql`item.id`)} as purged,
 			coalesce(history.first_parent_id, item.parent_id) as first_parent_id,
@@ -60,7 +63,7 @@ async function selectNodes({ db, caller }: Reader, range: JournalRange, ids: str
 			) end as earlier
 		from unnest(${ids}::uuid[]) wanted(id)
 		cross join lateral (select * from items where id = wanted.id offset 0) item
-		cross join lateral (select scope_id from folders where id = item.rights_folder_id offset 0) rights
+		cross join lateral (select scope_id, lineage from folders where id = item.rights_folder_id offset 0) rights
 		cross join lateral (
 			select min(id) filter (where ${range.takenBack}) as first_id, max(id) filter (where ${range.kept}) as last_kept_id,
 				max(id) as last_id, (array_agg(before_parent_id order by id))[1] as first_parent_id
@@ -92,6 +95,7 @@ export async function loadNodes(
 	}
 
 	const above = found.flatMap(node => [
+		...(node.lineage ?? []),
 		node.parentId,
 		node.rightsFromId,
 		node.firstParentId,
@@ -117,7 +121,7 @@ export async function boundedIds({ db }: Reader, query: RawBuilder<unknown>): Pr
 export async function foldersEverInside({ db, caller }: Reader, folderId: string, seen: RawBuilder<SqlBool>): Promise<string[]> {
 	const { rows } = await sql<{ id: string }>`
 		with recursive moved as materialized (
-			select change.item_id, origin.lineage from changes change join folders origin on origin.id = change.before_parent_id
+			select change.item_id, (select lineage from folders where id = change.before_parent_id) from changes change
 			where change.org_id = ${caller.orgId} and ${seen} and change.after_version_id is null and change.before_parent_id <> change.after_parent_id
 		), tops as (
 			select ${folderId}::uuid as id
@@ -138,9 +142,10 @@ export function obstaclesBelow(reader: Reader, range: JournalRange, folderIds: s
 		sql`
 			${below}
 			union
-			select id from items where voucher_id is not null and parent_id in (${below})
+			select voucher.id from (${below}) below, lateral (select id from items where parent_id = below.id and voucher_id is not null offset 0) voucher
 			union
-			select item_id from changes change
-			where org_id = ${reader.caller.orgId} and ${range.seen} and ${range.kept} and after_parent_id in (${below})`
+			select item_id from (${below}) below, lateral (
+				select item_id from changes change where after_parent_id = below.id and ${range.seen} and ${range.kept} offset 0
+			) kept`
 	)
 }

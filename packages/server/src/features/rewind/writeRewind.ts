@@ -93,8 +93,9 @@ export async function writeRewind(change: TreeChange, { tree, steps }: RewindPla
 
 	await stepAside(change, tree, returning)
 	await putBack(change, tree, returning)
-
-	for (const { id } of vouchers) {
-		await recordVoucherEvent(change, { kind: "file", id }, { field: "deleted", oldValue: "true", newValue: "false", reason })
-	}
+	await recordVoucherEvent(
+		change,
+		{ kind: "file", id: vouchers.map(voucher => voucher.id) },
+		{ field: "deleted", oldValue: "true", newValue: "false", reason }
+	)
 }

@@ -1,11 +1,12 @@
 import type { Page, PageQuery } from "@bcs/shared/api/common"
 import type { FolderGrants, Grant, Opener } from "@bcs/shared/api/grants"
-import { LEVELS, levelOf, rankOf } from "@bcs/shared/rules/rights"
-import { sql } from "kysely"
+import { LEVELS, levelOf } from "@bcs/shared/rules/rights"
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from "kysely"
 import { z } from "zod"
 import { requireItem } from "@/features/files/items.queries"
 import type { RequestContext } from "@/platform/context"
-import { cursorText, mapPage, readCursor, toPage } from "@/platform/database/paging"
+import type { Tables } from "@/platform/database/db"
+import { beyond, cursorText, mapPage, readCursor, toPage } from "@/platform/database/paging"
 import { principalIds } from "./viewerOf"
 
 type Person = { id: string; displayName: string; email: string; role: string; principalIds: string[] }
@@ -36,13 +37,19 @@ export async function listGrants(context: RequestContext, folderId: string): Pro
 	return { items: scopeId === folderId ? deciding : [], inherited: scopeId === folderId ? [] : deciding, nextCursor: null }
 }
 
-export function activeMembers({ db, caller }: RequestContext): Promise<Person[]> {
+/** Whether these grants, or their role, let a row of `users` open a folder. */
+export function opensBy(grants: Grant[]): RawBuilder<SqlBool> {
+	const ids = grants.filter(grant => grant.level !== "none").map(grant => grant.principalId)
+
+	return sql`(role = 'admin' or id = any(${ids}) or id in (select user_id from group_members where group_id = any(${ids})))`
+}
+
+export function activeMembers({ db, caller }: RequestContext): SelectQueryBuilder<Tables, "users", Person> {
 	return db
 		.selectFrom("users")
 		.select(["id", "displayName", "email", "role", principalIds.as("principalIds")])
 		.where(eb => eb.and({ orgId: caller.orgId, status: "active" }))
 		.orderBy("email")
-		.execute()
 }
 
 /** Spells out for a manager what the access check makes of these grants for one member. */
@@ -56,15 +63,15 @@ export function explain(member: Person, grants: Grant[]): Opener {
 
 export async function listOpeners(context: RequestContext, folderId: string, { cursor, limit }: PageQuery): Promise<Page<Opener>> {
 	const grants = await grantsOn(context, (await requireItem(context, "folder", folderId, "manage")).scopeId)
-	const [after] = readCursor(cursor, z.tuple([cursorText])) ?? [""]
 
-	const rows = (await activeMembers(context))
-		.filter(member => member.email > after)
-		.map(member => ({ email: member.email, opener: explain(member, grants) }))
-		.filter(({ opener }) => rankOf(opener.level) > 0)
+	const members = await activeMembers(context)
+		.where(opensBy(grants))
+		.where(beyond(["email"], readCursor(cursor, z.tuple([cursorText])), "asc"))
+		.limit(limit + 1)
+		.execute()
 
 	return mapPage(
-		toPage(rows, limit, row => [row.email]),
-		row => row.opener
+		toPage(members, limit, member => [member.email]),
+		member => explain(member, grants)
 	)
 }

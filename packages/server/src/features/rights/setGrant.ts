@@ -8,7 +8,7 @@ import { requireItem, type FoundItem } from "@/features/files/items.queries"
 import { requireGroup } from "@/features/members/groups"
 import { requireMember } from "@/features/members/members.queries"
 import type { RequestContext } from "@/platform/context"
-import { activeMembers, explain, grantsOn } from "./grants.queries"
+import { activeMembers, explain, grantsOn, opensBy } from "./grants.queries"
 import { writeGrants } from "./writeGrants"
 
 type Plan = { folder: FoundItem; grant: Grant; before: Grant[]; after: Grant[] }
@@ -49,13 +49,15 @@ async function planGrant(context: RequestContext, folderId: string, wanted: SetG
 
 export async function previewGrant(context: RequestContext, folderId: string, wanted: SetGrantBody): Promise<GrantEffect> {
 	const { before, after } = await planGrant(context, folderId, wanted)
-	const members = await activeMembers(context)
-	const grantee = members.find(member => member.id === wanted.principalId)
+	const grantee = await activeMembers(context).where("id", "=", wanted.principalId).executeTakeFirst()
 
 	return {
-		losing: members
-			.filter(member => explain(member, before).level !== "none" && explain(member, after).level === "none")
-			.map(({ id, displayName }) => ({ id, displayName })),
+		losing: await activeMembers(context)
+			.clearSelect()
+			.select(["id", "displayName"])
+			.where(opensBy(before))
+			.where(eb => eb.not(opensBy(after)))
+			.execute(),
 		outrankedBy: grantee
 			? explain(grantee, after).through.filter(grant => grant.principalType === "group" && !allows(wanted.level, grant.level))
 			: []

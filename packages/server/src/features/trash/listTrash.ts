@@ -1,62 +1,61 @@
-import { id, instant, type Page, type PageQuery, type Person } from "@bcs/shared/api/common"
+import { id, instant, type Page, type PageQuery } from "@bcs/shared/api/common"
 import { itemKind } from "@bcs/shared/api/files"
 import type { TrashEntry, TrashQuery, TrashRef } from "@bcs/shared/api/trash"
 import { ApiError } from "@bcs/shared/errors"
-import { endOfJapanDay, startOfJapanDay } from "@bcs/shared/rules/japanTime"
-import { compact, orderBy } from "es-toolkit"
-import { sql, type RawBuilder, type SqlBool } from "kysely"
+import { foldForSearch } from "@bcs/shared/rules/text"
+import { orderBy } from "es-toolkit"
+import { sql } from "kysely"
 import { z } from "zod"
+import { firstAdmitted } from "@/features/files/candidates"
+import { fewFolders } from "@/features/rights/fewFolders"
 import type { RequestContext } from "@/platform/context"
 import { beyond, cursorText, readCursor, toPage } from "@/platform/database/paging"
 import { containsText } from "@/platform/database/textSearch"
+import { deletedAsAsked, findDeleted, findInsideDeleted, isAfter, type Position } from "./findDeletions"
 import { trashedCards } from "./trashedCards"
-import { toTrashEntries, trashedItems } from "./trashedItems"
+import { toTrashEntries, trashedItems, type TrashedRow } from "./trashedItems"
 
-type Columns = { id: string; text: string; deletion: string }
+const trashPosition = z.tuple([instant, id]).transform(([deletedAt, id]) => ({ deletedAt, id }))
 
-function matching({ q, deletedBy, dateFrom, dateTo, cursor }: TrashQuery, columns: Columns): RawBuilder<SqlBool> {
-	const deletedAt = `${columns.deletion}.deletedAt`
-
-	const conditions = compact([
-		q && containsText(columns.text, q),
-		deletedBy && sql`${sql.ref(`${columns.deletion}.deletedBy`)} = ${deletedBy}`,
-		dateFrom && sql`${sql.ref(deletedAt)} >= ${startOfJapanDay(dateFrom)}`,
-		dateTo && sql`${sql.ref(deletedAt)} < ${endOfJapanDay(dateTo)}`,
-		beyond([deletedAt, columns.id], readCursor(cursor, z.tuple([instant, id])), "desc")
-	])
-
-	return sql`(${sql.join(conditions, sql` and `)})`
+function latestFirst<Row extends Position>(rows: Row[]): Row[] {
+	return orderBy(rows, ["deletedAt", "id"], ["desc"])
 }
 
 /** Files, folders and cards together, the latest deletion first. */
-export async function listTrash(context: RequestContext, query: TrashQuery): Promise<Page<TrashEntry>> {
-	const rows = await trashedItems(context, { nested: Boolean(query.q) })
-		.where(matching(query, { id: "item.id", text: "item.searchName", deletion: "deletion" }))
-		.orderBy("deletion.deletedAt", "desc")
-		.orderBy("item.id", "desc")
-		.limit(query.limit + 1)
-		.execute()
+export async function listTrash(context: RequestContext, { cursor, limit, ...filter }: TrashQuery): Promise<Page<TrashEntry>> {
+	const { q } = filter
+	const start = readCursor(cursor, trashPosition)
+	const folders = await fewFolders(context)
+
+	function firstThatWent(went: "alone" | "inside"): Promise<TrashedRow[]> {
+		return firstAdmitted<Position, TrashedRow>(
+			limit + 1,
+			(after = start, count) =>
+				q && went === "inside"
+					? findInsideDeleted(context, q, { filter, after, count })
+					: findDeleted(context, folders, { filter, after, count }),
+			(found, room) => trashedItems(context, { ids: found.map(item => item.id), room, folded: foldForSearch(q ?? "") }, went)
+		)
+	}
+
+	const rows = latestFirst([...(await firstThatWent("alone")), ...(q ? await firstThatWent("inside") : [])]).slice(0, limit + 1)
 
 	const cards = await trashedCards(
 		context,
-		matching(query, { id: "card.id", text: "card.searchText", deletion: "card" }),
-		query.limit + 1
+		sql`${deletedAsAsked(filter, "card")} and ${isAfter(start, "card")} and ${q ? containsText("card.searchText", q) : sql`true`}`,
+		limit + 1
 	)
-	const entries = orderBy([...(await toTrashEntries(context, rows)), ...cards], ["deletedAt", "id"], ["desc"])
 
-	return toPage(entries, query.limit, entry => [entry.deletedAt, entry.id])
+	return toPage(latestFirst([...(await toTrashEntries(context, rows)), ...cards]), limit, entry => [entry.deletedAt, entry.id])
 }
 
 export async function describeTrashed(context: RequestContext, { kind, id }: TrashRef): Promise<TrashEntry> {
 	const [entry] =
 		kind === "card"
 			? await trashedCards(context, sql`card.id = ${id}`, 1)
-			: await toTrashEntries(
-					context,
-					await trashedItems(context, { nested: true }).where("item.id", "=", id).where("item.kind", "=", kind).execute()
-				)
+			: await toTrashEntries(context, await trashedItems(context, { ids: [id], room: 1, folded: "" }, "either"))
 
-	if (!entry) {
+	if (entry?.kind !== kind) {
 		throw new ApiError("not_found")
 	}
 
@@ -72,36 +71,30 @@ export async function listInsideTrashed(
 	await describeTrashed(context, { kind: "folder", id: folderId })
 
 	const [cursorKind = "folder", ...position] = readCursor(cursor, z.tuple([itemKind, cursorText, id])) ?? []
+	const rows: TrashedRow[] = []
 
-	const rowsByKind = await Promise.all(
-		itemKind.options.slice(itemKind.options.indexOf(cursorKind)).map(kind =>
-			trashedItems(context, { nested: true })
-				.where(eb => eb.and({ "item.parentId": folderId, "item.kind": kind }))
-				.where("item.deletedAt", "is", null)
-				.where(beyond(["item.sortName", "item.id"], cursor && kind === cursorKind ? position : undefined, "asc"))
-				.orderBy("item.sortName")
-				.orderBy("item.id")
-				.limit(limit + 1)
+	for (const kind of itemKind.options.slice(itemKind.options.indexOf(cursorKind))) {
+		const start = cursor && kind === cursorKind ? position : undefined
+
+		const children = (after: { sortName: string; id: string } | undefined, count: number) =>
+			context.db
+				.selectFrom("items")
+				.select(["sortName", "id"])
+				.where(eb => eb.and({ parentId: folderId, kind }))
+				.where(beyond(["sortName", "id"], after ? [after.sortName, after.id] : start, "asc"))
+				.orderBy("sortName")
+				.orderBy("id")
+				.limit(count)
 				.execute()
-		)
-	)
 
-	const page = toPage(rowsByKind.flat(), limit, row => [row.kind, row.sortName, row.id])
+		const admitted = await firstAdmitted(limit + 1 - rows.length, children, (found, room) =>
+			trashedItems(context, { ids: found.map(item => item.id), room, folded: "" }, "inside")
+		)
+
+		rows.push(...admitted)
+	}
+
+	const page = toPage(rows, limit, row => [row.kind, row.sortName, row.id])
 
 	return { ...page, items: await toTrashEntries(context, page.items) }
-}
-
-/** Who deleted what the caller sees in the trash. Unlike the list of colleagues, it includes those who have left. */
-export async function listDeleters(context: RequestContext): Promise<Page<Person>> {
-	const deleters = trashedItems(context, { nested: false }).clearSelect().select("deletion.deletedBy")
-
-	const items = await context.db
-		.selectFrom("users")
-		.select(["id", "displayName"])
-		.where(eb => eb.or([eb("id", "in", deleters), eb("id", "=", context.caller.userId)]))
-		.where("orgId", "=", context.caller.orgId)
-		.orderBy("displayName")
-		.execute()
-
-	return { items, nextCursor: null }
 }

@@ -19,9 +19,8 @@ async function restoreItem(change: TreeChange, item: FoundItem, reason: string |
 	const { db, caller } = change
 
 	// Read now, because restoring a folder above it a moment ago has changed the answer.
-	const { deletionId, folderGone, beingPurged } = await itemsOf(db, caller.orgId)
+	const { deletionId, folderGone, beingPurged } = await itemsOf(db, caller.orgId, item.id)
 		.select([decidingDeletion.as("deletionId"), underDeletion().as("folderGone"), isBeingPurged(decidingDeletion).as("beingPurged")])
-		.where("item.id", "=", item.id)
 		.modifyEnd(prepared)
 		.executeTakeFirstOrThrow()
 
@@ -55,9 +54,8 @@ async function restoreItem(change: TreeChange, item: FoundItem, reason: string |
 
 /** The folder in which the caller will find the item: the root, where its own is hidden from them. */
 async function folderOf(change: TreeChange, id: string): Promise<Pick<RestoredItem, "folderId" | "folderName">> {
-	const { lineage } = await itemsOf(change.db, change.caller.orgId)
+	const { lineage } = await itemsOf(change.db, change.caller.orgId, id)
 		.select("place.lineage")
-		.where("item.id", "=", id)
 		.modifyEnd(prepared)
 		.executeTakeFirstOrThrow()
 

@@ -1,6 +1,6 @@
 import { range } from "es-toolkit"
 import { expect, test } from "vitest"
-import { DAY, restore, startFrozenCompany } from "@/testing/restoration"
+import { DAY, namesInTrash, restore, startFrozenCompany } from "@/testing/restoration"
 import { seedFiles } from "@/testing/seedFiles"
 import { startServer } from "@/testing/server"
 import { PURGE_BATCH } from "./purgeRows"
@@ -47,4 +47,36 @@ test("a long trash pages newest first with no gap or repeat, and is purged batch
 	expect(await server.services.db.selectFrom("fileVersions").select("id").execute()).toEqual([])
 	expect(audited).toHaveLength(FILES + 1)
 	expect(audited.find(entry => entry.targetId === folder.id).detail.files).toBe(FILES)
+})
+
+test("a search of the trash pages through deletions within deletions, and shows a member only what they may view", async () => {
+	const { admin, member, wait } = await startFrozenCompany()
+	const hidden = await admin.createFolder("Board")
+	const granted = await admin.createFolder("案 granted", hidden)
+	const earlier = await admin.createFolder("案 earlier", granted)
+
+	await admin.grant(granted, member, "view")
+
+	for (const number of range(4)) {
+		await admin.upload(hidden, `案 secret ${number}`)
+	}
+
+	await admin.upload(granted, "案 with granted")
+	await admin.upload(earlier, "案 with earlier")
+
+	for (const item of [await admin.upload(granted, "案 alone"), earlier, hidden]) {
+		await wait(1000)
+		await admin.delete(item)
+	}
+
+	expect(await namesInTrash(member, "?q=案&limit=1")).toEqual([
+		"案 with granted",
+		"案 granted",
+		"案 with earlier",
+		"案 earlier",
+		"案 alone"
+	])
+	expect(await namesInTrash(admin, "?q=案&limit=2")).toHaveLength(9)
+	expect(await namesInTrash(admin, `?q=案&deletedBy=${member.id}`)).toEqual([])
+	expect(await namesInTrash(admin, `/folder/${granted.id}/children?limit=1`)).toEqual(["案 with granted"])
 })

@@ -2,9 +2,8 @@ import { sql, type RawBuilder, type SqlBool } from "kysely"
 
 /** The id of the folder `place` if it is deleted, or else of the nearest deleted folder above it. */
 export const nearestDeletedFolder = sql<string | null>`(
-	select above.id from unnest(place.lineage) with ordinality step(id, depth)
-	join items above on above.id = step.id and above.kind = 'folder' and above.deleted_at is not null
-	order by step.depth desc limit 1
+	select place.lineage[max(array_position(place.lineage, above.id))] from items above
+	where above.id = any(place.lineage) and above.kind = 'folder' and above.deleted_at is not null
 )`
 
 /** The id of the deletion that decides the fate of `item`: its own, or the one that it went with. Null for a live item. */

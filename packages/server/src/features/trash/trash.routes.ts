@@ -1,8 +1,9 @@
 import { idParams, pageOf, pageQuery, person, withReason } from "@bcs/shared/api/common"
 import { storedFile } from "@bcs/shared/api/files"
-import { restoreBody, restoreReply, trashEntry, trashQuery, trashRef } from "@bcs/shared/api/trash"
+import { deletersQuery, restoreBody, restoreReply, trashEntry, trashQuery, trashRef } from "@bcs/shared/api/trash"
 import type { Routes } from "@/platform/routing"
-import { describeTrashed, listDeleters, listInsideTrashed, listTrash } from "./listTrash"
+import { listDeleters } from "./listDeleters"
+import { describeTrashed, listInsideTrashed, listTrash } from "./listTrash"
 import { restoreItems } from "./restoreItems"
 import { restoreVersion } from "./restoreVersion"
 
@@ -12,7 +13,9 @@ export const trashRoutes: Routes = {
 	member(app) {
 		app.get("/trash", { schema: { querystring: trashQuery, response: page } }, ({ context, query }) => listTrash(context, query))
 
-		app.get("/trash/deleters", { schema: { response: { 200: pageOf(person) } } }, ({ context }) => listDeleters(context))
+		app.get("/trash/deleters", { schema: { querystring: deletersQuery, response: { 200: pageOf(person) } } }, ({ context, query }) =>
+			listDeleters(context, query)
+		)
 
 		for (const kind of trashRef.shape.kind.options) {
 			app.get(`/trash/${kind}/:id`, { schema: { params: idParams, response: { 200: trashEntry } } }, ({ context, params }) =>

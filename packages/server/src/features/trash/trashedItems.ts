@@ -3,26 +3,26 @@ import { daysUntilPurge } from "@bcs/shared/rules/restoration"
 import { levelOf, rankOf } from "@bcs/shared/rules/rights"
 import { takeRightWhile, uniq } from "es-toolkit"
 import { sql, type SelectQueryBuilder, type SqlBool } from "kysely"
+import { forEachItem } from "@/features/files/candidates"
 import { selectEntries, type EntryRow } from "@/features/files/items.queries"
-import { rankIn, visibleItems, type ItemTables } from "@/features/rights/access"
+import { rankIn, visibleItems, type ItemId, type ItemTables, type Reader } from "@/features/rights/access"
+import { readerQuery } from "@/features/rights/readerQuery"
 import type { RequestContext } from "@/platform/context"
 import { decidingDeletion, holdsVoucher, isBeingPurged } from "./trash.queries"
 
 type Deletion = { id: string; deletedAt: string; deletedBy: string; purgeAt: string | null }
 
-type TrashedRow = EntryRow & Omit<Deletion, "id"> & { sortName: string; lineage: string[]; deleterName: string; retained: SqlBool }
+export type TrashedRow = EntryRow & Omit<Deletion, "id"> & { sortName: string; lineage: string[]; deleterName: string; retained: SqlBool }
 
 type TrashedQuery = SelectQueryBuilder<ItemTables & { deletion: Deletion }, "item" | "rights" | "place" | "deletion", TrashedRow>
 
 type FolderAbove = { id: string; name: string; rank: number; deleted: boolean; gone: boolean }
 
-/** What the caller may view in the trash: the items that were themselves deleted, or with `nested` also all that went with them. */
-export function trashedItems(context: RequestContext, { nested }: { nested: boolean }): TrashedQuery {
-	const deletion = nested
-		? sql<Deletion>`(select id, deleted_at, deleted_by, purge_at from items where id = ${decidingDeletion})`
-		: sql<Deletion>`(select item.id, item.deleted_at, item.deleted_by, item.purge_at)`
+/** An item that the caller may view in the trash, with the deletion that put it there: its own, or a folder's above it. */
+function trashedItem(reader: Reader, only: ItemId): TrashedQuery {
+	const deletion = sql<Deletion>`(select id, deleted_at, deleted_by, purge_at from items where id = ${decidingDeletion} offset 0)`
 
-	return selectEntries(visibleItems(context, { inTrash: true }), context.caller)
+	return selectEntries(visibleItems(reader, { inTrash: true, only }), reader.caller)
 		.crossJoinLateral(deletion.as("deletion"))
 		.select([
 			"item.sortName",
@@ -37,23 +37,37 @@ export function trashedItems(context: RequestContext, { nested }: { nested: bool
 		.where(sql<SqlBool>`not ${isBeingPurged(sql`deletion.id`)}`)
 }
 
-/** Includes hidden and purged folders, since they too decide where an item would go. */
-async function foldersAbove({ db, caller }: RequestContext, rows: TrashedRow[]): Promise<Map<string, FolderAbove>> {
-	const folders = await db
-		.selectFrom("items as item")
-		.innerJoin("folders as rights", "rights.id", "item.id")
-		.select([
-			"item.id",
-			"item.name",
-			rankIn(caller).as("rank"),
-			sql<boolean>`item.deleted_at is not null`.as("deleted"),
-			sql<boolean>`item.purged_at is not null or ${isBeingPurged(sql`item.id`)}`.as("gone")
-		])
-		.where(sql<SqlBool>`item.id = any(${uniq(rows.flatMap(row => row.lineage))})`)
-		.execute()
+/** Which of the items in the trash count: those deleted themselves, those that went with a folder, or both. */
+type Went = "alone" | "inside" | "either"
 
-	return new Map(folders.map(folder => [folder.id, folder]))
-}
+/** The first `room` of these that the caller may view in the trash, and whose folded names contain `folded`. */
+export const trashedItems = readerQuery((reader, { ids, room, folded }: { ids: string[]; room: number; folded: string }, went: Went) =>
+	forEachItem(
+		ids,
+		only =>
+			trashedItem(reader, only)
+				.where(sql<SqlBool>`strpos(item.search_name, ${folded}) > 0`)
+				.$if(went !== "either", query => query.where("item.deletedAt", went === "alone" ? "is not" : "is", null)),
+		room
+	)
+)
+
+/** Includes hidden and purged folders, since they too decide where an item would go. */
+const foldersAbove = readerQuery(({ db, caller }, { ids }: { ids: string[] }) =>
+	forEachItem<FolderAbove>(ids, only =>
+		db
+			.selectFrom("items as item")
+			.innerJoin("folders as rights", "rights.id", "item.id")
+			.select([
+				"item.id",
+				"item.name",
+				rankIn(caller).as("rank"),
+				sql<boolean>`item.deleted_at is not null`.as("deleted"),
+				sql<boolean>`item.purged_at is not null or ${isBeingPurged(sql`item.id`)}`.as("gone")
+			])
+			.where(sql<SqlBool>`item.id = ${only}`)
+	)
+)
 
 function whereItWas(above: FolderAbove[]): Pick<TrashEntry, "path" | "folderGone" | "foldersToRestore"> {
 	const named = ({ id, name }: FolderAbove): TrashEntry["path"][number] => ({ id, name })
@@ -67,7 +81,8 @@ function whereItWas(above: FolderAbove[]): Pick<TrashEntry, "path" | "folderGone
 }
 
 export async function toTrashEntries(context: RequestContext, rows: TrashedRow[]): Promise<TrashEntry[]> {
-	const folders = await foldersAbove(context, rows)
+	const above = await foldersAbove(context, { ids: uniq(rows.flatMap(row => row.lineage)) })
+	const folders = new Map(above.map(folder => [folder.id, folder]))
 
 	return rows.map(row => ({
 		kind: row.kind,

@@ -75,7 +75,7 @@ export async function findHits(reader: Reader, query: VouchersQuery, walkLength:
 
 		const period = { ...query, [`${range}From`]: new Date(end - length).toISOString().slice(0, 10), [`${range}To`]: extent.first }
 
-		hits = await hitsAmong(sql`select * from vouchers voucher where ${marked(reader, period, scopes)} offset 0`, period)
+		hits = await hitsAmong(sql`select * from (${marked(reader, period, scopes)}) marked offset 0`, period)
 	} while (hits.length <= query.limit && length < wholeLength)
 
 	return hits

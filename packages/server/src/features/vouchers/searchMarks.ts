@@ -6,7 +6,7 @@ import { compact, windowed } from "es-toolkit"
 import { sql, type RawBuilder } from "kysely"
 import { holds, type Reader } from "@/features/rights/access"
 import { prepared } from "@/platform/database/prepared"
-import { allOf, type Condition } from "./voucherConditions"
+import { allOf } from "./voucherConditions"
 
 /** Past this many, checking a row against each scope's mark costs more than reading the row. */
 const MAX_SCOPES = 256
@@ -69,13 +69,21 @@ export async function scopeWords({ db, caller }: Reader): Promise<string[] | und
 	return scopes.length > MAX_SCOPES ? undefined : scopes.map(scope => `scope ${scope.id}`)
 }
 
-/** A condition on the index of marks that every match meets. The words are those of the `marks` column, and decide nothing by themselves. */
-export function marked({ caller: { orgId } }: Reader, filter: VoucherFilter, scopes: string[] | undefined): Condition {
+/**
+ * Rows of `vouchers` that include every match. The words are those of the `marks` column, and decide nothing by themselves.
+ * Where they narrow the search, the planner is shown nothing else: it would also read a whole range of another index.
+ */
+export function marked({ caller: { orgId } }: Reader, filter: VoucherFilter, scopes: string[] | undefined): RawBuilder<unknown> {
 	const words = wordsOf(filter)
 
-	return allOf([
-		words.length > 0 && sql`voucher.marks @> marks_of(${orgId}, ${words})`,
-		scopes && sql`voucher.marks && marks_of(${orgId}, ${scopes})`,
-		...spansOf(filter).map(spans => sql<boolean>`(${spans} is null or voucher.marks && marks_of(${orgId}, ${spans}))`)
+	// Subqueries hide the marks. Shown common ones, the planner would read the table, as it underrates what comparing two lists costs.
+	const marksOf = (some: unknown): RawBuilder<unknown> => sql`(select marks_of(${orgId}, ${some}))`
+
+	const hasMarks = allOf([
+		words.length > 0 && sql`voucher.marks @> (select telling_marks(marks_of(${orgId}, ${words})))`,
+		scopes && sql`voucher.marks && ${marksOf(scopes)}`,
+		...spansOf(filter).map(spans => sql<boolean>`(${spans} is null or voucher.marks && ${marksOf(spans)})`)
 	])
+
+	return sql`select * from vouchers voucher where ${hasMarks} ${words.length > 0 || scopes ? sql`offset 0` : sql``}`
 }

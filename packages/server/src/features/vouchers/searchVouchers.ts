@@ -9,7 +9,7 @@ import { matches } from "./voucherConditions"
 import { loadVouchers, toVoucher } from "./vouchers.queries"
 
 /** About a millisecond of reading in order. */
-const WALK_LENGTH = 2000
+const WALK_LENGTH = 1000
 
 /** Latest first: by transaction date or date received where the search has a range of it, else by time saved. */
 export async function searchVouchers(reader: Reader, query: VouchersQuery, walkLength: number = WALK_LENGTH): Promise<Page<Voucher>> {
@@ -24,7 +24,7 @@ export async function searchVouchers(reader: Reader, query: VouchersQuery, walkL
 
 export async function totalVouchers(reader: Reader, filter: VoucherFilter): Promise<VoucherTotals> {
 	const totals = await reader.db
-		.selectFrom("vouchers as voucher")
+		.selectFrom(sql`(${marked(reader, filter, await scopeWords(reader))})`.as("voucher"))
 		.select([
 			sql<number>`count(*)`.as("count"),
 			sql<number>`coalesce(sum(amount_yen), 0)::float8`.as("totalYen"),
@@ -32,7 +32,6 @@ export async function totalVouchers(reader: Reader, filter: VoucherFilter): Prom
 			sql<number>`count(*) filter (where not confirmed)`.as("unconfirmed")
 		])
 		.where(matches(reader, filter))
-		.where(marked(reader, filter, await scopeWords(reader)))
 		.executeTakeFirstOrThrow()
 
 	return { ...totals, complete: reader.caller.role === "admin" }

@@ -1,19 +1,28 @@
 import type { ItemKind } from "@bcs/shared/api/files"
 import { sql, type RawBuilder } from "kysely"
+import { idRows } from "@/features/files/candidates"
 import type { TreeChange } from "@/features/files/changeTree"
 import { underDeletion } from "@/features/rights/access"
+import { prepared } from "@/platform/database/prepared"
 import { queueRecognition } from "./recogniseVoucher"
 
-type Item = { kind: ItemKind; id: string }
+/** A file or folder, or several files. */
+type Items = { kind: ItemKind; id: string } | { kind: "file"; id: string[] }
 type VoucherEvent = { field: "file" | "deleted"; oldValue: string | null; newValue: string | null; reason: string | undefined }
 
-/** The live vouchers that an item is or holds, as rows of `voucher_id` and `parent_id`. */
-export function liveVouchersIn(item: Item): RawBuilder<unknown> {
-	return sql`(
-		select item.voucher_id, item.parent_id from items item join folders place on place.id = item.parent_id
-		where item.voucher_id is not null and item.deleted_at is null and not ${underDeletion()}
-			and ${item.kind === "file" ? sql`item.id = ${item.id}` : sql`place.lineage @> array[${item.id}::uuid]`}
-	)`
+/** The live vouchers that the items are or hold, as rows of `voucher_id` and `parent_id`. */
+export function liveVouchersIn({ kind, id }: Items): RawBuilder<unknown> {
+	const live = sql`select voucher_id, parent_id from items where voucher_id is not null and deleted_at is null`
+
+	return kind === "file"
+		? sql`(
+			select item.* from ${idRows([id].flat())} file, lateral (${live} and id = file offset 0) item
+			where exists (select from folders place where place.id = item.parent_id and not ${underDeletion()} offset 0)
+		)`
+		: sql`(
+			select item.* from (select id from folders place where lineage @> array[${id}::uuid] and not ${underDeletion()} offset 0) place,
+				lateral (${live} and parent_id = place.id offset 0) item
+		)`
 }
 
 /** New contents are read and inspected afresh, and a form that still shows the old ones is stale. */
@@ -28,17 +37,17 @@ async function followReplacement(change: TreeChange, fileId: string): Promise<vo
 	}
 }
 
-/** Adds a line to the history of every live voucher that the item is or holds, and returns how many those are. */
-export async function recordVoucherEvent(change: TreeChange, item: Item, event: VoucherEvent): Promise<number> {
+/** Adds a line to the history of every live voucher that the items are or hold, and returns how many those are. */
+export async function recordVoucherEvent(change: TreeChange, item: Items, event: VoucherEvent): Promise<number> {
 	const { db, caller, now } = change
 
 	const { numAffectedRows } = await sql`
 		insert into voucher_edits (org_id, voucher_id, field, old_value, new_value, reason, user_id, at)
 		select ${caller.orgId}, voucher_id, ${event.field}, ${event.oldValue}, ${event.newValue}, ${event.reason || null}, ${caller.userId}, ${now()}
-		from ${liveVouchersIn(item)} affected`.execute(db)
+		from ${liveVouchersIn(item)} affected ${prepared}`.execute(db)
 
-	if (event.field === "file") {
-		await followReplacement(change, item.id)
+	for (const fileId of event.field === "file" ? [item.id].flat() : []) {
+		await followReplacement(change, fileId)
 	}
 
 	return Number(numAffectedRows)

@@ -7,6 +7,7 @@ import operation from "./migrations/0006_operation"
 import previews from "./migrations/0007_previews"
 import restoration from "./migrations/0008_restoration"
 import timeline from "./migrations/0009_timeline"
+import scale from "./migrations/0010_scale"
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, string> = {
@@ -18,5 +19,6 @@ export const migrations: Record<string, string> = {
 	"0006_operation": operation,
 	"0007_previews": previews,
 	"0008_restoration": restoration,
-	"0009_timeline": timeline
+	"0009_timeline": timeline,
+	"0010_scale": scale
 }
