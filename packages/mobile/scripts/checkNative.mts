@@ -1,7 +1,8 @@
 import assert from "node:assert/strict"
 import { execFileSync } from "node:child_process"
 import { cpSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from "node:fs"
-import { join } from "node:path"
+import { basename, join } from "node:path"
+import { gzipSync } from "node:zlib"
 
 // Everything of a phone build that needs neither Xcode nor the Android SDK: the native projects and the release bundles.
 
@@ -70,7 +71,9 @@ function checkBundles(): void {
 
 	for (const platform of ["ios", "android"]) {
 		const folder = `bundles/_expo/static/js/${platform}`
-		const map = readdirSync(join(scratch, folder)).find(name => name.endsWith(".map"))
+		const map = readdirSync(join(scratch, folder)).find(name => name.endsWith(".map")) ?? ""
+		const script = readFileSync(join(scratch, folder, basename(map, ".map")))
+		const [size, gzipped] = [script, gzipSync(script)].map(({ length }) => Math.round(length / 1000).toLocaleString("en"))
 		const own = (JSON.parse(read(`${folder}/${map}`)).sources as string[]).filter(source => !source.includes("node_modules"))
 
 		assert.ok(own.some(source => source.endsWith("/lib/transport.ts")))
@@ -78,7 +81,7 @@ function checkBundles(): void {
 			own.filter(source => /\/(fake|testing)\/|\.web\./.test(source)),
 			[]
 		)
-		console.log(`The ${platform} release bundle builds, without the fake.`)
+		console.log(`The ${platform} release bundle builds, without the fake: ${size} KB of script, ${gzipped} KB gzipped.`)
 	}
 }
 
