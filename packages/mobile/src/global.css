@@ -1,6 +1,11 @@
 @import "tailwindcss";
 @import "uniwind";
 
+/* As a variable, a browser would work it out anew for every gap and padding of every row. */
+@theme inline {
+	--spacing: 0.25rem;
+}
+
 /* Every colour that carries text reaches 4.5:1 on the page, on a card and on a sheet. */
 @layer theme {
 	:root {
@@ -47,5 +52,24 @@
 			--color-warning-fill: #ff9f0a;
 			--color-folder: #5aaef5;
 		}
+	}
+}
+
+/* React Native's defaults, for the browser's bare elements in components/primitives.web.tsx. Not `position`, which costs a layer each. */
+@layer components {
+	.as-view {
+		display: flex;
+		flex-direction: column;
+		flex-shrink: 0;
+		align-content: flex-start;
+		align-items: stretch;
+		min-width: 0;
+		min-height: 0;
+	}
+
+	.as-text {
+		text-align: start;
+		white-space: pre-wrap;
+		overflow-wrap: break-word;
 	}
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react"
-import { View } from "react-native"
+import { Box } from "@/components/primitives"
 import { Text } from "@/components/text"
 import { classes, type Tone } from "@/lib/theme"
 
@@ -15,7 +15,7 @@ const BORDERS: Record<Tone, string> = {
 /** A state in a word or two. */
 export function Badge({ label, tone = "muted", className }: { label: string; tone?: Tone; className?: string }): ReactNode {
 	return (
-		<View className={classes("rounded-full border px-2 py-0.5", BORDERS[tone], className)}>
+		<Box className={classes("rounded-full border px-2 py-0.5", BORDERS[tone], className)}>
 			<Text
 				variant="caption"
 				tone={tone}
@@ -24,7 +24,7 @@ export function Badge({ label, tone = "muted", className }: { label: string; ton
 			>
 				{label}
 			</Text>
-		</View>
+		</Box>
 	)
 }
 
@@ -32,7 +32,7 @@ export function Badge({ label, tone = "muted", className }: { label: string; ton
 export function CountBadge({ count }: { count: number }): ReactNode {
 	return (
 		count > 0 && (
-			<View className="min-w-5 items-center rounded-full bg-danger-fill px-1.5 py-0.5">
+			<Box className="min-w-5 items-center rounded-full bg-danger-fill px-1.5 py-0.5">
 				<Text
 					variant="caption"
 					tone="white"
@@ -40,7 +40,7 @@ export function CountBadge({ count }: { count: number }): ReactNode {
 				>
 					{count > 99 ? "99+" : count}
 				</Text>
-			</View>
+			</Box>
 		)
 	)
 }

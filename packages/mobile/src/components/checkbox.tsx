@@ -1,8 +1,8 @@
 import type { ReactNode } from "react"
-import { View } from "react-native"
 import type { Availability } from "@/components/actions"
 import { Icon } from "@/components/icon"
 import { LabelWithHint } from "@/components/labelWithHint"
+import { Box } from "@/components/primitives"
 import { Touchable } from "@/components/touchable"
 import { classes } from "@/lib/theme"
 
@@ -10,7 +10,7 @@ export type ToggleProps = Availability & { label: string; hint?: string; value: 
 
 export function CheckMark({ checked }: { checked: boolean }): ReactNode {
 	return (
-		<View className={classes("size-5 items-center justify-center rounded-full", checked ? "bg-action-fill" : "border border-muted")}>
+		<Box className={classes("size-5 items-center justify-center rounded-full", checked ? "bg-action-fill" : "border border-muted")}>
 			{checked && (
 				<Icon
 					name="checkmark"
@@ -18,7 +18,7 @@ export function CheckMark({ checked }: { checked: boolean }): ReactNode {
 					tone="white"
 				/>
 			)}
-		</View>
+		</Box>
 	)
 }
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react"
-import { View } from "react-native"
 import { IconButton } from "@/components/button"
 import type { Availability } from "@/components/actions"
 import { CheckMark } from "@/components/checkbox"
 import { Icon, type IconName } from "@/components/icon"
 import { LongName } from "@/components/longName"
+import { Box } from "@/components/primitives"
 import { Text } from "@/components/text"
 import { Touchable } from "@/components/touchable"
 import { t } from "@/lib/i18n"
@@ -33,13 +33,14 @@ type Props = Availability & {
 export function ItemRow(props: Props): ReactNode {
 	const { title, isFileName, subtitle, children, icon, leading, trailing, control, onMenu, selected, ...pressing } = props
 	const selecting = selected !== undefined
-	const layout = classes("flex-1 flex-row items-center gap-4 py-2.5 pl-4", !control && (selecting || !onMenu) && "pr-4")
+	const hasControls = Boolean(control || (onMenu && !selecting))
+	const layout = classes("flex-1 flex-row items-center gap-4 py-2.5 pl-4", !hasControls && "pr-4")
 
 	const content = (
 		<>
 			{selecting && <CheckMark checked={selected} />}
 			{(leading || icon) && (
-				<View className="w-9.5 items-center">
+				<Box className="w-9.5 items-center">
 					{leading ??
 						(icon && (
 							<Icon
@@ -48,9 +49,9 @@ export function ItemRow(props: Props): ReactNode {
 								tone="muted"
 							/>
 						))}
-				</View>
+				</Box>
 			)}
-			<View className="flex-1 gap-0.5">
+			<Box className="flex-1 gap-0.5">
 				{isFileName ? <LongName name={title} /> : <Text numberOfLines={2}>{title}</Text>}
 				{subtitle ? (
 					<Text
@@ -62,13 +63,13 @@ export function ItemRow(props: Props): ReactNode {
 					</Text>
 				) : null}
 				{children}
-			</View>
+			</Box>
 			{trailing}
 		</>
 	)
 
 	return (
-		<View className={classes("min-h-15 flex-row items-center", selected && "bg-selected")}>
+		<Box className={classes("relative min-h-15 flex-row items-center", hasControls && "pr-1", selected && "bg-selected")}>
 			{pressing.onPress ? (
 				<Touchable
 					{...pressing}
@@ -79,22 +80,18 @@ export function ItemRow(props: Props): ReactNode {
 					{content}
 				</Touchable>
 			) : (
-				<View className={layout}>{content}</View>
+				<Box className={layout}>{content}</Box>
 			)}
-			{(control || (onMenu && !selecting)) && (
-				<View className="flex-row items-center pr-1">
-					{control}
-					{onMenu && !selecting && (
-						<IconButton
-							icon="ellipsis-horizontal"
-							tone="muted"
-							label={t("common.actionsFor", { name: title })}
-							onPress={onMenu}
-						/>
-					)}
-				</View>
+			{control}
+			{onMenu && !selecting && (
+				<IconButton
+					icon="ellipsis-horizontal"
+					tone="muted"
+					label={t("common.actionsFor", { name: title })}
+					onPress={onMenu}
+				/>
 			)}
-			<View className={classes("absolute right-0 bottom-0 h-px bg-separator opacity-60", leading || icon ? "left-17.5" : "left-4")} />
-		</View>
+			<Box className={classes("absolute right-0 bottom-0 h-px bg-separator/60", leading || icon ? "left-17.5" : "left-4")} />
+		</Box>
 	)
 }

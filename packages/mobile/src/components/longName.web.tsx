@@ -6,19 +6,24 @@ const KEPT_AT_THE_END = 7
 export function LongName({ name }: { name: string }): ReactNode {
 	const characters = Array.from(name)
 
+	if (characters.length <= 2 * KEPT_AT_THE_END) {
+		return (
+			<span
+				className="block truncate text-left text-base text-ink"
+				title={name}
+			>
+				{name}
+			</span>
+		)
+	}
+
 	return (
 		<span
-			className="block truncate text-left text-base text-ink"
+			className="flex overflow-hidden text-base whitespace-pre text-ink"
 			title={name}
 		>
-			{characters.length > 2 * KEPT_AT_THE_END ? (
-				<span className="flex">
-					<span className="overflow-hidden text-ellipsis whitespace-pre">{characters.slice(0, -KEPT_AT_THE_END).join("")}</span>
-					<span className="whitespace-pre">{characters.slice(-KEPT_AT_THE_END).join("")}</span>
-				</span>
-			) : (
-				name
-			)}
+			<span className="overflow-hidden text-ellipsis">{characters.slice(0, -KEPT_AT_THE_END).join("")}</span>
+			{characters.slice(-KEPT_AT_THE_END).join("")}
 		</span>
 	)
 }

@@ -1,9 +1,10 @@
-import { FlashList } from "@shopify/flash-list"
 import { type ReactElement, type ReactNode, useState } from "react"
-import { Platform, ScrollView, View } from "react-native"
+import { Platform, ScrollView } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { EmptyState, type EmptyStateProps, FailedState } from "@/components/emptyState"
 import { Notice } from "@/components/notice"
+import { Box } from "@/components/primitives"
+import { RowScroller } from "@/components/rowScroller"
 import { LoadingState } from "@/components/spinner"
 import { useOnline } from "@/lib/connection.store"
 import { errorText } from "@/lib/errorText"
@@ -57,7 +58,7 @@ export function PagedList<Item>({ list, renderItem, keyOf, empty, header, footer
 	}
 
 	return (
-		<View className="flex-1">
+		<Box className="flex-1">
 			{error && online && (
 				<Notice
 					kind="warning"
@@ -66,24 +67,17 @@ export function PagedList<Item>({ list, renderItem, keyOf, empty, header, footer
 					action={{ label: t("common.retry"), onPress: refresh }}
 				/>
 			)}
-			<FlashList
-				data={items}
-				renderItem={({ item, index }) => renderItem(item, index)}
-				keyExtractor={keyOf}
-				ListHeaderComponent={header}
-				ListEmptyComponent={<EmptyState {...empty} />}
-				ListFooterComponent={hasMore && !error ? <LoadingState /> : footer}
-				onEndReached={loadMore}
-				onEndReachedThreshold={3}
-				drawDistance={250}
-				refreshing={pulled}
-				onRefresh={refetch && refresh}
-				// Left on, a new first row would be inserted above the top of the screen, out of sight.
-				maintainVisibleContentPosition={{ disabled: true }}
-				keyboardShouldPersistTaps="handled"
-				keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
-				contentContainerStyle={{ flexGrow: 1, paddingBottom: bottom + ROOM_FOR_TRANSFERS_PILL }}
+			<RowScroller
+				items={items}
+				renderItem={renderItem}
+				keyOf={keyOf}
+				header={header}
+				footer={hasMore && !error ? <LoadingState /> : footer}
+				paddingBottom={bottom + ROOM_FOR_TRANSFERS_PILL}
+				onNearEnd={loadMore}
+				screensAhead={3}
+				pull={{ refreshing: pulled, onRefresh: refetch && refresh, empty: <EmptyState {...empty} /> }}
 			/>
-		</View>
+		</Box>
 	)
 }

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native"
 import { compact } from "es-toolkit"
 import { type ReactNode, useLayoutEffect, useState } from "react"
-import { View } from "react-native"
 import type { Action, Entries } from "@/components/actions"
 import { backButton } from "@/components/backButton"
 import { Button, IconButton } from "@/components/button"
 import { type MenuEntry, openMenu } from "@/components/menu"
+import { Box } from "@/components/primitives"
 import { type Search, SearchBar } from "@/components/searchBar"
 import { t } from "@/lib/i18n"
 
@@ -69,7 +69,7 @@ export function ScreenHeader({ title, actions, menu, search, onCancel }: Props):
 
 function HeaderButtons({ buttons }: { buttons: Action[] }): ReactNode {
 	return (
-		<View className="flex-row items-center web:px-1">
+		<Box className="flex-row items-center web:px-1">
 			{buttons.map(({ icon, ...button }) =>
 				icon ? (
 					<IconButton
@@ -85,6 +85,6 @@ function HeaderButtons({ buttons }: { buttons: Action[] }): ReactNode {
 					/>
 				)
 			)}
-		</View>
+		</Box>
 	)
 }

@@ -1,20 +1,19 @@
 import type { ReactNode } from "react"
-import { Pressable, type PressableProps } from "react-native"
 import { type Availability, useWhyUnavailable } from "@/components/actions"
-import { greyedProps } from "@/components/greyed"
+import { PressArea, type PressAreaProps } from "@/components/primitives"
 import { showSnackbar } from "@/components/snackbar.store"
 import { classes } from "@/lib/theme"
 
-type Props = Omit<PressableProps, "onPress"> & Availability & { onPress?: () => unknown }
+type Props = Omit<PressAreaProps, "onPress"> & Availability & { onPress?: () => unknown }
 
 /** The base of every control: at least 44 by 44, shows the press, and is greyed out by its needs. */
 export function Touchable({ needs, blockedBecause, onPress, className, role = "button", ...props }: Props): ReactNode {
 	const why = useWhyUnavailable({ needs, blockedBecause })
 
 	return (
-		<Pressable
+		<PressArea
 			{...props}
-			{...greyedProps(why !== null || props.disabled === true)}
+			aria-disabled={why !== null || props.disabled === true}
 			role={role}
 			className={classes("min-h-11 min-w-11", why || props.disabled ? "opacity-50" : "active:opacity-60", className)}
 			onPress={() => (why ? showSnackbar(why) : onPress?.())}

@@ -12,7 +12,10 @@ export type TextKey = KeysOf<typeof en>
 /** Each in its own language, so that anyone can find theirs. */
 export const LANGUAGE_NAMES: Record<Language, string> = { ja: "日本語", en: "English" }
 
-const i18n = new I18n({ en, ja })
+const i18n = new I18n()
+
+// The constructor would copy every sentence at each start.
+i18n.translations = { en, ja }
 
 // One pass, so that a name holding "%{count}" stays as it is.
 i18n.interpolate = (_i18n, sentence, values) => sentence.replace(/%\{(\w+)\}/g, (_match, name: string) => String(values[name] ?? ""))
@@ -29,6 +32,19 @@ export function setLanguage(language: Language): void {
 	useLanguage.setState({ language })
 }
 
-export function t(key: TextKey, values: Record<string, string | number | null | undefined> & { count?: number } = {}): string {
-	return i18n.t(key, { ...values, locale: useLanguage.getState().language })
+/** Sentences without blanks are looked up once, as a list asks for the same ones in every row. */
+const plainSentences = new Map<string, string>()
+
+export function t(key: TextKey, values?: Record<string, string | number | null | undefined> & { count?: number }): string {
+	const locale = useLanguage.getState().language
+
+	if (values) {
+		return i18n.t(key, { ...values, locale })
+	}
+
+	const sentence = plainSentences.get(locale + key) ?? i18n.t<string>(key, { locale })
+
+	plainSentences.set(locale + key, sentence)
+
+	return sentence
 }

@@ -50,6 +50,11 @@ function firstPagesOf(data: unknown): unknown {
 	return Array.isArray(pages) && pageParams ? { pages: pages.slice(0, KEPT_PAGES), pageParams: pageParams.slice(0, KEPT_PAGES) } : data
 }
 
+/** A page has been added behind those that are kept, which are as they were. */
+function isPastKeptPages({ state }: Query): boolean {
+	return state.fetchMeta?.fetchMore !== undefined && (state.data as InfiniteData<unknown>).pages.length > KEPT_PAGES
+}
+
 /** The oldest replies go first. */
 function makeRoom(size: number): void {
 	const oldestFirst = labels.readAll().sort((first, second) => first.savedAt - second.savedAt)
@@ -97,7 +102,7 @@ function follow(event: QueryCacheNotifyEvent): void {
 
 	if (event.type === "added") {
 		restore(event.query)
-	} else if (event.type === "updated" && event.action.type === "success") {
+	} else if (event.type === "updated" && event.action.type === "success" && !isPastKeptPages(event.query)) {
 		// A full device goes on working, with less to show offline.
 		attempt(() => save(event.query))
 	} else if (event.type === "updated" && event.action.type === "error" && isWithdrawn(event.action.error)) {

@@ -1,7 +1,7 @@
 import type { Page } from "@bcs/shared/api/common"
 import { NavigationContext } from "@react-navigation/native"
-import { useInfiniteQuery, useQuery, type UseQueryOptions, type UseQueryResult } from "@tanstack/react-query"
-import { use, useSyncExternalStore } from "react"
+import { type QueryKey, useInfiniteQuery, useQuery, useQueryClient, type UseQueryOptions, type UseQueryResult } from "@tanstack/react-query"
+import { use, useDeferredValue, useSyncExternalStore } from "react"
 import { api, isApiError } from "@/lib/api"
 
 export type QueryParams = Record<string, string | number | boolean | undefined>
@@ -23,8 +23,8 @@ type ListOptions<Item> = {
 	pollEvery?: (items: Item[]) => number | false
 }
 
-/** Screens stay mounted under the one in front. Only that one reads from the server. */
-function useInFront(): boolean {
+/** Screens stay mounted under the one in front. */
+export function useInFront(): boolean {
 	const navigation = use(NavigationContext)
 
 	return useSyncExternalStore(
@@ -35,6 +35,13 @@ function useInFront(): boolean {
 		},
 		() => navigation?.isFocused() ?? true
 	)
+}
+
+/** Only the screen in front reads from the server, and it first paints what it already has. */
+function useSubscribed(queryKey: QueryKey): boolean {
+	const isCached = useQueryClient().getQueryData(queryKey) !== undefined
+
+	return useDeferredValue(useInFront(), !isCached)
 }
 
 /** What was cached must not outlast the member's access to it. */
@@ -48,10 +55,12 @@ export function useApiQuery<Reply>(
 	params: QueryParams = {},
 	options: Omit<UseQueryOptions<Reply>, "queryKey" | "queryFn"> = {}
 ): UseQueryResult<Reply> {
+	const queryKey = [path, params]
+
 	return useQuery({
-		queryKey: [path, params],
+		queryKey,
 		queryFn: async ({ signal }) => (await api.get<Reply>(path, { params, signal })).data,
-		subscribed: useInFront(),
+		subscribed: useSubscribed(queryKey),
 		...options
 	})
 }
@@ -62,14 +71,15 @@ export function usePagedItems<Item, Extra = object>(
 	params: QueryParams = {},
 	{ enabled = true, pollEvery }: ListOptions<Item> = {}
 ): PagedItems<Item, Extra> {
+	const queryKey = [path, params, "pages"]
 	const { data, error, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
-		queryKey: [path, params, "pages"],
+		queryKey,
 		queryFn: async ({ pageParam, signal }) =>
 			(await api.get<Page<Item> & Extra>(path, { params: { ...params, cursor: pageParam ?? undefined }, signal })).data,
 		initialPageParam: null as string | null,
 		getNextPageParam: page => page.nextCursor,
 		refetchInterval: ({ state }) => pollEvery?.(state.data?.pages.flatMap(page => page.items) ?? []) ?? false,
-		subscribed: useInFront(),
+		subscribed: useSubscribed(queryKey),
 		enabled
 	})
 	const pages = isWithdrawn(error) ? undefined : data?.pages

@@ -1,4 +1,4 @@
-import type { LinkingOptions } from "@react-navigation/native"
+import { getPathFromState, type LinkingOptions } from "@react-navigation/native"
 import { mapValues } from "es-toolkit"
 import { Platform } from "react-native"
 import { type Route, routes, tabs } from "@/navigation/routes"
@@ -18,5 +18,7 @@ const tabScreens = Object.fromEntries(
 export const linking = {
 	enabled: Platform.OS === "web",
 	prefixes: [],
+	// "/app" lies outside the service worker's scope, so it would not open offline.
+	getPathFromState: (...args: Parameters<typeof getPathFromState>) => getPathFromState(...args).replace(/^\/app(?=$|\?)/, "/app/"),
 	config: { path: "app", initialRouteName: "Tabs", screens: { Tabs: { screens: tabScreens }, ...pathsOf(routes) } }
 } as unknown as LinkingOptions<ReactNavigation.RootParamList>

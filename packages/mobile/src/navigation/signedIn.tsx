@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type NavigationState, type Theme } from "@react-navigation/native"
 import { useQuery } from "@tanstack/react-query"
-import { type ReactNode, useState } from "react"
+import { type ReactNode, useRef } from "react"
 import { useColorScheme } from "react-native"
 import { Button } from "@/components/button"
 import { GateScreen } from "@/components/gateScreen"
@@ -40,14 +40,15 @@ function Screens(): ReactNode {
 	const language = useLanguage(state => state.language)
 	const theme = useNavigationTheme()
 	// Kept so that a change of language, which mounts the screens anew, leaves the member where they were.
-	const [place, setPlace] = useState<NavigationState>()
+	const place = useRef<NavigationState>(undefined)
 
 	return (
 		<NavigationContainer
 			key={language}
 			ref={navigationRef}
-			initialState={place}
-			onStateChange={setPlace}
+			// eslint-disable-next-line react-hooks/refs -- only read at a mount; as state it would render every navigator twice a tap
+			initialState={place.current}
+			onStateChange={state => (place.current = state)}
 			theme={theme}
 			linking={linking}
 			documentTitle={{ formatter: options => [options?.title, t("common.appName")].filter(Boolean).join(" – ") }}

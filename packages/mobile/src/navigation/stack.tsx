@@ -1,30 +1,27 @@
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from "@react-navigation/native-stack"
 import type { ComponentType, ReactElement, ReactNode } from "react"
-import { View } from "react-native"
 import { backButton } from "@/components/backButton"
 import { OfflineStrip } from "@/components/offlineStrip"
+import { Box } from "@/components/primitives"
 import { t } from "@/lib/i18n"
 import { useColor } from "@/lib/theme"
+import { stackLayout } from "@/navigation/layouts"
 import type { Route } from "@/navigation/routes"
 
 const Native = createNativeStackNavigator()
 
-// The browser's header leaves room for one button only, so a long title would run under the others. A phone ignores these.
-const TITLE_GIVES_WAY = { headerTitleContainerStyle: { flexShrink: 1 }, headerRightContainerStyle: { flexBasis: "auto" } }
-
 function underStrip({ children }: { children: ReactElement }): ReactElement {
 	return (
-		<View className="flex-1">
+		<Box className="flex-1">
 			<OfflineStrip />
 			{children}
-		</View>
+		</Box>
 	)
 }
 
 /** `tabs` is the first screen of the outermost stack, and brings its own headers. */
 export function Stack({ routes, tabs }: { routes: Record<string, Route>; tabs?: ComponentType }): ReactNode {
 	const options: NativeStackNavigationOptions = {
-		...TITLE_GIVES_WAY,
 		headerShadowVisible: false,
 		headerTintColor: useColor("ink"),
 		headerBackButtonDisplayMode: "minimal",
@@ -35,7 +32,10 @@ export function Stack({ routes, tabs }: { routes: Record<string, Route>; tabs?: 
 	}
 
 	return (
-		<Native.Navigator screenOptions={options}>
+		<Native.Navigator
+			screenOptions={options}
+			layout={stackLayout}
+		>
 			{tabs && (
 				<Native.Screen
 					name="Tabs"

@@ -1,11 +1,12 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
 import type { ReactNode } from "react"
-import { Platform, View } from "react-native"
+import { View } from "react-native"
 import { Icon } from "@/components/icon"
 import { TransfersPill } from "@/features/transfers/components/transfersPill"
 import { t } from "@/lib/i18n"
 import { useMe } from "@/lib/me"
 import { useColor, useWideLayout } from "@/lib/theme"
+import { tabsLayout } from "@/navigation/layouts"
 import { tabs } from "@/navigation/routes"
 import { Stack } from "@/navigation/stack"
 
@@ -17,6 +18,7 @@ export function Tabs(): ReactNode {
 
 	return (
 		<Bottom.Navigator
+			layout={tabsLayout}
 			screenOptions={{
 				headerShown: false,
 				tabBarActiveTintColor: useColor("ink"),
@@ -24,8 +26,7 @@ export function Tabs(): ReactNode {
 				tabBarPosition: wide ? "left" : "bottom",
 				tabBarVariant: wide ? "material" : "uikit",
 				tabBarLabelPosition: "below-icon",
-				tabBarLabelStyle: { fontSize: 11 },
-				tabBarStyle: Platform.OS === "web" && !wide ? { height: 56 } : undefined
+				tabBarLabelStyle: { fontSize: 11 }
 			}}
 		>
 			{Object.entries(tabs).map(([name, { icon, activeIcon, home, inner }]) => (

@@ -10,8 +10,11 @@ export async function serveBrowserApp(app: Api): Promise<void> {
 	await app.register(fastifyStatic, {
 		root: distPath("app"),
 		cacheControl: false,
+		preCompressed: true,
 		setHeaders(response, path) {
 			response.setHeader("cache-control", FINGERPRINTED.test(path) ? "public, max-age=31536000, immutable" : "no-cache")
+			// The plugin does not say that its choice of file depends on this.
+			response.setHeader("vary", "accept-encoding")
 		}
 	})
 

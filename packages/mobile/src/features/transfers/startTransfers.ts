@@ -5,6 +5,7 @@ import { discardCaptures, discardPicked } from "@/lib/deviceFiles"
 import { refreshQueries } from "@/lib/queryClient"
 import { onSessionEnd, useSession } from "@/lib/session.store"
 import { flushOutbox } from "./outbox/flushOutbox"
+import { noteMember } from "./outbox/outbox"
 import { mayTransfer, onTransferEnd, resumeQueue, wipeQueue } from "./queue/queue"
 import { findTransfer, type Transfer } from "./queue/transfers.store"
 import { needsReason, retryTransfer } from "./retryTransfer"
@@ -51,6 +52,7 @@ function followSession(now: { session: unknown }, before: { session: unknown }):
 		wipe()
 	}
 
+	noteMember()
 	carryOn()
 }
 
@@ -64,6 +66,7 @@ export function startTransfers(): () => void {
 		wipe()
 	}
 
+	noteMember()
 	discardCaptures()
 	carryOn()
 

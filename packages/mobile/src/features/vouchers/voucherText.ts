@@ -1,12 +1,4 @@
-import {
-	docType,
-	type Duplicate,
-	type Voucher,
-	type VoucherEdit,
-	type VoucherField,
-	voucherSource,
-	type VoucherTotals
-} from "@bcs/shared/api/vouchers"
+import type { Duplicate, Voucher, VoucherEdit, VoucherField, VoucherTotals } from "@bcs/shared/api/vouchers"
 import { compact } from "es-toolkit"
 import { formatDate, formatNumber, formatYen, joinFacts } from "@/lib/format"
 import { t } from "@/lib/i18n"
@@ -25,9 +17,9 @@ export function valueText(field: VoucherField, value: string | number): string {
 		case "amountYen":
 			return formatYen(Number(value))
 		case "docType":
-			return t(`vouchers.docType.${docType.parse(value)}`)
+			return t(`vouchers.docType.${value as Voucher["docType"]}`)
 		case "source":
-			return t(`vouchers.source.${voucherSource.parse(value)}`)
+			return t(`vouchers.source.${value as Voucher["source"]}`)
 		default:
 			return String(value)
 	}

@@ -1,8 +1,9 @@
-import { Fragment, type ReactNode, useRef } from "react"
-import { ScrollView, View } from "react-native"
+import { Fragment, type ReactNode } from "react"
 import { Icon } from "@/components/icon"
+import { Box } from "@/components/primitives"
 import { Text } from "@/components/text"
 import { Touchable } from "@/components/touchable"
+import { Trail } from "@/components/trail"
 import { type Crumb, crumbsOf } from "@/features/files/files.query"
 import { t } from "@/lib/i18n"
 import { useMe } from "@/lib/me"
@@ -12,21 +13,14 @@ type Props = { path: Crumb[]; onOpen: (folderId: string) => void; trailing?: Rea
 export function Breadcrumbs({ path, onOpen, trailing }: Props): ReactNode {
 	const { rootFolderId, organisation } = useMe()
 	const crumbs = crumbsOf(path, rootFolderId)
-	const scroller = useRef<ScrollView>(null)
 
 	return (
-		<View
+		<Box
 			role="navigation"
 			aria-label={t("files.location")}
 			className="min-h-11 flex-row items-center pr-1"
 		>
-			<ScrollView
-				ref={scroller}
-				horizontal
-				showsHorizontalScrollIndicator={false}
-				contentContainerClassName="items-center px-3"
-				onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
-			>
+			<Trail>
 				{crumbs.map(({ id, name }, index) =>
 					index === crumbs.length - 1 ? (
 						<Text
@@ -62,8 +56,8 @@ export function Breadcrumbs({ path, onOpen, trailing }: Props): ReactNode {
 						</Fragment>
 					)
 				)}
-			</ScrollView>
+			</Trail>
 			{trailing}
-		</View>
+		</Box>
 	)
 }

@@ -1,13 +1,13 @@
 import type { Entry } from "@bcs/shared/api/files"
 import { CommonActions, StackActions, useNavigation } from "@react-navigation/native"
 import { type ReactNode, useState } from "react"
-import { View } from "react-native"
 import { noResults } from "@/components/emptyState"
 import { openMenu } from "@/components/menu"
 import { Notice } from "@/components/notice"
 import { openOverlay } from "@/components/overlay/overlay.store"
 import { Sheet } from "@/components/overlay/sheet"
 import { PagedList } from "@/components/pagedList"
+import { Box } from "@/components/primitives"
 import { AdminWelcome } from "@/features/admin/components/adminWelcome"
 import { Breadcrumbs } from "@/features/files/components/breadcrumbs"
 import { EntryRow } from "@/features/files/components/entryRow"
@@ -50,21 +50,21 @@ export function FolderScreen({ route }: { route: { params?: FolderParams } }): R
 	}
 
 	return (
-		<View className="flex-1 flex-row">
+		<Box className="flex-1 flex-row">
 			{wide && (
-				<View className="w-72 border-r border-separator/60">
+				<Box className="w-72 border-r border-separator/60">
 					<FolderTree
 						currentId={folderId}
 						onOpen={jumpTo}
 					/>
-				</View>
+				</Box>
 			)}
 			<Contents
 				key={folderId}
 				folderId={folderId}
 				jumpTo={jumpTo}
 			/>
-		</View>
+		</Box>
 	)
 }
 
@@ -105,7 +105,7 @@ function Contents({ folderId, jumpTo }: ContentsProps): ReactNode {
 	}
 
 	return (
-		<View className="flex-1">
+		<Box className="flex-1">
 			<FolderHeader
 				folderId={folderId}
 				folder={folder}
@@ -155,6 +155,6 @@ function Contents({ folderId, jumpTo }: ContentsProps): ReactNode {
 							}
 				}
 			/>
-		</View>
+		</Box>
 	)
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react"
 import { View } from "react-native"
-import { Bar } from "react-native-progress"
+import Bar from "react-native-progress/Bar"
 import { type Color, useColor } from "@/lib/theme"
 
 type Props = { label: string; bytesDone: number; bytesTotal: number | null; height?: number; color?: Color }

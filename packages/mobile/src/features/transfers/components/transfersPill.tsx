@@ -1,5 +1,5 @@
-import { sumBy } from "es-toolkit"
-import type { ReactNode } from "react"
+import { noop, sumBy } from "es-toolkit"
+import { type ReactNode, useSyncExternalStore } from "react"
 import { View } from "react-native"
 import { Icon } from "@/components/icon"
 import { Text } from "@/components/text"
@@ -8,11 +8,16 @@ import { isActive, useTransfers } from "@/features/transfers/queue/transfers.sto
 import { formatSize } from "@/lib/format"
 import { t } from "@/lib/i18n"
 import { openScreen } from "@/lib/navigation"
+import { useInFront } from "@/lib/queries"
 import { ProgressBar } from "./progressBar"
+
+const ignoreChanges = (): (() => void) => noop
 
 /** Shown while anything runs, and while a failure has not been dealt with. */
 export function TransfersPill(): ReactNode {
-	const transfers = Object.values(useTransfers(state => state.byId))
+	// Each tab has a pill, and only the one in sight follows the progress.
+	const { byId } = useSyncExternalStore(useInFront() ? useTransfers.subscribe : ignoreChanges, useTransfers.getState)
+	const transfers = Object.values(byId)
 	const active = transfers.filter(isActive)
 	const failed = transfers.filter(({ status }) => status === "failed")
 

@@ -12,11 +12,12 @@ import { putScan, slotOfPage, type WaitingScan } from "./outbox.store"
 type Scan = Partial<Pick<WaitingScan, "name" | "folderId" | "asFile" | "docType" | "source">> & { pages: LocalFile[] }
 
 /** The session may end while the scanner is open. The scan is still that member's. */
-let lastMemberId = useSession.getState().session?.userId
+let lastMemberId: string | undefined
 
-useSession.subscribe(({ session }) => {
-	lastMemberId = session?.userId ?? lastMemberId
-})
+/** Call at the start, and at each change of session. */
+export function noteMember(): void {
+	lastMemberId = useSession.getState().session?.userId ?? lastMemberId
+}
 
 /** Makes one voucher of the pages, or with `asFile` an ordinary file. Resolves once they are safe on this device, whether or not they can be sent now. */
 export async function sendScan({ pages, name = pages[0]?.name, ...attributes }: Scan): Promise<void> {

@@ -1,8 +1,9 @@
 import type { VoucherFilter, VoucherTotals } from "@bcs/shared/api/vouchers"
 import { type ReactNode, useEffect, useRef } from "react"
-import { ScrollView, View } from "react-native"
+import { ScrollView } from "react-native"
 import { Button } from "@/components/button"
 import { showError } from "@/components/dialogs"
+import { Box } from "@/components/primitives"
 import { showSnackbar } from "@/components/snackbar.store"
 import { Text } from "@/components/text"
 import { Chip } from "@/features/vouchers/components/chip"
@@ -38,7 +39,7 @@ export function ListSummary({ filter, conditions, beingRead }: Props): ReactNode
 	}, [beingRead, refetch])
 
 	return (
-		<View>
+		<Box>
 			{conditions.length > 0 && (
 				<ScrollView
 					horizontal
@@ -57,8 +58,8 @@ export function ListSummary({ filter, conditions, beingRead }: Props): ReactNode
 				</ScrollView>
 			)}
 			{text && totals.count > 0 && (
-				<View className="min-h-11 flex-row items-center border-b border-separator/60 py-1 pl-4">
-					<View className="flex-1 gap-0.5">
+				<Box className="min-h-11 flex-row items-center border-b border-separator/60 py-1 pl-4">
+					<Box className="flex-1 gap-0.5">
 						<Text variant="label">{text.figures}</Text>
 						{text.caveats !== "" && (
 							<Text
@@ -68,7 +69,7 @@ export function ListSummary({ filter, conditions, beingRead }: Props): ReactNode
 								{text.caveats}
 							</Text>
 						)}
-					</View>
+					</Box>
 					{totals.unconfirmed > 0 && filter.deleted !== "only" && (
 						<Button
 							variant="plain"
@@ -77,8 +78,8 @@ export function ListSummary({ filter, conditions, beingRead }: Props): ReactNode
 							onPress={() => review(filter).catch(showError)}
 						/>
 					)}
-				</View>
+				</Box>
 			)}
-		</View>
+		</Box>
 	)
 }

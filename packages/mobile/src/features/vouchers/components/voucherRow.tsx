@@ -1,8 +1,8 @@
 import type { Voucher } from "@bcs/shared/api/vouchers"
 import type { ReactNode } from "react"
-import { View } from "react-native"
 import { Badge } from "@/components/badge"
 import { ItemRow } from "@/components/itemRow"
+import { Box } from "@/components/primitives"
 import { Text } from "@/components/text"
 import { attributeText, statusOf } from "@/features/vouchers/voucherText"
 import { joinFacts } from "@/lib/format"
@@ -19,7 +19,7 @@ export function VoucherRow({ voucher }: { voucher: Voucher }): ReactNode {
 			subtitle={joinFacts(attributeText(voucher, "txDate") || t("vouchers.noDate"), attributeText(voucher, "docType"))}
 			onPress={() => openScreen("Voucher", { voucherId: id })}
 			trailing={
-				<View className="items-end gap-1">
+				<Box className="items-end gap-1">
 					<Text
 						variant={amountYen === null ? "small" : confirmed ? "strong" : "body"}
 						tone={confirmed && amountYen !== null ? "ink" : "muted"}
@@ -28,7 +28,7 @@ export function VoucherRow({ voucher }: { voucher: Voucher }): ReactNode {
 						{attributeText(voucher, "amountYen") || t("vouchers.noAmount")}
 					</Text>
 					{(deleted || !confirmed) && <Badge {...statusOf(voucher)} />}
-				</View>
+				</Box>
 			}
 		>
 			{keepPaper.length > 0 && (

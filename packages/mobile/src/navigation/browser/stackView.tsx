@@ -1,0 +1,62 @@
+import type { NavigationState } from "@react-navigation/native"
+import type { NativeStackNavigationOptions } from "@react-navigation/native-stack"
+import { memo, type ReactNode } from "react"
+import { Box } from "@/components/primitives"
+import { Text } from "@/components/text"
+import { classes } from "@/lib/theme"
+import { Scene } from "@/navigation/browser/scene"
+
+type Descriptor = { options: NativeStackNavigationOptions; render: () => ReactNode }
+
+export type StackViewProps = { state: NavigationState; descriptors: Record<string, Descriptor> }
+
+function Header({ options, canGoBack }: { options: NativeStackNavigationOptions; canGoBack: boolean }): ReactNode {
+	const left = options.headerLeft?.({ canGoBack })
+
+	return (
+		<Box className="h-16 flex-row items-center">
+			{left}
+			<Text
+				role="heading"
+				variant="heading"
+				numberOfLines={1}
+				className={classes("flex-1", left ? "ml-1" : "mx-4")}
+			>
+				{options.title}
+			</Text>
+			{options.headerRight?.({ canGoBack })}
+		</Box>
+	)
+}
+
+const Screen = memo(function Screen({ descriptor, canGoBack }: { descriptor: Descriptor; canGoBack: boolean }): ReactNode {
+	return (
+		<>
+			{descriptor.options.headerShown !== false && (
+				<Header
+					options={descriptor.options}
+					canGoBack={canGoBack}
+				/>
+			)}
+			{descriptor.render()}
+		</>
+	)
+})
+
+export function StackView({ state, descriptors }: StackViewProps): ReactNode {
+	return (
+		<Box className="relative isolate flex-1">
+			{state.routes.map(({ key }, index) => (
+				<Scene
+					key={key}
+					inFront={index === state.index}
+				>
+					<Screen
+						descriptor={descriptors[key] as Descriptor}
+						canGoBack={index > 0}
+					/>
+				</Scene>
+			))}
+		</Box>
+	)
+}
