@@ -191,6 +191,31 @@ test("rules are typed, pasted, limited to one member, tested and deleted", async
 	expect(await member.from(HOTEL).outcome("GET", "/me")).toBe("403 ip_blocked")
 })
 
+test("a member is let in from any network until the end of a typed day", async ({ page, admin, member }) => {
+	await guardOffice(admin)
+	await openAs(page, admin, "admin/ip-rules/new")
+	await button(page, "Limit to certain people or days").click()
+	await button(page, "For: Everyone").click()
+	await menuItem(page, "One member").click()
+	await row(page, "Hanako").click()
+	await page.getByRole("switch", { name: "Any network" }).click()
+	await expect(field(page, "Address or range")).toHaveCount(0)
+
+	await button(page, "Ends: Never").click()
+	await menuItem(page, "On a date").click()
+	await field(page, "Last day").fill("2020/1/6")
+	await button(page, "Save").click()
+	await expect(page.getByRole("alert")).toHaveText("Choose an end that is still to come.")
+	await field(page, "Last day").fill("２０９９／３／３１")
+	await button(page, "Save").click()
+
+	await expect.poll(() => member.from(HOTEL).outcome("GET", "/me")).toBe("ok")
+	expect(await admin.from(HOTEL).outcome("GET", "/me")).toBe("403 ip_blocked")
+	expect(await admin.list("/ip-rules")).toContainEqual(
+		expect.objectContaining({ principalId: member.id, expiresAt: "2099-03-31T14:59:59.000Z" })
+	)
+})
+
 test("a proxy that names no caller is pointed out, and questioned before the restriction goes on", async ({ page, admin }) => {
 	await admin.post("/ip-rules", { cidr: "127.0.0.1" })
 	await openAs(page, admin.from(null), "admin/ip-rules")

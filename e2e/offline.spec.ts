@@ -35,6 +35,11 @@ test("acceptance check 12: reloaded offline, a folder shows from the cache with 
 	await expect(row(page, "契約書.pdf")).toBeVisible()
 	await expect(upload).toBeDisabled()
 
+	await button(page, "Back").click()
+	await page.reload()
+	await expect(page.getByRole("heading", { name: "Files" })).toBeVisible()
+	await page.goto(`${line.url}/app/folder/${member.shared}`)
+
 	await admin.upload(member.shared, "見積書.pdf")
 	line.up()
 	await context.setOffline(false)

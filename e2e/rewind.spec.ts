@@ -45,6 +45,9 @@ test("a manager rewinds one device's burst, is stopped once by a stale plan, and
 	await button(page, "Undo this rewind").click()
 
 	await expect(text(page, "Gets the contents of version 2").first()).toBeVisible()
+	await expect(page.getByRole("heading", { name: "Undo a rewind" })).toBeVisible()
+	await expect(text(page, /^Puts these items as they were just before the rewind/)).toBeVisible()
+	await expectAccessible(page)
 
 	await button(page, "Undo this rewind").click()
 	await button(page, "Open the folder").click()
