@@ -6,7 +6,7 @@ import { z } from "zod"
 import type { Reader } from "@/features/rights/access"
 import { beyond, readCursor } from "@/platform/database/paging"
 import { prepared } from "@/platform/database/prepared"
-import { marked, scopeWords } from "./searchMarks"
+import { hasWords, marked, scopeWords } from "./searchMarks"
 import { dateBounds, matches } from "./voucherConditions"
 
 export type Hit = { id: string; position: string }
@@ -67,13 +67,20 @@ export async function findHits(reader: Reader, query: VouchersQuery, walkLength:
 
 	const scopes = await scopeWords(reader)
 
+	// The marks of the whole archive's period take long to read, and are needed only where no others narrow the search.
+	const needsNoPeriod = (hasWords(query) || scopes !== undefined) && !query[`${range}From`] && !query[`${range}To`]
+
 	const [end, wholeLength] = [Date.parse(extent.first), Date.parse(extent.first) - Date.parse(extent.last)]
 	let length = Math.max(end - Date.parse(extent.walked), millisecondsInDay)
 
 	do {
-		length = hits.length > 0 ? Math.min((length * MARGIN * (query.limit + 1)) / hits.length, wholeLength) : wholeLength
+		// Where only rights narrow the list, an empty walk means that others filed last, not that matches are rare.
+		const seen = hits.length || (hasWords(query) || (query.amountFrom ?? query.amountTo) !== undefined ? 0 : 1)
 
-		const period = { ...query, [`${range}From`]: new Date(end - length).toISOString().slice(0, 10), [`${range}To`]: extent.first }
+		length = seen > 0 ? (length * MARGIN * (query.limit + 1)) / seen : wholeLength
+
+		const from = new Date(end - Math.min(length, wholeLength)).toISOString().slice(0, 10)
+		const period = length >= wholeLength && needsNoPeriod ? query : { ...query, [`${range}From`]: from, [`${range}To`]: extent.first }
 
 		hits = await hitsAmong(sql`select * from (${marked(reader, period, scopes)}) marked offset 0`, period)
 	} while (hits.length <= query.limit && length < wholeLength)

@@ -36,6 +36,10 @@ function wordsOf(filter: VoucherFilter): string[] {
 	])
 }
 
+export function hasWords(filter: VoucherFilter): boolean {
+	return wordsOf(filter).length > 0
+}
+
 function spansOf(filter: VoucherFilter): RawBuilder<unknown>[] {
 	const { amountFrom, amountTo } = filter
 

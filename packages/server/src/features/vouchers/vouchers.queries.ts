@@ -13,6 +13,12 @@ export type VoucherQuery<Row = object> = SelectQueryBuilder<Tables & { voucher: 
 export type VoucherRow = Selectable<Tables["vouchers"]> &
 	Pick<Voucher, "name" | "folderId" | "currentVersionId" | "mime" | "size"> & { rank: number; submitterName: string }
 
+/** All but the marks, which take longer to parse than the rest together. */
+const COLUMNS = sql`
+	id, org_id, file_id, submitted_by, saved_at, scope_id, deleted, confirmed, tx_date, amount_yen, received_date, doc_type, source,
+	search_counterparty, search_ledger_ref, search_memo, registration_number, counterparty, ledger_ref, memo, sha256, revision,
+	confirmed_at, confirmed_by, ocr_status, type_chosen, proposed, alternatives, phone, low_resolution, not_colour`
+
 /** The access check on the voucher's copy of its scope. "is true" makes it one hashed look-up that leaves an index's order intact. */
 export function mayView({ caller }: Reader): ReturnType<typeof sql<SqlBool>> {
 	return sql`(${holds(caller, "view", "voucher.scopeId")}) is true`
@@ -43,7 +49,7 @@ export async function loadVouchers(reader: Reader, ids: string[]): Promise<Vouch
 	const { rows } = await sql<VoucherRow>`
 		select voucher.*, file.*, (select display_name from users where users.id = voucher.submitted_by) as submitter_name
 		from unnest(${ids}::uuid[]) with ordinality as wanted (id, place),
-			lateral (select * from vouchers where id = wanted.id offset 0) voucher,
+			lateral (select ${COLUMNS} from vouchers where id = wanted.id offset 0) voucher,
 			lateral ${file.offset(0)} file
 		order by wanted.place ${prepared}`.execute(reader.db)
 
