@@ -1,37 +1,46 @@
 import type { Me, Organisation, UpdateOrganisationBody } from "@bcs/shared/api/accounts"
+import { ApiError } from "@bcs/shared/errors"
 import { pick } from "es-toolkit"
 import { sql, type Selectable } from "kysely"
 import { recordAudit } from "@/features/audit/recordAudit"
 import { inTransaction, type Context, type RequestContext } from "@/platform/context"
 import type { Tables } from "@/platform/database/db"
+import { lookUp } from "@/platform/database/together"
 
 export function organisationOf({ db, caller }: Context): Promise<Selectable<Tables["organisations"]>> {
 	return db.selectFrom("organisations").selectAll().where("id", "=", caller.orgId).executeTakeFirstOrThrow()
 }
 
-function toOrganisation(row: Selectable<Tables["organisations"]>): Organisation {
+function toOrganisation(row: Organisation): Organisation {
 	return pick(row, ["id", "name", "ipEnforced", "trashDays", "createdAt"])
 }
 
-export async function describeCaller(context: RequestContext): Promise<Me> {
-	const { db, caller } = context
-	const organisation = await organisationOf(context)
-
-	const row = await db
+const findCaller = lookUp({ deviceId: "uuid" }, (db, { deviceId }: { deviceId: string }) =>
+	db
 		.selectFrom("devices")
 		.innerJoin("users", "users.id", "devices.userId")
-		.select(["email", "displayName", "role", "users.status", "voucherFolderId", "name", "requestedAt"])
-		.select(sql<number>`(select count(*) from devices where org_id = ${caller.orgId} and status = 'pending')`.as("pendingDevices"))
-		.where("devices.id", "=", caller.deviceId)
-		.executeTakeFirstOrThrow()
+		.innerJoin("organisations as own", "own.id", "users.orgId")
+		.select(["email", "displayName", "role", "users.status", "voucherFolderId", "devices.name as deviceName", "requestedAt"])
+		.select(["own.id", "own.name", "ipEnforced", "trashDays", "own.createdAt"])
+		.select(["rootFolderId", "sharedFolderId", "vouchersFolderId", "everyoneGroupId", "accountingGroupId"])
+		.select(sql<number>`(select count(*) from devices where org_id = own.id and status = 'pending')`.as("pendingDevices"))
+		.where("devices.id", "=", deviceId)
+)
+
+export async function describeCaller({ db, caller }: RequestContext): Promise<Me> {
+	const row = await findCaller(db, { deviceId: caller.deviceId })
+
+	if (!row) {
+		throw new ApiError("unauthenticated")
+	}
 
 	return {
 		user: { id: caller.userId, ...pick(row, ["email", "displayName", "role", "status"]) },
-		organisation: toOrganisation(organisation),
-		device: { id: caller.deviceId, name: row.name, status: "approved", requestedAt: row.requestedAt },
+		organisation: toOrganisation(row),
+		device: { id: caller.deviceId, name: row.deviceName, status: "approved", requestedAt: row.requestedAt },
 		ip: caller.ip,
-		...pick(organisation, ["rootFolderId", "sharedFolderId", "everyoneGroupId", "accountingGroupId"]),
-		voucherFolderId: row.voucherFolderId ?? organisation.vouchersFolderId,
+		...pick(row, ["rootFolderId", "sharedFolderId", "everyoneGroupId", "accountingGroupId"]),
+		voucherFolderId: row.voucherFolderId ?? row.vouchersFolderId,
 		pendingDevices: caller.role === "admin" ? row.pendingDevices : 0
 	}
 }

@@ -3,18 +3,9 @@ import { request } from "node:http"
 import { expect, test, vi } from "vitest"
 import { multipart } from "@/testing/client"
 import { startCompany, startServer } from "@/testing/server"
+import { storedObjects } from "@/testing/storedObjects"
 
 const sha256 = bytes => createHash("sha256").update(bytes).digest("hex")
-
-async function storedObjects({ server, orgId }) {
-	const keys = []
-
-	for await (const key of server.services.store.list()) {
-		keys.push(key)
-	}
-
-	return keys.filter(key => key.includes(orgId))
-}
 
 /** An upload that has sent its first megabytes and waits. */
 async function startUpload(client, path, name) {

@@ -1,5 +1,6 @@
 import { isIP } from "node:net"
 import { availableParallelism } from "node:os"
+import { clamp } from "es-toolkit"
 import { z } from "zod"
 import { MAX_FILE_BYTES } from "@bcs/shared/rules/limits"
 import { trustedProxiesSchema } from "@/platform/config/trustedProxies"
@@ -38,7 +39,7 @@ export const settingsSchema = z
 			.refine(host => isIP(host) !== 0 || z.hostname().safeParse(host).success, "must be an address to listen on, with no port")
 			.default("127.0.0.1"),
 		PORT: wholeNumber(1, 65_535).default(8080),
-		PROCESSES: wholeNumber(1, 64).default(Math.min(availableParallelism(), 4)),
+		PROCESSES: wholeNumber(1, 64).default(clamp(Math.floor(availableParallelism() / 2), 2, 4)),
 		PUBLIC_URL: address(/^https?$/, "https://files.example.jp")
 			.transform(url => new URL(url))
 			.refine(url => url.href === `${url.origin}/`, "must have no path, query or password")
