@@ -102,8 +102,10 @@ export const fileRoutes: Routes = {
 			({ context, params, query }) => listVersions(context, params.id, query)
 		)
 
-		app.get("/versions/:id/content", { schema: { params: idParams }, compress: false }, (request, reply) =>
-			sendContent(request, reply, request.params.id)
+		app.get(
+			"/versions/:id/content",
+			{ schema: { params: idParams }, compress: false, config: { sendsContent: true } },
+			(request, reply) => sendContent(request, reply, request.params.id)
 		)
 	}
 }

@@ -7,6 +7,7 @@ import type { z } from "zod"
 import { passGate } from "@/features/accounts/passGate"
 import { begunAt, LONGEST_UPLOAD_MS } from "@/platform/blobs/objectKeys"
 import type { RequestContext } from "@/platform/context"
+import { givingWay } from "@/platform/rightOfWay"
 import { addTogether } from "./addTogether"
 import type { Content } from "./addVersion"
 import type { TreeChange } from "./changeTree"
@@ -94,7 +95,7 @@ async function storeParts<Fields>(request: FastifyRequest, upload: Upload<Fields
 			throw new ApiError("too_large")
 		}
 
-		const object = await contents.write(caller.orgId, wellFormed<Buffer>(part.file))
+		const object = await contents.write(caller.orgId, givingWay(wellFormed<Buffer>(part.file)))
 
 		stored.push({ ...object, filename: part.filename, mime: mimeOf(part, String(typed.name ?? part.filename)) })
 	}

@@ -7,7 +7,7 @@ import { transferable } from "./memory"
 
 // Lists and sign-ins go ahead of large transfers. Only Linux gives a thread a priority of its own.
 if (process.platform === "linux") {
-	setPriority(Math.min(getPriority() + 5, 19))
+	setPriority(Math.min(getPriority() + 10, 19))
 }
 
 parentPort?.on("message", (task: CipherTask) => {
