@@ -4,11 +4,6 @@ import { compileFirst, line, startProcess, until } from "./lifecycle"
 
 compileFirst("@/navigation/app")
 
-/** The last match, which is the one in front. The library's own `getBy` would print the whole screen at every try. */
-function waitForLast<Element>(wanted: string | RegExp, find: () => Element[]) {
-	return until(() => find().at(-1) ?? Promise.reject(new Error(`The screen does not show ${wanted}`)))
-}
-
 /** Starts the whole app from its entry, as the phone does, and gives a member's hands and eyes. */
 export async function launch({ openedBy = null as string | null } = {}) {
 	startProcess()
@@ -26,6 +21,15 @@ export async function launch({ openedBy = null as string | null } = {}) {
 	// The server answers in its own time, outside any act().
 	Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false })
 	phone.process.onKill.push(screen.unmount)
+
+	/** The last match, which is the one in front. The library's own `getBy` would print the whole screen at every try. */
+	function waitForLast<Element>(wanted: string | RegExp, find: () => Element[]) {
+		return until(() => find().at(-1) ?? Promise.reject(new Error("Not yet"))).catch(() => {
+			const shown = screen.queryAllByText(/./).map(({ props }) => props.children)
+
+			throw new Error(`The screen does not show ${wanted}, but: ${shown.join(" | ")}`)
+		})
+	}
 
 	const control = (name: string | RegExp) =>
 		waitForLast(name, () => screen.queryAllByRole(/button|menuitem|tab/, { name, disabled: false }))
