@@ -1,7 +1,10 @@
 import { formatInJapan, startOfJapanDay } from "@bcs/shared/rules/japanTime"
+import { millisecondsInDay } from "date-fns/constants"
+import { memoize } from "es-toolkit"
 import { t } from "@/lib/i18n"
 
 const UNITS = ["B", "KB", "MB", "GB", "TB"]
+const FIRST_DAY = startOfJapanDay("1970-01-01").getTime()
 
 export function formatNumber(value: number): string {
 	return String(value).replace(/\B(?=(\d{3})+$)/g, ",")
@@ -19,9 +22,14 @@ export function formatSize(bytes: number): string {
 	return `${value < 100 ? Number(value.toFixed(1)) : Math.floor(value)} ${UNITS[step]}`
 }
 
+/** Each day is formatted once, as the rows of a list share few days. They are counted from 1970 in Japan. */
+const daysIn = memoize((pattern: string) => memoize((day: number) => formatInJapan(new Date(FIRST_DAY + day * millisecondsInDay), pattern)))
+
 /** Takes an instant, shown in Japan time, or a plain YYYY-MM-DD date. */
 export function formatDate(value: string | Date): string {
-	return formatInJapan(typeof value === "string" && value.length === 10 ? startOfJapanDay(value) : value, t("common.datePattern"))
+	const instant = typeof value === "string" && value.length === 10 ? startOfJapanDay(value) : new Date(value)
+
+	return daysIn(t("common.datePattern"))(Math.floor((instant.getTime() - FIRST_DAY) / millisecondsInDay))
 }
 
 export function formatDateTime(instant: string | Date): string {

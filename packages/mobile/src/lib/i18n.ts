@@ -1,4 +1,5 @@
 import type { Language } from "@bcs/shared/api/accounts"
+import { memoize } from "es-toolkit"
 import { getLocales } from "expo-localization"
 import { I18n } from "i18n-js"
 import { create } from "zustand"
@@ -17,8 +18,8 @@ const i18n = new I18n()
 // The constructor would copy every sentence at each start.
 i18n.translations = { en, ja }
 
-// One pass, so that a name holding "%{count}" stays as it is.
-i18n.interpolate = (_i18n, sentence, values) => sentence.replace(/%\{(\w+)\}/g, (_match, name: string) => String(values[name] ?? ""))
+// `t` fills the blanks itself.
+i18n.interpolate = (_i18n, sentence) => sentence
 
 export const useLanguage = create<{ language: Language }>(() => {
 	const wanted = preferences.getString("language") ?? getLocales()[0]?.languageCode
@@ -32,19 +33,13 @@ export function setLanguage(language: Language): void {
 	useLanguage.setState({ language })
 }
 
-/** Sentences without blanks are looked up once, as a list asks for the same ones in every row. */
-const plainSentences = new Map<string, string>()
+/** A list asks for the same sentences in every row. */
+const sentencesIn = memoize((locale: Language) => memoize((key: TextKey): string => i18n.t(key, { locale })))
 
-export function t(key: TextKey, values?: Record<string, string | number | null | undefined> & { count?: number }): string {
+export function t(key: TextKey, values: Record<string, string | number | null | undefined> & { count?: number } = {}): string {
 	const locale = useLanguage.getState().language
+	const sentence = values.count === undefined ? sentencesIn(locale)(key) : i18n.t(key, { locale, count: values.count })
 
-	if (values) {
-		return i18n.t(key, { ...values, locale })
-	}
-
-	const sentence = plainSentences.get(locale + key) ?? i18n.t<string>(key, { locale })
-
-	plainSentences.set(locale + key, sentence)
-
-	return sentence
+	// One pass, so that a name holding "%{count}" stays as it is.
+	return sentence.replace(/%\{(\w+)\}/g, (_match, name: string) => String(values[name] ?? ""))
 }
