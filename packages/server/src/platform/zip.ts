@@ -28,7 +28,6 @@ export function zipStream(entries: AsyncIterable<ZipEntry>): Readable {
 	const internals = zip as unknown as Internals
 	const output = new PassThrough()
 	const directory = createSpool()
-	const closed = new AbortController()
 	let abandon: (() => void) | undefined
 
 	function append({ name, savedAt, body }: ZipEntry): Promise<void> {
@@ -67,7 +66,7 @@ export function zipStream(entries: AsyncIterable<ZipEntry>): Readable {
 
 		const directoryOffset = internals.offset
 
-		await pipeline(directory.read(), zip, { end: false, signal: closed.signal })
+		await pipeline(directory.read(), zip, { end: false })
 
 		// To close the archive, the writer counts the entries and measures how far writing their records takes it.
 		internals.offset = directoryOffset
@@ -78,7 +77,7 @@ export function zipStream(entries: AsyncIterable<ZipEntry>): Readable {
 	zip.on("error", error => output.destroy(error)).pipe(output)
 	output.once("close", () => {
 		abandon?.()
-		closed.abort()
+		zip.destroy()
 	})
 
 	write()
