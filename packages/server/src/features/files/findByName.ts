@@ -1,9 +1,9 @@
 import type { SearchQuery } from "@bcs/shared/api/files"
 import { foldForSearch, lengthOf } from "@bcs/shared/rules/text"
-import { sql, type RawBuilder } from "kysely"
+import { sql, type RawBuilder, type SqlBool } from "kysely"
 import type { Reader } from "@/features/rights/access"
 import { beyond } from "@/platform/database/paging"
-import { idRows, mayBeVisible } from "./candidates"
+import { idRows } from "./candidates"
 import { mayContain } from "./itemNames"
 
 /** Asks for `count` candidates with ids below `before`. Ids begin with the time they were made, so these are the newest. */
@@ -52,11 +52,15 @@ export async function findInFolders(
 }
 
 /** A common word fills its page from the newest items. Any other is looked up in the index of names, one period after another. */
-export async function findInOrganisation(reader: Reader, { q, kind, before, count }: NameSearch): Promise<string[]> {
+export async function findInOrganisation(
+	reader: Reader,
+	{ q, kind, before, count }: NameSearch,
+	narrowing: RawBuilder<SqlBool> = sql`true`
+): Promise<string[]> {
 	const { orgId } = reader.caller
 	const folded = foldForSearch(q)
 	const newest = sql`from items where org_id = ${orgId} and ${olderThan(before)} order by id desc`
-	const isMatch = sql`strpos(search_name, ${folded}) > 0 and ${ofKind(kind)} and ${mayBeVisible(reader)}`
+	const isMatch = sql`strpos(search_name, ${folded}) > 0 and ${ofKind(kind)} and ${narrowing}`
 	const columns = sql`id, org_id, kind, search_name, rights_folder_id`
 
 	const walked = await sql<{ id: string }>`

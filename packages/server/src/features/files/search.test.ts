@@ -77,6 +77,8 @@ test("in a large tree, search and the trash page through years of items for thos
 	expect(await namesInTrash(member)).toEqual(["改名"])
 	expect(await namesInTrash(member, "?q=77")).toEqual([])
 	expect(await namesInTrash(admin, "?q=77&limit=2")).toEqual(["77", "177", "277"])
+	expect(await namesInTrash(member, "?q=7")).toEqual([])
+	expect(await namesInTrash(admin, "?q=7&limit=20")).toEqual(holding("7", 300).map(String))
 	expect((await member.list("/trash/deleters")).map(person => person.id)).toEqual([member.id])
 	expect((await admin.list("/trash/deleters?limit=1")).map(person => person.displayName)).toEqual(["Hanako", "Taro"])
 })

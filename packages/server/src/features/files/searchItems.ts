@@ -7,7 +7,7 @@ import { visibleItems, type Reader } from "@/features/rights/access"
 import { fewFolders } from "@/features/rights/fewFolders"
 import { readerQuery } from "@/features/rights/readerQuery"
 import { mapPage, readCursor, toPage } from "@/platform/database/paging"
-import { firstAdmitted, forEachItem } from "./candidates"
+import { firstAdmitted, forEachItem, mayBeVisible } from "./candidates"
 import { findInFolders, findInOrganisation } from "./findByName"
 import { selectEntries, toEntry } from "./items.queries"
 
@@ -30,7 +30,7 @@ export async function searchItems(reader: Reader, { q, kind, cursor, limit }: Se
 	async function candidates(before: string | undefined = start, count: number): Promise<string[]> {
 		const search = { q, kind, before, count }
 
-		return (folders && (await findInFolders(reader, folders, search))) ?? findInOrganisation(reader, search)
+		return (folders && (await findInFolders(reader, folders, search))) ?? findInOrganisation(reader, search, mayBeVisible(reader))
 	}
 
 	const rows = await firstAdmitted(limit + 1, candidates, (ids, room) => selectMatches(reader, { ids, folded: foldForSearch(q), room }))

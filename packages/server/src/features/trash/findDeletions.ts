@@ -6,12 +6,12 @@ import { idRows, mayBeVisible } from "@/features/files/candidates"
 import { mayContain } from "@/features/files/itemNames"
 import { holds, type Reader } from "@/features/rights/access"
 import { beyond } from "@/platform/database/paging"
-import { nearestDeletedFolder } from "./trash.queries"
+import { decidingDeletion, nearestDeletedFolder } from "./trash.queries"
 
 /** A place in the trash's order. */
 export type Position = { deletedAt: string; id: string }
 
-type Stretch = { filter: TrashFilter; after: Position | undefined; count: number }
+export type Stretch = { filter: TrashFilter; after: Position | undefined; count: number }
 
 export const isInTrash = sql<SqlBool>`deleted_at is not null and purged_at is null`
 
@@ -69,6 +69,19 @@ export async function findInsideDeleted({ db, caller }: Reader, q: string, { fil
 			where ${isAfter(after, "deletion", "item")} order by item.id desc limit ${count}
 		) item
 		limit ${count}`.execute(db)
+
+	return rows
+}
+
+/** Those of these items that are in the trash, alone or inside a folder. */
+export async function findDeletedAmong({ db }: Reader, ids: string[], { filter, after, count }: Stretch): Promise<Position[]> {
+	const { rows } = await sql<Position>`
+		select item.id, deletion.deleted_at from ${idRows(ids)} wanted,
+			lateral (select id, parent_id, deleted_at from items where id = wanted offset 0) item,
+			lateral (select lineage from folders where id = item.parent_id offset 0) place,
+			lateral (select deleted_at, deleted_by from items where id = ${decidingDeletion} offset 0) deletion
+		where ${deletedAsAsked(filter, "deletion")} and ${isAfter(after, "deletion", "item")}
+		order by deletion.deleted_at desc, item.id desc limit ${count}`.execute(db)
 
 	return rows
 }

@@ -1,19 +1,23 @@
 import { id, instant, type Page, type PageQuery } from "@bcs/shared/api/common"
 import { itemKind } from "@bcs/shared/api/files"
-import type { TrashEntry, TrashQuery, TrashRef } from "@bcs/shared/api/trash"
+import type { TrashEntry, TrashFilter, TrashQuery, TrashRef } from "@bcs/shared/api/trash"
 import { ApiError } from "@bcs/shared/errors"
 import { foldForSearch } from "@bcs/shared/rules/text"
 import { orderBy } from "es-toolkit"
 import { sql } from "kysely"
 import { z } from "zod"
 import { firstAdmitted } from "@/features/files/candidates"
+import { findInOrganisation } from "@/features/files/findByName"
 import { fewFolders } from "@/features/rights/fewFolders"
 import type { RequestContext } from "@/platform/context"
 import { beyond, cursorText, readCursor, toPage } from "@/platform/database/paging"
 import { containsText } from "@/platform/database/textSearch"
-import { deletedAsAsked, findDeleted, findInsideDeleted, isAfter, type Position } from "./findDeletions"
+import { deletedAsAsked, findDeleted, findDeletedAmong, findInsideDeleted, isAfter, type Position, type Stretch } from "./findDeletions"
 import { trashedCards } from "./trashedCards"
-import { toTrashEntries, trashedItems, type TrashedRow } from "./trashedItems"
+import { toTrashEntries, trashedItems, type TrashedRow, type Went } from "./trashedItems"
+
+/** A word that fewer names hold is looked up in the index of names. For any other, the trash itself is read. */
+export const RARE_NAME = 100
 
 const trashPosition = z.tuple([instant, id]).transform(([deletedAt, id]) => ({ deletedAt, id }))
 
@@ -21,24 +25,41 @@ function latestFirst<Row extends Position>(rows: Row[]): Row[] {
 	return orderBy(rows, ["deletedAt", "id"], ["desc"])
 }
 
-/** Files, folders and cards together, the latest deletion first. */
-export async function listTrash(context: RequestContext, { cursor, limit, ...filter }: TrashQuery): Promise<Page<TrashEntry>> {
+/** The first `wanted` files and folders after a position. */
+async function firstItems(
+	context: RequestContext,
+	filter: TrashFilter,
+	start: Position | undefined,
+	wanted: number
+): Promise<TrashedRow[]> {
 	const { q } = filter
-	const start = readCursor(cursor, trashPosition)
-	const folders = await fewFolders(context)
 
-	function firstThatWent(went: "alone" | "inside"): Promise<TrashedRow[]> {
+	function firstThatWent(went: Went, find: (stretch: Stretch) => Promise<Position[]>): Promise<TrashedRow[]> {
 		return firstAdmitted<Position, TrashedRow>(
-			limit + 1,
-			(after = start, count) =>
-				q && went === "inside"
-					? findInsideDeleted(context, q, { filter, after, count })
-					: findDeleted(context, folders, { filter, after, count }),
+			wanted,
+			(after = start, count) => find({ filter, after, count }),
 			(found, room) => trashedItems(context, { ids: found.map(item => item.id), room, folded: foldForSearch(q ?? "") }, went)
 		)
 	}
 
-	const rows = latestFirst([...(await firstThatWent("alone")), ...(q ? await firstThatWent("inside") : [])]).slice(0, limit + 1)
+	const named = q ? await findInOrganisation(context, { q, before: undefined, count: RARE_NAME }) : undefined
+
+	if (named && named.length < RARE_NAME) {
+		return firstThatWent("either", stretch => findDeletedAmong(context, named, stretch))
+	}
+
+	const folders = await fewFolders(context)
+	const alone = await firstThatWent("alone", stretch => findDeleted(context, folders, stretch))
+	const inside = q ? await firstThatWent("inside", stretch => findInsideDeleted(context, q, stretch)) : []
+
+	return latestFirst([...alone, ...inside]).slice(0, wanted)
+}
+
+/** Files, folders and cards together, the latest deletion first. */
+export async function listTrash(context: RequestContext, { cursor, limit, ...filter }: TrashQuery): Promise<Page<TrashEntry>> {
+	const { q } = filter
+	const start = readCursor(cursor, trashPosition)
+	const rows = await firstItems(context, filter, start, limit + 1)
 
 	const cards = await trashedCards(
 		context,

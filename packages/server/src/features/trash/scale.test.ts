@@ -1,8 +1,9 @@
 import { range } from "es-toolkit"
 import { expect, test } from "vitest"
 import { DAY, namesInTrash, restore, startFrozenCompany } from "@/testing/restoration"
-import { seedFiles } from "@/testing/seedFiles"
+import { seedFiles, seedFolders } from "@/testing/seedFiles"
 import { startServer } from "@/testing/server"
+import { RARE_NAME } from "./listTrash"
 import { PURGE_BATCH } from "./purgeRows"
 
 // The benchmark does the same with 100,000 files and 50,000 rows of trash, and times it.
@@ -49,34 +50,40 @@ test("a long trash pages newest first with no gap or repeat, and is purged batch
 	expect(audited.find(entry => entry.targetId === folder.id).detail.files).toBe(FILES)
 })
 
-test("a search of the trash pages through deletions within deletions, and shows a member only what they may view", async () => {
-	const { admin, member, wait } = await startFrozenCompany()
-	const hidden = await admin.createFolder("Board")
-	const granted = await admin.createFolder("案 granted", hidden)
-	const earlier = await admin.createFolder("案 earlier", granted)
+test.for([0, 10 * RARE_NAME])(
+	"a search of the trash pages through nested deletions with rights, beside %i numbered folders",
+	async others => {
+		const { admin, member, server, wait } = await startFrozenCompany()
 
-	await admin.grant(granted, member, "view")
+		await seedFolders(server.services.pool, admin, { id: admin.shared }, others)
 
-	for (const number of range(4)) {
-		await admin.upload(hidden, `案 secret ${number}`)
+		const hidden = await admin.createFolder("Board")
+		const granted = await admin.createFolder("1 granted", hidden)
+		const earlier = await admin.createFolder("1 earlier", granted)
+
+		await admin.grant(granted, member, "view")
+
+		for (const number of range(4)) {
+			await admin.upload(hidden, `1 secret ${number}`)
+		}
+
+		await admin.upload(granted, "1 with granted")
+		await admin.upload(earlier, "1 with earlier")
+
+		for (const item of [await admin.upload(granted, "1 alone"), earlier, hidden]) {
+			await wait(1000)
+			await admin.delete(item)
+		}
+
+		expect(await namesInTrash(member, "?q=1&limit=1")).toEqual([
+			"1 with granted",
+			"1 granted",
+			"1 with earlier",
+			"1 earlier",
+			"1 alone"
+		])
+		expect(await namesInTrash(admin, "?q=1&limit=2")).toHaveLength(9)
+		expect(await namesInTrash(admin, `?q=1&deletedBy=${member.id}`)).toEqual([])
+		expect(await namesInTrash(admin, `/folder/${granted.id}/children?limit=1`)).toEqual(["1 with granted"])
 	}
-
-	await admin.upload(granted, "案 with granted")
-	await admin.upload(earlier, "案 with earlier")
-
-	for (const item of [await admin.upload(granted, "案 alone"), earlier, hidden]) {
-		await wait(1000)
-		await admin.delete(item)
-	}
-
-	expect(await namesInTrash(member, "?q=案&limit=1")).toEqual([
-		"案 with granted",
-		"案 granted",
-		"案 with earlier",
-		"案 earlier",
-		"案 alone"
-	])
-	expect(await namesInTrash(admin, "?q=案&limit=2")).toHaveLength(9)
-	expect(await namesInTrash(admin, `?q=案&deletedBy=${member.id}`)).toEqual([])
-	expect(await namesInTrash(admin, `/folder/${granted.id}/children?limit=1`)).toEqual(["案 with granted"])
-})
+)

@@ -38,7 +38,7 @@ function trashedItem(reader: Reader, only: ItemId): TrashedQuery {
 }
 
 /** Which of the items in the trash count: those deleted themselves, those that went with a folder, or both. */
-type Went = "alone" | "inside" | "either"
+export type Went = "alone" | "inside" | "either"
 
 /** The first `room` of these that the caller may view in the trash, and whose folded names contain `folded`. */
 export const trashedItems = readerQuery((reader, { ids, room, folded }: { ids: string[]; room: number; folded: string }, went: Went) =>
