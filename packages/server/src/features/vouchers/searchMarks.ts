@@ -6,7 +6,7 @@ import { compact, windowed } from "es-toolkit"
 import { sql, type RawBuilder } from "kysely"
 import { holds, type Reader } from "@/features/rights/access"
 import { prepared } from "@/platform/database/prepared"
-import { allOf } from "./voucherConditions"
+import { allOf, dateBounds } from "./voucherConditions"
 
 /** Past this many, checking a row against each scope's mark costs more than reading the row. */
 const MAX_SCOPES = 256
@@ -79,6 +79,13 @@ export async function scopeWords({ db, caller }: Reader): Promise<string[] | und
  */
 export function marked({ caller: { orgId } }: Reader, filter: VoucherFilter, scopes: string[] | undefined): RawBuilder<unknown> {
 	const words = wordsOf(filter)
+
+	// Marks know an amount only to within 2%, and would bring all its neighbours.
+	if (words.length === 0 && filter.amountFrom !== undefined && filter.amountFrom === filter.amountTo) {
+		const dates = allOf(Object.values(dateBounds(filter)))
+
+		return sql`select * from vouchers voucher where org_id = ${orgId} and amount_yen = ${filter.amountFrom} and ${dates}`
+	}
 
 	// Subqueries hide the marks. Shown common ones, the planner would read the table, as it underrates what comparing two lists costs.
 	const marksOf = (some: unknown): RawBuilder<unknown> => sql`(select marks_of(${orgId}, ${some}))`

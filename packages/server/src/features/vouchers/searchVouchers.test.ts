@@ -38,6 +38,7 @@ test("each field finds its vouchers, with inclusive bounds and text as people ty
 		[{ dateFrom: "2026-10-02" }, [b]],
 		[{ amountFrom: "１，０００", amountTo: "¥10,000" }, [b, a]],
 		[{ amountTo: "0" }, [c]],
+		[{ amountFrom: "1000", amountTo: "1000", dateTo: "2026-10-01" }, [a]],
 		[{ counterparty: "株式会社　ｻｸﾗ" }, [a]],
 		[{ counterparty: "sakura trading", amountFrom: "1000", amountTo: "9999" }, []],
 		[{ counterparty: "%" }, []],
@@ -103,7 +104,12 @@ test("a search gives the same pages whether it walks the list or fetches by inde
 	}
 
 	const filters = fc.record(
-		{ dateTo: fc.constant("2026-10-03"), amountFrom: fc.nat(4), counterparty: fc.constantFrom("サクラ", "商", "無") },
+		{
+			dateTo: fc.constant("2026-10-03"),
+			amountFrom: fc.nat(4),
+			amountTo: fc.constant(4),
+			counterparty: fc.constantFrom("サクラ", "商", "無")
+		},
 		{ requiredKeys: [] }
 	)
 

@@ -36,6 +36,7 @@ drop index changes_in_folder;
 create index changes_in_folder on changes (after_parent_id, at);
 create index changes_folder_moves on changes (org_id, at) where after_version_id is null and before_parent_id <> after_parent_id;
 
+create index vouchers_by_amount on vouchers (org_id, amount_yen, saved_at);
 create index on users (org_id, display_name, id);
 create index on devices (org_id, requested_at, id);
 create index on refused_addresses (org_id, last_at, user_id, ip);
