@@ -1,15 +1,17 @@
-import type { Readable } from "node:stream"
+import { Readable } from "node:stream"
 import type { AuditEntry, AuditFilter, AuditQuery } from "@bcs/shared/api/audit"
 import { instant, type Page } from "@bcs/shared/api/common"
 import { endOfJapanDay, formatInJapan, startOfJapanDay } from "@bcs/shared/rules/japanTime"
-import { MAX_PAGE_SIZE } from "@bcs/shared/rules/limits"
 import { sql } from "kysely"
 import { z } from "zod"
 import { personWithId } from "@/features/members/person"
 import type { RequestContext } from "@/platform/context"
-import { csvStream, type CsvCell } from "@/platform/csv"
-import { allPages, beyond, readCursor, toPage } from "@/platform/database/paging"
+import { csvLines, type CsvCell } from "@/platform/csv"
+import { beyond, eachPage, readCursor, toPage } from "@/platform/database/paging"
 import { recordAudit } from "./recordAudit"
+
+// Other calls wait while one page is turned into text.
+const ROWS_AT_ONCE = 500
 
 const HEADER = [
 	"ID",
@@ -47,29 +49,35 @@ export async function listAudit(
 	return toPage(rows, limit, row => [row.at, row.id])
 }
 
-async function* csvRows(context: RequestContext, filter: AuditFilter): AsyncGenerator<CsvCell[]> {
-	for await (const entry of allPages(cursor => listAudit(context, { ...filter, cursor, limit: MAX_PAGE_SIZE }))) {
-		const { name, ...detail } = entry.detail
+function csvRow(entry: AuditEntry): CsvCell[] {
+	const { name, ...detail } = entry.detail
 
-		yield [
-			entry.id,
-			formatInJapan(entry.at, "yyyy-MM-dd HH:mm:ss"),
-			entry.user?.displayName ?? null,
-			entry.userId,
-			entry.deviceName,
-			entry.deviceId,
-			entry.ip,
-			entry.action,
-			entry.targetType,
-			typeof name === "string" ? name : null,
-			entry.targetId,
-			JSON.stringify(detail)
-		]
+	return [
+		entry.id,
+		formatInJapan(entry.at, "yyyy-MM-dd HH:mm:ss"),
+		entry.user?.displayName ?? null,
+		entry.userId,
+		entry.deviceName,
+		entry.deviceId,
+		entry.ip,
+		entry.action,
+		entry.targetType,
+		typeof name === "string" ? name : null,
+		entry.targetId,
+		JSON.stringify(detail)
+	]
+}
+
+async function* csvPages(context: RequestContext, filter: AuditFilter): AsyncGenerator<Buffer> {
+	yield csvLines([HEADER], { isHeader: true })
+
+	for await (const { items } of eachPage(cursor => listAudit(context, { ...filter, cursor, limit: ROWS_AT_ONCE }))) {
+		yield csvLines(items.map(csvRow))
 	}
 }
 
 export async function exportAudit(context: RequestContext, filter: AuditFilter): Promise<Readable> {
 	await recordAudit(context, "export", { type: "audit", id: context.caller.orgId }, { filter })
 
-	return csvStream(HEADER, csvRows(context, filter))
+	return Readable.from(csvPages(context, filter), { objectMode: false })
 }

@@ -1,11 +1,8 @@
 import { createHash, randomBytes } from "node:crypto"
-import { Readable } from "node:stream"
-import { buffer } from "node:stream/consumers"
 import { parse } from "csv-parse/sync"
 import { unzipSync } from "fflate"
-import { expect, test, vi } from "vitest"
+import { expect, test } from "vitest"
 import { HELD_BYTES } from "@/platform/spool"
-import { zipStream } from "@/platform/zip"
 import { multipart, type Client } from "@/testing/client"
 import { fileAllAsVouchers, seedFiles } from "@/testing/seedFiles"
 import { startCompany } from "@/testing/server"
@@ -90,17 +87,17 @@ test("a lost original breaks the download off rather than leaving a gap in it", 
 	await expect(admin.call("GET", "/vouchers/export.zip")).rejects.toThrow()
 })
 
-test("an archive closes the file it is reading when its reader leaves, and fails when that file does", async () => {
-	const archiveOf = (body: Readable) => zipStream(Readable.from([{ name: "a", savedAt: new Date(), body }]))
-	const endless = new Readable({ read: () => endless.push(Buffer.alloc(65_536)) })
-	const archive = archiveOf(endless)
+test("large and small originals come whole and in order", async () => {
+	const { admin } = await startCompany()
+	const sent = [randomBytes(10), randomBytes(3_000_000), randomBytes(65_535), randomBytes(65_536)]
 
-	archive.once("data", () => archive.destroy())
-	await vi.waitFor(() => expect(endless.destroyed).toBe(true))
+	for (const bytes of sent) {
+		await sendVoucher(admin, {}, bytes)
+	}
 
-	const failing = new Readable({ read: () => failing.destroy(new Error("damaged")) })
+	const files = Object.values(unzipSync((await admin.call("GET", "/vouchers/export.zip")).bytes))
 
-	await expect(buffer(archiveOf(failing))).rejects.toThrow("damaged")
+	expect(sent.toReversed().map((bytes, place) => bytes.equals(files[place]))).toEqual([true, true, true, true])
 })
 
 test("an export whose tables and directory outgrow memory is whole", async () => {

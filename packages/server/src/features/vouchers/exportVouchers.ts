@@ -1,18 +1,25 @@
-import { Readable } from "node:stream"
+import type { Readable } from "node:stream"
 import type { Voucher, VoucherFilter } from "@bcs/shared/api/vouchers"
 import { splitExtension } from "@bcs/shared/rules/names"
 import { groupBy } from "es-toolkit"
 import mimeTypes from "mime"
 import { recordAudit } from "@/features/audit/recordAudit"
+import type { ObjectRef } from "@/platform/blobs/contents"
 import type { RequestContext } from "@/platform/context"
-import { csvLine } from "@/platform/csv"
+import { csvLines, type CsvCell } from "@/platform/csv"
+import { eachPage } from "@/platform/database/paging"
 import { createSpool, type Spool } from "@/platform/spool"
+import { mapAhead } from "@/platform/workAhead"
 import { zipStream, type ZipEntry } from "@/platform/zip"
 import { HISTORY_HEADER, historyRow, INDEX_HEADER, indexRow, PARTIAL_NOTICE, type ExportedFile } from "./exportTables"
 import { searchVouchers, totalVouchers } from "./searchVouchers"
 import { selectEdits, toEdit } from "./voucherHistory"
 
+type Original = Omit<ZipEntry, "body"> & { object: ObjectRef }
+
 const BATCH = 500
+const ORIGINALS_AHEAD = 8
+const SMALL_BYTES = 2 ** 20
 
 /** Such as files/000012_20270106_さくら商事_5500.pdf: short, and of characters that Windows takes. */
 function pathOf(serial: number, voucher: Voucher, version: { id: string; number: number; mime: string }): string {
@@ -54,13 +61,12 @@ function readBatch(context: RequestContext, filter: VoucherFilter, cursor: strin
 		})
 }
 
-/** The originals, each of which adds its lines to the two tables. */
-async function* originals(context: RequestContext, filter: VoucherFilter, index: Spool, history: Spool): AsyncGenerator<ZipEntry> {
+/** The originals, which add their lines to the two tables. */
+async function* originals(context: RequestContext, filter: VoucherFilter, index: Spool, history: Spool): AsyncGenerator<Original> {
 	let serial = 0
-	let cursor: string | undefined
 
-	do {
-		const batch = await readBatch(context, filter, cursor)
+	for await (const batch of eachPage(cursor => readBatch(context, filter, cursor))) {
+		const [indexRows, historyRows]: [CsvCell[][], CsvCell[][]] = [[], []]
 
 		for (const voucher of batch.items) {
 			const files = new Map<string | null, ExportedFile>()
@@ -73,21 +79,29 @@ async function* originals(context: RequestContext, filter: VoucherFilter, index:
 				files.set(String(version.number), file)
 
 				if (version.id === voucher.currentVersionId) {
-					await index.add(csvLine(indexRow(serial, voucher, version.number, file)))
+					indexRows.push(indexRow(serial, voucher, version.number, file))
 				}
 
-				yield { name: file.path, savedAt: version.createdAt, body: await context.contents.read(context.caller.orgId, version) }
+				yield { name: file.path, savedAt: version.createdAt, object: version }
 			}
 
 			for (const edit of batch.edits[voucher.id] ?? []) {
-				const replaced = edit.field === "file" ? files.get(edit.oldValue) : undefined
-
-				await history.add(csvLine(historyRow(serial, voucher, toEdit(edit), replaced)))
+				historyRows.push(historyRow(serial, voucher, toEdit(edit), edit.field === "file" ? files.get(edit.oldValue) : undefined))
 			}
 		}
 
-		cursor = batch.nextCursor ?? undefined
-	} while (cursor)
+		await index.add(csvLines(indexRows))
+		await history.add(csvLines(historyRows))
+	}
+}
+
+/** A small original is read ahead of its turn. A large one is not opened before it. */
+async function withBytes({ contents, caller }: RequestContext, { name, savedAt, object }: Original): Promise<ZipEntry> {
+	async function* inTurn(): AsyncGenerator<Buffer> {
+		yield* await contents.read(caller.orgId, object)
+	}
+
+	return { name, savedAt, body: object.size <= SMALL_BYTES ? [await contents.readAll(caller.orgId, object)] : inTurn() }
 }
 
 /** The tables come last, so that they describe exactly the files that went before. */
@@ -95,18 +109,18 @@ async function* entriesOf(context: RequestContext, filter: VoucherFilter): Async
 	const [index, history] = [createSpool(), createSpool()]
 
 	try {
-		await index.add(csvLine(INDEX_HEADER, { isHeader: true }))
-		await history.add(csvLine(HISTORY_HEADER, { isHeader: true }))
+		await index.add(csvLines([INDEX_HEADER], { isHeader: true }))
+		await history.add(csvLines([HISTORY_HEADER], { isHeader: true }))
 
-		yield* originals(context, filter, index, history)
-		yield { name: "index.csv", savedAt: context.now(), body: Readable.from(index.read(), { objectMode: false }) }
-		yield { name: "history.csv", savedAt: context.now(), body: Readable.from(history.read(), { objectMode: false }) }
+		yield* mapAhead(originals(context, filter, index, history), ORIGINALS_AHEAD, original => withBytes(context, original))
+		yield { name: "index.csv", savedAt: context.now(), body: index.read() }
+		yield { name: "history.csv", savedAt: context.now(), body: history.read() }
 	} finally {
 		await Promise.all([index.close(), history.close()])
 	}
 
 	if (context.caller.role !== "admin") {
-		yield { name: PARTIAL_NOTICE.name, savedAt: context.now(), body: Readable.from([Buffer.from(PARTIAL_NOTICE.text)]) }
+		yield { name: PARTIAL_NOTICE.name, savedAt: context.now(), body: [Buffer.from(PARTIAL_NOTICE.text)] }
 	}
 }
 

@@ -1,6 +1,6 @@
 import * as fs from "node:fs"
 import { promisify } from "node:util"
-import { awaitedLater } from "./blocks"
+import { awaitedLater } from "@/platform/workAhead"
 import { SEALED_BLOCK_BYTES } from "./format"
 import type { ByteRange, ByteSource } from "./objectStore"
 import { returnBlock, takeBlock } from "./spareBlocks"
@@ -47,10 +47,15 @@ export async function writeDurably(path: string, source: ByteSource): Promise<vo
 		await writing
 		await syncing
 		await fsync(file)
-	} finally {
+	} catch (error) {
 		await Promise.allSettled([writing, syncing])
 		await close(file)
+
+		throw error
 	}
+
+	// Closing a file with nothing left to write waits for no disk.
+	fs.closeSync(file)
 }
 
 export async function* readPieces(path: string, { start, end }: ByteRange = { start: 0, end: Infinity }): AsyncGenerator<Buffer> {
@@ -70,7 +75,6 @@ export async function* readPieces(path: string, { start, end }: ByteRange = { st
 			yield piece.subarray(0, bytesRead)
 		}
 	} finally {
-		// Closing a file that was only read waits for no disk.
 		fs.closeSync(file)
 	}
 }

@@ -1,4 +1,5 @@
-import { inBlocks, mapAhead, type Block } from "./blocks"
+import { mapAhead } from "@/platform/workAhead"
+import { inBlocks, type Block } from "./blocks"
 import { runHere } from "./cipherThreads"
 import type { ObjectRef } from "./contents"
 import { DamagedObjectError } from "./damage"

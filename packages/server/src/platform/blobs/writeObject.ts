@@ -1,4 +1,5 @@
-import { inBlocks, mapAhead, type Block } from "./blocks"
+import { mapAhead } from "@/platform/workAhead"
+import { inBlocks, type Block } from "./blocks"
 import { runHere, type CipherRunner } from "./cipherThreads"
 import type { StoredObject } from "./contents"
 import { BLOCK_CHUNKS, CHUNK_BYTES, newHeader } from "./format"

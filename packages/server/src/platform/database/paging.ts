@@ -2,6 +2,7 @@ import type { Page } from "@bcs/shared/api/common"
 import { invalidField } from "@bcs/shared/errors"
 import { sql, type RawBuilder, type SqlBool } from "kysely"
 import { z } from "zod"
+import { awaitedLater } from "@/platform/workAhead"
 
 /** Text that PostgreSQL can take, for a cursor's schema. */
 export const cursorText = z.string().regex(/^[^\0]*$/)
@@ -38,14 +39,21 @@ export function mapPage<Row, Item>(page: Page<Row>, toItem: (row: Row) => Item):
 	return { items: page.items.map(toItem), nextCursor: page.nextCursor }
 }
 
-/** Every item of a list, fetched a page at a time so that no connection is held in between. */
+/** Every page of a list, with no connection held in between. The next is fetched while the caller works through one. */
+export async function* eachPage<Fetched extends Page<unknown>>(
+	fetchPage: (cursor: string | undefined) => Promise<Fetched>
+): AsyncGenerator<Fetched> {
+	for (let next: Promise<Fetched> | null = fetchPage(undefined); next;) {
+		const page: Fetched = await next
+
+		next = page.nextCursor ? awaitedLater(fetchPage(page.nextCursor)) : null
+
+		yield page
+	}
+}
+
 export async function* allPages<Item>(fetchPage: (cursor: string | undefined) => Promise<Page<Item>>): AsyncGenerator<Item> {
-	let cursor: string | undefined
-
-	do {
-		const page = await fetchPage(cursor)
-
-		yield* page.items
-		cursor = page.nextCursor ?? undefined
-	} while (cursor)
+	for await (const { items } of eachPage(fetchPage)) {
+		yield* items
+	}
 }
