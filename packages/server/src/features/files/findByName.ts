@@ -59,7 +59,11 @@ export async function findInOrganisation(
 ): Promise<string[]> {
 	const { orgId } = reader.caller
 	const folded = foldForSearch(q)
-	const newest = sql`from items where org_id = ${orgId} and ${olderThan(before)} order by id desc`
+
+	// Folders are few among the files, and have indexes of their own.
+	const indexedKind = ofKind(kind === "folder" ? kind : undefined)
+	const items = sql`items where org_id = ${orgId} and ${indexedKind}`
+	const newest = sql`from ${items} and ${olderThan(before)} order by id desc`
 	const isMatch = sql`strpos(search_name, ${folded}) > 0 and ${ofKind(kind)} and ${narrowing}`
 	const columns = sql`id, org_id, kind, search_name, rights_folder_id`
 
@@ -75,7 +79,7 @@ export async function findInOrganisation(
 		with recursive periods(period) as (
 			select (select period_of(id) ${newest} limit 1)
 			union all
-			select (select period_of(id) from items where org_id = ${orgId} and id < first_id_in(period) order by id desc limit 1)
+			select (select period_of(id) from ${items} and id < first_id_in(period) order by id desc limit 1)
 			from periods where period is not null
 		)
 		select match.id from periods, lateral (
@@ -83,7 +87,7 @@ export async function findInOrganisation(
 				select * from (
 					select ${columns} from items
 					where name_marks(org_id, period_of(id), search_name, 1) @> name_marks(${orgId}, period, ${folded}, ${Math.min(lengthOf(folded), 3)})
-						and ${ofKind(kind === "folder" ? kind : undefined)}
+						and ${indexedKind}
 					offset 0
 				) marked
 				where org_id = ${orgId} and ${olderThan(before)} order by id desc offset 0

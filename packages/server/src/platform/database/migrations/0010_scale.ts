@@ -24,6 +24,7 @@ end $$;
 -- Each period's look-up reads the whole pending list, so that is kept short.
 drop index items_search;
 create index items_search on items using gin (name_marks(org_id, period_of(id), search_name, 1)) with (gin_pending_list_limit = 128);
+create index items_folders on items (org_id, id) where kind = 'folder';
 create index items_folder_search on items using gin (name_marks(org_id, period_of(id), search_name, 1)) with (fastupdate = off) where kind = 'folder';
 
 drop index items_trash;
