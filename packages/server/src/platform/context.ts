@@ -20,8 +20,13 @@ export type Caller = Viewer & { deviceId: string; ip: string | null; tokenHash: 
 export type Context<Who extends Actor = Actor> = Services & { caller: Who }
 export type RequestContext = Context<Caller>
 
+/** Not a spread: in Node 20 one that adds a field gives each object a shape of its own, which slows every function that reads it. */
+export function withCaller<Who extends Actor>(services: Services, caller: Who): Context<Who> {
+	return Object.assign({}, services, { caller })
+}
+
 export function asOperator(services: Services, orgId: string): Context {
-	return { ...services, caller: { orgId, userId: null, deviceId: null, ip: null } }
+	return withCaller(services, { orgId, userId: null, deviceId: null, ip: null })
 }
 
 /** Runs `work` with a context whose `db` is a transaction. Inside one already, it joins that one. */

@@ -7,7 +7,7 @@ import { recordRefusal } from "@/features/audit/recordRefusal"
 import { checkNetwork, ipBlocked, noteAdmission } from "@/features/networks/admission"
 import { noteAddress } from "@/features/networks/memberAddresses"
 import { principalIds } from "@/features/rights/viewerOf"
-import type { RequestContext } from "@/platform/context"
+import { withCaller, type RequestContext } from "@/platform/context"
 import { lookUp } from "@/platform/database/together"
 import type { Services } from "@/platform/services"
 
@@ -50,10 +50,7 @@ export async function passGate(services: Services, tokenHash: Buffer, ip: string
 	}
 
 	const { orgId, userId, deviceId, role, rootFolderId, deviceStatus, deviceName, requestedAt } = session
-	const context = {
-		...services,
-		caller: { orgId, userId, deviceId, role, rootFolderId, principalIds: session.principalIds, ip, tokenHash }
-	}
+	const context = withCaller(services, { orgId, userId, deviceId, role, rootFolderId, principalIds: session.principalIds, ip, tokenHash })
 	const network = await checkNetwork(services, session, ip)
 	const refusal = refusalFor({ userStatus: session.userStatus, deviceStatus, networkAllowed: network.allowed })
 

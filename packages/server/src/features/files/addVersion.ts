@@ -30,9 +30,8 @@ const insertNext = insertTogether<Omit<Insertable<Tables["fileVersions"]>, "numb
 
 export async function insertVersion({ db, caller, now }: TreeChange, id: string, fileId: string, content: Content): Promise<number> {
 	const { objectKey, size, sha256, mime, restoredFrom = null } = content
-
-	const made = { id, orgId: caller.orgId, fileId, createdBy: caller.userId, createdAt: now() }
-	const row = await insertNext(db, { ...made, objectKey, size, sha256, mime, restoredFrom })
+	const { orgId, userId: createdBy } = caller
+	const row = await insertNext(db, { id, orgId, fileId, createdBy, createdAt: now(), objectKey, size, sha256, mime, restoredFrom })
 
 	return row?.number ?? NaN
 }

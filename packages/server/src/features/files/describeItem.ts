@@ -29,7 +29,7 @@ export async function describeFolder(reader: Reader, id: string): Promise<Folder
 }
 
 function toStoredFile({ file, version }: FileVersion): StoredFile {
-	return { ...toFileEntry(file), folderId: file.parentId ?? "", currentVersion: toVersion(version) }
+	return { folderId: file.parentId ?? "", currentVersion: toVersion(version), ...toFileEntry(file) }
 }
 
 export async function describeFile(reader: Reader, id: string): Promise<StoredFile> {

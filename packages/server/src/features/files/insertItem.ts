@@ -38,8 +38,16 @@ const insertUnlessTaken = insertTogether<ItemRow, { id: string }>(
 
 /** The new item's id, or null when a live item of that folder has the name. */
 export async function insertItem({ db, caller, now }: TreeChange<Actor>, item: NewItem): Promise<string | null> {
-	const defaults = { id: timeOrderedId(), orgId: caller.orgId, ownerId: caller.userId, size: 0, updatedAt: now() }
-	const row = await insertUnlessTaken(db, { ...defaults, ...item, ...nameColumns(item.name) })
+	const { orgId, userId: ownerId } = caller
+	const row = await insertUnlessTaken(db, {
+		id: timeOrderedId(),
+		orgId,
+		ownerId,
+		size: 0,
+		updatedAt: now(),
+		...item,
+		...nameColumns(item.name)
+	})
 
 	return row?.id ?? null
 }

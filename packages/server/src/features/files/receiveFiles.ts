@@ -97,7 +97,7 @@ async function storeParts<Fields>(request: FastifyRequest, upload: Upload<Fields
 
 		const object = await contents.write(caller.orgId, givingWay(wellFormed<Buffer>(part.file)))
 
-		stored.push({ ...object, filename: part.filename, mime: mimeOf(part, String(typed.name ?? part.filename)) })
+		stored.push({ filename: part.filename, mime: mimeOf(part, String(typed.name ?? part.filename)), ...object })
 	}
 
 	const [first, ...others] = stored

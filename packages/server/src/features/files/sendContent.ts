@@ -39,11 +39,16 @@ export async function sendContent(request: FastifyRequest, reply: FastifyReply, 
 
 	const etag = `"${version.sha256}"`
 	const range = requestedRange(request, reply, version.size, etag)
-
-	await recordAudit(context, "download", { type: "file", id: file.id }, { name: file.name, version: version.number, range })
-
 	const length = range ? range.end - range.start + 1 : version.size
-	const body = await context.contents[length <= SENT_WHOLE_BYTES ? "readAll" : "prepareSending"](context.caller.orgId, version, range)
+	const { contents, caller } = context
+
+	// Nothing is sent before its audit entry has committed, but a small file is read meanwhile.
+	const [, whole] = await Promise.all([
+		recordAudit(context, "download", { type: "file", id: file.id }, { name: file.name, version: version.number, range }),
+		length <= SENT_WHOLE_BYTES ? contents.readAll(caller.orgId, version, range) : undefined
+	])
+
+	const body = whole ?? (await contents.prepareSending(caller.orgId, version, range))
 
 	if (range) {
 		reply.code(206).header("content-range", `bytes ${range.start}-${range.end}/${version.size}`)

@@ -19,45 +19,20 @@ function nameOf(text: string): string | undefined {
 	return statementNames.get(text)
 }
 
-/** Keeps the rows as text. pg would make an object of each, and Kysely's plugin another under camelCase names. */
-class TextQuery extends pg.Query {
-	name?: string
-	fields: pg.FieldDef[] = []
-	texts: (string | null)[][] = []
+/** Rows come as arrays and are named here. pg would make an object of each, and Kysely's plugin another under camelCase names. */
+async function run(client: pg.PoolClient, text: string, values: unknown[]): Promise<PostgresQueryResult<Row>> {
+	const { command, rowCount, fields = [], rows: arrays = [] } = await client.query({ text, values, name: nameOf(text), rowMode: "array" })
+	const names = fields.map(field => camelCase(field.name))
 
-	handleRowDescription({ fields }: { fields: pg.FieldDef[] }): void {
-		this.fields = fields
-	}
-
-	handleDataRow({ fields }: { fields: (string | null)[] }): void {
-		this.texts.push(fields)
-	}
-}
-
-function rowsOf({ fields, texts }: TextQuery, client: pg.PoolClient): Row[] {
-	const columns = fields.map(field => ({ name: camelCase(field.name), parse: client.getTypeParser(field.dataTypeID) }))
-
-	return texts.map(values => {
+	const rows = arrays.map(array => {
 		const row: Row = {}
 
-		columns.forEach(({ name, parse }, index) => {
-			row[name] = values[index] === null ? null : parse(values[index])
-		})
+		names.forEach((name, index) => (row[name] = array[index]))
 
 		return row
 	})
-}
 
-async function run(client: pg.PoolClient, text: string, values: unknown[]): Promise<PostgresQueryResult<Row>> {
-	const query = new TextQuery(text, values)
-
-	query.name = nameOf(text)
-
-	const { command, rowCount } = await new Promise<pg.QueryResult>((resolve, reject) =>
-		client.query(query.on("end", resolve).on("error", reject))
-	)
-
-	return { command, rowCount, rows: rowsOf(query, client) } as PostgresQueryResult<Row>
+	return { command, rowCount, rows } as PostgresQueryResult<Row>
 }
 
 export function forKysely(pool: pg.Pool): PostgresPool {

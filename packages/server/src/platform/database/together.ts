@@ -1,7 +1,7 @@
-import { keyBy, mapValues } from "es-toolkit"
+import { keyBy, mapValues, memoize } from "es-toolkit"
 import { sql, type Expression, type RawBuilder } from "kysely"
 import pg from "pg"
-import { inBatches } from "@/platform/batches"
+import { inBatches, newLane, type Lane } from "@/platform/batches"
 import { forLookUps } from "./connect"
 import type { Db } from "./db"
 import { precompiled } from "./prepared"
@@ -16,11 +16,14 @@ function isBadValue(error: unknown): boolean {
  * Makes one statement of the calls that come together on one pool or in one transaction, since a trip to the database costs several
  * times what a row does. `run` answers each ask in order.
  */
-export function together<Ask, Answer = void>(run: Run<Ask, Answer>): (db: Db, ask: Ask) => Promise<Answer> {
+export function together<Ask, Answer = void>(
+	run: Run<Ask, Answer>,
+	laneOn: (db: Db) => Lane = newLane
+): (db: Db, ask: Ask) => Promise<Answer> {
 	const queues = new WeakMap<Db, (ask: Ask) => Promise<Answer>>()
 
 	return async (db, ask) => {
-		const queue = queues.get(db) ?? inBatches<Ask, Answer>(asks => run(db, asks))
+		const queue = queues.get(db) ?? inBatches<Ask, Answer>(asks => run(db, asks), laneOn(db))
 
 		queues.set(db, queue)
 
@@ -68,6 +71,9 @@ export function insertTogether<Row extends { id: string }, Returned extends { id
 	})
 }
 
+// Look-ups of every kind take turns. Requests then move from step to step in groups, and do not each make trips of their own.
+const lookUpLane = memoize((_db: Db) => newLane(), { cache: new WeakMap() as Map<Db, Lane> })
+
 /**
  * A query for one row by its key, run together with those of other requests. Equal asks share their row, so it must not be changed.
  * `build` gets stand-ins for the values, and may only pass them on.
@@ -90,7 +96,7 @@ export function lookUp<Values extends object, Row>(
 		const found = new Map(rows.map(row => [distinct[row.place - 1], row]))
 
 		return asks.map(each => found.get(each))
-	})
+	}, lookUpLane)
 
 	return (db, values) => ask(db, JSON.stringify(values))
 }
