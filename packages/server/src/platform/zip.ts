@@ -15,6 +15,10 @@ const [VERSION, VERSION_64] = [20, 45]
 const SIZES_FOLLOW_AND_NAMES_ARE_UTF8 = 0x0808
 const [MOST_16, MOST_32] = [0xffff, 0xffffffff]
 
+// Info-ZIP's unzip garbles the names of an archive that says it was made on DOS.
+const MADE_ON_UNIX = 3 << 8
+const PLAIN_FILE = 0o100644 * 2 ** 16
+
 // Pictures and PDFs do not shrink, so they go in deflate's plain blocks, which more programs read from a stream than stored entries.
 const DEFLATE = 8
 const LAST_BLOCK = Buffer.of(1, 0, 0, 0xff, 0xff)
@@ -56,9 +60,9 @@ function directoryLine(entry: Written): Buffer {
 	const shown = is64 ? { ...entry, size: MOST_32, packedSize: MOST_32, offset: MOST_32 } : entry
 
 	return Buffer.concat([
-		numbers([4, 2], [0x02014b50, VERSION_64]),
+		numbers([4, 2], [0x02014b50, MADE_ON_UNIX | VERSION_64]),
 		description(shown, extra.length),
-		numbers([2, 2, 2, 4, 4], [0, 0, 0, 0, shown.offset]),
+		numbers([2, 2, 2, 4, 4], [0, 0, 0, PLAIN_FILE, shown.offset]),
 		entry.name,
 		extra
 	])
