@@ -5,8 +5,10 @@ import type { FastifyRequest } from "fastify"
 import mimeTypes from "mime"
 import type { z } from "zod"
 import { passGate } from "@/features/accounts/passGate"
+import { release } from "@/platform/blobs/memory"
 import { begunAt, LONGEST_UPLOAD_MS } from "@/platform/blobs/objectKeys"
 import type { RequestContext } from "@/platform/context"
+import { piecesOf } from "@/platform/piecesOf"
 import { givingWay } from "@/platform/rightOfWay"
 import { addTogether } from "./addTogether"
 import type { Content } from "./addVersion"
@@ -95,7 +97,7 @@ async function storeParts<Fields>(request: FastifyRequest, upload: Upload<Fields
 			throw new ApiError("too_large")
 		}
 
-		const object = await contents.write(caller.orgId, givingWay(wellFormed<Buffer>(part.file)))
+		const object = await contents.write(caller.orgId, givingWay(wellFormed(piecesOf(part.file))), release)
 
 		stored.push({ filename: part.filename, mime: mimeOf(part, String(typed.name ?? part.filename)), ...object })
 	}

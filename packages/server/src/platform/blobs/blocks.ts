@@ -3,11 +3,16 @@ import { takeBlock } from "./spareBlocks"
 
 export type Block = { bytes: Buffer; index: number; last: boolean }
 
-/**
- * Regroups a source into blocks of `size` bytes and a last one that may be shorter. An empty source gives one empty block.
- * With `adopt`, a piece that is exactly one block becomes that block without a copy.
- */
-export async function* inBlocks(source: ByteSource, size: number, { adopt = false } = {}): AsyncGenerator<Block> {
+type Options = {
+	/** A piece that is exactly one block becomes that block without a copy. */
+	adopt?: boolean
+	/** Is given each piece once all of it has been copied. */
+	onCopied?: (piece: Buffer) => void
+}
+
+/** Regroups a source into blocks of `size` bytes and a last one that may be shorter. An empty source gives one empty block. */
+export async function* inBlocks(source: ByteSource, size: number, { adopt, onCopied }: Options = {}): AsyncGenerator<Block> {
+	const used: Buffer[] = []
 	let pieces: Buffer[] = []
 	let length = 0
 	let index = 0
@@ -20,6 +25,7 @@ export async function* inBlocks(source: ByteSource, size: number, { adopt = fals
 		const block = length === size ? takeBlock().subarray(0, length) : Buffer.allocUnsafe(length)
 
 		pieces.reduce((offset, piece) => offset + piece.copy(block, offset), 0)
+		used.splice(0).forEach(piece => onCopied?.(piece))
 
 		return block
 	}
@@ -39,6 +45,10 @@ export async function* inBlocks(source: ByteSource, size: number, { adopt = fals
 			pieces.push(part)
 			length += part.length
 			taken += part.length
+		}
+
+		if (onCopied) {
+			used.push(piece)
 		}
 	}
 

@@ -15,8 +15,8 @@ export type StoredObject = ObjectRef & { sha256: string }
 
 /** Immutable file contents, always encrypted. */
 export type Contents = {
-	/** Durable once it resolves. If it or the source throws, no bytes are left. */
-	write(orgId: string, source: ByteSource): Promise<StoredObject>
+	/** Durable once it resolves. If it or the source throws, no bytes are left. `onCopied` is given each piece that it has done with. */
+	write(orgId: string, source: ByteSource, onCopied?: (piece: Buffer) => void): Promise<StoredObject>
 	/** Rejects if the first bytes cannot be read. Damage further on ends the stream with a DamagedObjectError. */
 	read(orgId: string, object: ObjectRef, range?: ByteRange): Promise<Readable>
 	/** Like `read`, at a fraction of its cost, for a target that is done with each piece when it calls back. The caller must start it. */
@@ -42,7 +42,7 @@ export function createContents({ store, masterKey, wrappedKeyOf }: Options): Con
 	}
 
 	return {
-		write: async (orgId, source) => writeObject(await vaultOf(orgId), source),
+		write: async (orgId, source, onCopied) => writeObject(await vaultOf(orgId), source, onCopied),
 
 		async read(orgId, object, range) {
 			const bytes = readObject(await vaultOf(orgId), object, range)

@@ -1,4 +1,4 @@
-import { isMainThread, MessageChannel } from "node:worker_threads"
+import { MessageChannel } from "node:worker_threads"
 
 const { port1: nowhere } = new MessageChannel()
 
@@ -10,11 +10,11 @@ export function transferable(bytes: Uint8Array): ArrayBuffer[] {
 }
 
 /**
- * Frees a buffer that a cipher thread has finished with, by sending it to a closed port. The collector would let 30 MB
- * pile up in each thread first, and new memory costs page faults that reused memory does not.
+ * Frees a buffer that has its memory to itself, by sending it to a closed port. Left to the collector, a transfer's buffers pile up
+ * until it goes through the whole heap, several times a second, and new memory costs page faults that reused memory does not.
  */
 export function release(bytes: Uint8Array): void {
-	if (!isMainThread) {
+	if (bytes.length === bytes.buffer.byteLength && bytes.length > Buffer.poolSize) {
 		nowhere.postMessage(null, transferable(bytes))
 	}
 }

@@ -7,7 +7,11 @@ import { newObjectKey, storeKeyOf } from "./objectKeys"
 import type { ByteSource } from "./objectStore"
 import { BLOCKS_AHEAD, type Vault } from "./vault"
 
-export async function writeObject({ store, threads, orgId, organisationKey }: Vault, source: ByteSource): Promise<StoredObject> {
+export async function writeObject(
+	{ store, threads, orgId, organisationKey }: Vault,
+	source: ByteSource,
+	onCopied?: (piece: Buffer) => void
+): Promise<StoredObject> {
 	const objectKey = newObjectKey()
 	const { header, key } = newHeader(organisationKey, objectKey)
 	let hasher: CipherRunner = runHere
@@ -30,7 +34,7 @@ export async function writeObject({ store, threads, orgId, organisationKey }: Va
 
 	async function* sealedBlocks(): AsyncGenerator<Buffer> {
 		try {
-			yield* mapAhead(inBlocks(source, BLOCK_CHUNKS * CHUNK_BYTES), BLOCKS_AHEAD, seal)
+			yield* mapAhead(inBlocks(source, BLOCK_CHUNKS * CHUNK_BYTES, { onCopied }), BLOCKS_AHEAD, seal)
 		} finally {
 			// Also after a failure, so that the thread forgets the hash.
 			sha256 = (await hasher({ kind: "digest", objectKey })).toString("hex")
