@@ -4,10 +4,9 @@ import type { Action } from "@/components/actions"
 import { Button } from "@/components/button"
 import { Icon, type IconName } from "@/components/icon"
 import { Text } from "@/components/text"
-import { UnreachableError } from "@/lib/api"
+import { isWithdrawn, UnreachableError } from "@/lib/api"
 import { errorText } from "@/lib/errorText"
 import { t } from "@/lib/i18n"
-import { isWithdrawn } from "@/lib/queries"
 
 export type EmptyStateProps = { icon: IconName; title: string; message?: string; action?: Action }
 

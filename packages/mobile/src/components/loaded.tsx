@@ -2,7 +2,7 @@ import type { UseQueryResult } from "@tanstack/react-query"
 import type { ReactNode } from "react"
 import { FailedState } from "@/components/emptyState"
 import { LoadingState } from "@/components/spinner"
-import { isWithdrawn } from "@/lib/queries"
+import { isWithdrawn } from "@/lib/api"
 
 type Props<Data> = { query: UseQueryResult<Data>; children: (data: Data) => ReactNode }
 

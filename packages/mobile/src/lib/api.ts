@@ -26,6 +26,11 @@ export function isApiError(error: unknown, code?: ErrorCode): error is ApiError 
 	return error instanceof ApiError && (code === undefined || error.code === code)
 }
 
+/** What was cached must not outlast the member's access to it. */
+export function isWithdrawn(error: unknown): boolean {
+	return isApiError(error, "not_found") || isApiError(error, "forbidden")
+}
+
 /**
  * Turns a failed reply into its error, and signs out or holds the session where the reply says so.
  * `sentWith` is the request's Authorization header: a late reply to an earlier session must not end this one.

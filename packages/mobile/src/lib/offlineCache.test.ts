@@ -80,3 +80,51 @@ test("a full cache drops its oldest replies", async () => {
 
 	expect([...phone.stores.get("cache").values.keys()].map(decodeURIComponent)).toEqual(['["older"]', '["newest"]'])
 })
+
+function listOf(...pages) {
+	return {
+		pages: pages.map(name => ({ items: [name] })),
+		pageParams: pages.map((_name, index) => (index === 0 ? null : `after ${index}`))
+	}
+}
+
+function listAfterRestart() {
+	return new QueryObserver(restartOffline().queryClient, { queryKey: ["list"] }).getCurrentResult().data
+}
+
+test("a list keeps its first ten pages, and writes each of them once", () => {
+	const { queryClient } = launchAs(admin)
+	const writes = jest.spyOn(phone.stores.get("cache").values, "set")
+	const names = [..."abcdefghijkl"]
+
+	names.forEach((_name, index) => queryClient.setQueryData(["list"], listOf(...names.slice(0, index + 1))))
+
+	expect(writes).toHaveBeenCalledTimes(10)
+	expect(listAfterRestart()).toEqual(listOf(...names.slice(0, 10)))
+})
+
+test("a list that changes and shrinks leaves nothing of its old pages", () => {
+	const { queryClient } = launchAs(admin)
+
+	queryClient.setQueryData(["list"], listOf("見積", "給与", "賞与"))
+	queryClient.setQueryData(["list"], listOf("見積", "請求"))
+
+	expect(phone.storedText()).not.toMatch(/給与|賞与/)
+	expect(listAfterRestart()).toEqual(listOf("見積", "請求"))
+})
+
+test("a list that had to make room is kept whole again with its next page", () => {
+	const { queryClient } = launchAs(admin)
+
+	queryClient.setQueryData(["list"], listOf("見積"), { updatedAt: Date.now() - 1000 })
+
+	for (const name of ["oldest", "older", "newest"]) {
+		queryClient.setQueryData([name], name.padEnd(8_000_000))
+	}
+
+	expect(phone.storedText().includes("見積")).toBe(false)
+
+	queryClient.setQueryData(["list"], listOf("見積", "請求"))
+
+	expect(listAfterRestart()).toEqual(listOf("見積", "請求"))
+})

@@ -1,8 +1,9 @@
 import type { Page } from "@bcs/shared/api/common"
 import { NavigationContext } from "@react-navigation/native"
-import { type QueryKey, useInfiniteQuery, useQuery, useQueryClient, type UseQueryOptions, type UseQueryResult } from "@tanstack/react-query"
-import { use, useDeferredValue, useSyncExternalStore } from "react"
-import { api, isApiError } from "@/lib/api"
+import { type QueryKey, useInfiniteQuery, useQuery, type UseQueryOptions, type UseQueryResult } from "@tanstack/react-query"
+import { startTransition, use, useEffect, useState } from "react"
+import { api, isWithdrawn } from "@/lib/api"
+import { isCached } from "@/lib/offlineCache"
 
 export type QueryParams = Record<string, string | number | boolean | undefined>
 
@@ -23,30 +24,29 @@ type ListOptions<Item> = {
 	pollEvery?: (items: Item[]) => number | false
 }
 
-/** Screens stay mounted under the one in front. */
-export function useInFront(): boolean {
+/**
+ * Screens stay mounted under the one in front. This follows a change of screens once that has been painted,
+ * and starts as false where `waitsForPaint` says so.
+ */
+export function useInFront(waitsForPaint?: () => boolean): boolean {
 	const navigation = use(NavigationContext)
+	const [inFront, setInFront] = useState(() => (navigation?.isFocused() ?? true) && !waitsForPaint?.())
 
-	return useSyncExternalStore(
-		changed => {
-			const stops = [navigation?.addListener("focus", changed), navigation?.addListener("blur", changed)]
+	useEffect(() => {
+		const follow = (): void => startTransition(() => setInFront(navigation?.isFocused() ?? true))
+		const stops = [navigation?.addListener("focus", follow), navigation?.addListener("blur", follow)]
 
-			return () => stops.forEach(stop => stop?.())
-		},
-		() => navigation?.isFocused() ?? true
-	)
+		follow()
+
+		return () => stops.forEach(stop => stop?.())
+	}, [navigation])
+
+	return inFront
 }
 
 /** Only the screen in front reads from the server, and it first paints what it already has. */
 function useSubscribed(queryKey: QueryKey): boolean {
-	const isCached = useQueryClient().getQueryData(queryKey) !== undefined
-
-	return useDeferredValue(useInFront(), !isCached)
-}
-
-/** What was cached must not outlast the member's access to it. */
-export function isWithdrawn(error: unknown): boolean {
-	return isApiError(error, "not_found") || isApiError(error, "forbidden")
+	return useInFront(() => isCached(queryKey))
 }
 
 /** Reads one resource. Its key is `[path, params]`. */

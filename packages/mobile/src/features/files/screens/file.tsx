@@ -13,12 +13,13 @@ import { itemEntries } from "@/features/files/files.menus"
 import { crumbsOf } from "@/features/files/files.query"
 import { DownloadControl } from "@/features/transfers/components/downloadControl"
 import { VersionList } from "@/features/trash/components/versionList"
+import { isWithdrawn } from "@/lib/api"
 import { copyText } from "@/lib/clipboard"
 import { formatDateTime, formatSize } from "@/lib/format"
 import { t } from "@/lib/i18n"
 import { useMe } from "@/lib/me"
 import { goBack, openFolder, openTab, type ScreenProps } from "@/lib/navigation"
-import { isWithdrawn, useApiQuery } from "@/lib/queries"
+import { useApiQuery } from "@/lib/queries"
 
 export function FileScreen({ route }: ScreenProps<"File">): ReactNode {
 	const query = useApiQuery<FileDetail>(`/files/${route.params.fileId}`)

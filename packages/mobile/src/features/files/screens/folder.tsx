@@ -17,10 +17,10 @@ import { downloadEntry, itemEntries } from "@/features/files/files.menus"
 import { useEntries, useFolder } from "@/features/files/files.query"
 import { useSelection } from "@/features/files/hooks/useSelection"
 import { WaitingScans } from "@/features/transfers/components/waitingScans"
+import { isWithdrawn } from "@/lib/api"
 import { t } from "@/lib/i18n"
 import { useMe } from "@/lib/me"
 import { openScreen } from "@/lib/navigation"
-import { isWithdrawn } from "@/lib/queries"
 import { useWideLayout } from "@/lib/theme"
 
 type FolderParams = { folderId?: string } | undefined

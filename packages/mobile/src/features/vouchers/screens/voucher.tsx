@@ -22,13 +22,12 @@ import { readAgain, VoucherNotices } from "@/features/vouchers/components/vouche
 import { useVoucherEditor } from "@/features/vouchers/hooks/useVoucherEditor"
 import { printVoucher } from "@/features/vouchers/printVouchers"
 import { useVoucher } from "@/features/vouchers/vouchers.query"
-import { api } from "@/lib/api"
+import { api, isWithdrawn } from "@/lib/api"
 import { chooseFiles } from "@/lib/filePicker"
 import { formatDateTime, joinFacts } from "@/lib/format"
 import { t } from "@/lib/i18n"
 import { goBack, openScreen, type ScreenProps } from "@/lib/navigation"
 import { canPrint } from "@/lib/print"
-import { isWithdrawn } from "@/lib/queries"
 
 async function deleteVoucher({ id, fileId, name }: VoucherDetail): Promise<void> {
 	const given = await askForText({
