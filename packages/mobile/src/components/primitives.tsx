@@ -1,5 +1,5 @@
 import type { ComponentType, ReactNode } from "react"
-import { type AccessibilityProps, type AccessibilityState, Pressable, Text, View } from "react-native"
+import { type AccessibilityProps, type AccessibilityState, ActivityIndicator, Pressable, Text, View } from "react-native"
 
 // What rows and controls are made of. The types admit only the props that the browser's twin honours too.
 // There, a box that holds an absolute child must itself say "relative".
@@ -26,6 +26,9 @@ export type PressAreaProps = BoxProps &
 		accessibilityState?: AccessibilityState
 	}
 
+export type WheelProps = { "aria-label": string; size: "small" | "large"; color: string }
+
 export const Box: ComponentType<BoxProps> = View
 export const Words = Text as ComponentType<WordsProps>
 export const PressArea: ComponentType<PressAreaProps> = Pressable
+export const Wheel = ActivityIndicator as ComponentType<WheelProps>

@@ -1,5 +1,5 @@
 import type { PointerEvent, ReactNode } from "react"
-import type { BoxProps, PressAreaProps, WordsProps } from "@/components/primitives"
+import type { BoxProps, PressAreaProps, WheelProps, WordsProps } from "@/components/primitives"
 import { classes } from "@/lib/theme"
 
 // Bare elements, styled in global.css. react-native-web's own cost several times as much to render, and a list draws hundreds.
@@ -7,6 +7,7 @@ import { classes } from "@/lib/theme"
 const LONG_PRESS_MS = 500
 const SLIP_PIXELS = 10
 const LINES = { 1: "max-w-full truncate", 2: "max-w-full line-clamp-2" }
+const WHEELS = { small: "size-5 border-2", large: "size-9 border-4" }
 
 export function Box({ className, ...props }: BoxProps): ReactNode {
 	return (
@@ -26,6 +27,19 @@ export function Words({ className, numberOfLines, selectable, ellipsizeMode, ...
 			dir="auto"
 			className={classes("as-text", numberOfLines && LINES[numberOfLines], selectable && "select-text", className)}
 		/>
+	)
+}
+
+export function Wheel({ size, color, ...props }: WheelProps): ReactNode {
+	return (
+		<div
+			{...props}
+			role="progressbar"
+			className="as-view items-center justify-center"
+			style={{ color }}
+		>
+			<div className={classes("animate-spin rounded-full border-current/20 border-t-current", WHEELS[size])} />
+		</div>
 	)
 }
 

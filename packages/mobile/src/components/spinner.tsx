@@ -1,5 +1,5 @@
 import type { ReactNode } from "react"
-import { ActivityIndicator, View } from "react-native"
+import { Box, Wheel } from "@/components/primitives"
 import { t } from "@/lib/i18n"
 import { useColor } from "@/lib/theme"
 
@@ -7,7 +7,7 @@ export function Spinner({ large = false, white = false }: { large?: boolean; whi
 	const muted = useColor("muted")
 
 	return (
-		<ActivityIndicator
+		<Wheel
 			aria-label={t("common.loading")}
 			size={large ? "large" : "small"}
 			color={white ? "white" : muted}
@@ -17,8 +17,8 @@ export function Spinner({ large = false, white = false }: { large?: boolean; whi
 
 export function LoadingState(): ReactNode {
 	return (
-		<View className="grow items-center justify-center p-8">
+		<Box className="grow items-center justify-center p-8">
 			<Spinner large />
-		</View>
+		</Box>
 	)
 }
