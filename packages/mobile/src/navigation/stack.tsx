@@ -1,14 +1,12 @@
-import { createNativeStackNavigator, type NativeStackNavigationOptions } from "@react-navigation/native-stack"
+import type { NativeStackNavigationOptions } from "@react-navigation/native-stack"
 import type { ComponentType, ReactElement, ReactNode } from "react"
 import { backButton } from "@/components/backButton"
 import { OfflineStrip } from "@/components/offlineStrip"
 import { Box } from "@/components/primitives"
 import { t } from "@/lib/i18n"
 import { useColor } from "@/lib/theme"
-import { stackLayout } from "@/navigation/layouts"
+import { Native } from "@/navigation/navigators"
 import type { Route } from "@/navigation/routes"
-
-const Native = createNativeStackNavigator()
 
 function underStrip({ children }: { children: ReactElement }): ReactElement {
 	return (
@@ -32,10 +30,7 @@ export function Stack({ routes, tabs }: { routes: Record<string, Route>; tabs?: 
 	}
 
 	return (
-		<Native.Navigator
-			screenOptions={options}
-			layout={stackLayout}
-		>
+		<Native.Navigator screenOptions={options}>
 			{tabs && (
 				<Native.Screen
 					name="Tabs"

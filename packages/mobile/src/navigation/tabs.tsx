@@ -1,4 +1,3 @@
-import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { Icon } from "@/components/icon"
@@ -6,11 +5,9 @@ import { TransfersPill } from "@/features/transfers/components/transfersPill"
 import { t } from "@/lib/i18n"
 import { useMe } from "@/lib/me"
 import { useColor, useWideLayout } from "@/lib/theme"
-import { tabsLayout } from "@/navigation/layouts"
+import { Bottom } from "@/navigation/navigators"
 import { tabs } from "@/navigation/routes"
 import { Stack } from "@/navigation/stack"
-
-const Bottom = createBottomTabNavigator()
 
 export function Tabs(): ReactNode {
 	const { pendingDevices } = useMe()
@@ -18,7 +15,6 @@ export function Tabs(): ReactNode {
 
 	return (
 		<Bottom.Navigator
-			layout={tabsLayout}
 			screenOptions={{
 				headerShown: false,
 				tabBarActiveTintColor: useColor("ink"),

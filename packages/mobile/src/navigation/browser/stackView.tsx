@@ -1,14 +1,13 @@
-import type { NavigationState } from "@react-navigation/native"
-import type { NativeStackNavigationOptions } from "@react-navigation/native-stack"
-import { memo, type ReactNode } from "react"
+import type { BottomTabNavigationProp } from "@react-navigation/bottom-tabs"
+import { NavigationContext, type ParamListBase, StackActions, StackRouter, useNavigationBuilder } from "@react-navigation/native"
+import type { NativeStackNavigationOptions, NativeStackNavigatorProps } from "@react-navigation/native-stack"
+import { memo, type ReactNode, use, useEffect } from "react"
 import { Box } from "@/components/primitives"
 import { Text } from "@/components/text"
 import { classes } from "@/lib/theme"
 import { Scene } from "@/navigation/browser/scene"
 
 type Descriptor = { options: NativeStackNavigationOptions; render: () => ReactNode }
-
-export type StackViewProps = { state: NavigationState; descriptors: Record<string, Descriptor> }
 
 function Header({ options, canGoBack }: { options: NativeStackNavigationOptions; canGoBack: boolean }): ReactNode {
 	const left = options.headerLeft?.({ canGoBack })
@@ -43,8 +42,21 @@ const Screen = memo(function Screen({ descriptor, canGoBack }: { descriptor: Des
 	)
 })
 
-export function StackView({ state, descriptors }: StackViewProps): ReactNode {
-	return (
+export function StackView(props: NativeStackNavigatorProps): ReactNode {
+	const { state, descriptors, navigation, render } = useNavigationBuilder(StackRouter, props)
+	const tab = use(NavigationContext) as BottomTabNavigationProp<ParamListBase> | undefined
+
+	useEffect(
+		() =>
+			tab?.addListener("tabPress", () => {
+				if (tab.isFocused() && navigation.getState().index > 0) {
+					navigation.dispatch(StackActions.popToTop())
+				}
+			}),
+		[tab, navigation]
+	)
+
+	return render(
 		<Box className="relative isolate flex-1">
 			{state.routes.map(({ key }, index) => (
 				<Scene

@@ -1,15 +1,29 @@
-import type { BottomTabBarProps, BottomTabNavigationOptions } from "@react-navigation/bottom-tabs"
-import { CommonActions, type Route, useLinkBuilder } from "@react-navigation/native"
+import type { BottomTabNavigationOptions, BottomTabNavigatorProps } from "@react-navigation/bottom-tabs"
+import {
+	CommonActions,
+	type NavigationHelpers,
+	type ParamListBase,
+	type Route,
+	TabRouter,
+	useLinkBuilder,
+	useNavigationBuilder
+} from "@react-navigation/native"
 import { memo, type MouseEvent, type ReactNode, useState } from "react"
 import { CountBadge } from "@/components/badge"
 import { Box, Words } from "@/components/primitives"
 import { classes, useWideLayout } from "@/lib/theme"
 import { Scene } from "@/navigation/browser/scene"
 
-export type TabsViewProps = Pick<BottomTabBarProps, "state" | "descriptors" | "navigation">
+type TabsNavigation = Pick<NavigationHelpers<ParamListBase, { tabPress: { data: undefined } }>, "dispatch" | "emit">
 
-type TabProps = Pick<BottomTabNavigationOptions, "title" | "tabBarIcon" | "tabBarBadge"> &
-	Pick<TabsViewProps, "navigation"> & { routeKey: string; name: string; params: Route<string>["params"]; focused: boolean; wide: boolean }
+type TabProps = Pick<BottomTabNavigationOptions, "title" | "tabBarIcon" | "tabBarBadge"> & {
+	navigation: TabsNavigation
+	routeKey: string
+	name: string
+	params: Route<string>["params"]
+	focused: boolean
+	wide: boolean
+}
 
 const Tab = memo(function Tab({ routeKey, name, params, focused, wide, navigation, title, tabBarIcon, tabBarBadge }: TabProps): ReactNode {
 	const { buildHref } = useLinkBuilder()
@@ -22,7 +36,7 @@ const Tab = memo(function Tab({ routeKey, name, params, focused, wide, navigatio
 
 		click.preventDefault()
 		// The tab in front answers by going back to its first screen.
-		navigation.emit({ type: "tabPress", target: routeKey, canPreventDefault: true })
+		navigation.emit({ type: "tabPress", target: routeKey })
 
 		if (!focused) {
 			navigation.dispatch(CommonActions.navigate(name, params))
@@ -64,7 +78,8 @@ function TabScreen({ inFront, children }: { inFront: boolean; children: ReactNod
 	return shown && <Scene inFront={inFront}>{children}</Scene>
 }
 
-export function TabsView({ state, descriptors, navigation }: TabsViewProps): ReactNode {
+export function TabsView(props: BottomTabNavigatorProps): ReactNode {
+	const { state, descriptors, navigation, render } = useNavigationBuilder(TabRouter, props)
 	const wide = useWideLayout()
 
 	const bar = (
@@ -89,7 +104,7 @@ export function TabsView({ state, descriptors, navigation }: TabsViewProps): Rea
 		</Box>
 	)
 
-	return (
+	return render(
 		<Box className={classes("flex-1", wide && "flex-row")}>
 			{wide && bar}
 			<Box className="relative isolate flex-1">
