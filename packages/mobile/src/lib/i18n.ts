@@ -1,9 +1,9 @@
 import type { Language } from "@bcs/shared/api/accounts"
 import { memoize } from "es-toolkit"
-import { getLocales } from "expo-localization"
 import { I18n } from "i18n-js"
 import { create } from "zustand"
 import { preferences } from "@/lib/preferences"
+import { systemLanguage } from "@/lib/systemLanguage"
 import { en } from "@/locales/en"
 import { ja } from "@/locales/ja"
 import type { KeysOf } from "@/locales/types"
@@ -22,7 +22,7 @@ i18n.translations = { en, ja }
 i18n.interpolate = (_i18n, sentence) => sentence
 
 export const useLanguage = create<{ language: Language }>(() => {
-	const wanted = preferences.getString("language") ?? getLocales()[0]?.languageCode
+	const wanted = preferences.getString("language") ?? systemLanguage()
 
 	return { language: wanted === "ja" ? "ja" : "en" }
 })

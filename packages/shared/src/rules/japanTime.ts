@@ -1,4 +1,4 @@
-import { UTCDateMini } from "@date-fns/utc"
+import { UTCDateMini } from "@date-fns/utc/date/mini"
 import { format } from "date-fns/format"
 
 // Japan keeps no summer time, and a plain offset needs no time zone data on the phone.

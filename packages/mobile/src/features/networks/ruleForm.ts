@@ -21,6 +21,8 @@ const fields = z.object({
 	enabled: z.boolean()
 })
 
+export const pastedRules = z.object({ text: z.string().trim().min(1, "required") })
+
 export type Principal = z.infer<typeof principal>
 export type RuleFields = z.infer<typeof fields>
 

@@ -5,7 +5,6 @@ import { sortBy } from "es-toolkit"
 import { type ReactNode, useDeferredValue, useState } from "react"
 import { useWatch } from "react-hook-form"
 import { View } from "react-native"
-import { z } from "zod"
 import { Button } from "@/components/button"
 import { FormText } from "@/components/form/fields"
 import { FormScreen } from "@/components/form/formScreen"
@@ -13,6 +12,7 @@ import { useApiForm } from "@/components/form/useApiForm"
 import { Icon } from "@/components/icon"
 import { Text } from "@/components/text"
 import { type NamedRange, rangesOpenTo, useRules } from "@/features/networks/networks.query"
+import { pastedRules } from "@/features/networks/ruleForm"
 import { warningText } from "@/features/networks/ruleText"
 import { api } from "@/lib/api"
 import { ExplainedError, problemText } from "@/lib/errorText"
@@ -31,8 +31,6 @@ const LOOKS = {
 } as const
 
 type Verdict = { number: number; kind: keyof typeof LOOKS; title: string; remarks: string[] }
-
-const schema = z.object({ text: z.string().trim().min(1, "required") })
 
 /** The lines that need attention come first. */
 function judge(lines: ListLine[], existing: NamedRange[]): Verdict[] {
@@ -101,7 +99,7 @@ function VerdictLine({ verdict: { number, kind, title, remarks } }: { verdict: V
 }
 
 export function PasteRulesScreen(): ReactNode {
-	const form = useApiForm({ schema, defaultValues: { text: "" }, save: saveList })
+	const form = useApiForm({ schema: pastedRules, defaultValues: { text: "" }, save: saveList })
 	const lines = parseRuleList(useDeferredValue(useWatch({ control: form.control, name: "text" })))
 	const existing = rangesOpenTo(useRules().items ?? [], null)
 	const [shown, setShown] = useState(LINES_A_PAGE)

@@ -1,0 +1,5 @@
+import { getLocales } from "expo-localization"
+
+export function systemLanguage(): string | null | undefined {
+	return getLocales()[0]?.languageCode
+}
