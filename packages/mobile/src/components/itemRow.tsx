@@ -35,6 +35,7 @@ export function ItemRow(props: Props): ReactNode {
 	const selecting = selected !== undefined
 	const hasControls = Boolean(control || (onMenu && !selecting))
 	const layout = classes("flex-1 flex-row items-center gap-4 py-2.5 pl-4", !hasControls && "pr-4")
+	const underText = classes(leading || icon ? "left-17.5" : "left-4", selecting && "ml-9")
 
 	const content = (
 		<>
@@ -91,7 +92,7 @@ export function ItemRow(props: Props): ReactNode {
 					onPress={onMenu}
 				/>
 			)}
-			<Box className={classes("absolute right-0 bottom-0 h-px bg-separator/60", leading || icon ? "left-17.5" : "left-4")} />
+			<Box className={classes("absolute right-0 bottom-0 h-px bg-separator/60", underText)} />
 		</Box>
 	)
 }

@@ -7,12 +7,14 @@ import { Trail } from "@/components/trail"
 import { type Crumb, crumbsOf } from "@/features/files/files.query"
 import { t } from "@/lib/i18n"
 import { useMe } from "@/lib/me"
+import { useWideLayout } from "@/lib/theme"
 
 type Props = { path: Crumb[]; onOpen: (folderId: string) => void; trailing?: ReactNode }
 
 export function Breadcrumbs({ path, onOpen, trailing }: Props): ReactNode {
 	const { rootFolderId, organisation } = useMe()
 	const crumbs = crumbsOf(path, rootFolderId)
+	const room = useWideLayout() ? 3 : 1
 
 	return (
 		<Box
@@ -29,7 +31,7 @@ export function Breadcrumbs({ path, onOpen, trailing }: Props): ReactNode {
 							tone="muted"
 							numberOfLines={1}
 							className="px-1"
-							style={{ maxWidth: index === 0 ? 240 : 160 }}
+							style={{ maxWidth: room * (index === 0 ? 240 : 160) }}
 						>
 							{index === 0 ? organisation.name : name}
 						</Text>
@@ -43,7 +45,7 @@ export function Breadcrumbs({ path, onOpen, trailing }: Props): ReactNode {
 									variant="label"
 									tone="action"
 									numberOfLines={1}
-									style={{ maxWidth: 140 }}
+									style={{ maxWidth: room * 140 }}
 								>
 									{name}
 								</Text>

@@ -31,12 +31,16 @@ export function MoreScreen(): ReactNode {
 					</Text>
 				</View>
 				<View className="flex-1">
-					<Text
-						variant="heading"
-						numberOfLines={2}
-					>
-						{displayName}
-					</Text>
+					<View className="flex-row items-center gap-2">
+						<Text
+							variant="heading"
+							numberOfLines={2}
+							className="flex-1"
+						>
+							{displayName}
+						</Text>
+						{role === "admin" && <Badge label={t("settings.administrator")} />}
+					</View>
 					<Text
 						variant="small"
 						tone="muted"
@@ -52,7 +56,6 @@ export function MoreScreen(): ReactNode {
 						{email}
 					</Text>
 				</View>
-				{role === "admin" && <Badge label={t("settings.administrator")} />}
 			</View>
 			<RowGroup
 				rows={[
