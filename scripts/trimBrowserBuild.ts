@@ -18,16 +18,17 @@ export async function trimIconFont(build: string, sources: string[]): Promise<vo
 	const glyphs = new Map(Object.entries<number>(createRequire(import.meta.url)(GLYPHS)))
 	const quoted = sources.flatMap(path => readFileSync(path, "utf8").match(/(?<=")[a-z-]+(?=")/g) ?? [])
 	const used = String.fromCodePoint(...new Set(quoted.flatMap(name => glyphs.get(name) ?? [])))
+	const scripts = filesIn(build, ".js")
+	// Browsers keep both for good under their names, so the font's name must change when a script's does, and only then.
+	const name = `Ionicons.${scripts.reduce((hash, path) => hash.update(basename(path)), createHash("md5")).digest("hex")}.ttf`
 
 	for (const whole of filesIn(build, ".ttf").filter(path => basename(path).startsWith("Ionicons."))) {
 		const subset = await subsetFont(readFileSync(whole), used)
-		// Browsers keep the file for good under its name, which therefore follows its contents.
-		const name = `Ionicons.${createHash("md5").update(subset).digest("hex")}.ttf`
 
 		rmSync(whole)
 		writeFileSync(join(whole, "..", name), subset)
 
-		for (const script of filesIn(build, ".js")) {
+		for (const script of scripts) {
 			writeFileSync(script, readFileSync(script, "utf8").replaceAll(basename(whole), name))
 		}
 	}
