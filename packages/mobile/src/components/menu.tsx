@@ -1,4 +1,5 @@
-import { compact, sortBy } from "es-toolkit"
+import { compact } from "es-toolkit/array/compact"
+import { sortBy } from "es-toolkit/array/sortBy"
 import { View } from "react-native"
 import type { Action, Entries } from "@/components/actions"
 import { Icon } from "@/components/icon"

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native"
-import { compact } from "es-toolkit"
+import { compact } from "es-toolkit/array/compact"
 import { type ReactNode, useLayoutEffect, useState } from "react"
 import type { Action, Entries } from "@/components/actions"
 import { backButton } from "@/components/backButton"

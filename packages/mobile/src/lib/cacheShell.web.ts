@@ -1,4 +1,4 @@
-import { noop } from "es-toolkit"
+import { noop } from "es-toolkit/function/noop"
 
 /** Lets the page open with no connection. A browser allows it only over HTTPS or on localhost. */
 export function cacheShell(): void {

@@ -1,6 +1,6 @@
 import { sha256 } from "@noble/hashes/sha2.js"
 import { bytesToHex } from "@noble/hashes/utils.js"
-import { throttle } from "es-toolkit/function"
+import { throttle } from "es-toolkit/function/throttle"
 import { isNamed, openSlot } from "@/lib/originFiles.web"
 
 // Runs as a browser's worker, one job each. Only there are a file's bytes on disk as they come, and hashing leaves the screen free.

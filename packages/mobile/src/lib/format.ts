@@ -1,6 +1,6 @@
 import { formatInJapan, startOfJapanDay } from "@bcs/shared/rules/japanTime"
 import { millisecondsInDay } from "date-fns/constants"
-import { memoize } from "es-toolkit"
+import { memoize } from "es-toolkit/function/memoize"
 import { t } from "@/lib/i18n"
 
 const UNITS = ["B", "KB", "MB", "GB", "TB"]

@@ -1,5 +1,5 @@
 import type { Language } from "@bcs/shared/api/accounts"
-import { memoize } from "es-toolkit"
+import { memoize } from "es-toolkit/function/memoize"
 import { I18n } from "i18n-js"
 import { create } from "zustand"
 import { preferences } from "@/lib/preferences"

@@ -1,5 +1,7 @@
 import { hashKey, type InfiniteData, type Query, type QueryCacheNotifyEvent, type QueryKey } from "@tanstack/react-query"
-import { attempt, difference, sumBy } from "es-toolkit"
+import { difference } from "es-toolkit/array/difference"
+import { sumBy } from "es-toolkit/math/sumBy"
+import { attempt } from "es-toolkit/util/attempt"
 import Constants from "expo-constants"
 import { Platform } from "react-native"
 import { isWithdrawn } from "@/lib/api"

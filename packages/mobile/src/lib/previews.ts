@@ -1,6 +1,6 @@
 import type { PreviewSize } from "@bcs/shared/api/previews"
 import { useQuery, type UseQueryResult } from "@tanstack/react-query"
-import { chunk } from "es-toolkit"
+import { chunk } from "es-toolkit/array/chunk"
 import { api } from "@/lib/api"
 
 export type PreviewImage = { uri: string; pageCount: number }

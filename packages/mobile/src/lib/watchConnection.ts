@@ -1,4 +1,4 @@
-import { noop } from "es-toolkit"
+import { noop } from "es-toolkit/function/noop"
 import { AppState } from "react-native"
 import { api } from "@/lib/api"
 import { setOnline, useConnection } from "@/lib/connection.store"

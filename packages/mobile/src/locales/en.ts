@@ -1,5 +1,5 @@
 import { errors, problems } from "@bcs/shared/errors"
-import { mapValues } from "es-toolkit"
+import { mapValues } from "es-toolkit/object/mapValues"
 import { accounts } from "@/locales/en/accounts"
 import { admin } from "@/locales/en/admin"
 import { audit } from "@/locales/en/audit"

@@ -1,4 +1,4 @@
-import { flattenObject } from "es-toolkit"
+import { flattenObject } from "es-toolkit/object/flattenObject"
 import { en } from "@/locales/en"
 import { ja } from "@/locales/ja"
 

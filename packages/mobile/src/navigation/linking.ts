@@ -1,5 +1,5 @@
 import { getPathFromState, type LinkingOptions } from "@react-navigation/native"
-import { mapValues } from "es-toolkit"
+import { mapValues } from "es-toolkit/object/mapValues"
 import { Platform } from "react-native"
 import { type Route, routes, tabs } from "@/navigation/routes"
 

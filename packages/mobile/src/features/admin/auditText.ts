@@ -1,6 +1,7 @@
 import type { AuditEntry } from "@bcs/shared/api/audit"
 import { instant } from "@bcs/shared/api/common"
-import { isEqual, isPlainObject } from "es-toolkit"
+import { isEqual } from "es-toolkit/predicate/isEqual"
+import { isPlainObject } from "es-toolkit/predicate/isPlainObject"
 import { formatDateTime, joinFacts } from "@/lib/format"
 import { t } from "@/lib/i18n"
 import { audit } from "@/locales/en/audit"

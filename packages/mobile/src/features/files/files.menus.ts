@@ -1,7 +1,7 @@
 import type { Entry, FileEntry, Version } from "@bcs/shared/api/files"
 import type { Page } from "@bcs/shared/api/common"
 import { rankOf } from "@bcs/shared/rules/rights"
-import { minBy } from "es-toolkit"
+import { minBy } from "es-toolkit/array/minBy"
 import { type Entries, needsEdit } from "@/components/actions"
 import { showError } from "@/components/dialogs"
 import type { MenuEntry } from "@/components/menu"

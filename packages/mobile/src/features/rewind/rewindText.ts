@@ -1,6 +1,7 @@
 import type { Burst, RewindChange, RewindCounts } from "@bcs/shared/api/rewind"
 import { formatInJapan } from "@bcs/shared/rules/japanTime"
-import { compact, uniq } from "es-toolkit"
+import { compact } from "es-toolkit/array/compact"
+import { uniq } from "es-toolkit/array/uniq"
 import { formatNumber, joinFacts } from "@/lib/format"
 import { t } from "@/lib/i18n"
 

@@ -1,4 +1,4 @@
-import { delay } from "es-toolkit"
+import { delay } from "es-toolkit/promise/delay"
 import { api, UnreachableError } from "@/lib/api"
 import { transport } from "@/lib/transport"
 import { TransferError } from "@/lib/transferError"

@@ -1,4 +1,4 @@
-import { throttle } from "es-toolkit"
+import { throttle } from "es-toolkit/function/throttle"
 import { Platform } from "react-native"
 import { useConnection } from "@/lib/connection.store"
 import { discardCaptures, discardPicked } from "@/lib/deviceFiles"

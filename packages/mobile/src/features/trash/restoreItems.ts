@@ -1,5 +1,5 @@
 import type { RestoreReply, TrashEntry, TrashRef } from "@bcs/shared/api/trash"
-import { uniqBy } from "es-toolkit"
+import { uniqBy } from "es-toolkit/array/uniqBy"
 import { attempt } from "@/components/dialogs"
 import { askAboutFolders } from "@/features/trash/components/folderQuestion"
 import { showRestored } from "@/features/trash/components/restoredSheet"

@@ -1,7 +1,7 @@
 import { previewKindOf } from "@bcs/shared/api/previews"
 import { type Voucher, type VoucherEdit, voucherField, type VoucherTotals } from "@bcs/shared/api/vouchers"
 import { MAX_PAGE_SIZE } from "@bcs/shared/rules/limits"
-import { compact } from "es-toolkit"
+import { compact } from "es-toolkit/array/compact"
 import { pagesOf } from "@/features/vouchers/vouchers.query"
 import { conditionsOf, type VoucherSearch } from "@/features/vouchers/voucherSearch"
 import { attributeText, editText, statusOf, totalsText } from "@/features/vouchers/voucherText"

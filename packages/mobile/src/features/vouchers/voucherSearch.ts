@@ -1,5 +1,6 @@
 import type { VoucherFilter } from "@bcs/shared/api/vouchers"
-import { compact, omit } from "es-toolkit"
+import { compact } from "es-toolkit/array/compact"
+import { omit } from "es-toolkit/object/omit"
 import { valueText } from "@/features/vouchers/voucherText"
 import { t } from "@/lib/i18n"
 

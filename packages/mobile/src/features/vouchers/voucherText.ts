@@ -1,5 +1,5 @@
 import type { Duplicate, Voucher, VoucherEdit, VoucherField, VoucherTotals } from "@bcs/shared/api/vouchers"
-import { compact } from "es-toolkit"
+import { compact } from "es-toolkit/array/compact"
 import { formatDate, formatNumber, formatYen, joinFacts } from "@/lib/format"
 import { t } from "@/lib/i18n"
 import type { Tone } from "@/lib/theme"

@@ -1,5 +1,5 @@
 import { groupName, type Group, type Member } from "@bcs/shared/api/members"
-import { xor } from "es-toolkit"
+import { xor } from "es-toolkit/array/xor"
 import { useState, type ReactNode } from "react"
 import { askForText } from "@/components/askForText"
 import { attempt, confirm } from "@/components/dialogs"

@@ -1,5 +1,5 @@
 import { cardFields, type Card, type CardFields } from "@bcs/shared/api/cards"
-import { mapValues } from "es-toolkit"
+import { mapValues } from "es-toolkit/object/mapValues"
 import { useEffect, type ReactNode } from "react"
 import { useFormState } from "react-hook-form"
 import { FormText } from "@/components/form/fields"

@@ -1,7 +1,7 @@
 import type { Group } from "@bcs/shared/api/members"
 import type { CreateIpRuleBody } from "@bcs/shared/api/networks"
 import { MAX_PAGE_SIZE } from "@bcs/shared/rules/limits"
-import { compact } from "es-toolkit"
+import { compact } from "es-toolkit/array/compact"
 import type { ReactNode } from "react"
 import { useWatch } from "react-hook-form"
 import { PickerField } from "@/components/form/choiceField"

@@ -1,4 +1,5 @@
-import { debounce, noop } from "es-toolkit"
+import { debounce } from "es-toolkit/function/debounce"
+import { noop } from "es-toolkit/function/noop"
 import { useEffect } from "react"
 import { AppState } from "react-native"
 import { retryAccess } from "@/features/accounts/signIn"

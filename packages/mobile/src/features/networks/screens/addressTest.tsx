@@ -1,6 +1,6 @@
 import { type AddressTest, addressTestQuery } from "@bcs/shared/api/networks"
 import { ruleState } from "@bcs/shared/rules/networks"
-import { uniq } from "es-toolkit"
+import { uniq } from "es-toolkit/array/uniq"
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 import { FormText } from "@/components/form/fields"

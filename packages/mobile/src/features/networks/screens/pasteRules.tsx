@@ -1,7 +1,7 @@
 import { toCidr } from "@bcs/shared/rules/addresses"
 import { MAX_RULES_AT_ONCE, warningsFor } from "@bcs/shared/rules/networks"
 import { type ListLine, parseRuleList } from "@bcs/shared/rules/ruleList"
-import { sortBy } from "es-toolkit"
+import { sortBy } from "es-toolkit/array/sortBy"
 import { type ReactNode, useDeferredValue, useState } from "react"
 import { useWatch } from "react-hook-form"
 import { View } from "react-native"

@@ -1,7 +1,7 @@
 import type { Enforcement } from "@bcs/shared/api/networks"
 import { ruleState } from "@bcs/shared/rules/networks"
 import { foldForSearch } from "@bcs/shared/rules/text"
-import { sortBy } from "es-toolkit"
+import { sortBy } from "es-toolkit/array/sortBy"
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 import { noResults } from "@/components/emptyState"

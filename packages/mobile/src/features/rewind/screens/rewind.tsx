@@ -1,6 +1,6 @@
 import type { Folder } from "@bcs/shared/api/files"
 import type { Burst } from "@bcs/shared/api/rewind"
-import { uniqBy } from "es-toolkit"
+import { uniqBy } from "es-toolkit/array/uniqBy"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { Button } from "@/components/button"

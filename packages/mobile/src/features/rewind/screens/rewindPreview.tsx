@@ -1,7 +1,7 @@
 import type { Folder } from "@bcs/shared/api/files"
 import type { Burst } from "@bcs/shared/api/rewind"
 import { formatInJapan } from "@bcs/shared/rules/japanTime"
-import { compact } from "es-toolkit"
+import { compact } from "es-toolkit/array/compact"
 import { type ReactNode, useState } from "react"
 import { Segments } from "@/components/segments"
 import { Text } from "@/components/text"

@@ -1,4 +1,5 @@
-import { noop, sumBy } from "es-toolkit"
+import { noop } from "es-toolkit/function/noop"
+import { sumBy } from "es-toolkit/math/sumBy"
 import { type ReactNode, useSyncExternalStore } from "react"
 import { View } from "react-native"
 import { Icon } from "@/components/icon"

@@ -1,6 +1,7 @@
 import { ApiError, invalidField } from "@bcs/shared/errors"
 import { MAX_VOUCHER_PAGES } from "@bcs/shared/api/vouchers"
-import { attempt, noop } from "es-toolkit"
+import { noop } from "es-toolkit/function/noop"
+import { attempt } from "es-toolkit/util/attempt"
 import { randomUUID } from "expo-crypto"
 import { requireSendable } from "@/features/transfers/transfers"
 import { discardStored, keepFile, releaseFile } from "@/lib/deviceFiles"

@@ -1,4 +1,4 @@
-import { throttle } from "es-toolkit"
+import { throttle } from "es-toolkit/function/throttle"
 
 const SHOWN_EVERY_MS = 200
 const SPEED_OVER_MS = 3000

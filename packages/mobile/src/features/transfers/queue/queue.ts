@@ -1,4 +1,4 @@
-import { noop } from "es-toolkit"
+import { noop } from "es-toolkit/function/noop"
 import { failureOf } from "@/features/transfers/failure"
 import { isApiError } from "@/lib/api"
 import { useConnection } from "@/lib/connection.store"

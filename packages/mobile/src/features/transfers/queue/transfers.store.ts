@@ -1,4 +1,6 @@
-import { attempt, keyBy, omit } from "es-toolkit"
+import { keyBy } from "es-toolkit/array/keyBy"
+import { omit } from "es-toolkit/object/omit"
+import { attempt } from "es-toolkit/util/attempt"
 import { create } from "zustand"
 import type { TextKey } from "@/lib/i18n"
 import { openRecords } from "@/lib/records"

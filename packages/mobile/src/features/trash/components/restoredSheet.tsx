@@ -1,5 +1,5 @@
 import type { RestoredItem } from "@bcs/shared/api/trash"
-import { sortBy } from "es-toolkit"
+import { sortBy } from "es-toolkit/array/sortBy"
 import type { ReactElement } from "react"
 import { Icon } from "@/components/icon"
 import { ItemRow } from "@/components/itemRow"

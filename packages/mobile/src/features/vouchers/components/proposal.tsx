@@ -1,5 +1,5 @@
 import type { Alternatives, VoucherDetail, VoucherField } from "@bcs/shared/api/vouchers"
-import { uniq } from "es-toolkit"
+import { uniq } from "es-toolkit/array/uniq"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { needsEdit } from "@/components/actions"

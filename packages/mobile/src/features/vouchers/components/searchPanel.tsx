@@ -1,5 +1,6 @@
 import { docType, emptyField, type VoucherFilter, voucherFilter, voucherSource } from "@bcs/shared/api/vouchers"
-import { mapValues, pickBy } from "es-toolkit"
+import { mapValues } from "es-toolkit/object/mapValues"
+import { pickBy } from "es-toolkit/object/pickBy"
 import { type ReactNode, useState } from "react"
 import { useFormState } from "react-hook-form"
 import { View } from "react-native"

@@ -1,5 +1,5 @@
 import type { VoucherDetail } from "@bcs/shared/api/vouchers"
-import { compact } from "es-toolkit"
+import { compact } from "es-toolkit/array/compact"
 import type { ReactNode } from "react"
 import { type Action, needsEdit } from "@/components/actions"
 import { attempt } from "@/components/dialogs"

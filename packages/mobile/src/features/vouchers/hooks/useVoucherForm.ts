@@ -1,6 +1,7 @@
 import { withReason } from "@bcs/shared/api/common"
 import { voucherAttributes, type VoucherDetail, type VoucherField } from "@bcs/shared/api/vouchers"
-import { mapValues, pickBy } from "es-toolkit"
+import { mapValues } from "es-toolkit/object/mapValues"
+import { pickBy } from "es-toolkit/object/pickBy"
 import { useEffect, useEffectEvent, useRef } from "react"
 import { z } from "zod"
 import { type ApiForm, useApiForm } from "@/components/form/useApiForm"
