@@ -1,3 +1,4 @@
+import type { Route } from "@playwright/test"
 import { chunk, range } from "es-toolkit"
 import { button, openAs, row } from "./support/app"
 import { expect, test } from "./support/fixtures"
@@ -38,6 +39,24 @@ test("a long list loads its pages as it scrolls, keeps its place behind other sc
 
 	await page.getByRole("tab", { name: "Files" }).click()
 	await expect(row(page, "Shared")).toBeVisible()
+})
+
+test("after a restart a folder shows what was kept of it, and then what has changed", async ({ page, member }) => {
+	await member.upload(member.shared, "kept.txt")
+	await openAs(page, member)
+	await row(page, "Shared").click()
+	await expect(row(page, "kept.txt")).toBeVisible()
+	await openAs(page, member)
+	await member.upload(member.shared, "added.txt")
+
+	const asked = new Promise<Route>(resolve => void page.route(`**/folders/${member.shared}/children*`, resolve))
+
+	await row(page, "Shared").click()
+	await expect(row(page, "kept.txt")).toBeVisible()
+	await expect(row(page, "added.txt")).toHaveCount(0)
+
+	await (await asked).continue()
+	await expect(row(page, "added.txt")).toBeVisible()
 })
 
 test("the app's script comes compressed, and may be kept for good", async ({ request }) => {
