@@ -2,7 +2,7 @@ import { id, instant, type Page } from "@bcs/shared/api/common"
 import { itemKind, type ChildrenQuery, type Entry, type ItemKind } from "@bcs/shared/api/files"
 import { sql } from "kysely"
 import { z } from "zod"
-import { holds, isLive, itemsOf, visibleChildren, type Reader } from "@/features/rights/access"
+import { holds, isLive, itemsOf, visibleChildren, visibleItems, type Reader } from "@/features/rights/access"
 import { readerQuery } from "@/features/rights/readerQuery"
 import { beyond, cursorText, mapPage, readCursor, toPage } from "@/platform/database/paging"
 import { ENTRY_COLUMNS, requireItem, toEntry, type EntryRow } from "./items.queries"
@@ -24,41 +24,40 @@ const foldersUnderHiddenParents = readerQuery(({ db, caller }) =>
 )
 
 type Place = { folderId: string; adopted: string[]; afterKey: string | number; afterId: string; limit: number }
-type Shape = Pick<ChildrenQuery, "sort" | "direction"> & { kind: ItemKind; adopts: boolean; continues: boolean }
+type Shape = Pick<ChildrenQuery, "sort" | "direction"> & { kinds: ItemKind[]; cursorKind: ItemKind | undefined; adopts: boolean }
 
+/** One statement checks the folder and reads each kind from its own stretch of the index. A folder that is hidden gives no rows. */
 const selectChildren = readerQuery((reader, { folderId, adopted, afterKey, afterId, limit }: Place, shape: Shape) => {
 	const { column } = ORDERS[shape.sort]
 	const inFolder = sql<boolean>`item.parent_id = ${folderId}`
+	const folder = visibleItems(reader, { only: folderId }).select("item.id")
 
-	return visibleChildren(reader, folderId, shape.adopts ? sql`(${inFolder} or item.id = any(${adopted}))` : inFolder)
-		.select(ENTRY_COLUMNS)
-		.select(`${column} as sortKey`)
-		.where("item.kind", "=", sql.lit(shape.kind))
-		.where(beyond([column, "item.id"], shape.continues ? [afterKey, afterId] : undefined, shape.direction))
-		.orderBy(column, shape.direction)
-		.orderBy("item.id", shape.direction)
-		.limit(limit)
+	const byKind = shape.kinds.map(kind =>
+		visibleChildren(reader, folderId, shape.adopts && kind === "folder" ? sql`(${inFolder} or item.id = any(${adopted}))` : inFolder)
+			.select(ENTRY_COLUMNS)
+			.select(`${column} as sortKey`)
+			.where("item.kind", "=", sql.lit(kind))
+			.where(beyond([column, "item.id"], kind === shape.cursorKind ? [afterKey, afterId] : undefined, shape.direction))
+			.orderBy(column, shape.direction)
+			.orderBy("item.id", shape.direction)
+			.limit(limit)
+	)
+
+	return sql<EntryRow & { sortKey: string | number }>`
+		select * from (${sql.join(byKind, sql` union all `)}) child where exists ${folder} limit ${limit}`
 })
 
 export async function listChildren(reader: Reader, folderId: string, query: ChildrenQuery): Promise<Page<Entry>> {
-	await requireItem(reader, "folder", folderId, "view")
-
 	const { sort, direction, limit } = query
 	const [cursorKind, afterKey = "", afterId = ""] = readCursor(query.cursor, z.tuple([itemKind, ORDERS[sort].key, id])) ?? []
 	const kinds: ItemKind[] = query.kind ? [query.kind] : cursorKind === "file" ? ["file"] : ["folder", "file"]
-	const rows: (EntryRow & { sortKey: string | number })[] = []
+	const isMembersRoot = folderId === reader.caller.rootFolderId && reader.caller.role !== "admin"
+	const adopted = kinds.includes("folder") && isMembersRoot ? (await foldersUnderHiddenParents(reader, {})).map(row => row.id) : []
+	const shape = { sort, direction, kinds, cursorKind, adopts: adopted.length > 0 }
+	const rows = await selectChildren(reader, { folderId, adopted, afterKey, afterId, limit: limit + 1 }, shape)
 
-	for (const kind of kinds) {
-		const isMembersRoot = folderId === reader.caller.rootFolderId && reader.caller.role !== "admin"
-		const adopted = kind === "folder" && isMembersRoot ? (await foldersUnderHiddenParents(reader, {})).map(row => row.id) : []
-		const shape = { sort, direction, kind, adopts: adopted.length > 0, continues: kind === cursorKind }
-
-		if (
-			rows.push(...(await selectChildren(reader, { folderId, adopted, afterKey, afterId, limit: limit + 1 - rows.length }, shape))) >
-			limit
-		) {
-			break
-		}
+	if (rows.length === 0) {
+		await requireItem(reader, "folder", folderId, "view")
 	}
 
 	return mapPage(
