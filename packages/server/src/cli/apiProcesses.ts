@@ -4,6 +4,7 @@ import { buildApp } from "@/http/app"
 import { closeGracefully } from "@/http/connections"
 import { OperatorError } from "@/platform/operatorError"
 import type { Services } from "@/platform/services"
+import { lowerHelperThreads } from "@/platform/threadPriority"
 
 export type Running = { stop: () => Promise<void> }
 
@@ -14,6 +15,8 @@ export async function listen(services: Services): Promise<Running> {
 	const app = buildApp(services)
 
 	await app.ready()
+
+	lowerHelperThreads()
 
 	await app.listen({ host, port }).catch((error: Error) => {
 		throw new OperatorError(`Cannot listen on ${host}, port ${port}: ${error.message}. Change HOST or PORT.`)

@@ -1,7 +1,7 @@
 import { on } from "node:events"
 import type { Readable } from "node:stream"
 
-const MOST_WAITING = 16
+const MOST_WAITING = 8
 
 /** A stream's pieces as they came. Its own iterator would copy those that are waiting into one, and stop the source after each. */
 export async function* piecesOf(stream: Readable): AsyncGenerator<Buffer> {

@@ -1,14 +1,11 @@
-import { getPriority, setPriority } from "node:os"
 import { parentPort } from "node:worker_threads"
+import { lowerThisThread } from "@/platform/threadPriority"
 import { runTask, type CipherTask } from "./cipherTasks"
 import type { CipherReply } from "./cipherThreads"
 import { DamagedObjectError } from "./damage"
 import { transferable } from "./memory"
 
-// Lists and sign-ins go ahead of large transfers. Only Linux gives a thread a priority of its own.
-if (process.platform === "linux") {
-	setPriority(Math.min(getPriority() + 10, 19))
-}
+lowerThisThread()
 
 parentPort?.on("message", (task: CipherTask) => {
 	try {
