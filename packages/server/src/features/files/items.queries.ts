@@ -11,7 +11,6 @@ const COLUMNS = [
 	"id",
 	"kind",
 	"name",
-	"parentId",
 	"builtIn",
 	"ownerId",
 	"rightsFromId",
@@ -25,7 +24,7 @@ const COLUMNS = [
 export type EntryRow = Pick<Selectable<Tables["items"]>, (typeof COLUMNS)[number]> & { rank: number; ownerName: string | null }
 
 /** An item that passed the access check. `lineage` is that of the folder it lies in. */
-export type FoundItem = EntryRow & { scopeId: string; lineage: string[]; live: boolean }
+export type FoundItem = EntryRow & { parentId: string | null; scopeId: string; lineage: string[]; live: boolean }
 
 export const ENTRY_COLUMNS = [
 	...COLUMNS.map(column => `item.${column}` as const),
@@ -42,6 +41,7 @@ export function selectFound(
 	inTrash: boolean
 ): SelectQueryBuilder<ItemTables, "item" | "rights" | "place", FoundItem> {
 	return selectEntries(visibleItems(reader, { inTrash, only }), reader.caller).select([
+		"item.parentId",
 		"rights.scopeId",
 		"place.lineage",
 		(inTrash ? isLive.$castTo<boolean>() : sql<boolean>`true`).as("live")
