@@ -1,10 +1,32 @@
 import { setImmediate as endOfTurn } from "node:timers/promises"
+import { noop } from "es-toolkit"
 
-/** Flushes that share a lane run one at a time, in the order in which they were first asked for. */
-export type Lane = { last: Promise<unknown> }
+/** Runs what it is given one at a time, in order. */
+export type Lane = <Result>(work: () => Promise<Result>) => Promise<Result>
+
+// Work that takes longer is overtaken. A connection that has died in silence would otherwise hold every request until TCP gives up.
+const LONGEST_TURN_MS = 1000
 
 export function newLane(): Lane {
-	return { last: Promise.resolve() }
+	let free: Promise<void> = Promise.resolve()
+
+	return async work => {
+		const turn = free
+		let leave = noop
+
+		free = new Promise(resolve => (leave = resolve))
+
+		await turn
+
+		const timer = setTimeout(leave, LONGEST_TURN_MS)
+
+		try {
+			return await work()
+		} finally {
+			clearTimeout(timer)
+			leave()
+		}
+	}
 }
 
 /**
@@ -21,16 +43,15 @@ export function inBatches<Item, Answer = void>(
 		if (!open) {
 			const items: Item[] = []
 
-			const flushed = lane.last
-				.then(() => endOfTurn())
-				.then(() => {
-					open = null
+			const flushed = lane(async () => {
+				await endOfTurn()
 
-					return flush(items)
-				})
+				open = null
+
+				return flush(items)
+			})
 
 			open = { items, flushed }
-			lane.last = flushed.catch(() => undefined)
 		}
 
 		const place = open.items.push(item) - 1

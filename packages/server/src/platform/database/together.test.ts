@@ -1,3 +1,4 @@
+import { sql } from "kysely"
 import { expect, test } from "vitest"
 import { startCompany } from "@/testing/server"
 import { lookUp } from "./together"
@@ -14,6 +15,21 @@ test("look-ups that share a statement each get their own row or none, and a bad 
 
 	expect(await Promise.all([member.id, orgId, admin.id, member.id].map(nameOf))).toEqual(["Hanako", undefined, "Taro", "Hanako"])
 	expect(await Promise.all([admin.id, "no id", member.id].map(nameOf))).toEqual(["Taro", "22P02", "Hanako"])
+})
+
+test("a look-up that gets no answer does not hold up other requests", async () => {
+	const { server, member } = await startCompany()
+	const holder = await server.services.pool.connect()
+	const waitForLock = lookUp({ key: "bigint" }, (db, { key }) => db.selectNoFrom(sql`pg_advisory_xact_lock(${key})`.as("locked")))
+
+	await holder.query("select pg_advisory_lock(77)")
+
+	const stuck = waitForLock(server.services.db, { key: 77 })
+
+	expect(await Promise.race([stuck, member.outcome("GET", "/me")])).toBe("ok")
+
+	holder.release(true)
+	await stuck
 })
 
 test("members who ask for one file at the same moment are each judged by their own rights", async () => {
