@@ -4,10 +4,9 @@ import { instant, type Page } from "@bcs/shared/api/common"
 import { endOfJapanDay, formatInJapan, startOfJapanDay } from "@bcs/shared/rules/japanTime"
 import { sql } from "kysely"
 import { z } from "zod"
-import { personWithId } from "@/features/members/person"
 import type { RequestContext } from "@/platform/context"
 import { csvLines, type CsvCell } from "@/platform/csv"
-import { beyond, eachPage, readCursor, toPage } from "@/platform/database/paging"
+import { beyond, eachPage, mapPage, readCursor, toPage } from "@/platform/database/paging"
 import { recordAudit } from "./recordAudit"
 
 // Other calls wait while one page is turned into text.
@@ -32,11 +31,9 @@ export async function listAudit(
 	{ db, caller }: RequestContext,
 	{ userId, action, dateFrom, dateTo, cursor, limit }: AuditQuery
 ): Promise<Page<AuditEntry>> {
-	const rows = await db
+	const page = db
 		.selectFrom("auditEntries")
 		.select(["id", "userId", "deviceId", "ip", "action", "targetType", "targetId", "detail", "at"])
-		.select(personWithId("auditEntries.userId").$castTo<AuditEntry["user"]>().as("user"))
-		.select(sql<string | null>`(select name from devices where id = audit_entries.device_id)`.as("deviceName"))
 		.where(eb => eb.and({ orgId: caller.orgId, userId, action }))
 		.where(dateFrom ? sql<boolean>`at >= ${startOfJapanDay(dateFrom)}` : sql<boolean>`true`)
 		.where(dateTo ? sql<boolean>`at < ${endOfJapanDay(dateTo)}` : sql<boolean>`true`)
@@ -44,9 +41,21 @@ export async function listAudit(
 		.orderBy("at", "desc")
 		.orderBy("id", "desc")
 		.limit(limit + 1)
+
+	const rows = await db
+		.selectFrom(page.as("entry"))
+		.leftJoin("users", "users.id", "entry.userId")
+		.leftJoin("devices", "devices.id", "entry.deviceId")
+		.selectAll("entry")
+		.select(["users.displayName", "devices.name as deviceName"])
+		.orderBy("entry.at", "desc")
+		.orderBy("entry.id", "desc")
 		.execute()
 
-	return toPage(rows, limit, row => [row.at, row.id])
+	return mapPage(
+		toPage(rows, limit, row => [row.at, row.id]),
+		({ displayName, ...entry }) => ({ user: entry.userId && displayName !== null ? { id: entry.userId, displayName } : null, ...entry })
+	)
 }
 
 function csvRow(entry: AuditEntry): CsvCell[] {

@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises"
 import type { Page } from "@bcs/shared/api/common"
 import { invalidField } from "@bcs/shared/errors"
 import { sql, type RawBuilder, type SqlBool } from "kysely"
@@ -47,6 +48,9 @@ export async function* eachPage<Fetched extends Page<unknown>>(
 		const page: Fetched = await next
 
 		next = page.nextCursor ? awaitedLater(fetchPage(page.nextCursor)) : null
+
+		// The query would otherwise be sent only after the caller's work.
+		await setImmediate()
 
 		yield page
 	}
