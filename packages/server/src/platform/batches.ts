@@ -34,10 +34,10 @@ export function newLane(): Lane {
  * that began after its own call. `flush` answers each item in order, or gives nothing.
  */
 export function inBatches<Item, Answer = void>(
-	flush: (items: Item[]) => Promise<Answer[] | void>,
+	flush: (items: Item[]) => Promise<Answer[]> | Promise<void>,
 	lane: Lane = newLane()
 ): (item: Item) => Promise<Answer> {
-	let open: { items: Item[]; flushed: Promise<Answer[] | void> } | null = null
+	let open: { items: Item[]; flushed: Promise<Answer[]> } | null = null
 
 	return item => {
 		if (!open) {
@@ -48,7 +48,7 @@ export function inBatches<Item, Answer = void>(
 
 				open = null
 
-				return flush(items)
+				return (await flush(items)) ?? []
 			})
 
 			open = { items, flushed }
@@ -56,6 +56,6 @@ export function inBatches<Item, Answer = void>(
 
 		const place = open.items.push(item) - 1
 
-		return open.flushed.then(answers => answers?.[place] as Answer)
+		return open.flushed.then(answers => answers[place] as Answer)
 	}
 }

@@ -6,7 +6,7 @@ import { forLookUps } from "./connect"
 import type { Db } from "./db"
 import { precompiled } from "./prepared"
 
-type Run<Ask, Answer> = (db: Db, asks: Ask[]) => Promise<Answer[] | void>
+type Run<Ask, Answer> = (db: Db, asks: Ask[]) => Promise<Answer[]> | Promise<void>
 
 function isBadValue(error: unknown): boolean {
 	return error instanceof pg.DatabaseError && error.code?.startsWith("22") === true
