@@ -1,16 +1,17 @@
-import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from "node:fs"
+import { execFileSync } from "node:child_process"
+import { existsSync, mkdirSync, writeFileSync } from "node:fs"
 import { join } from "node:path"
 import { setTimeout as sleep } from "node:timers/promises"
 import { startBuiltServer } from "@/testing/builtServer"
 import { ADMIN_EMAIL, COMPANY, fillSampleCompany } from "./demo/sampleCompany"
 
 const root = join(import.meta.dirname, "..")
-const { version } = JSON.parse(readFileSync(join(root, "package.json"), "utf8")) as { version: string }
-const folder = join(root, "packages/server/storedData", version)
+const commit = execFileSync("git", ["rev-parse", "--short=7", "HEAD"], { encoding: "utf8" }).trim()
+const folder = join(root, "packages/server/storedData", commit)
 const masterKey = "7e57".repeat(16)
 
-if (existsSync(folder) && !process.argv.includes("--replace")) {
-	console.error(`${folder} exists. A released version's data is never made again; if ${version} is unreleased, pass --replace.`)
+if (existsSync(folder)) {
+	console.error(`${folder} exists. A release's data is never made again.`)
 	process.exit(1)
 }
 
@@ -44,7 +45,6 @@ try {
 	const [signInAsAdmin, signInAsMember] = [admin.signInBody(), member.signInBody()]
 	const facts = { signInAsAdmin, signInAsMember, memberSees: await member.namesIn(member.root), audit: await admin.list("/audit"), lists }
 
-	rmSync(folder, { recursive: true, force: true })
 	mkdirSync(folder, { recursive: true })
 
 	await server.succeed("backup", join(folder, "backup"))
