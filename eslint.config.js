@@ -1,6 +1,7 @@
 import expo from "eslint-config-expo/flat.js"
 import { defineConfig, globalIgnores } from "eslint/config"
 import typescript from "typescript-eslint"
+import { noFeatureCircles } from "./scripts/noFeatureCircles.js"
 
 const TESTS = ["**/*.test.{ts,tsx}", "**/testing/**", "e2e/**"]
 
@@ -56,6 +57,12 @@ export default defineConfig(
 		}
 	},
 	{ files: TESTS, rules: { "@typescript-eslint/explicit-module-boundary-types": "off" } },
-	oneWay("packages/server/src", ["cli", "http", "features", "platform"]),
-	oneWay("packages/mobile/src", ["navigation", "features", "components", "lib"])
+	{
+		files: ["packages/*/src/features/**"],
+		ignores: TESTS,
+		plugins: { layout: { rules: { "no-feature-circles": noFeatureCircles } } },
+		rules: { "layout/no-feature-circles": "error" }
+	},
+	oneWay("packages/server/src", ["cli", "http", "features", "core", "recognition", "platform"]),
+	oneWay("packages/mobile/src", ["navigation", "features", "shell", "ui", "lib"])
 )

@@ -76,7 +76,7 @@ function checkBundles(): void {
 		const [size, gzipped] = [script, gzipSync(script)].map(({ length }) => Math.round(length / 1000).toLocaleString("en"))
 		const own = (JSON.parse(read(`${folder}/${map}`)).sources as string[]).filter(source => !source.includes("node_modules"))
 
-		assert.ok(own.some(source => source.endsWith("/lib/transport.ts")))
+		assert.ok(own.some(source => source.endsWith("/lib/transport/transport.ts")))
 		assert.deepEqual(
 			own.filter(source => /\/(fake|testing)\/|\.web\./.test(source)),
 			[]

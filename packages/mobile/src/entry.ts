@@ -1,8 +1,8 @@
 import "@/global.css"
 import { registerRootComponent } from "expo"
-import { cacheShell } from "@/lib/cacheShell"
-import { startOfflineCache } from "@/lib/offlineCache"
-import { watchConnection } from "@/lib/watchConnection"
+import { watchConnection } from "@/lib/api/watchConnection"
+import { cacheShell } from "@/lib/device/cacheShell"
+import { startOfflineCache } from "@/lib/storage/offlineCache"
 import { App } from "@/navigation/app"
 
 // A release build drops this branch, and the fake with it.

@@ -1,6 +1,6 @@
 import { CommonActions, createNavigationContainerRef, StackActions } from "@react-navigation/native"
 import type { FunctionComponent } from "react"
-import type { TextKey } from "@/lib/i18n"
+import type { TextKey } from "@/lib/i18n/i18n"
 
 type AllParams = ReactNavigation.RootParamList
 type ParamsOf<Name extends keyof AllParams> = undefined extends AllParams[Name] ? [params?: AllParams[Name]] : [params: AllParams[Name]]

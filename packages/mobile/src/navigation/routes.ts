@@ -1,5 +1,4 @@
 import type { FunctionComponent } from "react"
-import type { IconName } from "@/components/icon"
 import { type AdminParams, adminRoutes } from "@/features/admin/admin.routes"
 import { type CardsParams, cardsRoutes } from "@/features/cards/cards.routes"
 import { CardsScreen } from "@/features/cards/screens/cards"
@@ -12,7 +11,8 @@ import { type TransfersParams, transfersRoutes } from "@/features/transfers/tran
 import { type TrashParams, trashRoutes } from "@/features/trash/trash.routes"
 import { VouchersScreen } from "@/features/vouchers/screens/vouchers"
 import { type VouchersParams, vouchersRoutes } from "@/features/vouchers/vouchers.routes"
-import type { TextKey } from "@/lib/i18n"
+import type { TextKey } from "@/lib/i18n/i18n"
+import type { IconName } from "@/ui/display/icon"
 
 type AllParams = AdminParams & CardsParams & FilesParams & NetworksParams & SettingsParams & TransfersParams & TrashParams & VouchersParams
 

@@ -1,12 +1,12 @@
 import type { NativeStackNavigationOptions } from "@react-navigation/native-stack"
 import type { ComponentType, ReactElement, ReactNode } from "react"
-import { backButton } from "@/components/backButton"
-import { OfflineStrip } from "@/components/offlineStrip"
-import { Box } from "@/components/primitives"
-import { t } from "@/lib/i18n"
-import { useColor } from "@/lib/theme"
+import { t } from "@/lib/i18n/i18n"
 import { Native } from "@/navigation/navigators"
 import type { Route } from "@/navigation/routes"
+import { OfflineStrip } from "@/shell/offlineStrip"
+import { backButton } from "@/ui/controls/backButton"
+import { Box } from "@/ui/display/primitives"
+import { useColor } from "@/ui/theme"
 
 function underStrip({ children }: { children: ReactElement }): ReactElement {
 	return (

@@ -1,13 +1,13 @@
 import type { ReactNode } from "react"
 import { View } from "react-native"
-import { Icon } from "@/components/icon"
 import { TransfersPill } from "@/features/transfers/components/transfersPill"
-import { t } from "@/lib/i18n"
-import { useMe } from "@/lib/me"
-import { useColor, useWideLayout } from "@/lib/theme"
+import { t } from "@/lib/i18n/i18n"
+import { useMe } from "@/lib/session/me"
 import { Bottom } from "@/navigation/navigators"
 import { tabs } from "@/navigation/routes"
 import { Stack } from "@/navigation/stack"
+import { Icon } from "@/ui/display/icon"
+import { useColor, useWideLayout } from "@/ui/theme"
 
 export function Tabs(): ReactNode {
 	const { pendingDevices } = useMe()

@@ -83,11 +83,11 @@ export function launchWithoutScreens() {
 	startProcess()
 
 	const app = {
-		...(require("@/lib/session.store") as typeof import("@/lib/session.store")),
-		...(require("@/lib/connection.store") as typeof import("@/lib/connection.store")),
-		...(require("@/lib/queryClient") as typeof import("@/lib/queryClient")),
-		...(require("@/lib/api") as typeof import("@/lib/api")),
-		...(require("@/lib/camera") as typeof import("@/lib/camera")),
+		...(require("@/lib/session/session.store") as typeof import("@/lib/session/session.store")),
+		...(require("@/lib/api/connection.store") as typeof import("@/lib/api/connection.store")),
+		...(require("@/lib/api/queryClient") as typeof import("@/lib/api/queryClient")),
+		...(require("@/lib/api/http") as typeof import("@/lib/api/http")),
+		...(require("@/lib/device/camera") as typeof import("@/lib/device/camera")),
 		...(require("@/features/transfers/transfers") as typeof import("@/features/transfers/transfers")),
 		...(require("@/features/transfers/saveExport") as typeof import("@/features/transfers/saveExport")),
 		...(require("@/features/transfers/queue/queue") as typeof import("@/features/transfers/queue/queue")),
@@ -96,9 +96,9 @@ export function launchWithoutScreens() {
 		...(require("@/features/transfers/outbox/outbox.store") as typeof import("@/features/transfers/outbox/outbox.store"))
 	}
 
-	require("@/lib/serverAddress").setServerAddress(line.url)
-	require("@/lib/offlineCache").startOfflineCache()
-	require("@/lib/watchConnection").watchConnection()
+	require("@/lib/api/serverAddress").setServerAddress(line.url)
+	require("@/lib/storage/offlineCache").startOfflineCache()
+	require("@/lib/api/watchConnection").watchConnection()
 	require("@/features/transfers/startTransfers").startTransfers()
 
 	return app

@@ -1,7 +1,7 @@
 import { resolve } from "node:path"
 import { Command } from "commander"
-import { backUp } from "@/platform/operation/backUp"
-import { keyFileOf } from "@/platform/operation/masterKey"
+import { backUp } from "@/features/backup/backUp"
+import { keyFileOf } from "@/platform/installation/masterKey"
 import { KEEP_THE_KEY, withInstallation } from "./installation"
 import { report } from "./verify"
 

@@ -2,7 +2,7 @@ import { readConfig, type Config } from "@/platform/config/config"
 import { OLDEST_POSTGRES } from "@/platform/database/postgresPrograms"
 import { startPrivateCluster } from "@/platform/database/privateCluster"
 import { postgresMajorOf, withSession } from "@/platform/database/sessionLock"
-import { obtainMasterKey, type LocatedConfig } from "@/platform/operation/masterKey"
+import { obtainMasterKey, type LocatedConfig } from "@/platform/installation/masterKey"
 import { OperatorError } from "@/platform/operatorError"
 import { openServices, type ReadyConfig, type Services } from "@/platform/services"
 

@@ -1,5 +1,5 @@
 import { Command } from "commander"
-import { adoptContents, confirmPairing, MISMATCHES } from "@/platform/operation/installation"
+import { adoptContents, confirmPairing, MISMATCHES } from "@/platform/installation/installation"
 import { OperatorError } from "@/platform/operatorError"
 import { withInstallation } from "./installation"
 

@@ -2,7 +2,7 @@ import { createHash } from "node:crypto"
 import { readdirSync, readFileSync } from "node:fs"
 import { join } from "node:path"
 import { describe, expect, test } from "vitest"
-import { migrationDigests } from "@/platform/operation/backUp"
+import { migrationDigests } from "@/features/backup/backUp"
 import { Client } from "@/testing/client"
 import { newInstallation } from "@/testing/installation"
 

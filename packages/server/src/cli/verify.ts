@@ -1,5 +1,5 @@
 import { Command } from "commander"
-import { verifyVersions, type Findings } from "@/platform/operation/verifyVersions"
+import { verifyVersions, type Findings } from "@/features/backup/verifyVersions"
 import { withInstallation } from "./installation"
 
 /** Names what is damaged, and then the command fails. */

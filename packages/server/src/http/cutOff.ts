@@ -1,7 +1,7 @@
 import { TLSSocket } from "node:tls"
 import { ApiError } from "@bcs/shared/errors"
 import type { FastifyReply, FastifyRequest } from "fastify"
-import { passGate } from "@/features/accounts/passGate"
+import { passGate } from "@/core/gate/passGate"
 
 const CHECK_EVERY_MS = 1500
 

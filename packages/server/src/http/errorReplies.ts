@@ -2,8 +2,8 @@ import { ApiError, invalidInput } from "@bcs/shared/errors"
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify"
 import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod"
 import pg from "pg"
-import { requestTarget } from "@/features/accounts/passGate"
-import { recordRefusal } from "@/features/audit/recordRefusal"
+import { recordRefusal } from "@/core/audit/recordRefusal"
+import { requestTarget } from "@/core/gate/passGate"
 
 const DISK_FULL = new Set(["53100", "ENOSPC"])
 const DATABASE_AWAY = /^(08|57P0|57014|53300|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)/

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto"
 import { beforeAll, expect, test } from "vitest"
 import { multipart, OFFICE } from "@/testing/client"
-import { furnish } from "@/testing/furnish"
+import { seedFixtures } from "@/testing/seedFixtures"
 import { startCompany } from "@/testing/server"
 
 // A route that is not listed here has to refuse every caller below.
@@ -86,7 +86,7 @@ test("the administrators' routes refuse a member", async () => {
 })
 
 test("every route that takes an id answers 404 for another organisation's, even to an administrator", async () => {
-	const theirs = await furnish(await startCompany())
+	const theirs = await seedFixtures(await startCompany())
 	const { admin } = await startCompany()
 	const routes = guarded.filter(({ url }) => url.includes(":"))
 	const found = {}
@@ -104,7 +104,7 @@ test("every route that takes an id answers 404 for another organisation's, even 
 
 test("another organisation's ids in a body are refused too, and no list shows its things", async () => {
 	const company = await startCompany()
-	const theirs = await furnish(company)
+	const theirs = await seedFixtures(company)
 	const { admin } = await startCompany()
 	const file = await admin.upload(admin.shared, "ours.txt")
 	const colleague = theirs.idIn("members")

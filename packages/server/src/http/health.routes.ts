@@ -1,6 +1,6 @@
 import { ApiError } from "@bcs/shared/errors"
 import { withTimeout } from "es-toolkit"
-import { readMarks } from "@/platform/operation/storeMark"
+import { readMarks } from "@/platform/installation/storeMark"
 import type { Routes } from "@/platform/routing"
 import type { Services } from "@/platform/services"
 

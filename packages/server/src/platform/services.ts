@@ -9,8 +9,8 @@ import { migrate } from "./database/migrate"
 import { prepareRequestRole } from "./database/requestRole"
 import { withLock } from "./database/sessionLock"
 import { createDecoder, type Decoder } from "./decoder/decoder"
+import { enterInstallation } from "./installation/installation"
 import { createLog } from "./log"
-import { enterInstallation } from "./operation/installation"
 
 export type ReadyConfig = Config & { databaseUrl: string; masterKey: Buffer }
 

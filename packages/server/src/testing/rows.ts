@@ -1,4 +1,4 @@
-import { rowsOf, tidy } from "@/platform/recognition/layout/rows"
+import { rowsOf, tidy } from "@/recognition/layout/rows"
 
 /** Text laid out as recognition would find it. Rows are parted by " / ", pieces by two spaces or more, and "#" marks large print. */
 export function rowsIn(text: string) {

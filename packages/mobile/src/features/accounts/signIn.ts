@@ -1,13 +1,13 @@
 import type { SignedIn } from "@bcs/shared/api/accounts"
 import { ApiError } from "@bcs/shared/errors"
-import { api, isApiError } from "@/lib/api"
-import { describeDevice } from "@/lib/device"
-import { ExplainedError } from "@/lib/errorText"
-import { t } from "@/lib/i18n"
-import { installId } from "@/lib/installId"
-import { checkAccess } from "@/lib/me"
-import { preferences } from "@/lib/preferences"
-import { holdSession, startSession, useSession } from "@/lib/session.store"
+import { ExplainedError } from "@/lib/api/errorText"
+import { api, isApiError } from "@/lib/api/http"
+import { describeDevice } from "@/lib/device/device"
+import { t } from "@/lib/i18n/i18n"
+import { installId } from "@/lib/session/installId"
+import { checkAccess } from "@/lib/session/me"
+import { holdSession, startSession, useSession } from "@/lib/session/session.store"
+import { preferences } from "@/lib/storage/preferences"
 
 /** A sign-in that its network refused. It is kept in memory only, and only while the blocked screen shows. */
 let refused: { email: string; password: string } | null = null

@@ -1,6 +1,6 @@
 import { Platform } from "react-native"
-import { api, authorization } from "@/lib/api"
-import { endSession } from "@/lib/session.store"
+import { api, authorization } from "@/lib/api/http"
+import { endSession } from "@/lib/session/session.store"
 
 /** The device forgets the session at once, whether or not the server can be told. */
 export function signOut(): void {

@@ -1,11 +1,11 @@
 import type { Me } from "@bcs/shared/api/accounts"
 import type { Entry } from "@bcs/shared/api/files"
-import type { Entries } from "@/components/actions"
-import type { MenuEntry } from "@/components/menu"
-import type { GroupRow } from "@/components/rowGroup"
-import { pickFolder } from "@/features/files/pickers/pickFolder"
-import { t } from "@/lib/i18n"
+import { pickFolder } from "@/features/browse/pickers/pickFolder"
+import { t } from "@/lib/i18n/i18n"
 import { openScreen } from "@/lib/navigation"
+import type { Entries } from "@/ui/controls/actions"
+import type { GroupRow } from "@/ui/lists/rowGroup"
+import type { MenuEntry } from "@/ui/overlay/menu"
 
 async function openRightsOfPickedFolder(): Promise<void> {
 	const folder = await pickFolder({ title: t("admin.rights.title"), confirmLabel: t("admin.rights.pick"), level: "manage" })

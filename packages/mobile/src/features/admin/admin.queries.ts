@@ -2,7 +2,7 @@ import type { Page } from "@bcs/shared/api/common"
 import type { Group } from "@bcs/shared/api/members"
 import { MAX_PAGE_SIZE } from "@bcs/shared/rules/limits"
 import { useQuery, type UseQueryResult } from "@tanstack/react-query"
-import { api } from "@/lib/api"
+import { api } from "@/lib/api/http"
 
 /** Every group: they are offered in menus, where there is no scrolling to a next page. */
 export function useGroups(): UseQueryResult<Group[]> {

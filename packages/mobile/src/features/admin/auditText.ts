@@ -2,8 +2,8 @@ import type { AuditEntry } from "@bcs/shared/api/audit"
 import { instant } from "@bcs/shared/api/common"
 import { isEqual } from "es-toolkit/predicate/isEqual"
 import { isPlainObject } from "es-toolkit/predicate/isPlainObject"
-import { formatDateTime, joinFacts } from "@/lib/format"
-import { t } from "@/lib/i18n"
+import { formatDateTime, joinFacts } from "@/lib/i18n/format"
+import { t } from "@/lib/i18n/i18n"
 import { audit } from "@/locales/en/audit"
 
 function isKeyOf<Table extends object>(table: Table, key: unknown): key is keyof Table {

@@ -1,6 +1,6 @@
 import type { Card } from "@bcs/shared/api/cards"
 import type { UseQueryResult } from "@tanstack/react-query"
-import { useApiQuery } from "@/lib/queries"
+import { useApiQuery } from "@/lib/api/queries"
 
 export const READING_POLL_MS = 1500
 

@@ -1,13 +1,13 @@
 import type { FileEntry } from "@bcs/shared/api/files"
-import { attempt } from "@/components/dialogs"
-import { openMenu } from "@/components/menu"
-import { ensureSubfolder } from "@/features/files/createFolder"
+import { ensureSubfolder } from "@/features/browse/createFolder"
 import { sendScan } from "@/features/transfers/outbox/outbox"
 import { queueUploads } from "@/features/transfers/transfers"
-import { scanDocument, takePhoto } from "@/lib/camera"
-import { canChooseFolder, chooseFiles, chooseFolder } from "@/lib/filePicker"
-import { t } from "@/lib/i18n"
-import type { LocalFile } from "@/lib/localFile"
+import { scanDocument, takePhoto } from "@/lib/device/camera"
+import { canChooseFolder, chooseFiles, chooseFolder } from "@/lib/device/filePicker"
+import type { LocalFile } from "@/lib/device/localFile"
+import { t } from "@/lib/i18n/i18n"
+import { attempt } from "@/ui/overlay/dialogs"
+import { openMenu } from "@/ui/overlay/menu"
 
 /** Files of a chosen folder keep their places below `topId`. Folders already there are filled, not doubled. */
 async function uploadInto(topId: string, files: LocalFile[]): Promise<void> {

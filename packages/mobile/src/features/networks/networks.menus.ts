@@ -1,8 +1,8 @@
 import type { Me } from "@bcs/shared/api/accounts"
-import type { Entries } from "@/components/actions"
-import type { GroupRow } from "@/components/rowGroup"
-import { t } from "@/lib/i18n"
+import { t } from "@/lib/i18n/i18n"
 import { openScreen } from "@/lib/navigation"
+import type { Entries } from "@/ui/controls/actions"
+import type { GroupRow } from "@/ui/lists/rowGroup"
 
 export function networksMoreRows({ organisation }: Me): Entries<GroupRow> {
 	return [

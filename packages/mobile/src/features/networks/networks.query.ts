@@ -4,8 +4,8 @@ import { MAX_PAGE_SIZE } from "@bcs/shared/rules/limits"
 import { appliesTo, ruleState } from "@bcs/shared/rules/networks"
 import type { UseQueryResult } from "@tanstack/react-query"
 import { useEffect } from "react"
-import { api } from "@/lib/api"
-import { type PagedItems, useApiQuery, usePagedItems } from "@/lib/queries"
+import { api } from "@/lib/api/http"
+import { type PagedItems, useApiQuery, usePagedItems } from "@/lib/api/queries"
 
 export type NamedRange = { range: Range; name: string }
 

@@ -2,8 +2,8 @@ import type { Burst, RewindChange, RewindCounts } from "@bcs/shared/api/rewind"
 import { formatInJapan } from "@bcs/shared/rules/japanTime"
 import { compact } from "es-toolkit/array/compact"
 import { uniq } from "es-toolkit/array/uniq"
-import { formatNumber, joinFacts } from "@/lib/format"
-import { t } from "@/lib/i18n"
+import { formatNumber, joinFacts } from "@/lib/i18n/format"
+import { t } from "@/lib/i18n/i18n"
 
 const ACTIVITIES = ["overwritten", "renamed", "moved", "deleted", "restored", "added"] as const
 

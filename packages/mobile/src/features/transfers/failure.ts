@@ -1,6 +1,6 @@
-import { isApiError, UnreachableError } from "@/lib/api"
-import type { TextKey } from "@/lib/i18n"
-import { TransferError } from "@/lib/transferError"
+import { isApiError, UnreachableError } from "@/lib/api/http"
+import type { TextKey } from "@/lib/i18n/i18n"
+import { TransferError } from "@/lib/transport/transferError"
 
 /** The sentence for a failure, as a key, so that it can be stored and shown later in either language. */
 export function failureOf(error: unknown): TextKey {

@@ -1,6 +1,6 @@
 import { reason } from "@bcs/shared/api/common"
-import { askForText } from "@/components/askForText"
-import { t } from "@/lib/i18n"
+import { t } from "@/lib/i18n/i18n"
+import { askForText } from "@/ui/overlay/askForText"
 import { enqueue } from "./queue/queue"
 import { findTransfer, type Transfer } from "./queue/transfers.store"
 

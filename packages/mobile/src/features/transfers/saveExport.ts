@@ -1,5 +1,5 @@
-import { api, UnreachableError } from "@/lib/api"
-import type { QueryParams } from "@/lib/queries"
+import { api, UnreachableError } from "@/lib/api/http"
+import type { QueryParams } from "@/lib/api/queries"
 import { enqueue, mayTransfer, onTransferEnd } from "./queue/queue"
 import { findTransfer, useTransfers } from "./queue/transfers.store"
 import { newTask } from "./transfers"

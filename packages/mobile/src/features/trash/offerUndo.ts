@@ -1,7 +1,7 @@
 import type { TrashRef } from "@bcs/shared/api/trash"
-import { showSnackbar } from "@/components/snackbar.store"
 import { restoreItems } from "@/features/trash/restoreItems"
-import { t } from "@/lib/i18n"
+import { t } from "@/lib/i18n/i18n"
+import { showSnackbar } from "@/ui/feedback/snackbar.store"
 
 /** Tells the member what was just deleted, with a button that brings it back. */
 export function offerUndo(items: (TrashRef & { name: string })[]): void {

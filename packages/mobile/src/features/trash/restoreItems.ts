@@ -1,9 +1,9 @@
 import type { RestoreReply, TrashEntry, TrashRef } from "@bcs/shared/api/trash"
 import { uniqBy } from "es-toolkit/array/uniqBy"
-import { attempt } from "@/components/dialogs"
 import { askAboutFolders } from "@/features/trash/components/folderQuestion"
 import { showRestored } from "@/features/trash/components/restoredSheet"
-import { api } from "@/lib/api"
+import { api } from "@/lib/api/http"
+import { attempt } from "@/ui/overlay/dialogs"
 
 /** Restores, and says where everything went. Resolves with whether it worked. */
 export function restoreItems(items: TrashRef[]): Promise<boolean> {

@@ -1,10 +1,10 @@
 import type { Me } from "@bcs/shared/api/accounts"
 import type { Entry } from "@bcs/shared/api/files"
-import { type Entries, needsEdit } from "@/components/actions"
-import type { MenuEntry } from "@/components/menu"
-import type { GroupRow } from "@/components/rowGroup"
-import { t } from "@/lib/i18n"
+import { t } from "@/lib/i18n/i18n"
 import { openScreen } from "@/lib/navigation"
+import { type Entries, needsEdit } from "@/ui/controls/actions"
+import type { GroupRow } from "@/ui/lists/rowGroup"
+import type { MenuEntry } from "@/ui/overlay/menu"
 
 export function trashMoreRows({ user, rootFolderId, sharedFolderId }: Me): Entries<GroupRow> {
 	return [

@@ -1,5 +1,5 @@
 import type { TrashEntry } from "@bcs/shared/api/trash"
-import { t } from "@/lib/i18n"
+import { t } from "@/lib/i18n/i18n"
 
 /** The way down to where it was, or only its last `steps`. The root is named only when nothing lies between. */
 export function placeOf({ kind, path }: TrashEntry, steps = Infinity): string {

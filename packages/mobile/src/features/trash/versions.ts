@@ -1,11 +1,11 @@
 import { reason } from "@bcs/shared/api/common"
 import type { StoredFile, Version } from "@bcs/shared/api/files"
-import { askForText } from "@/components/askForText"
-import { attempt, confirm } from "@/components/dialogs"
-import { api } from "@/lib/api"
-import { formatDateTime, formatSize, joinFacts } from "@/lib/format"
-import { t } from "@/lib/i18n"
-import { showToast } from "@/lib/toast"
+import { api } from "@/lib/api/http"
+import { showToast } from "@/lib/device/toast"
+import { formatDateTime, formatSize, joinFacts } from "@/lib/i18n/format"
+import { t } from "@/lib/i18n/i18n"
+import { askForText } from "@/ui/overlay/askForText"
+import { attempt, confirm } from "@/ui/overlay/dialogs"
 
 export function versionTitle({ number, restoredFrom }: Version): string {
 	return joinFacts(

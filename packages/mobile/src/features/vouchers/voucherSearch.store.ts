@@ -1,6 +1,6 @@
 import { create } from "zustand"
 import type { VoucherSearch } from "@/features/vouchers/voucherSearch"
-import { onSessionEnd } from "@/lib/session.store"
+import { onSessionEnd } from "@/lib/session/session.store"
 
 export const NO_SEARCH: VoucherSearch = { filter: {} }
 

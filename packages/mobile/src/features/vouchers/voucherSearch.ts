@@ -2,7 +2,7 @@ import type { VoucherFilter } from "@bcs/shared/api/vouchers"
 import { compact } from "es-toolkit/array/compact"
 import { omit } from "es-toolkit/object/omit"
 import { valueText } from "@/features/vouchers/voucherText"
-import { t } from "@/lib/i18n"
+import { t } from "@/lib/i18n/i18n"
 
 /** The submitter's name is kept beside the filter, which holds only the id. */
 export type VoucherSearch = { filter: VoucherFilter; submitterName?: string }

@@ -1,8 +1,8 @@
 import type { Duplicate, Voucher, VoucherEdit, VoucherField, VoucherTotals } from "@bcs/shared/api/vouchers"
 import { compact } from "es-toolkit/array/compact"
-import { formatDate, formatNumber, formatYen, joinFacts } from "@/lib/format"
-import { t } from "@/lib/i18n"
-import type { Tone } from "@/lib/theme"
+import { formatDate, formatNumber, formatYen, joinFacts } from "@/lib/i18n/format"
+import { t } from "@/lib/i18n/i18n"
+import type { Tone } from "@/ui/theme"
 
 type Status = "deleted" | "confirmed" | "queued" | "failed" | "unconfirmed"
 

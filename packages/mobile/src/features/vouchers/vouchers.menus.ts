@@ -1,9 +1,9 @@
 import type { Entry } from "@bcs/shared/api/files"
-import { type Entries, needsEdit } from "@/components/actions"
-import type { MenuEntry } from "@/components/menu"
 import { fileAsVoucher } from "@/features/vouchers/addVouchers"
-import { t } from "@/lib/i18n"
+import { t } from "@/lib/i18n/i18n"
 import { openScreen } from "@/lib/navigation"
+import { type Entries, needsEdit } from "@/ui/controls/actions"
+import type { MenuEntry } from "@/ui/overlay/menu"
 
 export function vouchersItemEntries(item: Entry): Entries<MenuEntry> {
 	if (item.kind !== "file") {

@@ -2,9 +2,9 @@ import type { Page } from "@bcs/shared/api/common"
 import type { Voucher, VoucherDetail, VoucherFilter } from "@bcs/shared/api/vouchers"
 import { allows } from "@bcs/shared/rules/rights"
 import type { UseQueryResult } from "@tanstack/react-query"
-import { api } from "@/lib/api"
-import { type PagedItems, type QueryParams, useApiQuery, usePagedItems } from "@/lib/queries"
-import { queryClient } from "@/lib/queryClient"
+import { api } from "@/lib/api/http"
+import { type PagedItems, type QueryParams, useApiQuery, usePagedItems } from "@/lib/api/queries"
+import { queryClient } from "@/lib/api/queryClient"
 
 const PAGE_SIZE = 50
 const POLL_MS = 1500

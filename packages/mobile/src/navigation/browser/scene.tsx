@@ -1,6 +1,6 @@
 import type { ReactNode } from "react"
-import { Box } from "@/components/primitives"
-import { classes } from "@/lib/theme"
+import { Box } from "@/ui/display/primitives"
+import { classes } from "@/ui/theme"
 
 // Unlike `display: none` this keeps the screen's layout, so coming back to it costs little more than a paint.
 const OUT_OF_SIGHT = "[content-visibility:hidden] not-supports-[content-visibility:hidden]:invisible -z-1"

@@ -2,10 +2,10 @@ import type { BottomTabNavigationProp } from "@react-navigation/bottom-tabs"
 import { NavigationContext, type ParamListBase, StackActions, StackRouter, useNavigationBuilder } from "@react-navigation/native"
 import type { NativeStackNavigationOptions, NativeStackNavigatorProps } from "@react-navigation/native-stack"
 import { memo, type ReactNode, use, useEffect } from "react"
-import { Box } from "@/components/primitives"
-import { Text } from "@/components/text"
-import { classes } from "@/lib/theme"
 import { Scene } from "@/navigation/browser/scene"
+import { Box } from "@/ui/display/primitives"
+import { Text } from "@/ui/display/text"
+import { classes } from "@/ui/theme"
 
 type Descriptor = { options: NativeStackNavigationOptions; render: () => ReactNode }
 

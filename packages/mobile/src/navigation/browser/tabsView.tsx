@@ -9,10 +9,10 @@ import {
 	useNavigationBuilder
 } from "@react-navigation/native"
 import { memo, type MouseEvent, type ReactNode, useState } from "react"
-import { CountBadge } from "@/components/badge"
-import { Box, Words } from "@/components/primitives"
-import { classes, useWideLayout } from "@/lib/theme"
 import { Scene } from "@/navigation/browser/scene"
+import { CountBadge } from "@/ui/display/badge"
+import { Box, Words } from "@/ui/display/primitives"
+import { classes, useWideLayout } from "@/ui/theme"
 
 type TabsNavigation = Pick<NavigationHelpers<ParamListBase, { tabPress: { data: undefined } }>, "dispatch" | "emit">
 

@@ -12,11 +12,11 @@ import {
 	signInBody,
 	updateOrganisationBody
 } from "@bcs/shared/api/accounts"
+import { bearerHash, signOut } from "@/core/gate/sessions"
+import { inspectLink } from "@/features/links/links"
 import type { Routes } from "@/platform/routing"
-import { inspectLink } from "./links"
 import { describeCaller, updateOrganisation } from "./organisation"
 import { changePassword } from "./passwords"
-import { bearerHash, signOut } from "./sessions"
 import { signIn } from "./signIn"
 import { acceptInvitation, resetPassword, setUpFirstOrganisation } from "./useLink"
 

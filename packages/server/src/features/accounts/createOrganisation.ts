@@ -1,14 +1,14 @@
 import { randomUUID } from "node:crypto"
 import type { Language } from "@bcs/shared/api/accounts"
-import { changeTree } from "@/features/files/changeTree"
-import { insertItem } from "@/features/files/insertItem"
+import { writeGrants } from "@/core/access/writeGrants"
+import { changeTree } from "@/core/tree/changeTree"
+import { insertItem } from "@/core/tree/insertItem"
+import { issueLink } from "@/features/links/links"
+import { WORDING } from "@/features/links/wording"
 import { inviteMember } from "@/features/members/inviteMember"
-import { writeGrants } from "@/features/rights/writeGrants"
 import { newOrganisationKey } from "@/platform/blobs/keys"
 import { asOperator } from "@/platform/context"
 import type { Services } from "@/platform/services"
-import { issueLink } from "./links"
-import { WORDING } from "./wording"
 
 export type NewOrganisation = { name: string; adminEmail: string; language?: Language }
 export type CreatedOrganisation = { orgId: string; invitationToken: string; invitationUrl: string }

@@ -1,6 +1,6 @@
 import { subDays, subHours } from "date-fns"
+import { SESSION_IDLE_HOURS } from "@/core/gate/passGate"
 import type { Job } from "@/platform/jobs/job"
-import { SESSION_IDLE_HOURS } from "./passGate"
 
 // A scan can wait in a phone's outbox for a long time between two sends.
 const IDEMPOTENCY_DAYS = 400

@@ -1,15 +1,11 @@
 import type { Me, Organisation, UpdateOrganisationBody } from "@bcs/shared/api/accounts"
 import { ApiError } from "@bcs/shared/errors"
 import { pick } from "es-toolkit"
-import { sql, type Selectable } from "kysely"
-import { recordAudit } from "@/features/audit/recordAudit"
-import { inTransaction, type Context, type RequestContext } from "@/platform/context"
-import type { Tables } from "@/platform/database/db"
+import { sql } from "kysely"
+import { recordAudit } from "@/core/audit/recordAudit"
+import { organisationOf } from "@/core/organisation"
+import { inTransaction, type RequestContext } from "@/platform/context"
 import { lookUp } from "@/platform/database/together"
-
-export function organisationOf({ db, caller }: Context): Promise<Selectable<Tables["organisations"]>> {
-	return db.selectFrom("organisations").selectAll().where("id", "=", caller.orgId).executeTakeFirstOrThrow()
-}
 
 function toOrganisation(row: Organisation): Organisation {
 	return pick(row, ["id", "name", "ipEnforced", "trashDays", "createdAt"])

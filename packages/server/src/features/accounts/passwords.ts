@@ -1,9 +1,9 @@
 import type { ChangePasswordBody } from "@bcs/shared/api/accounts"
 import { invalidField } from "@bcs/shared/errors"
 import { hash, verify } from "@node-rs/argon2"
-import { recordAudit } from "@/features/audit/recordAudit"
+import { recordAudit } from "@/core/audit/recordAudit"
+import { endSessions } from "@/core/gate/sessions"
 import { inTransaction, type RequestContext } from "@/platform/context"
-import { endSessions } from "./sessions"
 import { throttled } from "./throttle"
 
 /** The library's defaults are argon2id with 19 MiB and two passes. */

@@ -4,10 +4,10 @@ import { instant, type Page } from "@bcs/shared/api/common"
 import { endOfJapanDay, formatInJapan, startOfJapanDay } from "@bcs/shared/rules/japanTime"
 import { sql } from "kysely"
 import { z } from "zod"
+import { recordAudit } from "@/core/audit/recordAudit"
 import type { RequestContext } from "@/platform/context"
 import { csvLines, type CsvCell } from "@/platform/csv"
 import { beyond, eachPage, mapPage, readCursor, toPage } from "@/platform/database/paging"
-import { recordAudit } from "./recordAudit"
 
 // Other calls wait while one page is turned into text.
 const ROWS_AT_ONCE = 500

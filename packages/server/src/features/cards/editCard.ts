@@ -1,8 +1,8 @@
 import { cardFields, type Card, type CardFields, type CreateCardBody, type UpdateCardBody } from "@bcs/shared/api/cards"
 import { ApiError } from "@bcs/shared/errors"
 import { pick } from "es-toolkit"
-import { recordAudit } from "@/features/audit/recordAudit"
-import { deletionColumns } from "@/features/files/deleteItem"
+import { recordAudit } from "@/core/audit/recordAudit"
+import { deletionColumns } from "@/core/tree/deleteItem"
 import { inTransaction, type Context, type RequestContext } from "@/platform/context"
 import { requireCard, searchTextOf } from "./cards.queries"
 

@@ -1,7 +1,7 @@
 import type { Device } from "@bcs/shared/api/devices"
 import { ApiError } from "@bcs/shared/errors"
-import { endSessions } from "@/features/accounts/sessions"
-import { recordAudit } from "@/features/audit/recordAudit"
+import { recordAudit } from "@/core/audit/recordAudit"
+import { endSessions } from "@/core/gate/sessions"
 import { inTransaction, type Context, type RequestContext } from "@/platform/context"
 import { requireDevice } from "./devices.queries"
 

@@ -1,6 +1,6 @@
 import { idParams, pageOf } from "@bcs/shared/api/common"
 import { device, devicesQuery, renameDeviceBody } from "@bcs/shared/api/devices"
-import { changeAccess } from "@/features/networks/changeAccess"
+import { changeAccess } from "@/core/gate/changeAccess"
 import type { Routes } from "@/platform/routing"
 import { decideDevice, renameOwnDevice } from "./decideDevice"
 import { listDevices } from "./devices.queries"

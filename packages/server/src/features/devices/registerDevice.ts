@@ -1,7 +1,7 @@
 import type { Role, SignInBody } from "@bcs/shared/api/accounts"
 import type { DeviceStatus } from "@bcs/shared/api/devices"
 import { sql } from "kysely"
-import { recordAudit } from "@/features/audit/recordAudit"
+import { recordAudit } from "@/core/audit/recordAudit"
 import { hashSecret } from "@/platform/secrets"
 import type { Services } from "@/platform/services"
 

@@ -1,12 +1,12 @@
 import type { Folder } from "@bcs/shared/api/files"
 import { ApiError } from "@bcs/shared/errors"
 import { MAX_FOLDER_DEPTH } from "@bcs/shared/rules/limits"
-import { recordAudit } from "@/features/audit/recordAudit"
+import { recordAudit } from "@/core/audit/recordAudit"
+import { changeTree } from "@/core/tree/changeTree"
+import { describeFolder } from "@/core/tree/describeItem"
+import { insertItem } from "@/core/tree/insertItem"
+import { requireItem, type FoundItem } from "@/core/tree/items.queries"
 import type { RequestContext } from "@/platform/context"
-import { changeTree } from "./changeTree"
-import { describeFolder } from "./describeItem"
-import { insertItem } from "./insertItem"
-import { requireItem, type FoundItem } from "./items.queries"
 
 /** The root is at 0, and the folders in it at 1. */
 export function depthOf(folder: FoundItem): number {

@@ -12,17 +12,17 @@ import {
 	updateFolderBody,
 	version
 } from "@bcs/shared/api/files"
+import { changeTree } from "@/core/tree/changeTree"
+import { deleteItem } from "@/core/tree/deleteItem"
+import { describeFile, describeFolder, viewFile } from "@/core/tree/describeItem"
+import { listVersions } from "@/core/tree/versions.queries"
+import { searchItems } from "@/features/search/searchItems"
+import { uploadToFolder, uploadVersion } from "@/features/uploads/uploadFile"
 import type { Routes } from "@/platform/routing"
-import { changeTree } from "./changeTree"
 import { createFolder } from "./createFolder"
-import { deleteItem } from "./deleteItem"
-import { describeFile, describeFolder, viewFile } from "./describeItem"
 import { listChildren } from "./listChildren"
-import { searchItems } from "./searchItems"
 import { sendContent } from "./sendContent"
 import { updateItem } from "./updateItem"
-import { uploadToFolder, uploadVersion } from "./uploadFile"
-import { listVersions } from "./versions.queries"
 
 const upload = { params: idParams, consumes: ["multipart/form-data"], response: { 201: storedFile } }
 

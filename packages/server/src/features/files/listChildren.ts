@@ -2,10 +2,10 @@ import { id, instant, type Page } from "@bcs/shared/api/common"
 import { itemKind, type ChildrenQuery, type Entry, type ItemKind } from "@bcs/shared/api/files"
 import { sql } from "kysely"
 import { z } from "zod"
-import { holds, isLive, itemsOf, visibleChildren, visibleItems, type Reader } from "@/features/rights/access"
-import { readerQuery } from "@/features/rights/readerQuery"
+import { holds, isLive, itemsOf, visibleChildren, visibleItems, type Reader } from "@/core/access/access"
+import { readerQuery } from "@/core/access/readerQuery"
+import { ENTRY_COLUMNS, requireItem, toEntry, type EntryRow } from "@/core/tree/items.queries"
 import { beyond, cursorText, mapPage, readCursor, toPage } from "@/platform/database/paging"
-import { ENTRY_COLUMNS, requireItem, toEntry, type EntryRow } from "./items.queries"
 
 const ORDERS = {
 	name: { column: "item.sortName", key: cursorText },

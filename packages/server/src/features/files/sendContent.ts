@@ -2,9 +2,9 @@ import type { OutgoingHttpHeaders } from "node:http"
 import { ApiError } from "@bcs/shared/errors"
 import type { FastifyReply, FastifyRequest } from "fastify"
 import parseRange from "range-parser"
-import { recordAudit } from "@/features/audit/recordAudit"
+import { recordAudit } from "@/core/audit/recordAudit"
+import { refuseIfDeleted, requireVersion } from "@/core/tree/versions.queries"
 import { attachmentHeaders } from "@/platform/attachment"
-import { refuseIfDeleted, requireVersion } from "./versions.queries"
 
 // Setting a stream up costs more than sending this much.
 const SENT_WHOLE_BYTES = 256 * 1024

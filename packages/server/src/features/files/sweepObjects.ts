@@ -1,10 +1,10 @@
 import { sql } from "kysely"
+import { changeTree } from "@/core/tree/changeTree"
 import { begunAt, LONGEST_UPLOAD_MS, parseStoreKey } from "@/platform/blobs/objectKeys"
 import { asOperator, type Context } from "@/platform/context"
+import { whileDeletionAllowed } from "@/platform/installation/deletionGuard"
 import type { Job } from "@/platform/jobs/job"
-import { whileDeletionAllowed } from "@/platform/operation/deletionGuard"
 import type { Services } from "@/platform/services"
-import { changeTree } from "./changeTree"
 
 const BATCH = 1000
 

@@ -12,7 +12,7 @@ import {
 	updateGroupBody,
 	updateMemberBody
 } from "@bcs/shared/api/members"
-import { changeAccess } from "@/features/networks/changeAccess"
+import { changeAccess } from "@/core/gate/changeAccess"
 import type { Routes } from "@/platform/routing"
 import { createGroup, deleteGroup, listGroups, requireGroup, updateGroup } from "./groups"
 import { inviteMember, resendInvitation } from "./inviteMember"

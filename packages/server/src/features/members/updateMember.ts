@@ -1,7 +1,7 @@
 import type { Member, UpdateMemberBody } from "@bcs/shared/api/members"
 import { pick } from "es-toolkit"
-import { endSessions } from "@/features/accounts/sessions"
-import { recordAudit } from "@/features/audit/recordAudit"
+import { recordAudit } from "@/core/audit/recordAudit"
+import { endSessions } from "@/core/gate/sessions"
 import type { RequestContext } from "@/platform/context"
 import { requireMember } from "./members.queries"
 

@@ -2,17 +2,17 @@ import type { Enforcement, ProxyTrouble, SetEnforcementBody } from "@bcs/shared/
 import { ApiError } from "@bcs/shared/errors"
 import { networkAround } from "@bcs/shared/rules/addresses"
 import { indexRules, rulesAdmitting, ruleState } from "@bcs/shared/rules/networks"
-import { organisationOf } from "@/features/accounts/organisation"
+import { recordAudit, type AuditDetail } from "@/core/audit/recordAudit"
+import { changeAccess, lockAccess } from "@/core/gate/changeAccess"
+import { ipv6Sightings, type MemberAt } from "@/core/gate/memberAddresses"
+import { termsOf } from "@/core/gate/ruleTerms"
+import { organisationOf } from "@/core/organisation"
 import { requireAdministrator } from "@/features/accounts/recover"
-import { recordAudit, type AuditDetail } from "@/features/audit/recordAudit"
 import { asOperator, inTransaction, type Context, type RequestContext } from "@/platform/context"
 import { allPages } from "@/platform/database/paging"
 import type { Services } from "@/platform/services"
-import { changeAccess, lockAccess } from "./changeAccess"
-import { ipv6Sightings, type MemberAt } from "./memberAddresses"
 import { countRecoveryCodes, recentRecoveries } from "./recovery"
 import { latelyRefused } from "./refusedAddresses"
-import { termsOf } from "./rules.queries"
 
 const MAX_SUGGESTIONS = 5
 

@@ -14,9 +14,9 @@ import {
 	setEnforcementBody,
 	updateIpRuleBody
 } from "@bcs/shared/api/networks"
+import { proxyTroubleOf } from "@/core/gate/callerAddress"
+import { changeAccess } from "@/core/gate/changeAccess"
 import type { Routes } from "@/platform/routing"
-import { proxyTroubleOf } from "./callerAddress"
-import { changeAccess } from "./changeAccess"
 import { describeEnforcement, setEnforcement } from "./enforcement"
 import { previewImpact } from "./previewImpact"
 import { recoverWithCode, renewRecoveryCodes } from "./recovery"

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest"
-import { closeTalliesJob, REFUSALS_AUDITED_PER_HOUR } from "@/features/audit/writeRefusals"
+import { closeTalliesJob, REFUSALS_AUDITED_PER_HOUR } from "@/core/audit/writeRefusals"
 import { ELSEWHERE, inHours, only, startGuardedCompany } from "@/testing/networks"
 import { startServer } from "@/testing/server"
 

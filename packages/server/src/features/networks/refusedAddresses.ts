@@ -1,54 +1,15 @@
 import { instant, type Page, type PageQuery } from "@bcs/shared/api/common"
-import { PROOFS, type Proof, type RefusedAttempts } from "@bcs/shared/api/networks"
+import { PROOFS, type RefusedAttempts } from "@bcs/shared/api/networks"
 import { MAX_PAGE_SIZE } from "@bcs/shared/rules/limits"
 import { indexRules, rulesAdmitting } from "@bcs/shared/rules/networks"
 import { subHours } from "date-fns"
-import { groupBy, sortBy } from "es-toolkit"
 import { sql } from "kysely"
 import { z } from "zod"
-import { principalIds } from "@/features/rights/viewerOf"
+import { principalIds } from "@/core/access/viewerOf"
+import { recentSince, type MemberAt } from "@/core/gate/memberAddresses"
+import { termsOf } from "@/core/gate/ruleTerms"
 import type { Context } from "@/platform/context"
 import { beyond, cursorText, mapPage, readCursor, toPage } from "@/platform/database/paging"
-import { recentSince, type MemberAt } from "./memberAddresses"
-import { termsOf } from "./rules.queries"
-
-const ADDRESSES_PER_MEMBER = 50
-
-/** Strangers' guesses are the first to be forgotten, so that they cannot push out an attempt that had the password. */
-export async function noteRefusedAddresses({ db, caller, now }: Context, attempts: { ip: string | null; proof: Proof }[]): Promise<void> {
-	const { orgId, userId } = caller
-
-	if (userId === null || attempts.length === 0) {
-		return
-	}
-
-	const rows = Object.entries(groupBy(attempts, ({ ip }) => ip ?? "")).map(([ip, same]) => ({
-		orgId,
-		userId,
-		ip,
-		count: same.length,
-		proof: Math.max(...same.map(({ proof }) => PROOFS.indexOf(proof))),
-		lastAt: now()
-	}))
-
-	await db
-		.insertInto("refusedAddresses")
-		.values(sortBy(rows, ["ip"]))
-		.onConflict(conflict =>
-			conflict.columns(["orgId", "userId", "ip"]).doUpdateSet({
-				count: sql`refused_addresses.count + excluded.count`,
-				proof: sql`greatest(refused_addresses.proof, excluded.proof)`,
-				lastAt: now()
-			})
-		)
-		.execute()
-
-	await sql`
-		delete from refused_addresses where org_id = ${orgId} and user_id = ${userId} and ip in (
-			select ip from refused_addresses where org_id = ${orgId} and user_id = ${userId}
-			order by proof > 0 desc, last_at desc offset ${ADDRESSES_PER_MEMBER}
-		)`.execute(db)
-}
 
 /** The last day's refusals of someone who had the password or a device. */
 export function latelyRefused({ db, caller, now }: Context): Promise<MemberAt[]> {

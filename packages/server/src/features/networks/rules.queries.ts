@@ -2,28 +2,16 @@ import type { Page, PageQuery, PrincipalType } from "@bcs/shared/api/common"
 import type { AddressTest, IpRule } from "@bcs/shared/api/networks"
 import { ApiError } from "@bcs/shared/errors"
 import { firstAddress, lastAddress, readRange, toCidr } from "@bcs/shared/rules/addresses"
-import { ANY_NETWORK, indexRules, type RuleTerms } from "@bcs/shared/rules/networks"
+import { ANY_NETWORK, indexRules } from "@bcs/shared/rules/networks"
 import { sql, type SelectQueryBuilder } from "kysely"
 import { z } from "zod"
-import { organisationOf } from "@/features/accounts/organisation"
+import { cidrText, termsOf } from "@/core/gate/ruleTerms"
+import { organisationOf } from "@/core/organisation"
 import type { Context } from "@/platform/context"
-import type { Db, Tables } from "@/platform/database/db"
+import type { Tables } from "@/platform/database/db"
 import { beyond, mapPage, readCursor, toPage } from "@/platform/database/paging"
 
-export type StoredTerms = RuleTerms & { id: string }
-
 type RuleRow = Omit<IpRule, "firstAddress" | "lastAddress"> & { position: number }
-
-const cidrText = sql<string>`coalesce(cidr::text, ${sql.lit(ANY_NETWORK)})`.as("cidr")
-
-export function termsOf(db: Db, orgId: string): Promise<StoredTerms[]> {
-	return db
-		.selectFrom("ipRules")
-		.select(["id", cidrText, "enabled", "expiresAt", "principalId"])
-		.where("orgId", "=", orgId)
-		.orderBy("position")
-		.execute()
-}
 
 function selectRules({ db, caller }: Context): SelectQueryBuilder<Tables, "ipRules", RuleRow> {
 	return db

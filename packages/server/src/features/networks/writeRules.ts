@@ -2,8 +2,8 @@ import type { CreateIpRuleBody, IpRule, UpdateIpRuleBody } from "@bcs/shared/api
 import { ApiError, invalidField } from "@bcs/shared/errors"
 import { ANY_NETWORK, MAX_RULES } from "@bcs/shared/rules/networks"
 import { isEqual, pick } from "es-toolkit"
-import { organisationOf } from "@/features/accounts/organisation"
-import { recordAudit } from "@/features/audit/recordAudit"
+import { recordAudit } from "@/core/audit/recordAudit"
+import { organisationOf } from "@/core/organisation"
 import type { Context } from "@/platform/context"
 import { requireRule, rulesById } from "./rules.queries"
 

@@ -1,5 +1,5 @@
 import type { PreviewQuery } from "@bcs/shared/api/previews"
-import type { VersionRow } from "@/features/files/versions.queries"
+import type { VersionRow } from "@/core/tree/versions.queries"
 import { DamagedObjectError } from "@/platform/blobs/damage"
 import type { RenderedPage } from "@/platform/decoder/results"
 import type { Services } from "@/platform/services"

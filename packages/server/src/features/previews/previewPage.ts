@@ -1,5 +1,5 @@
 import type { PreviewQuery } from "@bcs/shared/api/previews"
-import type { VersionRow } from "@/features/files/versions.queries"
+import type { VersionRow } from "@/core/tree/versions.queries"
 import type { RequestContext } from "@/platform/context"
 import type { RenderedPage } from "@/platform/decoder/results"
 import { inTurn } from "./inTurn"

@@ -1,6 +1,6 @@
 import type { LeftReason } from "@bcs/shared/api/rewind"
 import { sql, type Selectable, type SqlBool } from "kysely"
-import type { Reader } from "@/features/rights/access"
+import type { Reader } from "@/core/access/access"
 import type { Tables } from "@/platform/database/db"
 import {
 	boundedIds,

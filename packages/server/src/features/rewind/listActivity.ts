@@ -4,9 +4,9 @@ import { BURST_GAP_SECONDS, MAX_REWIND_ITEMS } from "@bcs/shared/rules/restorati
 import { rankOf } from "@bcs/shared/rules/rights"
 import { sql, type RawBuilder, type SqlBool } from "kysely"
 import { z } from "zod"
-import { idRows } from "@/features/files/candidates"
-import { requireItem } from "@/features/files/items.queries"
-import { holds, type Reader } from "@/features/rights/access"
+import { holds, type Reader } from "@/core/access/access"
+import { idRows } from "@/core/tree/candidates"
+import { requireItem } from "@/core/tree/items.queries"
 import { beyond, readCursor, toPage } from "@/platform/database/paging"
 import { rewindOfChange, touchesFolders } from "./rewindNodes"
 

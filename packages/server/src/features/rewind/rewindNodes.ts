@@ -2,7 +2,7 @@ import type { ItemKind } from "@bcs/shared/api/files"
 import { ApiError } from "@bcs/shared/errors"
 import { MAX_REWIND_ITEMS } from "@bcs/shared/rules/restoration"
 import { sql, type RawBuilder, type SqlBool } from "kysely"
-import { rankIn, type Reader } from "@/features/rights/access"
+import { rankIn, type Reader } from "@/core/access/access"
 import { isBeingPurged } from "@/features/trash/trash.queries"
 
 /** Which rows of the journal, named `change`, a rewind looks at, and of those, which it takes back and which it must keep. */

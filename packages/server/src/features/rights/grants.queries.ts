@@ -3,11 +3,11 @@ import type { FolderGrants, Grant, Opener } from "@bcs/shared/api/grants"
 import { LEVELS, levelOf } from "@bcs/shared/rules/rights"
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from "kysely"
 import { z } from "zod"
-import { requireItem } from "@/features/files/items.queries"
+import { principalIds } from "@/core/access/viewerOf"
+import { requireItem } from "@/core/tree/items.queries"
 import type { RequestContext } from "@/platform/context"
 import type { Tables } from "@/platform/database/db"
 import { beyond, cursorText, mapPage, readCursor, toPage } from "@/platform/database/paging"
-import { principalIds } from "./viewerOf"
 
 type Person = { id: string; displayName: string; email: string; role: string; principalIds: string[] }
 

@@ -2,14 +2,14 @@ import type { Grant, GrantEffect, SetGrantBody } from "@bcs/shared/api/grants"
 import { ApiError } from "@bcs/shared/errors"
 import { allows } from "@bcs/shared/rules/rights"
 import { uniqBy } from "es-toolkit"
-import { recordAudit } from "@/features/audit/recordAudit"
-import { changeTree, type TreeChange } from "@/features/files/changeTree"
-import { requireItem, type FoundItem } from "@/features/files/items.queries"
+import { writeGrants } from "@/core/access/writeGrants"
+import { recordAudit } from "@/core/audit/recordAudit"
+import { changeTree, type TreeChange } from "@/core/tree/changeTree"
+import { requireItem, type FoundItem } from "@/core/tree/items.queries"
 import { requireGroup } from "@/features/members/groups"
 import { requireMember } from "@/features/members/members.queries"
 import type { RequestContext } from "@/platform/context"
 import { activeMembers, explain, grantsOn, opensBy } from "./grants.queries"
-import { writeGrants } from "./writeGrants"
 
 type Plan = { folder: FoundItem; grant: Grant; before: Grant[]; after: Grant[] }
 

@@ -1,6 +1,6 @@
 import { sql } from "kysely"
-import { recordAudit } from "@/features/audit/recordAudit"
-import type { TreeChange } from "@/features/files/changeTree"
+import { recordAudit } from "@/core/audit/recordAudit"
+import type { TreeChange } from "@/core/tree/changeTree"
 import type { Actor } from "@/platform/context"
 import { holdsVoucher, isBeingPurged, nearestDeletedFolder } from "./trash.queries"
 import { cardName } from "./trashedCards"

@@ -1,9 +1,9 @@
 import { chunk } from "es-toolkit"
 import { sql } from "kysely"
-import { changeTree } from "@/features/files/changeTree"
+import { changeTree } from "@/core/tree/changeTree"
 import { asOperator, type Context } from "@/platform/context"
+import { whileDeletionAllowed } from "@/platform/installation/deletionGuard"
 import type { Job } from "@/platform/jobs/job"
-import { whileDeletionAllowed } from "@/platform/operation/deletionGuard"
 import type { Services } from "@/platform/services"
 import { dueDeletions, markDue, removeExpiredCards, removeMarked } from "./purgeRows"
 

@@ -1,9 +1,9 @@
 import type { StoredFile } from "@bcs/shared/api/files"
-import { recordAudit } from "@/features/audit/recordAudit"
-import { addVersion } from "@/features/files/addVersion"
-import { changeTree } from "@/features/files/changeTree"
-import { describeFile } from "@/features/files/describeItem"
-import { requireVersion } from "@/features/files/versions.queries"
+import { recordAudit } from "@/core/audit/recordAudit"
+import { addVersion } from "@/core/tree/addVersion"
+import { changeTree } from "@/core/tree/changeTree"
+import { describeFile } from "@/core/tree/describeItem"
+import { requireVersion } from "@/core/tree/versions.queries"
 import type { RequestContext } from "@/platform/context"
 
 /** Appends a version that points at the old one's bytes. */

@@ -2,8 +2,8 @@ import type { RestoredItem, TrashEntry } from "@bcs/shared/api/trash"
 import { ApiError } from "@bcs/shared/errors"
 import { daysUntilPurge } from "@bcs/shared/rules/restoration"
 import { sql, type Expression, type SqlBool } from "kysely"
-import { recordAudit } from "@/features/audit/recordAudit"
-import type { TreeChange } from "@/features/files/changeTree"
+import { recordAudit } from "@/core/audit/recordAudit"
+import type { TreeChange } from "@/core/tree/changeTree"
 import type { RequestContext } from "@/platform/context"
 
 export const cardName = sql<string>`trim(card.person_name || ' ' || card.company)`

@@ -1,7 +1,7 @@
 import type { Duplicate, VoucherDetail } from "@bcs/shared/api/vouchers"
 import { uniqBy } from "es-toolkit"
-import { recordView } from "@/features/audit/recordAudit"
-import type { Reader } from "@/features/rights/access"
+import type { Reader } from "@/core/access/access"
+import { recordView } from "@/core/audit/recordAudit"
 import type { RequestContext } from "@/platform/context"
 import { liveVouchers, loadVouchers, requireVoucher, toVoucher, type VoucherRow } from "./vouchers.queries"
 

@@ -1,4 +1,4 @@
-import type { Reader } from "@/features/rights/access"
+import type { Reader } from "@/core/access/access"
 import { liveVouchers, type VoucherQuery } from "./vouchers.queries"
 
 const SAMPLE = 5

@@ -1,18 +1,15 @@
 import { dateInJapan } from "@bcs/shared/rules/japanTime"
-import { sql } from "kysely"
+import { recogniseVoucher, type VoucherToRead } from "@/core/tree/queueRecognition"
 import { asOperator, inTransaction, type Context } from "@/platform/context"
 import type { ObjectRef } from "@/platform/blobs/contents"
 import { MAX_DECODE_BYTES } from "@/platform/decoder/limits"
 import type { ScanQuality, VoucherReading } from "@/platform/decoder/results"
 import { UnreadableError } from "@/platform/decoder/unreadable"
-import { enqueue, type Job } from "@/platform/jobs/job"
+import type { Job } from "@/platform/jobs/job"
 import { applyReading } from "./applyReading"
 import { lockVoucher } from "./vouchers.queries"
 
 type Outcome = { quality?: ScanQuality; reading?: VoucherReading }
-
-/** The queue's priority is a smallint. */
-const MAX_BACKLOG = 10_000
 
 /** A file that cannot be read is an outcome. Any other failure is thrown for the queue to try again, until the last attempt. */
 async function decode(context: Context, object: ObjectRef, isLast: boolean): Promise<Outcome> {
@@ -38,10 +35,9 @@ async function decode(context: Context, object: ObjectRef, isLast: boolean): Pro
 	return outcome
 }
 
-export const recogniseVoucherJob: Job<{ orgId: string; voucherId: string }> = {
-	name: "recognise_voucher",
+export const recogniseVoucherJob: Job<VoucherToRead> = {
+	...recogniseVoucher,
 	lane: "recognition",
-	maxAttempts: 4,
 	async run(services, { orgId, voucherId }, { isLast }) {
 		const context = asOperator(services, orgId)
 
@@ -84,18 +80,4 @@ export const recogniseVoucherJob: Job<{ orgId: string; voucherId: string }> = {
 				.execute()
 		})
 	}
-}
-
-/** An organisation's priority is its backlog, so that one company's thousand scans do not hold up another's first. */
-export async function queueRecognition({ db, caller }: Context, voucherId: string): Promise<void> {
-	const { orgId } = caller
-
-	await db.updateTable("vouchers").set({ ocrStatus: "queued" }).where("id", "=", voucherId).execute()
-
-	const { rows } = await sql<{ backlog: number }>`
-		select count(*) as backlog from (select from vouchers where org_id = ${orgId} and ocr_status = 'queued' limit ${MAX_BACKLOG}) queued`.execute(
-		db
-	)
-
-	await enqueue(db, recogniseVoucherJob, { orgId, voucherId }, { priority: rows[0]?.backlog, key: `voucher:${voucherId}` })
 }

@@ -1,7 +1,7 @@
 import type { SaveVoucherBody, VoucherDetail } from "@bcs/shared/api/vouchers"
 import { dateInJapan } from "@bcs/shared/rules/japanTime"
 import { changesTo } from "@bcs/shared/rules/vouchers"
-import { changeTree } from "@/features/files/changeTree"
+import { changeTree } from "@/core/tree/changeTree"
 import type { RequestContext } from "@/platform/context"
 import { describeVoucher } from "./describeVoucher"
 import { lockVoucher, requireVoucher } from "./vouchers.queries"

@@ -4,7 +4,7 @@ import { foldForSearch } from "@bcs/shared/rules/text"
 import { EARLIEST_VOUCHER_DATE } from "@bcs/shared/rules/vouchers"
 import { compact, windowed } from "es-toolkit"
 import { sql, type RawBuilder } from "kysely"
-import { holds, type Reader } from "@/features/rights/access"
+import { holds, type Reader } from "@/core/access/access"
 import { prepared } from "@/platform/database/prepared"
 import { allOf, dateBounds } from "./voucherConditions"
 

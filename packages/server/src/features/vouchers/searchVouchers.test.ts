@@ -1,7 +1,7 @@
 import { vouchersQuery } from "@bcs/shared/api/vouchers"
 import fc from "fast-check"
 import { expect, test } from "vitest"
-import { viewerOf } from "@/features/rights/viewerOf"
+import { viewerOf } from "@/core/access/viewerOf"
 import { asOperator } from "@/platform/context"
 import { allPages } from "@/platform/database/paging"
 import { startCompany } from "@/testing/server"

@@ -1,7 +1,7 @@
 import type { Page } from "@bcs/shared/api/common"
 import type { Voucher, VoucherFilter, VouchersQuery, VoucherTotals } from "@bcs/shared/api/vouchers"
 import { sql } from "kysely"
-import type { Reader } from "@/features/rights/access"
+import type { Reader } from "@/core/access/access"
 import { toPage } from "@/platform/database/paging"
 import { findHits } from "./findHits"
 import { marked, scopeWords } from "./searchMarks"

@@ -3,7 +3,7 @@ import { ApiError } from "@bcs/shared/errors"
 import { endOfJapanDay, startOfJapanDay } from "@bcs/shared/rules/japanTime"
 import { foldForSearch } from "@bcs/shared/rules/text"
 import { sql, type RawBuilder, type SqlBool } from "kysely"
-import type { Reader } from "@/features/rights/access"
+import type { Reader } from "@/core/access/access"
 import { mayView } from "./vouchers.queries"
 
 export type Condition = RawBuilder<SqlBool>

@@ -3,7 +3,7 @@ import { foldForSearch } from "@bcs/shared/rules/text"
 import type { AttributeChange } from "@bcs/shared/rules/vouchers"
 import { pick } from "es-toolkit"
 import { sql, type Updateable } from "kysely"
-import { recordAudit } from "@/features/audit/recordAudit"
+import { recordAudit } from "@/core/audit/recordAudit"
 import type { Context } from "@/platform/context"
 import type { Tables } from "@/platform/database/db"
 

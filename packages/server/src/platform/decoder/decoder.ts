@@ -2,9 +2,9 @@ import { availableParallelism } from "node:os"
 import { clamp } from "es-toolkit"
 import { distPath } from "@/platform/distPath"
 import type { PreviewOperations } from "@/platform/previews/previewer.entry"
-import type { RecognitionOperations } from "@/platform/recognition/recogniser.entry"
 import { createLane } from "./lane"
 import { PREVIEW_TIMEOUT_MS, RECOGNITION_TIMEOUT_MS } from "./limits"
+import type { RecognitionOperations } from "./results"
 
 /** Everything that parses a user's file, run in child processes. Each method throws `UnreadableError` for a file that it cannot read. */
 export type Decoder = PreviewOperations & RecognitionOperations & { close: () => Promise<void> }

@@ -19,3 +19,9 @@ export type CardReading = Record<"personName" | "company" | "department" | "titl
 export type ScanQuality = { bornDigital: boolean; lowResolution: boolean; colour: boolean }
 
 export type RenderedPage = { image: Buffer; mime: string; pageCount: number }
+
+export type RecognitionOperations = {
+	readVoucher: (bytes: Buffer, options: { today: string }) => Promise<VoucherReading>
+	readCard: (bytes: Buffer) => Promise<CardReading>
+	inspectScan: (bytes: Buffer) => Promise<ScanQuality>
+}

@@ -1,13 +1,13 @@
 import { useMutation } from "@tanstack/react-query"
 import type { ReactNode } from "react"
-import { Button } from "@/components/button"
-import { endsAccess } from "@/components/dialogs"
-import { Notice } from "@/components/notice"
 import { retryAccess } from "@/features/accounts/signIn"
 import { signOut } from "@/features/accounts/signOut"
-import { errorText } from "@/lib/errorText"
-import { t } from "@/lib/i18n"
-import { liftHold, useSession } from "@/lib/session.store"
+import { errorText } from "@/lib/api/errorText"
+import { t } from "@/lib/i18n/i18n"
+import { liftHold, useSession } from "@/lib/session/session.store"
+import { Button } from "@/ui/controls/button"
+import { Notice } from "@/ui/feedback/notice"
+import { endsAccess } from "@/ui/overlay/dialogs"
 
 /** The two ways on from a refusal. `unchanged` is said when the server still refuses. */
 export function CheckAgain({ unchanged }: { unchanged: string }): ReactNode {

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react"
-import { Button } from "@/components/button"
-import { LANGUAGE_NAMES, setLanguage, useLanguage } from "@/lib/i18n"
+import { LANGUAGE_NAMES, setLanguage, useLanguage } from "@/lib/i18n/i18n"
+import { Button } from "@/ui/controls/button"
 
 export function LanguageButton(): ReactNode {
 	const other = useLanguage(state => (state.language === "ja" ? "en" : "ja"))

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react"
 import { Platform } from "react-native"
-import { Button } from "@/components/button"
-import { t } from "@/lib/i18n"
-import { serverAddress } from "@/lib/serverAddress"
+import { serverAddress } from "@/lib/api/serverAddress"
+import { t } from "@/lib/i18n/i18n"
+import { Button } from "@/ui/controls/button"
 
 /** A mailed link opens in the browser, since one app serves many servers. On a phone this hands it to the installed app. */
 export function OpenInApp({ token }: { token: string }): ReactNode {

@@ -1,10 +1,10 @@
 import type { ErrorDetails } from "@bcs/shared/errors"
 import type { ReactNode } from "react"
-import { Facts } from "@/components/facts"
-import { GateScreen } from "@/components/gateScreen"
 import { CheckAgain } from "@/features/accounts/components/checkAgain"
-import { formatDateTime } from "@/lib/format"
-import { t } from "@/lib/i18n"
+import { formatDateTime } from "@/lib/i18n/format"
+import { t } from "@/lib/i18n/i18n"
+import { Facts } from "@/ui/lists/facts"
+import { GateScreen } from "@/ui/screen/gateScreen"
 
 export function DevicePendingScreen({ refusal }: { refusal: ErrorDetails }): ReactNode {
 	const { deviceStatus = "pending", deviceName, requestedAt } = refusal

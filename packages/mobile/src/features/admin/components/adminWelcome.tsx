@@ -1,13 +1,13 @@
 import type { FirstSteps } from "@bcs/shared/api/members"
 import { useState, type ReactNode } from "react"
 import { View } from "react-native"
-import { Button } from "@/components/button"
-import { RowGroup } from "@/components/rowGroup"
-import { t } from "@/lib/i18n"
-import { useMe } from "@/lib/me"
+import { useApiQuery } from "@/lib/api/queries"
+import { t } from "@/lib/i18n/i18n"
 import { openScreen } from "@/lib/navigation"
-import { preferences } from "@/lib/preferences"
-import { useApiQuery } from "@/lib/queries"
+import { useMe } from "@/lib/session/me"
+import { preferences } from "@/lib/storage/preferences"
+import { Button } from "@/ui/controls/button"
+import { RowGroup } from "@/ui/lists/rowGroup"
 
 /** Stands above the root folder's list until its steps are done, or the administrator has closed it once. */
 export function AdminWelcome(): ReactNode {

@@ -1,12 +1,12 @@
 import { role } from "@bcs/shared/api/accounts"
 import { inviteBody, type Invitation } from "@bcs/shared/api/members"
 import type { ReactNode } from "react"
-import { FormChoice, FormText } from "@/components/form/fields"
-import { FormSheet } from "@/components/form/formScreen"
-import { useApiForm } from "@/components/form/useApiForm"
-import { openOverlay, type Close } from "@/components/overlay/overlay.store"
-import { api } from "@/lib/api"
-import { t } from "@/lib/i18n"
+import { api } from "@/lib/api/http"
+import { t } from "@/lib/i18n/i18n"
+import { FormChoice, FormText } from "@/ui/form/fields"
+import { FormSheet } from "@/ui/form/formScreen"
+import { useApiForm } from "@/ui/form/useApiForm"
+import { openOverlay, type Close } from "@/ui/overlay/overlay.store"
 import { showLink } from "./linkSheet"
 
 export function showInvitation({ email, invitationUrl, mailed }: Invitation): void {

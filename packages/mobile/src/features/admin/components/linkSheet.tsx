@@ -1,11 +1,11 @@
 import { View } from "react-native"
-import { Button } from "@/components/button"
-import { Notice } from "@/components/notice"
-import { openOverlay } from "@/components/overlay/overlay.store"
-import { Sheet } from "@/components/overlay/sheet"
-import { Text } from "@/components/text"
-import { copyText } from "@/lib/clipboard"
-import { t } from "@/lib/i18n"
+import { copyText } from "@/lib/device/clipboard"
+import { t } from "@/lib/i18n/i18n"
+import { Button } from "@/ui/controls/button"
+import { Text } from "@/ui/display/text"
+import { Notice } from "@/ui/feedback/notice"
+import { openOverlay } from "@/ui/overlay/overlay.store"
+import { Sheet } from "@/ui/overlay/sheet"
 
 type OneTimeLink = { title: string; email: string; url: string; mailed: boolean }
 

@@ -1,15 +1,15 @@
 import type { Member } from "@bcs/shared/api/members"
 import { useState, type ReactNode } from "react"
 import { View } from "react-native"
-import { Badge } from "@/components/badge"
-import { noResults } from "@/components/emptyState"
-import { ItemRow } from "@/components/itemRow"
-import { PagedList } from "@/components/pagedList"
-import { ScreenHeader } from "@/components/screenHeader"
 import { inviteMember } from "@/features/admin/components/inviteSheet"
 import { openMemberMenu } from "@/features/admin/memberMenu"
-import { t } from "@/lib/i18n"
-import { usePagedItems } from "@/lib/queries"
+import { usePagedItems } from "@/lib/api/queries"
+import { t } from "@/lib/i18n/i18n"
+import { Badge } from "@/ui/display/badge"
+import { noResults } from "@/ui/feedback/emptyState"
+import { ItemRow } from "@/ui/lists/itemRow"
+import { PagedList } from "@/ui/lists/pagedList"
+import { ScreenHeader } from "@/ui/screen/screenHeader"
 
 export function MembersScreen(): ReactNode {
 	const [q, setQ] = useState("")

@@ -1,11 +1,11 @@
 import type { Card } from "@bcs/shared/api/cards"
 import type { ReactNode } from "react"
-import { attempt } from "@/components/dialogs"
-import { Notice } from "@/components/notice"
-import { VersionPreview } from "@/components/preview/versionPreview"
-import { PreviewScreen, ScrollScreen } from "@/components/scrollScreen"
-import { api } from "@/lib/api"
-import { t } from "@/lib/i18n"
+import { api } from "@/lib/api/http"
+import { t } from "@/lib/i18n/i18n"
+import { Notice } from "@/ui/feedback/notice"
+import { attempt } from "@/ui/overlay/dialogs"
+import { VersionPreview } from "@/ui/preview/versionPreview"
+import { PreviewScreen, ScrollScreen } from "@/ui/screen/scrollScreen"
 
 /** A card's picture if it has one, how its reading stands, and then the screen's own content. */
 export function CardLayout({ card, children }: { card: Card; children: ReactNode }): ReactNode {

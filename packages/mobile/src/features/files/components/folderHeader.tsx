@@ -1,14 +1,14 @@
 import type { Entry, Folder } from "@bcs/shared/api/files"
 import type { ReactNode } from "react"
-import { type Action, needsEdit } from "@/components/actions"
-import { ScreenHeader } from "@/components/screenHeader"
-import { askForNewFolder } from "@/features/files/createFolder"
+import { askForNewFolder } from "@/features/browse/createFolder"
+import { chooseSort } from "@/features/browse/sort.store"
 import { downloadEntry, featureEntries, moveAndDeleteEntries } from "@/features/files/files.menus"
-import type { Selection } from "@/features/files/hooks/useSelection"
-import { chooseSort } from "@/features/files/sort.store"
 import { offerUpload } from "@/features/files/upload"
-import { t } from "@/lib/i18n"
+import { t } from "@/lib/i18n/i18n"
 import { openScreen } from "@/lib/navigation"
+import { type Action, needsEdit } from "@/ui/controls/actions"
+import type { Selection } from "@/ui/lists/useSelection"
+import { ScreenHeader } from "@/ui/screen/screenHeader"
 
 type Props = { folderId: string; folder: Folder | undefined; entries: Entry[]; selection: Selection; onSearch: (text: string) => void }
 

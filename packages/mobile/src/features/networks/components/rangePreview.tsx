@@ -3,12 +3,12 @@ import { warningsFor } from "@bcs/shared/rules/networks"
 import { parseRange } from "@bcs/shared/rules/typedRange"
 import type { ReactNode } from "react"
 import { View } from "react-native"
-import { Notice } from "@/components/notice"
-import { Text } from "@/components/text"
 import type { NamedRange } from "@/features/networks/networks.query"
 import { warningText } from "@/features/networks/ruleText"
-import { formatNumber, joinFacts } from "@/lib/format"
-import { t } from "@/lib/i18n"
+import { formatNumber, joinFacts } from "@/lib/i18n/format"
+import { t } from "@/lib/i18n/i18n"
+import { Text } from "@/ui/display/text"
+import { Notice } from "@/ui/feedback/notice"
 
 /** What the typed text will become. Its faults wait until the form is sent, as half-typed text is always faulty. */
 export function RangePreview({ typed, others }: { typed: string; others: NamedRange[] }): ReactNode {

@@ -1,14 +1,14 @@
 import type { IpRule } from "@bcs/shared/api/networks"
 import { ANY_NETWORK, ruleState } from "@bcs/shared/rules/networks"
 import type { ReactNode } from "react"
-import { Badge } from "@/components/badge"
-import { ItemRow } from "@/components/itemRow"
-import { Text } from "@/components/text"
 import { openRuleMenu } from "@/features/networks/ruleActions"
 import { ruleFacts, ruleName } from "@/features/networks/ruleText"
-import { formatDateTime } from "@/lib/format"
-import { t } from "@/lib/i18n"
+import { formatDateTime } from "@/lib/i18n/format"
+import { t } from "@/lib/i18n/i18n"
 import { openScreen } from "@/lib/navigation"
+import { Badge } from "@/ui/display/badge"
+import { Text } from "@/ui/display/text"
+import { ItemRow } from "@/ui/lists/itemRow"
 
 const ICONS = { everyone: "business-outline", group: "people-outline", user: "person-outline" } as const
 

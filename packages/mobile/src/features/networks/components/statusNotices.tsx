@@ -1,10 +1,10 @@
 import type { Enforcement } from "@bcs/shared/api/networks"
 import { differenceInDays } from "date-fns/differenceInDays"
 import type { ReactNode } from "react"
-import { Notice } from "@/components/notice"
-import { formatDateTime } from "@/lib/format"
-import { t } from "@/lib/i18n"
+import { formatDateTime } from "@/lib/i18n/format"
+import { t } from "@/lib/i18n/i18n"
 import { openScreen } from "@/lib/navigation"
+import { Notice } from "@/ui/feedback/notice"
 
 const RECOVERY_SHOWN_DAYS = 7
 

@@ -3,8 +3,8 @@ import { noop } from "es-toolkit/function/noop"
 import { useEffect } from "react"
 import { AppState } from "react-native"
 import { retryAccess } from "@/features/accounts/signIn"
-import { onNetworkChange } from "@/lib/networkChanges"
-import { useSession } from "@/lib/session.store"
+import { onNetworkChange } from "@/lib/device/networkChanges"
+import { useSession } from "@/lib/session/session.store"
 
 // A change of network is reported several times, and before the new one carries traffic.
 const SETTLE_MS = 1000

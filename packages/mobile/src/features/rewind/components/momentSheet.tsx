@@ -4,11 +4,11 @@ import { minutesIntoDay } from "@bcs/shared/rules/restoration"
 import { addMinutes } from "date-fns/addMinutes"
 import type { ReactNode } from "react"
 import { z } from "zod"
-import { FormChoice, FormText } from "@/components/form/fields"
-import { FormSheet } from "@/components/form/formScreen"
-import { useApiForm } from "@/components/form/useApiForm"
-import { type Close, openOverlay } from "@/components/overlay/overlay.store"
-import { t } from "@/lib/i18n"
+import { t } from "@/lib/i18n/i18n"
+import { FormChoice, FormText } from "@/ui/form/fields"
+import { FormSheet } from "@/ui/form/formScreen"
+import { useApiForm } from "@/ui/form/useApiForm"
+import { type Close, openOverlay } from "@/ui/overlay/overlay.store"
 
 type Moment = { at: string; userId?: string }
 

@@ -1,10 +1,10 @@
 import type { RewindCounts } from "@bcs/shared/api/rewind"
 import type { ReactNode } from "react"
 import { View } from "react-native"
-import { Text } from "@/components/text"
 import { EFFECTS } from "@/features/rewind/rewindText"
-import { formatNumber } from "@/lib/format"
-import { t } from "@/lib/i18n"
+import { formatNumber } from "@/lib/i18n/format"
+import { t } from "@/lib/i18n/i18n"
+import { Text } from "@/ui/display/text"
 
 export function PlanCounts({ counts }: { counts: RewindCounts }): ReactNode {
 	const effects = EFFECTS.filter(effect => counts[effect] > 0)

@@ -1,16 +1,16 @@
 import type { RewindPreview } from "@bcs/shared/api/rewind"
 import type { ReactNode } from "react"
 import { View } from "react-native"
-import { Button } from "@/components/button"
-import { Icon } from "@/components/icon"
-import { Notice } from "@/components/notice"
-import { ScreenHeader } from "@/components/screenHeader"
-import { ScrollScreen } from "@/components/scrollScreen"
-import { Text } from "@/components/text"
 import { PlanCounts } from "@/features/rewind/components/planCounts"
 import { counted } from "@/features/rewind/rewindText"
-import { t } from "@/lib/i18n"
+import { t } from "@/lib/i18n/i18n"
 import { openFolder, replaceScreen } from "@/lib/navigation"
+import { Button } from "@/ui/controls/button"
+import { Icon } from "@/ui/display/icon"
+import { Text } from "@/ui/display/text"
+import { Notice } from "@/ui/feedback/notice"
+import { ScreenHeader } from "@/ui/screen/screenHeader"
+import { ScrollScreen } from "@/ui/screen/scrollScreen"
 
 export function RewindDone({ plan, rewindId }: { plan: RewindPreview; rewindId: string }): ReactNode {
 	return (

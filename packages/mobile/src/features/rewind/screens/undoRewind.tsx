@@ -1,8 +1,8 @@
 import type { ReactNode } from "react"
-import { Text } from "@/components/text"
 import { PlanReview } from "@/features/rewind/components/planReview"
-import { t } from "@/lib/i18n"
+import { t } from "@/lib/i18n/i18n"
 import type { ScreenProps } from "@/lib/navigation"
+import { Text } from "@/ui/display/text"
 
 export function UndoRewindScreen({ route }: ScreenProps<"UndoRewind">): ReactNode {
 	return (

@@ -1,16 +1,16 @@
 import type { ReactNode } from "react"
 import { View } from "react-native"
-import { Badge } from "@/components/badge"
-import { RowGroup } from "@/components/rowGroup"
-import { ScrollScreen } from "@/components/scrollScreen"
-import { Text } from "@/components/text"
 import { adminMoreRows } from "@/features/admin/admin.menus"
 import { networksMoreRows } from "@/features/networks/networks.menus"
 import { transfersMoreRows } from "@/features/transfers/transfers.menus"
 import { trashMoreRows } from "@/features/trash/trash.menus"
-import { t } from "@/lib/i18n"
-import { useMe } from "@/lib/me"
+import { t } from "@/lib/i18n/i18n"
 import { openScreen } from "@/lib/navigation"
+import { useMe } from "@/lib/session/me"
+import { Badge } from "@/ui/display/badge"
+import { Text } from "@/ui/display/text"
+import { RowGroup } from "@/ui/lists/rowGroup"
+import { ScrollScreen } from "@/ui/screen/scrollScreen"
 
 export function MoreScreen(): ReactNode {
 	const me = useMe()

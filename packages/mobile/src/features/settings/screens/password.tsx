@@ -1,13 +1,13 @@
 import { changePasswordBody } from "@bcs/shared/api/accounts"
 import type { ReactNode } from "react"
-import { FormText } from "@/components/form/fields"
-import { FormScreen } from "@/components/form/formScreen"
-import { useApiForm } from "@/components/form/useApiForm"
-import { Text } from "@/components/text"
-import { api } from "@/lib/api"
-import { t } from "@/lib/i18n"
+import { api } from "@/lib/api/http"
+import { showToast } from "@/lib/device/toast"
+import { t } from "@/lib/i18n/i18n"
 import { goBack } from "@/lib/navigation"
-import { showToast } from "@/lib/toast"
+import { Text } from "@/ui/display/text"
+import { FormText } from "@/ui/form/fields"
+import { FormScreen } from "@/ui/form/formScreen"
+import { useApiForm } from "@/ui/form/useApiForm"
 
 export function PasswordScreen(): ReactNode {
 	const form = useApiForm({

@@ -1,14 +1,14 @@
 import { supportBody } from "@bcs/shared/api/support"
 import type { ReactNode } from "react"
-import { FormText } from "@/components/form/fields"
-import { FormScreen } from "@/components/form/formScreen"
-import { useApiForm } from "@/components/form/useApiForm"
-import { Text } from "@/components/text"
-import { api } from "@/lib/api"
-import { t } from "@/lib/i18n"
-import { useMe } from "@/lib/me"
+import { api } from "@/lib/api/http"
+import { showToast } from "@/lib/device/toast"
+import { t } from "@/lib/i18n/i18n"
 import { goBack } from "@/lib/navigation"
-import { showToast } from "@/lib/toast"
+import { useMe } from "@/lib/session/me"
+import { Text } from "@/ui/display/text"
+import { FormText } from "@/ui/form/fields"
+import { FormScreen } from "@/ui/form/formScreen"
+import { useApiForm } from "@/ui/form/useApiForm"
 
 export function SupportScreen(): ReactNode {
 	const { email } = useMe().user

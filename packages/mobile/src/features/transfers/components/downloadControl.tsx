@@ -1,10 +1,10 @@
 import type { ReactNode } from "react"
 import { View } from "react-native"
-import { Button } from "@/components/button"
 import { useDownload } from "@/features/transfers/hooks/useDownload"
 import { isActive } from "@/features/transfers/queue/transfers.store"
 import { type DownloadableFile, startDownload } from "@/features/transfers/transfers"
-import { t } from "@/lib/i18n"
+import { t } from "@/lib/i18n/i18n"
+import { Button } from "@/ui/controls/button"
 import { nextAction } from "./transferActions"
 import { TransferProgress } from "./transferProgress"
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import Bar from "react-native-progress/Bar"
-import { type Color, useColor } from "@/lib/theme"
+import { type Color, useColor } from "@/ui/theme"
 
 type Props = { label: string; bytesDone: number; bytesTotal: number | null; height?: number; color?: Color }
 

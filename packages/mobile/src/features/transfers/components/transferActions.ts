@@ -1,11 +1,11 @@
 import { Platform } from "react-native"
-import type { Action } from "@/components/actions"
-import type { IconName } from "@/components/icon"
 import { cancelTransfer } from "@/features/transfers/queue/queue"
 import { isActive, type Transfer } from "@/features/transfers/queue/transfers.store"
 import { retryTransfer } from "@/features/transfers/retryTransfer"
 import { openDownload } from "@/features/transfers/transfers"
-import { t, type TextKey } from "@/lib/i18n"
+import { t, type TextKey } from "@/lib/i18n/i18n"
+import type { Action } from "@/ui/controls/actions"
+import type { IconName } from "@/ui/display/icon"
 
 /** An upload that failed for one of these has no file to send again. */
 const HOPELESS: (TextKey | undefined)[] = ["transfers.sourceGone", "errors.too_large"]

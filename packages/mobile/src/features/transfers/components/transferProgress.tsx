@@ -1,9 +1,9 @@
 import type { ReactNode } from "react"
 import { View } from "react-native"
-import { Text } from "@/components/text"
 import { isActive, type Transfer } from "@/features/transfers/queue/transfers.store"
-import { formatSize, joinFacts } from "@/lib/format"
-import { t, type TextKey } from "@/lib/i18n"
+import { formatSize, joinFacts } from "@/lib/i18n/format"
+import { t, type TextKey } from "@/lib/i18n/i18n"
+import { Text } from "@/ui/display/text"
 import { percentOf, ProgressBar } from "./progressBar"
 
 const RUNNING = { download: "downloading", export: "downloading", upload: "uploading" } as const

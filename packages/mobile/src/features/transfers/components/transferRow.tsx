@@ -1,9 +1,9 @@
 import type { ReactNode } from "react"
-import { IconButton } from "@/components/button"
-import { ItemRow } from "@/components/itemRow"
 import { removeTransfers } from "@/features/transfers/queue/queue"
 import { isActive, useTransfers } from "@/features/transfers/queue/transfers.store"
-import { t } from "@/lib/i18n"
+import { t } from "@/lib/i18n/i18n"
+import { IconButton } from "@/ui/controls/button"
+import { ItemRow } from "@/ui/lists/itemRow"
 import { nextAction } from "./transferActions"
 import { TransferProgress } from "./transferProgress"
 

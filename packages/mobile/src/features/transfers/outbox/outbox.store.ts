@@ -1,8 +1,8 @@
 import type { DocType, VoucherSource } from "@bcs/shared/api/vouchers"
 import { create } from "zustand"
-import type { TextKey } from "@/lib/i18n"
-import type { LocalFile } from "@/lib/localFile"
-import { openRecords } from "@/lib/records"
+import type { LocalFile } from "@/lib/device/localFile"
+import type { TextKey } from "@/lib/i18n/i18n"
+import { openRecords } from "@/lib/storage/records"
 
 export type WaitingScan = {
 	/** Also the idempotency key of every attempt to send it. */

@@ -1,9 +1,9 @@
 import { noop } from "es-toolkit/function/noop"
 import { failureOf } from "@/features/transfers/failure"
-import { isApiError } from "@/lib/api"
-import { useConnection } from "@/lib/connection.store"
-import { discardStored } from "@/lib/deviceFiles"
-import { useSession } from "@/lib/session.store"
+import { useConnection } from "@/lib/api/connection.store"
+import { isApiError } from "@/lib/api/http"
+import { discardStored } from "@/lib/device/deviceFiles"
+import { useSession } from "@/lib/session/session.store"
 import { progressMeter } from "./progressMeter"
 import { runTransfer } from "./runTransfer"
 import {

@@ -1,7 +1,7 @@
-import { discardStored, sha256Of, storedFile } from "@/lib/deviceFiles"
-import { TransferError } from "@/lib/transferError"
-import { transport } from "@/lib/transport"
-import { type Control, persevere, sendOnce } from "@/features/transfers/persevere"
+import { type Control, persevere, sendOnce } from "@/features/transfers/retry"
+import { discardStored, sha256Of, storedFile } from "@/lib/device/deviceFiles"
+import { TransferError } from "@/lib/transport/transferError"
+import { transport } from "@/lib/transport/transport"
 import { changeTransfer, type Download, type Export, slotOf, type Transfer, type Upload } from "./transfers.store"
 
 type Running = Control & { signal: AbortSignal }

@@ -2,8 +2,8 @@ import { keyBy } from "es-toolkit/array/keyBy"
 import { omit } from "es-toolkit/object/omit"
 import { attempt } from "es-toolkit/util/attempt"
 import { create } from "zustand"
-import type { TextKey } from "@/lib/i18n"
-import { openRecords } from "@/lib/records"
+import type { TextKey } from "@/lib/i18n/i18n"
+import { openRecords } from "@/lib/storage/records"
 
 export type TransferStatus = "queued" | "running" | "done" | "failed" | "cancelled"
 

@@ -1,13 +1,13 @@
 import type { ReactNode } from "react"
 import { useShallow } from "zustand/react/shallow"
-import { confirm } from "@/components/dialogs"
-import { PagedList } from "@/components/pagedList"
-import { ScreenHeader } from "@/components/screenHeader"
 import { TransferRow } from "@/features/transfers/components/transferRow"
 import { WaitingScans } from "@/features/transfers/components/waitingScans"
 import { removeTransfers } from "@/features/transfers/queue/queue"
 import { allTransfers, type Transfer, useTransfers } from "@/features/transfers/queue/transfers.store"
-import { t } from "@/lib/i18n"
+import { t } from "@/lib/i18n/i18n"
+import { PagedList } from "@/ui/lists/pagedList"
+import { confirm } from "@/ui/overlay/dialogs"
+import { ScreenHeader } from "@/ui/screen/screenHeader"
 
 /** What needs the member comes first. */
 const PLACES = { failed: 0, running: 1, queued: 2, done: 3, cancelled: 3 }

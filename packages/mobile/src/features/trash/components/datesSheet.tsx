@@ -2,11 +2,11 @@ import { plainDate } from "@bcs/shared/api/common"
 import { dateInJapan } from "@bcs/shared/rules/japanTime"
 import type { ReactNode } from "react"
 import { z } from "zod"
-import { FormText } from "@/components/form/fields"
-import { FormSheet } from "@/components/form/formScreen"
-import { useApiForm } from "@/components/form/useApiForm"
-import { type Close, openOverlay } from "@/components/overlay/overlay.store"
-import { t } from "@/lib/i18n"
+import { t } from "@/lib/i18n/i18n"
+import { FormText } from "@/ui/form/fields"
+import { FormSheet } from "@/ui/form/formScreen"
+import { useApiForm } from "@/ui/form/useApiForm"
+import { type Close, openOverlay } from "@/ui/overlay/overlay.store"
 
 const dates = z
 	.object({ dateFrom: plainDate, dateTo: plainDate })

@@ -1,9 +1,9 @@
 import { View } from "react-native"
-import { openOverlay } from "@/components/overlay/overlay.store"
-import { Sheet } from "@/components/overlay/sheet"
-import { RowGroup } from "@/components/rowGroup"
-import { Text } from "@/components/text"
-import { t } from "@/lib/i18n"
+import { t } from "@/lib/i18n/i18n"
+import { Text } from "@/ui/display/text"
+import { RowGroup } from "@/ui/lists/rowGroup"
+import { openOverlay } from "@/ui/overlay/overlay.store"
+import { Sheet } from "@/ui/overlay/sheet"
 
 type Answer = "together" | "alone"
 

@@ -1,10 +1,10 @@
 import type { Level } from "@bcs/shared/rules/rights"
 import type { ReactNode } from "react"
-import { needsEdit } from "@/components/actions"
-import { Text } from "@/components/text"
-import { Touchable } from "@/components/touchable"
-import { t } from "@/lib/i18n"
-import { classes } from "@/lib/theme"
+import { t } from "@/lib/i18n/i18n"
+import { needsEdit } from "@/ui/controls/actions"
+import { Touchable } from "@/ui/controls/touchable"
+import { Text } from "@/ui/display/text"
+import { classes } from "@/ui/theme"
 
 type Props = { label: string; held: Level; onPress: () => unknown; className?: string }
 

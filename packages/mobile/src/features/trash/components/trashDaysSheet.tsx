@@ -1,13 +1,13 @@
 import { updateOrganisationBody } from "@bcs/shared/api/accounts"
 import type { ReactNode } from "react"
 import { z } from "zod"
-import { FormText } from "@/components/form/fields"
-import { FormSheet } from "@/components/form/formScreen"
-import { useApiForm } from "@/components/form/useApiForm"
-import { type Close, openOverlay } from "@/components/overlay/overlay.store"
-import { api } from "@/lib/api"
-import { t } from "@/lib/i18n"
-import { showToast } from "@/lib/toast"
+import { api } from "@/lib/api/http"
+import { showToast } from "@/lib/device/toast"
+import { t } from "@/lib/i18n/i18n"
+import { FormText } from "@/ui/form/fields"
+import { FormSheet } from "@/ui/form/formScreen"
+import { useApiForm } from "@/ui/form/useApiForm"
+import { type Close, openOverlay } from "@/ui/overlay/overlay.store"
 
 const typedDays = z
 	.string()

@@ -1,7 +1,7 @@
 import type { TrashKind } from "@bcs/shared/api/trash"
 import type { ReactNode } from "react"
-import { Icon } from "@/components/icon"
-import { ItemIcon } from "@/components/itemIcon"
+import { Icon } from "@/ui/display/icon"
+import { ItemIcon } from "@/ui/display/itemIcon"
 
 export function TrashIcon({ item: { kind, name } }: { item: { kind: TrashKind; name: string } }): ReactNode {
 	return kind === "card" ? (

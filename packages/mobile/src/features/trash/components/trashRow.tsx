@@ -1,16 +1,16 @@
 import type { TrashEntry } from "@bcs/shared/api/trash"
 import type { ReactNode } from "react"
 import { View } from "react-native"
-import { needsEdit } from "@/components/actions"
-import { ItemRow } from "@/components/itemRow"
-import { Text } from "@/components/text"
 import { RestoreButton } from "@/features/trash/components/restoreButton"
 import { TrashIcon } from "@/features/trash/components/trashIcon"
 import { restoreEntries } from "@/features/trash/restoreItems"
 import { placeOf, timeLeftOf } from "@/features/trash/trashText"
-import { formatDateTime, formatSize, joinFacts } from "@/lib/format"
-import { t } from "@/lib/i18n"
+import { formatDateTime, formatSize, joinFacts } from "@/lib/i18n/format"
+import { t } from "@/lib/i18n/i18n"
 import { openScreen } from "@/lib/navigation"
+import { needsEdit } from "@/ui/controls/actions"
+import { Text } from "@/ui/display/text"
+import { ItemRow } from "@/ui/lists/itemRow"
 
 const FEW_DAYS = 3
 

@@ -1,14 +1,14 @@
 import type { StoredFile, Version } from "@bcs/shared/api/files"
 import { View } from "react-native"
-import { needsEdit } from "@/components/actions"
-import { Button } from "@/components/button"
-import { openOverlay } from "@/components/overlay/overlay.store"
-import { Sheet } from "@/components/overlay/sheet"
-import { VersionPreview } from "@/components/preview/versionPreview"
-import { Text } from "@/components/text"
 import { DownloadControl } from "@/features/transfers/components/downloadControl"
 import { restoreVersion, versionFacts, versionTitle } from "@/features/trash/versions"
-import { t } from "@/lib/i18n"
+import { t } from "@/lib/i18n/i18n"
+import { needsEdit } from "@/ui/controls/actions"
+import { Button } from "@/ui/controls/button"
+import { Text } from "@/ui/display/text"
+import { openOverlay } from "@/ui/overlay/overlay.store"
+import { Sheet } from "@/ui/overlay/sheet"
+import { VersionPreview } from "@/ui/preview/versionPreview"
 
 /** Shows what a version holds, so that the right one is picked. */
 export function showVersion(file: StoredFile, version: Version): void {

@@ -1,12 +1,12 @@
 import type { TrashEntry } from "@bcs/shared/api/trash"
 import { type ReactNode, useState } from "react"
-import { noResults } from "@/components/emptyState"
 import { editTrashDays } from "@/features/trash/components/trashDaysSheet"
 import { type Filters, TrashFilters } from "@/features/trash/components/trashFilters"
 import { TrashList } from "@/features/trash/components/trashList"
-import { t } from "@/lib/i18n"
-import { useMe } from "@/lib/me"
-import { usePagedItems } from "@/lib/queries"
+import { usePagedItems } from "@/lib/api/queries"
+import { t } from "@/lib/i18n/i18n"
+import { useMe } from "@/lib/session/me"
+import { noResults } from "@/ui/feedback/emptyState"
 
 export function TrashScreen(): ReactNode {
 	const { user, organisation } = useMe()

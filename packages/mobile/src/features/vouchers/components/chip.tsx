@@ -1,9 +1,9 @@
 import type { ReactNode } from "react"
 import { View } from "react-native"
-import type { Action } from "@/components/actions"
-import { Icon } from "@/components/icon"
-import { Text } from "@/components/text"
-import { Touchable } from "@/components/touchable"
+import type { Action } from "@/ui/controls/actions"
+import { Touchable } from "@/ui/controls/touchable"
+import { Icon } from "@/ui/display/icon"
+import { Text } from "@/ui/display/text"
 
 /** A small pill inside a full-size target. `label` says what pressing it does. */
 export function Chip({ text, label, icon, onPress, needs }: Action & { text: string }): ReactNode {

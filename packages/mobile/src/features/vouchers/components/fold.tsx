@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
-import { Icon } from "@/components/icon"
-import { Text } from "@/components/text"
-import { Touchable } from "@/components/touchable"
+import { Touchable } from "@/ui/controls/touchable"
+import { Icon } from "@/ui/display/icon"
+import { Text } from "@/ui/display/text"
 
 type Props = {
 	label: string

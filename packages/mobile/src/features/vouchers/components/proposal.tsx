@@ -2,14 +2,14 @@ import type { Alternatives, VoucherDetail, VoucherField } from "@bcs/shared/api/
 import { uniq } from "es-toolkit/array/uniq"
 import type { ReactNode } from "react"
 import { View } from "react-native"
-import { needsEdit } from "@/components/actions"
-import { useField } from "@/components/form/fields"
-import { Icon } from "@/components/icon"
-import { Text } from "@/components/text"
 import { Chip } from "@/features/vouchers/components/chip"
 import { draftText, type VoucherForm } from "@/features/vouchers/hooks/useVoucherForm"
 import { valueText } from "@/features/vouchers/voucherText"
-import { t } from "@/lib/i18n"
+import { t } from "@/lib/i18n/i18n"
+import { needsEdit } from "@/ui/controls/actions"
+import { Icon } from "@/ui/display/icon"
+import { Text } from "@/ui/display/text"
+import { useField } from "@/ui/form/fields"
 
 type Props = { form: VoucherForm; voucher: VoucherDetail; field: VoucherField; children: ReactNode }
 

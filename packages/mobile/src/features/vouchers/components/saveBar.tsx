@@ -1,11 +1,11 @@
 import type { ReactNode } from "react"
 import { useFormState } from "react-hook-form"
 import { View } from "react-native"
-import { BottomBar } from "@/components/bottomBar"
-import { Button } from "@/components/button"
-import { FormError } from "@/components/form/submit"
 import type { VoucherEditor } from "@/features/vouchers/hooks/useVoucherEditor"
-import { t } from "@/lib/i18n"
+import { t } from "@/lib/i18n/i18n"
+import { Button } from "@/ui/controls/button"
+import { FormError } from "@/ui/form/submit"
+import { BottomBar } from "@/ui/screen/bottomBar"
 
 /** Always in reach, so that a voucher whose proposals are right takes one tap. */
 export function SaveBar({ form, voucher: { confirmed }, availability, saveAndNext }: VoucherEditor): ReactNode {

@@ -2,16 +2,16 @@ import { docType, type VoucherField, voucherSource } from "@bcs/shared/api/vouch
 import { hasValidCheckDigit, parseRegistrationNumber } from "@bcs/shared/rules/registrationNumber"
 import type { ReactNode } from "react"
 import { useFormState, useWatch } from "react-hook-form"
-import { useWhyUnavailable } from "@/components/actions"
-import { FormChoice, FormText } from "@/components/form/fields"
-import { Notice } from "@/components/notice"
-import { Text } from "@/components/text"
 import { Fold } from "@/features/vouchers/components/fold"
 import { Proposal } from "@/features/vouchers/components/proposal"
 import type { VoucherEditor } from "@/features/vouchers/hooks/useVoucherEditor"
 import { attributeText, choicesOf } from "@/features/vouchers/voucherText"
-import { joinFacts } from "@/lib/format"
-import { t } from "@/lib/i18n"
+import { joinFacts } from "@/lib/i18n/format"
+import { t } from "@/lib/i18n/i18n"
+import { useWhyUnavailable } from "@/ui/controls/actions"
+import { Text } from "@/ui/display/text"
+import { Notice } from "@/ui/feedback/notice"
+import { FormChoice, FormText } from "@/ui/form/fields"
 
 const FOLDED = ["source", "receivedDate", "registrationNumber", "ledgerRef", "memo"] as const
 

@@ -1,14 +1,14 @@
 import type { VoucherDetail } from "@bcs/shared/api/vouchers"
 import { compact } from "es-toolkit/array/compact"
 import type { ReactNode } from "react"
-import { type Action, needsEdit } from "@/components/actions"
-import { attempt } from "@/components/dialogs"
-import { Notice } from "@/components/notice"
-import { Text } from "@/components/text"
 import { duplicateText } from "@/features/vouchers/voucherText"
-import { api } from "@/lib/api"
-import { t } from "@/lib/i18n"
+import { api } from "@/lib/api/http"
+import { t } from "@/lib/i18n/i18n"
 import { openScreen } from "@/lib/navigation"
+import { type Action, needsEdit } from "@/ui/controls/actions"
+import { Text } from "@/ui/display/text"
+import { Notice } from "@/ui/feedback/notice"
+import { attempt } from "@/ui/overlay/dialogs"
 
 export function readAgain({ id, level }: VoucherDetail): Action {
 	return {

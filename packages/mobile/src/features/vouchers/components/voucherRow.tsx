@@ -1,13 +1,13 @@
 import type { Voucher } from "@bcs/shared/api/vouchers"
 import type { ReactNode } from "react"
-import { Badge } from "@/components/badge"
-import { ItemRow } from "@/components/itemRow"
-import { Box } from "@/components/primitives"
-import { Text } from "@/components/text"
 import { attributeText, statusOf } from "@/features/vouchers/voucherText"
-import { joinFacts } from "@/lib/format"
-import { t } from "@/lib/i18n"
+import { joinFacts } from "@/lib/i18n/format"
+import { t } from "@/lib/i18n/i18n"
 import { openScreen } from "@/lib/navigation"
+import { Badge } from "@/ui/display/badge"
+import { Box } from "@/ui/display/primitives"
+import { Text } from "@/ui/display/text"
+import { ItemRow } from "@/ui/lists/itemRow"
 
 export function VoucherRow({ voucher }: { voucher: Voucher }): ReactNode {
 	const { id, counterparty, name, amountYen, confirmed, deleted, keepPaper } = voucher

@@ -1,16 +1,16 @@
 import type { VoucherDetail } from "@bcs/shared/api/vouchers"
 import { useRef } from "react"
 import { useFormState } from "react-hook-form"
-import { type Availability, needsEdit } from "@/components/actions"
-import { inform, showError } from "@/components/dialogs"
-import { useLeaveGuard } from "@/components/form/useLeaveGuard"
 import { useVoucherForm, type VoucherForm } from "@/features/vouchers/hooks/useVoucherForm"
 import { nextToConfirm } from "@/features/vouchers/vouchers.query"
 import { useVoucherSearch } from "@/features/vouchers/voucherSearch.store"
 import { duplicateText } from "@/features/vouchers/voucherText"
-import { t } from "@/lib/i18n"
+import { showToast } from "@/lib/device/toast"
+import { t } from "@/lib/i18n/i18n"
 import { goBack, replaceScreen } from "@/lib/navigation"
-import { showToast } from "@/lib/toast"
+import { type Availability, needsEdit } from "@/ui/controls/actions"
+import { useLeaveGuard } from "@/ui/form/useLeaveGuard"
+import { inform, showError } from "@/ui/overlay/dialogs"
 
 export type VoucherEditor = { form: VoucherForm; voucher: VoucherDetail; availability: Availability; saveAndNext: () => Promise<void> }
 

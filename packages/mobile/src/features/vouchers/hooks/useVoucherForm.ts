@@ -4,12 +4,12 @@ import { mapValues } from "es-toolkit/object/mapValues"
 import { pickBy } from "es-toolkit/object/pickBy"
 import { useEffect, useEffectEvent, useRef } from "react"
 import { z } from "zod"
-import { type ApiForm, useApiForm } from "@/components/form/useApiForm"
 import { showVoucher } from "@/features/vouchers/vouchers.query"
-import { api, isApiError } from "@/lib/api"
-import { ExplainedError } from "@/lib/errorText"
-import { formatNumber } from "@/lib/format"
-import { t } from "@/lib/i18n"
+import { ExplainedError } from "@/lib/api/errorText"
+import { api, isApiError } from "@/lib/api/http"
+import { formatNumber } from "@/lib/i18n/format"
+import { t } from "@/lib/i18n/i18n"
+import { type ApiForm, useApiForm } from "@/ui/form/useApiForm"
 
 const values = voucherAttributes.extend(withReason.shape)
 

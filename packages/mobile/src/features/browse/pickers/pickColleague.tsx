@@ -1,0 +1,71 @@
+import type { Colleague } from "@bcs/shared/api/members"
+import { MAX_PAGE_SIZE } from "@bcs/shared/rules/limits"
+import { foldForSearch } from "@bcs/shared/rules/text"
+import { type ReactNode, useEffect, useState } from "react"
+import { usePagedItems } from "@/lib/api/queries"
+import { t } from "@/lib/i18n/i18n"
+import { useMe } from "@/lib/session/me"
+import { SearchBar } from "@/ui/controls/searchBar"
+import { noResults } from "@/ui/feedback/emptyState"
+import { ItemRow } from "@/ui/lists/itemRow"
+import { PagedList } from "@/ui/lists/pagedList"
+import { type Close, openOverlay } from "@/ui/overlay/overlay.store"
+import { Sheet } from "@/ui/overlay/sheet"
+
+/** `includeDisabled` is for administrators only. */
+type Question = { title: string; includeMe?: boolean; includeDisabled?: boolean }
+
+export function pickColleague(question: Question): Promise<Colleague | undefined> {
+	return openOverlay<Colleague>(close => (
+		<ColleaguePicker
+			{...question}
+			close={close}
+		/>
+	))
+}
+
+function ColleaguePicker({ title, includeMe, includeDisabled, close }: Question & { close: Close<Colleague> }): ReactNode {
+	const { user } = useMe()
+	const [search, setSearch] = useState("")
+	const colleagues = usePagedItems<Colleague>(includeDisabled ? "/members" : "/colleagues", { limit: MAX_PAGE_SIZE })
+	const { hasMore, loadMore, error } = colleagues
+	const wanted = foldForSearch(search)
+	const items = colleagues.items?.filter(
+		({ id, displayName, email }) => (includeMe || id !== user.id) && foldForSearch(`${displayName}\0${email}`).includes(wanted)
+	)
+
+	// The search runs here, so it needs every page.
+	useEffect(() => {
+		if (hasMore && !error) {
+			loadMore()
+		}
+	}, [hasMore, error, loadMore])
+
+	return (
+		<Sheet
+			tall
+			title={title}
+			onClose={() => close()}
+		>
+			<SearchBar
+				label={t("files.searchColleagues")}
+				onSearch={setSearch}
+			/>
+			<PagedList
+				list={{ ...colleagues, items }}
+				keyOf={colleague => colleague.id}
+				renderItem={colleague => (
+					<ItemRow
+						icon="person-circle-outline"
+						title={colleague.displayName}
+						subtitle={colleague.email}
+						onPress={() => close(colleague)}
+					/>
+				)}
+				empty={
+					search ? noResults() : { icon: "people-outline", title: t("files.noColleagues"), message: t("files.noColleaguesHint") }
+				}
+			/>
+		</Sheet>
+	)
+}

@@ -1,0 +1,102 @@
+import { ApiError, type ErrorBody, type ErrorCode, errors } from "@bcs/shared/errors"
+import axios, { type AxiosError, type AxiosResponse, isAxiosError, isCancel } from "axios"
+import { setOnline } from "@/lib/api/connection.store"
+import { serverAddress } from "@/lib/api/serverAddress"
+import { endSession, holdSession, useSession } from "@/lib/session/session.store"
+
+/** No answer came from the server. A refusal is an answer, and is always an `ApiError`. */
+export class UnreachableError extends Error {
+	override name = "UnreachableError"
+}
+
+// What a proxy in front of the server may answer by itself.
+const PROXY_CODES: Record<number, ErrorCode> = { 403: "forbidden", 404: "not_found", 413: "too_large", 429: "rate_limited" }
+const SERVER_DOWN = [502, 503, 504]
+
+export const api = axios.create({ timeout: 20_000 })
+
+/** The value of the Authorization header, while signed in. */
+export function authorization(): string | undefined {
+	const { session } = useSession.getState()
+
+	return session ? `Bearer ${session.token}` : undefined
+}
+
+export function isApiError(error: unknown, code?: ErrorCode): error is ApiError {
+	return error instanceof ApiError && (code === undefined || error.code === code)
+}
+
+/** What was cached must not outlast the member's access to it. */
+export function isWithdrawn(error: unknown): boolean {
+	return isApiError(error, "not_found") || isApiError(error, "forbidden")
+}
+
+/**
+ * Turns a failed reply into its error, and signs out or holds the session where the reply says so.
+ * `sentWith` is the request's Authorization header: a late reply to an earlier session must not end this one.
+ */
+export function errorFromReply(status: number, body: unknown, sentWith: unknown = authorization()): ApiError | UnreachableError {
+	const { code, message, ...details } = readErrorBody(body)
+
+	if (code === undefined || !Object.hasOwn(errors, code)) {
+		return SERVER_DOWN.includes(status) ? new UnreachableError() : new ApiError(PROXY_CODES[status] ?? "internal")
+	}
+
+	if (sentWith && sentWith === authorization()) {
+		if (code === "unauthenticated" || code === "user_disabled") {
+			endSession(code)
+		}
+
+		if (code === "device_not_approved" || code === "ip_blocked") {
+			holdSession({ code, details })
+		}
+	}
+
+	return new ApiError(code, details, message)
+}
+
+function readErrorBody(body: unknown): Partial<ErrorBody> {
+	const text = body instanceof ArrayBuffer || body instanceof Uint8Array ? new TextDecoder().decode(body) : body
+
+	try {
+		return { ...(typeof text === "string" ? JSON.parse(text) : text) }
+	} catch {
+		return {}
+	}
+}
+
+function answered(response: AxiosResponse): AxiosResponse {
+	setOnline(true)
+
+	return response
+}
+
+function failed(failure: unknown): never {
+	if (!isAxiosError(failure) || isCancel(failure)) {
+		throw failure
+	}
+
+	const { response, config } = failure as AxiosError
+	const error = response ? errorFromReply(response.status, response.data, config?.headers.Authorization ?? null) : new UnreachableError()
+
+	setOnline(error instanceof ApiError)
+
+	throw error
+}
+
+api.interceptors.request.use(
+	request => {
+		const isPublic = request.url?.startsWith("/auth/") && request.url !== "/auth/sign-out"
+
+		request.baseURL ??= serverAddress()
+
+		if (!isPublic && request.baseURL === serverAddress()) {
+			request.headers.set("Authorization", authorization(), false)
+		}
+
+		return request
+	},
+	null,
+	{ synchronous: true }
+)
+api.interceptors.response.use(answered, failed)

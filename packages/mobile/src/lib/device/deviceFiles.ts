@@ -1,0 +1,151 @@
+import { splitExtension } from "@bcs/shared/rules/names"
+import { CryptoDigestAlgorithm, digest } from "expo-crypto"
+import { Directory, File, FileMode, Paths } from "expo-file-system"
+import { shareAsync } from "expo-sharing"
+import { createHash } from "react-native-quick-crypto"
+import type { LocalFile } from "@/lib/device/localFile"
+import { TransferError } from "@/lib/transport/transferError"
+
+// A slot, such as "downloads/<version id>", is a folder that holds one file. No name of a user's is needed to find it.
+
+const CHUNK_BYTES = 1024 * 1024
+const BUSY_MS = 8
+const SPARE_BYTES = 16 * 1024 * 1024
+const MAX_NAME_BYTES = 255
+
+/** Where the pickers leave their copies, and iOS the body of an upload that was killed. */
+const PICKED = ["DocumentPicker", "ImagePicker", "forms", "uploads"]
+
+export function folderOf(slot: string): Directory {
+	return new Directory(Paths.document, slot)
+}
+
+export function fileIn(slot: string): File {
+	const folder = folderOf(slot)
+
+	return (folder.exists ? folder.list() : []).find(item => item instanceof File) ?? new File(folder, "content")
+}
+
+export function requireRoom(bytes: number): void {
+	if (Paths.availableDiskSpace < bytes + SPARE_BYTES) {
+		throw new TransferError("deviceFull")
+	}
+}
+
+/** Reading blocks the screen's thread, so it pauses for a frame every few milliseconds. */
+export async function readInChunks(file: File, take: (chunk: Uint8Array) => void, signal: AbortSignal): Promise<void> {
+	const handle = file.open(FileMode.ReadOnly)
+	let busySince = Date.now()
+
+	try {
+		for (let chunk = handle.readBytes(CHUNK_BYTES); chunk.length > 0; chunk = handle.readBytes(CHUNK_BYTES)) {
+			take(chunk)
+
+			if (Date.now() - busySince >= BUSY_MS) {
+				await new Promise(resolve => setTimeout(resolve))
+
+				busySince = Date.now()
+			}
+
+			if (signal.aborted) {
+				throw new TransferError("interrupted")
+			}
+		}
+	} finally {
+		handle.close()
+	}
+}
+
+function emptySlot(slot: string): File {
+	folderOf(slot).create({ intermediates: true, idempotent: true })
+
+	return fileIn(slot)
+}
+
+/** Takes over a picker's copy until it has been uploaded. */
+export async function holdFile(slot: string, file: LocalFile): Promise<void> {
+	await new File(file.uri).move(emptySlot(slot))
+}
+
+/** Keeps a copy that survives a restart. */
+export async function keepFile(slot: string, file: LocalFile): Promise<void> {
+	requireRoom(file.size)
+
+	await new File(file.uri).copy(emptySlot(slot))
+}
+
+export async function storedFile(slot: string, facts: Pick<LocalFile, "name" | "mime">): Promise<LocalFile | null> {
+	const file = fileIn(slot)
+
+	return file.exists ? { name: facts.name, mime: facts.mime, uri: file.uri, size: file.size } : null
+}
+
+/** Takes a slot, or a folder of slots. */
+export async function discardStored(slot: string): Promise<void> {
+	removeFolder(folderOf(slot))
+}
+
+export function discardPicked(): void {
+	PICKED.forEach(name => removeFolder(new Directory(Paths.cache, name)))
+}
+
+/** Only at a start: when a session ends, pages just scanned may still be on their way to the outbox. */
+export function discardCaptures(): void {
+	removeFolder(new Directory(Paths.cache, "captures"))
+}
+
+/** Deletes a picker's or the camera's copy, once another is safe. */
+export function releaseFile({ uri }: LocalFile): void {
+	new File(uri).delete()
+}
+
+function removeFolder(folder: Directory): void {
+	if (folder.exists) {
+		folder.delete()
+	}
+}
+
+export async function sha256Of(slot: string, signal: AbortSignal): Promise<string> {
+	const file = fileIn(slot)
+
+	if (file.size <= CHUNK_BYTES) {
+		const sum = new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, await file.bytes()))
+
+		return Array.from(sum, byte => byte.toString(16).padStart(2, "0")).join("")
+	}
+
+	const hash = createHash("sha256")
+
+	await readInChunks(file, chunk => hash.update(chunk), signal)
+
+	return hash.digest("hex")
+}
+
+/** A name may have 255 characters, and a phone's disk takes 255 bytes. */
+function fitName(name: string): string {
+	const { stem, extension } = splitExtension(name)
+	const characters = Array.from(stem)
+
+	while (new TextEncoder().encode(characters.join("") + extension).length > MAX_NAME_BYTES) {
+		characters.pop()
+	}
+
+	return characters.join("") + extension
+}
+
+/** Opens the system's sheet, from which the file is opened in another app, sent or saved. */
+export async function handOver(slot: string, { name, mime }: Pick<LocalFile, "name" | "mime">): Promise<void> {
+	const file = fileIn(slot)
+	// Encoded here, as the library's own joining leaves [ ] ^ | in the address.
+	const named = new File(`${folderOf(slot).uri.replace(/\/$/, "")}/${encodeURIComponent(fitName(name))}`)
+
+	if (!file.exists) {
+		throw new TransferError("copyGone")
+	}
+
+	if (!named.exists) {
+		await file.move(named)
+	}
+
+	await shareAsync(named.uri, { mimeType: mime, dialogTitle: name })
+}

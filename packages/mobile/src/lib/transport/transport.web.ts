@@ -1,0 +1,46 @@
+import { api, authorization } from "@/lib/api/http"
+import { serverAddress } from "@/lib/api/serverAddress"
+import { requireStorage, storedFile } from "@/lib/device/deviceFiles.web"
+import { runFileJob } from "@/lib/device/runFileJob.web"
+import { TransferError } from "@/lib/transport/transferError"
+import { type Fetching, givenFields, type Sending, type Transport, type Watch } from "@/lib/transport/transportTypes"
+
+async function download({ path, slot, size }: Fetching, { signal, onProgress }: Watch): Promise<void> {
+	const partial = await storedFile(slot, { name: "", mime: "" })
+
+	await requireStorage((size ?? 0) - (partial?.size ?? 0))
+	await runFileJob({ job: "download", slot, url: serverAddress() + path, authorization: authorization() ?? "" }, signal, onProgress)
+}
+
+/** A file changed or moved since it was chosen would fail just as a lost connection does. */
+function isReadable(blob: Blob): Promise<boolean> {
+	return blob
+		.slice(0, 1)
+		.arrayBuffer()
+		.then(Boolean, () => false)
+}
+
+async function send<Reply>(sending: Sending, { signal, onProgress }: Watch): Promise<Reply> {
+	const form = new FormData()
+
+	givenFields(sending).forEach(([name, value]) => form.append(name, value))
+
+	for (const { blob, name, mime } of sending.files) {
+		if (!blob || !(await isReadable(blob))) {
+			throw new TransferError("sourceGone")
+		}
+
+		form.append("file", blob.slice(0, blob.size, mime), name)
+	}
+
+	const { data } = await api.post<Reply>(sending.path, form, {
+		headers: { "Idempotency-Key": sending.idempotencyKey },
+		timeout: 0,
+		signal,
+		onUploadProgress: ({ loaded }) => onProgress(loaded)
+	})
+
+	return data
+}
+
+export const transport: Transport = { download, send }

@@ -1,0 +1,42 @@
+import type { ReactNode } from "react"
+import type { Availability } from "@/ui/controls/actions"
+import { Touchable } from "@/ui/controls/touchable"
+import { Icon } from "@/ui/display/icon"
+import { LabelWithHint } from "@/ui/display/labelWithHint"
+import { Box } from "@/ui/display/primitives"
+import { classes } from "@/ui/theme"
+
+export type ToggleProps = Availability & { label: string; hint?: string; value: boolean; onChange: (value: boolean) => unknown }
+
+export function CheckMark({ checked }: { checked: boolean }): ReactNode {
+	return (
+		<Box className={classes("size-5 items-center justify-center rounded-full", checked ? "bg-action-fill" : "border border-muted")}>
+			{checked && (
+				<Icon
+					name="checkmark"
+					size={14}
+					tone="white"
+				/>
+			)}
+		</Box>
+	)
+}
+
+export function Checkbox({ label, hint, value, onChange, ...availability }: ToggleProps): ReactNode {
+	return (
+		<Touchable
+			{...availability}
+			role="checkbox"
+			aria-checked={value}
+			className="flex-row items-center gap-3"
+			onPress={() => onChange(!value)}
+		>
+			<CheckMark checked={value} />
+			<LabelWithHint
+				label={label}
+				hint={hint}
+				className="flex-1 py-1"
+			/>
+		</Touchable>
+	)
+}

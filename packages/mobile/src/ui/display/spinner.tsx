@@ -1,0 +1,24 @@
+import type { ReactNode } from "react"
+import { t } from "@/lib/i18n/i18n"
+import { Box, Wheel } from "@/ui/display/primitives"
+import { useColor } from "@/ui/theme"
+
+export function Spinner({ large = false, white = false }: { large?: boolean; white?: boolean }): ReactNode {
+	const muted = useColor("muted")
+
+	return (
+		<Wheel
+			aria-label={t("common.loading")}
+			size={large ? "large" : "small"}
+			color={white ? "white" : muted}
+		/>
+	)
+}
+
+export function LoadingState(): ReactNode {
+	return (
+		<Box className="grow items-center justify-center p-8">
+			<Spinner large />
+		</Box>
+	)
+}

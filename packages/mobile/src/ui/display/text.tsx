@@ -1,0 +1,36 @@
+import type { ReactNode } from "react"
+import { Words, type WordsProps } from "@/ui/display/primitives"
+import { classes, type Tone } from "@/ui/theme"
+
+const VARIANTS = {
+	title: "text-3xl font-bold",
+	heading: "text-lg font-bold",
+	strong: "text-base font-semibold",
+	body: "text-base",
+	label: "text-sm font-medium",
+	small: "text-sm",
+	caption: "text-xs"
+}
+
+const TONES = {
+	ink: "text-ink",
+	muted: "text-muted",
+	action: "text-action",
+	danger: "text-danger",
+	success: "text-success",
+	warning: "text-warning",
+	white: "text-white",
+	black: "text-black"
+}
+
+type Props = WordsProps & { variant?: keyof typeof VARIANTS; tone?: Tone | "white" | "black" }
+
+/** Size comes from `variant` and colour from `tone`; `className` is for layout. */
+export function Text({ variant = "body", tone = "ink", className, ...props }: Props): ReactNode {
+	return (
+		<Words
+			className={classes(VARIANTS[variant], TONES[tone], className)}
+			{...props}
+		/>
+	)
+}

@@ -1,0 +1,163 @@
+import { previewKindOf, type TextPreview } from "@bcs/shared/api/previews"
+import { type ReactNode, useState } from "react"
+import { ScrollView, View } from "react-native"
+import { errorText } from "@/lib/api/errorText"
+import { isApiError } from "@/lib/api/http"
+import { PREVIEW_CACHING, usePreviewImage } from "@/lib/api/previews"
+import { useApiQuery } from "@/lib/api/queries"
+import { t } from "@/lib/i18n/i18n"
+import { Button, IconButton } from "@/ui/controls/button"
+import { ItemIcon } from "@/ui/display/itemIcon"
+import { LoadingState } from "@/ui/display/spinner"
+import { Text } from "@/ui/display/text"
+import { ZoomableImage } from "@/ui/preview/zoomableImage"
+
+type Props = { versionId: string; mime: string; name: string }
+
+/** Fills its parent, which must have a height. */
+export function VersionPreview(props: Props): ReactNode {
+	const kind = previewKindOf(props.mime)
+
+	return (
+		<View
+			key={props.versionId}
+			className="flex-1 overflow-hidden rounded-2xl bg-card"
+		>
+			{kind === "image" && <Pages {...props} />}
+			{kind === "text" && <PlainText {...props} />}
+			{kind === null && (
+				<NoPreview
+					name={props.name}
+					reason={t("errors.no_preview")}
+				/>
+			)}
+		</View>
+	)
+}
+
+function Pages({ versionId, name }: Props): ReactNode {
+	const [page, setPage] = useState(1)
+	const total = usePreviewImage(versionId).data?.pageCount ?? 1
+	const { data, error, refetch } = usePreviewImage(versionId, page)
+
+	return (
+		<>
+			{data ? (
+				<ZoomableImage
+					key={page}
+					uri={data.uri}
+					label={t("common.preview.of", { name, page })}
+				/>
+			) : (
+				<Pending
+					name={name}
+					error={error}
+					onRetry={refetch}
+				/>
+			)}
+			{total > 1 && (
+				<View className="absolute bottom-2 left-2 flex-row items-center rounded-full border border-separator bg-sheet">
+					<IconButton
+						icon="chevron-back"
+						label={t("common.preview.previous")}
+						disabled={page === 1}
+						onPress={() => setPage(page - 1)}
+					/>
+					<Text variant="label">{t("common.preview.page", { page, total })}</Text>
+					<IconButton
+						icon="chevron-forward"
+						label={t("common.preview.next")}
+						disabled={page === total}
+						onPress={() => setPage(page + 1)}
+					/>
+				</View>
+			)}
+		</>
+	)
+}
+
+function PlainText({ versionId, name }: Props): ReactNode {
+	const { data, error, refetch } = useApiQuery<TextPreview>(`/versions/${versionId}/text`, {}, PREVIEW_CACHING)
+
+	if (!data) {
+		return (
+			<Pending
+				name={name}
+				error={error}
+				onRetry={refetch}
+			/>
+		)
+	}
+
+	if (data.text.trim() === "") {
+		return (
+			<NoPreview
+				name={name}
+				reason={t("common.preview.empty")}
+			/>
+		)
+	}
+
+	return (
+		<ScrollView
+			nestedScrollEnabled
+			tabIndex={0}
+			contentContainerClassName="gap-3 p-4"
+		>
+			<Text
+				selectable
+				variant="small"
+			>
+				{data.text}
+			</Text>
+			{data.truncated && (
+				<Text
+					variant="caption"
+					tone="muted"
+				>
+					{t("common.preview.truncated")}
+				</Text>
+			)}
+		</ScrollView>
+	)
+}
+
+function Pending({ name, error, onRetry }: { name: string; error: Error | null; onRetry: () => unknown }): ReactNode {
+	const isFinal = isApiError(error) && error.status < 429
+
+	return error ? (
+		<NoPreview
+			name={name}
+			reason={errorText(error)}
+			onRetry={isFinal ? undefined : onRetry}
+		/>
+	) : (
+		<LoadingState />
+	)
+}
+
+function NoPreview({ name, reason, onRetry }: { name: string; reason: string; onRetry?: () => unknown }): ReactNode {
+	return (
+		<View className="flex-1 items-center justify-center gap-3 p-6">
+			<ItemIcon
+				kind="file"
+				name={name}
+				size={80}
+			/>
+			<Text
+				variant="caption"
+				tone="muted"
+				className="max-w-xs text-center"
+			>
+				{reason}
+			</Text>
+			{onRetry && (
+				<Button
+					variant="plain"
+					label={t("common.retry")}
+					onPress={onRetry}
+				/>
+			)}
+		</View>
+	)
+}

@@ -1,0 +1,85 @@
+import { ApiError } from "@bcs/shared/errors"
+import { refusalFor } from "@bcs/shared/rules/gate"
+import type { FastifyRequest } from "fastify"
+import { sql } from "kysely"
+import { principalIds } from "@/core/access/viewerOf"
+import type { AuditTarget } from "@/core/audit/recordAudit"
+import { recordRefusal } from "@/core/audit/recordRefusal"
+import { withCaller, type RequestContext } from "@/platform/context"
+import { lookUp } from "@/platform/database/together"
+import type { Services } from "@/platform/services"
+import { checkNetwork, ipBlocked, noteAdmission } from "./admission"
+import { noteAddress } from "./memberAddresses"
+
+export const SESSION_IDLE_HOURS = 30 * 24
+
+type Attempt = Pick<FastifyRequest, "method" | "url">
+
+export function requestTarget({ method, url }: Attempt): AuditTarget {
+	return { type: "request", id: `${method} ${url.replace(/\?.*/s, "").slice(0, 200)}` }
+}
+
+const findSession = lookUp({ tokenHash: "text" }, (db, { tokenHash }: { tokenHash: string }) =>
+	db
+		.selectFrom("sessions")
+		.innerJoin("devices", "devices.id", "sessions.deviceId")
+		.innerJoin("users", "users.id", "devices.userId")
+		.innerJoin("organisations", "organisations.id", "users.orgId")
+		.select(["sessions.orgId", "sessions.deviceId", "sessions.ended", "sessions.lastUsedAt", "sessions.lastIp"])
+		.select(["devices.userId", "devices.status as deviceStatus", "devices.name as deviceName", "devices.requestedAt"])
+		.select(["users.role", "users.status as userStatus", "organisations.rootFolderId"])
+		.select(["organisations.ipEnforced", "organisations.rulesRevision", principalIds.as("principalIds")])
+		.where("sessions.tokenHash", "=", sql<Buffer>`decode(${tokenHash}, 'hex')`)
+)
+
+async function noteActivity(context: RequestContext): Promise<void> {
+	const { db, caller, now } = context
+
+	await noteAddress(context)
+	await db.updateTable("sessions").set({ lastUsedAt: now(), lastIp: caller.ip }).where("tokenHash", "=", caller.tokenHash).execute()
+	await db.updateTable("devices").set({ lastIp: caller.ip }).where("id", "=", caller.deviceId).execute()
+}
+
+/** The three checks. They read fresh state in one query, so a revocation or a changed rule holds at once in every process. */
+export async function passGate(services: Services, tokenHash: Buffer, ip: string | null, attempt: Attempt): Promise<RequestContext> {
+	const session = await findSession(services.db, { tokenHash: tokenHash.toString("hex") })
+	const idleSeconds = (services.now().getTime() - Date.parse(session?.lastUsedAt ?? "")) / 1000
+
+	if (!session || idleSeconds >= SESSION_IDLE_HOURS * 3600) {
+		throw new ApiError("unauthenticated")
+	}
+
+	const { orgId, userId, deviceId, role, rootFolderId, deviceStatus, deviceName, requestedAt } = session
+	const context = withCaller(services, { orgId, userId, deviceId, role, rootFolderId, principalIds: session.principalIds, ip, tokenHash })
+	const network = await checkNetwork(services, session, ip)
+	const refusal = refusalFor({ userStatus: session.userStatus, deviceStatus, networkAllowed: network.allowed })
+
+	// An ended session gives its reason for as long as the reason holds.
+	if (session.ended && (refusal === null || refusal === "ip_blocked")) {
+		throw new ApiError("unauthenticated")
+	}
+
+	if (refusal === "ip_blocked") {
+		await recordRefusal(context, "refused", refusal, requestTarget(attempt), "device")
+
+		throw await ipBlocked(services, ip, context.caller)
+	}
+
+	if (refusal) {
+		await recordRefusal(context, "refused", refusal, requestTarget(attempt))
+
+		const aboutDevice = refusal === "device_not_approved" && deviceStatus !== "approved"
+
+		throw new ApiError(refusal, aboutDevice ? { deviceStatus, deviceName, requestedAt } : {})
+	}
+
+	if (session.lastIp !== ip || idleSeconds >= 60) {
+		await noteActivity(context)
+	}
+
+	if (network.rule) {
+		await noteAdmission(services, network.rule)
+	}
+
+	return context
+}

@@ -1,0 +1,70 @@
+import { invalidField } from "@bcs/shared/errors"
+import { sql, type Insertable } from "kysely"
+import { v7 as timeOrderedId } from "uuid"
+import type { StoredObject } from "@/platform/blobs/contents"
+import type { Tables } from "@/platform/database/db"
+import { insertTogether } from "@/platform/database/together"
+import type { TreeChange } from "./changeTree"
+import { recordVoucherEvent } from "./voucherEvents"
+
+export type Content = StoredObject & { mime: string; restoredFrom?: number }
+
+const insertNext = insertTogether<Omit<Insertable<Tables["fileVersions"]>, "number">, { id: string; number: number }>(
+	{
+		id: "uuid",
+		orgId: "uuid",
+		fileId: "uuid",
+		objectKey: "text",
+		size: "bigint",
+		mime: "text",
+		sha256: "text",
+		restoredFrom: "integer",
+		createdBy: "uuid",
+		createdAt: "timestamptz"
+	},
+	(columns, asked) => sql`
+		insert into file_versions (${columns}, number)
+		select ${columns}, (select coalesce(max(number), 0) + 1 from file_versions where file_id = asked.file_id) from ${asked}
+		returning id, number`
+)
+
+export async function insertVersion({ db, caller, now }: TreeChange, id: string, fileId: string, content: Content): Promise<number> {
+	const { objectKey, size, sha256, mime, restoredFrom = null } = content
+	const { orgId, userId: createdBy } = caller
+	const row = await insertNext(db, { id, orgId, fileId, createdBy, createdAt: now(), objectKey, size, sha256, mime, restoredFrom })
+
+	return row?.number ?? NaN
+}
+
+/** Appends a version to a file that the caller may edit, makes it current, and returns its number. */
+export async function addVersion(
+	change: TreeChange,
+	file: { id: string; voucherId: string | null },
+	content: Content,
+	reason?: string
+): Promise<number> {
+	if (file.voucherId && !reason) {
+		throw invalidField("reason", "reason_required")
+	}
+
+	const id = timeOrderedId()
+
+	// The update locks the file's row, so racing uploads take their numbers in turn.
+	await change.db
+		.updateTable("items")
+		.set({ currentVersionId: id, size: content.size, mime: content.mime, updatedAt: change.now() })
+		.where("id", "=", file.id)
+		.execute()
+
+	const number = await insertVersion(change, id, file.id, content)
+
+	if (file.voucherId) {
+		await recordVoucherEvent(
+			change,
+			{ kind: "file", id: file.id },
+			{ field: "file", oldValue: String(number - 1), newValue: String(number), reason }
+		)
+	}
+
+	return number
+}

@@ -1,0 +1,51 @@
+import { sql, type Expression, type RawBuilder, type SqlBool } from "kysely"
+import { holds, type ItemId, type Reader } from "@/core/access/access"
+
+const MOST_AT_ONCE = 10_000
+
+/** A list of ids as rows. The planner is not shown its length, or it would plan the statement anew at each call. */
+export function idRows(ids: string[]): RawBuilder<unknown> {
+	return sql`unnest((select ${ids}::uuid[]))`
+}
+
+/** What a query about one item gives for each of these, in their order. It stays a look-up by key whatever the statistics say. */
+export function forEachItem<Row>(ids: string[], query: (only: ItemId) => Expression<Row>, limit?: number): RawBuilder<Row> {
+	return sql`
+		select found.* from ${idRows(ids)} with ordinality wanted(id, position), lateral (select * from ${query(sql`wanted.id`)} one offset 0) found
+		order by wanted.position ${limit === undefined ? sql`` : sql`limit ${limit}`}`
+}
+
+/** Spares the access check most of the candidates that it would refuse. It reads `rights_folder_id`. */
+export function mayBeVisible({ caller }: Reader): RawBuilder<SqlBool> {
+	if (caller.role === "admin") {
+		return sql`true`
+	}
+
+	return sql`exists (select from folders rights where rights.id = rights_folder_id and ${holds(caller, "view")} offset 0)`
+}
+
+/**
+ * The first `wanted` rows of a list whose candidates come cheaply from an index, and whose rows come from the full access check.
+ * `next` gives the candidates after one, fewer than `count` only at the end, and `admit` the rows for the first `room` of them that pass.
+ */
+export async function firstAdmitted<Candidate, Row>(
+	wanted: number,
+	next: (after: Candidate | undefined, count: number) => Promise<Candidate[]>,
+	admit: (candidates: Candidate[], room: number) => Promise<Row[]>
+): Promise<Row[]> {
+	const rows: Row[] = []
+	let after: Candidate | undefined
+
+	for (let count = Math.ceil(wanted * 1.25); rows.length < wanted; count = Math.min(count * 4, MOST_AT_ONCE)) {
+		const candidates = await next(after, count)
+
+		rows.push(...(candidates.length > 0 ? await admit(candidates, wanted - rows.length) : []))
+		after = candidates.at(-1)
+
+		if (candidates.length < count) {
+			break
+		}
+	}
+
+	return rows
+}

@@ -1,0 +1,25 @@
+import { ApiError } from "@bcs/shared/errors"
+import { sql } from "kysely"
+import { holds, underDeletion, type Reader } from "@/core/access/access"
+import type { FoundItem } from "./items.queries"
+
+/** Deleting or moving takes everything below along, so it needs edit on each folder there that has grants of its own. */
+export async function requireDetachable({ db, caller }: Reader, item: FoundItem): Promise<void> {
+	if (item.builtIn) {
+		throw new ApiError("built_in")
+	}
+
+	if (item.kind === "file" || caller.role === "admin") {
+		return
+	}
+
+	const { rows } = await sql`
+		select from folders below
+		where below.lineage @> array[${item.id}::uuid] and below.scope_id = below.id
+			and not ${holds(caller, "edit", "below.id")} and not ${underDeletion("below.lineage")}
+		limit 1`.execute(db)
+
+	if (rows.length > 0) {
+		throw new ApiError("forbidden")
+	}
+}

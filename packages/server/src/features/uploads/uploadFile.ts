@@ -1,0 +1,45 @@
+import { uploadFields, type StoredFile } from "@bcs/shared/api/files"
+import { itemName } from "@bcs/shared/rules/names"
+import type { FastifyRequest } from "fastify"
+import { z } from "zod"
+import { addFileOrVersion, replaceFile } from "@/core/tree/addFile"
+import { describeFile } from "@/core/tree/describeItem"
+import { requireItem } from "@/core/tree/items.queries"
+import { parseOrRefuse, receiveFiles } from "./receiveFiles"
+
+const named = z.object({ name: itemName })
+
+/** The `name` field, or else the part's own file name. */
+export function uploadName(name: string | undefined, filename: string): string {
+	return name ?? parseOrRefuse(named, { name: filename }).name
+}
+
+export async function uploadToFolder(request: FastifyRequest, folderId: string): Promise<StoredFile> {
+	await requireItem(request.context, "folder", folderId, "edit")
+
+	const id = await receiveFiles(request, {
+		fields: uploadFields,
+		async commit(change, { fields, files: [content] }) {
+			await requireItem(change, "folder", folderId, "edit")
+
+			return addFileOrVersion(change, { folderId, name: uploadName(fields.name, content.filename), content }, fields.reason)
+		}
+	})
+
+	return describeFile(request.context, id)
+}
+
+export async function uploadVersion(request: FastifyRequest, fileId: string): Promise<StoredFile> {
+	await requireItem(request.context, "file", fileId, "edit")
+
+	await receiveFiles(request, {
+		fields: uploadFields,
+		async commit(change, { fields, files: [content] }) {
+			await replaceFile(change, await requireItem(change, "file", fileId, "edit"), content, fields.reason)
+
+			return fileId
+		}
+	})
+
+	return describeFile(request.context, fileId)
+}

@@ -1,0 +1,114 @@
+import { MAX_AMOUNT_YEN } from "@bcs/shared/rules/amounts"
+import { groupBy, median, sumBy, uniq, uniqBy } from "es-toolkit"
+import type { Row } from "@/recognition/layout/rows"
+import { containsItsTax, isBeforeTax, isFollowedByCash, totalsFromCash, totalsFromSubtotals, valuesOf } from "./arithmetic"
+import { choose, type Choice } from "./choice"
+import { figuresIn, type Figure, type Role } from "./figures"
+
+const WEIGHTS: Record<Role, number> = {
+	billed: 7,
+	total: 4.5,
+	price: 2.5,
+	paid: 2,
+	subtotal: 1.5,
+	taxable: 1,
+	item: 0.5,
+	tendered: 0.5,
+	change: 0,
+	tax: 0,
+	discount: 0,
+	aside: 0
+}
+
+const MAX_FIGURES = 400
+
+function isInForeignCurrency(rows: Row[]): boolean {
+	const count = (pattern: RegExp): number => sumBy(rows, row => row.text.match(pattern)?.length ?? 0)
+	const foreign = /[$€£₩] ?\d|\d ?(€|元|ドル|ユーロ)|\b(USD|EUR|GBP|CNY|RMB|KRW|TWD|HKD|SGD|AUD|CAD|THB)\b|\d\.\d\d(?![\d.:/%]| ?%)$/g
+
+	return count(foreign) > count(/¥ ?\d|\d ?円|JPY/g)
+}
+
+/** A yen sign is often read as a digit, 4 above all. Where the rest of the number is borne out and the whole is not, the rest is meant. */
+function mendYenSigns(figures: Figure[]): Figure[] {
+	const known = [...figures.map(figure => figure.value), ...totalsFromCash(figures), ...totalsFromSubtotals(figures)]
+	const usesSigns = figures.filter(figure => figure.hasYenSign).length >= 2
+
+	return figures.map(figure => {
+		const rest = Number(/^[12479]([1-9]\d+)$/.exec(String(figure.value))?.[1])
+		const isBorneOut = known.filter(value => value === figure.value).length > 1 || containsItsTax(figures, figure.value)
+		const isRestBorneOut = known.includes(rest) || containsItsTax(figures, rest)
+
+		return usesSigns && !figure.hasYenSign && !isBorneOut && isRestBorneOut ? { ...figure, value: rest } : figure
+	})
+}
+
+/** Tills print the total double size, in width or in height. */
+function prominenceOf({ piece, hasYenSign }: Figure, usual: { pitch: number; height: number }): number {
+	const isLarge = pitchOf(piece) > 1.5 * usual.pitch || piece.height > 1.5 * usual.height
+
+	return isLarge && hasYenSign ? 1.5 : 0
+}
+
+function pitchOf({ left, right, text }: Figure["piece"]): number {
+	return (right - left) / sumBy(Array.from(text), character => (character > "\u2000" ? 2 : 1))
+}
+
+/** The total paid or billed. Labels, print size and the document's own sums each vote, and a close or thin vote proposes nothing. */
+export function findAmount(rows: Row[]): Choice<number> & { isLabelled: boolean } {
+	const read = figuresIn(rows).filter(figure => figure.value <= MAX_AMOUNT_YEN)
+
+	read.splice(MAX_FIGURES / 2, Math.max(0, read.length - MAX_FIGURES))
+
+	const figures = mendYenSigns(read)
+	const byValue = groupBy(figures, figure => figure.value)
+	const fromCash = totalsFromCash(figures)
+	const fromSubtotals = totalsFromSubtotals(figures)
+	const usual = { pitch: median(figures.map(({ piece }) => pitchOf(piece))), height: median(figures.map(({ piece }) => piece.height)) }
+	const signed = figures.filter(figure => figure.hasYenSign)
+	const isTicket = uniqBy(signed, figure => figure.value).length === 1 && figures.filter(figure => figure.value >= 100).length <= 3
+	const billed = valuesOf(figures, "billed").filter(value => value >= 10)
+	const largestTendered = Math.max(0, ...valuesOf(figures, "tendered"))
+
+	function scoreOf(value: number): number {
+		const seen = (byValue[value] ?? []).filter(figure => WEIGHTS[figure.role] > 0)
+		const counted = seen.filter(figure => figure.role !== "tendered")
+		const isTaxed = containsItsTax(figures, value)
+		const paidInCash = fromCash.includes(value) ? 3.5 : isFollowedByCash(figures, value) ? 3 : 0
+		const isBorneOut = seen.length > 1 || isTaxed || paidInCash > 0 || fromSubtotals.includes(value)
+		const lacksSign = signed.length >= 2 && !seen.some(figure => figure.hasYenSign)
+		const isFaint = seen.every(figure => figure.piece.confidence < 0.8)
+
+		const evidence = [
+			sumBy(
+				uniqBy(seen, figure => figure.role),
+				figure => WEIGHTS[figure.role]
+			),
+			Math.max(0, ...counted.map(figure => prominenceOf(figure, usual) + (figure.isFormal ? 2.5 : 0))),
+			paidInCash,
+			isTaxed ? 2.5 : 0,
+			fromSubtotals.includes(value) && (isTaxed || seen.some(figure => figure.role !== "item")) ? 2 : 0,
+			seen.length > 1 ? 0.5 : 0,
+			signed.length > 0 && signed.every(figure => figure.value <= value) && !lacksSign && counted.length > 0 ? 1 : 0,
+			isTicket && !isFaint && counted.some(figure => figure.hasYenSign) ? 2 : 0,
+			!isBorneOut && (lacksSign || isFaint) ? -2.5 : 0,
+			!isBorneOut && largestTendered > 0 && value > largestTendered ? -2 : 0,
+			// What is billed differs from 合計 by tax withheld or a balance carried over.
+			billed.length > 0 && !billed.includes(value) ? -3 : 0,
+			isBeforeTax(figures, value) ? -7 : 0,
+			value < 10 && !seen.some(figure => figure.hasYenSign) ? -6 : 0
+		]
+
+		return sumBy(evidence, points => points)
+	}
+
+	const values = uniq([...figures.map(figure => figure.value), ...fromCash])
+	const choice = choose(
+		values.map(value => ({ value, score: scoreOf(value) })),
+		{ propose: 3.5, lead: 1.5, offer: 1.5 }
+	)
+
+	const isLabelled = figures.some(({ value, role }) => value === choice.value && (role === "billed" || role === "total"))
+
+	return isInForeignCurrency(rows) ? { value: null, alternatives: [], isLabelled } : { ...choice, isLabelled }
+}

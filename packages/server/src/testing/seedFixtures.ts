@@ -1,0 +1,63 @@
+import type { startCompany } from "./server"
+import { sendVoucher } from "./vouchers"
+
+/** Gives a company one of everything, so that another company can try the ids. */
+export async function seedFixtures({ admin, member }: Awaited<ReturnType<typeof startCompany>>) {
+	const folder = await admin.createFolder("Theirs", admin.shared)
+	const file = await admin.upload(folder, "theirs.txt")
+
+	await admin.grant(folder, member, "edit")
+
+	const at = new Date(Date.now() + 60_000).toISOString()
+	const { planId } = await admin.post(`/folders/${folder.id}/rewind/preview`, { at })
+	const trashed = await admin.createFolder("Trashed", folder)
+	const trashedFile = await admin.upload(trashed, "trashed.txt")
+	const card = await admin.post("/cards", { personName: "Theirs" })
+	const trashedCard = await admin.post("/cards", { personName: "Trashed" })
+
+	await admin.delete(trashed)
+	await admin.send("DELETE", `/cards/${trashedCard.id}`)
+
+	// By the path segment that comes before the id.
+	const ids: Record<string, string> = {
+		folders: folder.id,
+		files: file.id,
+		vouchers: (await sendVoucher(admin, { folderId: folder.id })).id,
+		versions: file.currentVersion.id,
+		folder: trashed.id,
+		file: trashedFile.id,
+		card: trashedCard.id,
+		cards: card.id,
+		links: (await admin.post(`/cards/${card.id}/links`, { fileId: file.id })).id,
+		rewinds: (await admin.post(`/folders/${folder.id}/rewind`, { planId })).id,
+		grants: member.id,
+		members: member.id,
+		devices: member.deviceId,
+		"ip-rules": (await admin.post("/ip-rules", { cidr: "192.0.2.0/24", label: "Theirs" })).id,
+		groups: (await admin.post("/groups", { name: "Theirs" })).id,
+		shares: (await admin.post("/shares", { fileId: file.id, userId: member.id })).id
+	}
+
+	return {
+		ids: Object.values(ids),
+		idIn(collection: string) {
+			if (!ids[collection]) {
+				throw new Error(`Add one of "${collection}" to seedFixtures(), so that its routes are tried from another organisation.`)
+			}
+
+			return ids[collection]
+		},
+		/** Valid for every route, so that what refuses is the access check and not the schema. */
+		anyBody: {
+			revision: 1,
+			planId,
+			at,
+			name: "Ours",
+			principalType: "user",
+			principalId: member.id,
+			level: "view",
+			fileId: file.id,
+			reason: "Test"
+		}
+	}
+}
