@@ -13,8 +13,8 @@ import { serveBrowserApp } from "./browserApp"
 import { limitConnections } from "./connections"
 import { replyWithError } from "./errorReplies"
 import { requireAdmin, requireMember } from "./gate"
+import { mountRoutes } from "./mountRoutes"
 import { logRequests } from "./requestLog"
-import { routes } from "./routes"
 import { securityHeaders } from "./securityHeaders"
 
 async function serveApi(app: Api, services: Services): Promise<void> {
@@ -35,15 +35,15 @@ async function serveApi(app: Api, services: Services): Promise<void> {
 
 	app.get("/", { schema: { hide: true } }, (_request, reply) => reply.redirect("/app/"))
 	app.get("/openapi.json", { schema: { security: [] } }, () => app.swagger())
-	routes.forEach(feature => feature.open?.(app, services))
+	mountRoutes(app, services, ["open", "token"])
 
 	await app.register(async (members: Api) => {
 		requireMember(members, services)
-		routes.forEach(feature => feature.member?.(members))
+		mountRoutes(members, services, ["member"])
 
 		await members.register(async (admins: Api) => {
 			requireAdmin(admins)
-			routes.forEach(feature => feature.admin?.(admins))
+			mountRoutes(admins, services, ["admin"])
 		})
 	})
 }

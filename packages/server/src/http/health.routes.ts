@@ -1,7 +1,8 @@
+import type { healthRoutes } from "@bcs/shared/api/health"
 import { ApiError } from "@bcs/shared/errors"
 import { withTimeout } from "es-toolkit"
 import { readMarks } from "@/platform/installation/storeMark"
-import type { Routes } from "@/platform/routing"
+import type { Handlers } from "@/platform/routing"
 import type { Services } from "@/platform/services"
 
 const PROBE_TIMEOUT_MS = 3000
@@ -15,19 +16,18 @@ async function probe({ pool, store }: Services): Promise<void> {
 	}
 }
 
-export const healthRoutes: Routes = {
-	open(app, services) {
-		// Anyone may ask, so callers share the probe that is under way.
-		let probing: Promise<void> | undefined
+/** Anyone may ask, so callers share the probe that is under way. */
+const probes = new WeakMap<Services, Promise<void>>()
 
-		app.get("/health", { exposeHeadRoute: true, schema: { security: [] } }, () => ({ status: "ok" }))
+export const healthHandlers: Handlers<typeof healthRoutes> = {
+	checkHealth: ({ reply }) => reply.send({ status: "ok" }),
+	async checkReady({ services, reply }) {
+		const probing = probes.get(services) ?? withTimeout(() => probe(services), PROBE_TIMEOUT_MS).finally(() => probes.delete(services))
 
-		app.get("/ready", { schema: { security: [] } }, async () => {
-			probing ??= withTimeout(() => probe(services), PROBE_TIMEOUT_MS).finally(() => (probing = undefined))
+		probes.set(services, probing)
 
-			await probing.catch((cause: unknown) => Promise.reject(Object.assign(new ApiError("unavailable"), { cause })))
+		await probing.catch((cause: unknown) => Promise.reject(Object.assign(new ApiError("unavailable"), { cause })))
 
-			return { status: "ok" }
-		})
+		return reply.send({ status: "ok" })
 	}
 }

@@ -1,4 +1,13 @@
-import type { FastifyBaseLogger, FastifyInstance, RawReplyDefaultExpression, RawRequestDefaultExpression, RawServerDefault } from "fastify"
+import type { RouteHandlers, RouteTable } from "@bcs/shared/api/route"
+import type {
+	FastifyBaseLogger,
+	FastifyInstance,
+	FastifyReply,
+	FastifyRequest,
+	RawReplyDefaultExpression,
+	RawRequestDefaultExpression,
+	RawServerDefault
+} from "fastify"
 import type { ZodTypeProvider } from "fastify-type-provider-zod"
 import type { RequestContext } from "./context"
 import type { Services } from "./services"
@@ -27,10 +36,10 @@ export type Api = FastifyInstance<
 	ZodTypeProvider
 >
 
-/** A route is guarded by the scope that it is registered in. */
-export type Routes = {
-	/** No gate. The route test lists each of these by name. */
-	open?: (app: Api, services: Services) => void
-	member?: (app: Api) => void
-	admin?: (app: Api) => void
-}
+type Exchange = { request: FastifyRequest; reply: FastifyReply }
+
+/** A handler returns its JSON reply. One whose route `sends` bytes sends them itself. */
+export type Handlers<Table extends RouteTable> = RouteHandlers<
+	Table,
+	{ outside: Exchange & { services: Services }; behind: Exchange & { context: RequestContext }; bytes: unknown }
+>

@@ -95,7 +95,11 @@ test("an iPhone's photograph is read without touching the network or the working
 		require("net").Socket.prototype.connect = require("dgram").Socket.prototype.send = require("dns").lookup = globalThis.fetch = trap`
 	)
 
-	const child = fork(distPath("recogniser.js"), { cwd: folder, execArgv: ["--require", "@/platform/recognition/trap.cjs"], serialization: "advanced" })
+	const child = fork(distPath("recogniser.js"), {
+		cwd: folder,
+		execArgv: ["--require", "@/platform/recognition/trap.cjs"],
+		serialization: "advanced"
+	})
 
 	onTestFinished(() => {
 		child.kill("SIGKILL")

@@ -3,6 +3,7 @@ import { MIN_PASSWORD_LENGTH } from "../rules/limits"
 import { lengthOf, lineOfText } from "../rules/text"
 import { id, instant } from "./common"
 import { deviceName, deviceStatus } from "./devices"
+import type { RouteTable } from "./route"
 
 export const role = z.enum(["member", "admin"])
 export const userStatus = z.enum(["invited", "active", "disabled"])
@@ -64,6 +65,18 @@ export const me = z.object({
 	/** Always 0 for a member who is no administrator. */
 	pendingDevices: z.number()
 })
+
+export const accountRoutes = {
+	signIn: { method: "POST", path: "/auth/sign-in", scope: "open", body: signInBody, reply: signedIn },
+	signOut: { method: "POST", path: "/auth/sign-out", scope: "token" },
+	inspectLink: { method: "POST", path: "/auth/links/inspect", scope: "open", body: linkBody, reply: linkInfo },
+	setUp: { method: "POST", path: "/auth/setup", scope: "open", body: setupBody, reply: linkUsed },
+	acceptInvitation: { method: "POST", path: "/auth/invitations/accept", scope: "open", body: acceptInvitationBody, reply: linkUsed },
+	resetPassword: { method: "POST", path: "/auth/password-reset", scope: "open", body: resetPasswordBody, reply: linkUsed },
+	getMe: { method: "GET", path: "/me", scope: "member", reply: me },
+	changePassword: { method: "POST", path: "/me/password", scope: "member", body: changePasswordBody },
+	updateOrganisation: { method: "PATCH", path: "/organisation", scope: "admin", body: updateOrganisationBody, reply: organisation }
+} as const satisfies RouteTable
 
 export type Role = z.infer<typeof role>
 export type UserStatus = z.infer<typeof userStatus>

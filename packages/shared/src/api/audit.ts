@@ -1,5 +1,6 @@
 import { z } from "zod"
-import { id, instant, pageQuery, person, plainDate } from "./common"
+import { id, instant, pageOf, pageQuery, person, plainDate } from "./common"
+import type { RouteTable } from "./route"
 
 export const auditAction = z.enum([
 	"sign_in",
@@ -72,6 +73,11 @@ export const auditFilter = z.object({
 	dateTo: plainDate.optional()
 })
 export const auditQuery = pageQuery.extend(auditFilter.shape)
+
+export const auditRoutes = {
+	listAudit: { method: "GET", path: "/audit", scope: "admin", query: auditQuery, reply: pageOf(auditEntry) },
+	exportAudit: { method: "GET", path: "/audit/export.csv", scope: "admin", query: auditFilter, sends: "text/csv" }
+} as const satisfies RouteTable
 
 export type AuditAction = z.infer<typeof auditAction>
 export type AuditEntry = z.infer<typeof auditEntry>

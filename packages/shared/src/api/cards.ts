@@ -1,7 +1,8 @@
 import { z } from "zod"
 import { lineOfText, linesOfText } from "../rules/text"
-import { id, instant, pageQuery, person } from "./common"
+import { id, idParams, instant, pageOf, pageQuery, person } from "./common"
 import { fileEntry } from "./files"
+import type { RouteTable } from "./route"
 
 const narrow = lineOfText(254).normalize("NFKC")
 
@@ -54,6 +55,34 @@ export const cardLink = z.object({
 	file: fileEntry.optional(),
 	note: z.string().nullish()
 })
+
+export const cardRoutes = {
+	listCards: { method: "GET", path: "/cards", scope: "member", query: cardsQuery, reply: pageOf(card) },
+	createCard: { method: "POST", path: "/cards", scope: "member", body: createCardBody, reply: card, creates: true },
+	photographCard: { method: "POST", path: "/cards/photo", scope: "member", multipart: true, reply: card, creates: true },
+	getCard: { method: "GET", path: "/cards/:id", scope: "member", params: idParams, reply: card },
+	updateCard: { method: "PATCH", path: "/cards/:id", scope: "member", params: idParams, body: updateCardBody, reply: card },
+	readCardAgain: { method: "POST", path: "/cards/:id/ocr", scope: "member", params: idParams, reply: card },
+	deleteCard: { method: "DELETE", path: "/cards/:id", scope: "member", params: idParams },
+	listCardLinks: {
+		method: "GET",
+		path: "/cards/:id/links",
+		scope: "member",
+		params: idParams,
+		query: pageQuery,
+		reply: pageOf(cardLink)
+	},
+	linkFile: {
+		method: "POST",
+		path: "/cards/:id/links",
+		scope: "member",
+		params: idParams,
+		body: linkFileBody,
+		reply: cardLink,
+		creates: true
+	},
+	unlinkFile: { method: "DELETE", path: "/cards/:id/links/:linkId", scope: "member", params: cardLinkParams }
+} as const satisfies RouteTable
 
 export type CardFields = z.infer<typeof cardFields>
 export type CreateCardBody = z.infer<typeof createCardBody>

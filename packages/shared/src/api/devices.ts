@@ -1,6 +1,7 @@
 import { z } from "zod"
 import { lineOfText } from "../rules/text"
-import { id, instant, pageQuery, person } from "./common"
+import { id, idParams, instant, pageOf, pageQuery, person } from "./common"
+import type { RouteTable } from "./route"
 
 export const deviceStatus = z.enum(["pending", "approved", "rejected", "revoked"])
 export const deviceName = lineOfText(100).min(1, "required")
@@ -24,6 +25,14 @@ export const devicesQuery = pageQuery.extend({
 	status: z.enum([...deviceStatus.options, "closed"]).optional()
 })
 export const renameDeviceBody = z.object({ name: deviceName })
+
+export const deviceRoutes = {
+	renameOwnDevice: { method: "PATCH", path: "/me/device", scope: "member", body: renameDeviceBody, reply: device },
+	listDevices: { method: "GET", path: "/devices", scope: "admin", query: devicesQuery, reply: pageOf(device) },
+	approveDevice: { method: "POST", path: "/devices/:id/approve", scope: "admin", params: idParams, reply: device },
+	rejectDevice: { method: "POST", path: "/devices/:id/reject", scope: "admin", params: idParams, reply: device },
+	revokeDevice: { method: "POST", path: "/devices/:id/revoke", scope: "admin", params: idParams, reply: device }
+} as const satisfies RouteTable
 
 export type DeviceStatus = z.infer<typeof deviceStatus>
 export type Device = z.infer<typeof device>

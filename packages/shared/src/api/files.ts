@@ -1,7 +1,7 @@
 import { z } from "zod"
 import { itemName } from "../rules/names"
-import { lineOfText } from "../rules/text"
-import { id, instant, level, pageQuery, person, withReason } from "./common"
+import { id, idParams, instant, level, pageOf, pageQuery, person, withReason } from "./common"
+import type { RouteTable } from "./route"
 
 export const itemKind = z.enum(["folder", "file"])
 
@@ -54,16 +54,47 @@ export const childrenQuery = pageQuery.extend({
 	direction: z.enum(["asc", "desc"]).default("asc"),
 	kind: itemKind.optional()
 })
-export const searchQuery = pageQuery.extend({ q: lineOfText(255).min(1, "required"), kind: itemKind.optional() })
 
 export const createFolderBody = z.object({ parentId: id, name: itemName })
 export const updateFolderBody = z.object({ parentId: id.optional(), name: itemName.optional() })
 export const updateFileBody = z.object({ folderId: id.optional(), name: itemName.optional() })
 
-export const uploadFields = withReason.extend({ name: itemName.optional() })
-
 /** With `requireReason`, deleting a voucher or a folder that holds one is refused unless a reason is given. */
 export const deleteQuery = withReason.extend({ requireReason: z.stringbool().optional() })
+
+export const fileRoutes = {
+	createFolder: { method: "POST", path: "/folders", scope: "member", body: createFolderBody, reply: folder, creates: true },
+	getFolder: { method: "GET", path: "/folders/:id", scope: "member", params: idParams, reply: folder },
+	updateFolder: { method: "PATCH", path: "/folders/:id", scope: "member", params: idParams, body: updateFolderBody, reply: folder },
+	deleteFolder: {
+		method: "DELETE",
+		path: "/folders/:id",
+		scope: "member",
+		params: idParams,
+		query: deleteQuery,
+		body: withReason.nullish()
+	},
+	listChildren: {
+		method: "GET",
+		path: "/folders/:id/children",
+		scope: "member",
+		params: idParams,
+		query: childrenQuery,
+		reply: pageOf(entry)
+	},
+	getFile: { method: "GET", path: "/files/:id", scope: "member", params: idParams, reply: fileDetail },
+	updateFile: { method: "PATCH", path: "/files/:id", scope: "member", params: idParams, body: updateFileBody, reply: storedFile },
+	deleteFile: { method: "DELETE", path: "/files/:id", scope: "member", params: idParams, query: deleteQuery, body: withReason.nullish() },
+	listVersions: {
+		method: "GET",
+		path: "/files/:id/versions",
+		scope: "member",
+		params: idParams,
+		query: pageQuery,
+		reply: pageOf(version)
+	},
+	downloadVersion: { method: "GET", path: "/versions/:id/content", scope: "member", params: idParams, sends: "*/*" }
+} as const satisfies RouteTable
 
 export type DeleteQuery = z.infer<typeof deleteQuery>
 export type ItemKind = z.infer<typeof itemKind>
@@ -76,4 +107,3 @@ export type Folder = z.infer<typeof folder>
 export type StoredFile = z.infer<typeof storedFile>
 export type FileDetail = z.infer<typeof fileDetail>
 export type ChildrenQuery = z.infer<typeof childrenQuery>
-export type SearchQuery = z.infer<typeof searchQuery>

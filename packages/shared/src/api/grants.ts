@@ -1,5 +1,6 @@
 import { z } from "zod"
-import { id, level, pageOf, person, principalType } from "./common"
+import { id, idParams, level, pageOf, pageQuery, person, principalType } from "./common"
+import type { RouteTable } from "./route"
 
 export const grant = z.object({ principalType, principalId: id, name: z.string(), level })
 
@@ -26,6 +27,21 @@ export const grantEffect = z.object({
 	/** The groups through which the member would still hold more than the level chosen. */
 	outrankedBy: z.array(grant)
 })
+
+export const grantRoutes = {
+	listGrants: { method: "GET", path: "/folders/:id/grants", scope: "member", params: idParams, reply: folderGrants },
+	setGrant: { method: "PUT", path: "/folders/:id/grants", scope: "member", params: idParams, body: setGrantBody, reply: grant },
+	previewGrant: {
+		method: "POST",
+		path: "/folders/:id/grants/preview",
+		scope: "member",
+		params: idParams,
+		body: setGrantBody,
+		reply: grantEffect
+	},
+	removeGrant: { method: "DELETE", path: "/folders/:id/grants/:principalId", scope: "member", params: grantParams },
+	listOpeners: { method: "GET", path: "/folders/:id/openers", scope: "member", params: idParams, query: pageQuery, reply: pageOf(opener) }
+} as const satisfies RouteTable
 
 export type Grant = z.infer<typeof grant>
 export type FolderGrants = z.infer<typeof folderGrants>

@@ -1,7 +1,8 @@
 import { z } from "zod"
 import { lineOfText } from "../rules/text"
 import { displayName, email, role, user } from "./accounts"
-import { id, pageQuery, person } from "./common"
+import { id, idParams, pageOf, pageQuery, person } from "./common"
+import type { RouteTable } from "./route"
 
 export const member = user.extend({ groupIds: z.array(id) })
 export const colleague = person.extend({ email: z.string() })
@@ -26,6 +27,23 @@ export const updateGroupBody = z.object({ name: groupName.optional(), memberIds:
 
 /** What a new organisation has done so far of what keeps it safe and useful. */
 export const firstSteps = z.object({ secondWayIn: z.boolean(), membersInvited: z.boolean(), accountingFilled: z.boolean() })
+
+export const memberRoutes = {
+	// Whoever shares a file or manages a folder has to name colleagues and groups.
+	listColleagues: { method: "GET", path: "/colleagues", scope: "member", query: membersQuery, reply: pageOf(colleague) },
+	listGroups: { method: "GET", path: "/groups", scope: "member", query: pageQuery, reply: pageOf(group) },
+	listMembers: { method: "GET", path: "/members", scope: "admin", query: membersQuery, reply: pageOf(member) },
+	inviteMember: { method: "POST", path: "/members", scope: "admin", body: inviteBody, reply: invitation, creates: true },
+	getMember: { method: "GET", path: "/members/:id", scope: "admin", params: idParams, reply: member },
+	updateMember: { method: "PATCH", path: "/members/:id", scope: "admin", params: idParams, body: updateMemberBody, reply: member },
+	resendInvitation: { method: "POST", path: "/members/:id/invitation", scope: "admin", params: idParams, reply: invitation },
+	resetMemberPassword: { method: "POST", path: "/members/:id/password-reset", scope: "admin", params: idParams, reply: passwordReset },
+	createGroup: { method: "POST", path: "/groups", scope: "admin", body: createGroupBody, reply: group, creates: true },
+	getGroup: { method: "GET", path: "/groups/:id", scope: "admin", params: idParams, reply: group },
+	updateGroup: { method: "PATCH", path: "/groups/:id", scope: "admin", params: idParams, body: updateGroupBody, reply: group },
+	deleteGroup: { method: "DELETE", path: "/groups/:id", scope: "admin", params: idParams },
+	getFirstSteps: { method: "GET", path: "/organisation/first-steps", scope: "admin", reply: firstSteps }
+} as const satisfies RouteTable
 
 export type Member = z.infer<typeof member>
 export type Colleague = z.infer<typeof colleague>

@@ -4,7 +4,8 @@ import { LOCK_OUT_REASONS } from "../rules/lockOut"
 import { ANY_NETWORK, MAX_RULES_AT_ONCE, ruleLabel } from "../rules/networks"
 import { foldWidth, parseRange } from "../rules/typedRange"
 import { email, installId, typedPassword } from "./accounts"
-import { id, instant, person, principalType } from "./common"
+import { id, idParams, instant, pageOf, pageQuery, person, principalType } from "./common"
+import type { RouteTable } from "./route"
 
 /** A range as people type it, which becomes its stored form. "any" is every network. */
 export const typedCidr = z.string("required").transform((text, context) => {
@@ -133,6 +134,36 @@ export const blockedDetails = z.object({
 	supportEmail: z.string().nullable().default(null),
 	canRecover: z.boolean().default(false)
 })
+
+export const networkRoutes = {
+	recoverNetwork: {
+		method: "POST",
+		path: "/auth/recover-network",
+		scope: "open",
+		body: recoverNetworkBody,
+		reply: ipRule,
+		creates: true
+	},
+	listIpRules: { method: "GET", path: "/ip-rules", scope: "admin", query: pageQuery, reply: pageOf(ipRule) },
+	createIpRule: { method: "POST", path: "/ip-rules", scope: "admin", body: createIpRuleBody, reply: ipRule, creates: true },
+	createIpRules: {
+		method: "POST",
+		path: "/ip-rules/batch",
+		scope: "admin",
+		body: createIpRulesBody,
+		reply: pageOf(ipRule),
+		creates: true
+	},
+	previewImpact: { method: "POST", path: "/ip-rules/impact", scope: "admin", body: impactBody, reply: impact },
+	testAddress: { method: "GET", path: "/ip-rules/test", scope: "admin", query: addressTestQuery, reply: addressTest },
+	getIpRule: { method: "GET", path: "/ip-rules/:id", scope: "admin", params: idParams, reply: ipRule },
+	updateIpRule: { method: "PATCH", path: "/ip-rules/:id", scope: "admin", params: idParams, body: updateIpRuleBody, reply: ipRule },
+	deleteIpRule: { method: "DELETE", path: "/ip-rules/:id", scope: "admin", params: idParams },
+	getEnforcement: { method: "GET", path: "/ip-enforcement", scope: "admin", reply: enforcement },
+	setEnforcement: { method: "PUT", path: "/ip-enforcement", scope: "admin", body: setEnforcementBody, reply: enforcement },
+	listRefusals: { method: "GET", path: "/ip-refusals", scope: "admin", query: pageQuery, reply: pageOf(refusedAttempts) },
+	renewRecoveryCodes: { method: "POST", path: "/recovery-codes", scope: "admin", reply: recoveryCodes, creates: true }
+} as const satisfies RouteTable
 
 export type IpRule = z.infer<typeof ipRule>
 export type CreateIpRuleBody = z.infer<typeof createIpRuleBody>

@@ -1,4 +1,6 @@
 import { z } from "zod"
+import { idParams } from "./common"
+import type { RouteTable } from "./route"
 
 export const WORD_MIME = "application/vnd.openxmlformats-officedocument.wordprocessingml.document"
 export const EXCEL_MIME = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
@@ -25,6 +27,11 @@ export const previewQuery = z.object({
 })
 
 export const textPreview = z.object({ text: z.string(), truncated: z.boolean() })
+
+export const previewRoutes = {
+	previewPage: { method: "GET", path: "/versions/:id/preview", scope: "member", params: idParams, query: previewQuery, sends: "image/*" },
+	previewText: { method: "GET", path: "/versions/:id/text", scope: "member", params: idParams, reply: textPreview }
+} as const satisfies RouteTable
 
 export type PreviewSize = z.infer<typeof previewSize>
 export type PreviewQuery = z.infer<typeof previewQuery>

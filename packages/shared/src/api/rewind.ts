@@ -1,6 +1,7 @@
 import { z } from "zod"
-import { id, instant, person, withReason } from "./common"
+import { id, idParams, instant, pageOf, pageQuery, person, withReason } from "./common"
 import { itemKind } from "./files"
+import type { RouteTable } from "./route"
 
 /** Changes that one device made with no pause between them. */
 export const burst = z.object({
@@ -76,6 +77,27 @@ export const rewindPreview = z.object({
 
 export const rewindBody = withReason.extend({ planId: id })
 export const rewind = z.object({ id })
+
+export const rewindRoutes = {
+	listActivity: {
+		method: "GET",
+		path: "/folders/:id/activity",
+		scope: "member",
+		params: idParams,
+		query: pageQuery,
+		reply: pageOf(burst)
+	},
+	previewRewind: {
+		method: "POST",
+		path: "/folders/:id/rewind/preview",
+		scope: "member",
+		params: idParams,
+		body: rewindPreviewBody,
+		reply: rewindPreview
+	},
+	previewUndo: { method: "POST", path: "/rewinds/:id/undo/preview", scope: "member", params: idParams, reply: rewindPreview },
+	applyRewind: { method: "POST", path: "/folders/:id/rewind", scope: "member", params: idParams, body: rewindBody, reply: rewind }
+} as const satisfies RouteTable
 
 export type Burst = z.infer<typeof burst>
 export type RewindPreviewBody = z.infer<typeof rewindPreviewBody>

@@ -1,7 +1,8 @@
 import { z } from "zod"
 import { linesOfText } from "../rules/text"
-import { id, instant, person } from "./common"
+import { id, idParams, instant, pageOf, pageQuery, person } from "./common"
 import { fileEntry } from "./files"
+import type { RouteTable } from "./route"
 
 export const createShareBody = z.object({ fileId: id, userId: id, note: linesOfText(500).optional() })
 
@@ -16,6 +17,12 @@ export const share = z.object({
 	file: fileEntry.optional(),
 	note: z.string().nullish()
 })
+
+export const shareRoutes = {
+	listShares: { method: "GET", path: "/shares", scope: "member", query: pageQuery, reply: pageOf(share) },
+	shareFile: { method: "POST", path: "/shares", scope: "member", body: createShareBody, reply: shareSent, creates: true },
+	dismissShare: { method: "DELETE", path: "/shares/:id", scope: "member", params: idParams }
+} as const satisfies RouteTable
 
 export type CreateShareBody = z.infer<typeof createShareBody>
 export type ShareSent = z.infer<typeof shareSent>

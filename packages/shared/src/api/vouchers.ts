@@ -2,7 +2,9 @@ import { z } from "zod"
 import { itemName } from "../rules/names"
 import { lineOfText, linesOfText } from "../rules/text"
 import { typedAmount, typedDate, typedRegistrationNumber } from "../rules/typedValues"
-import { id, instant, level, pageQuery, person, plainDate, withReason } from "./common"
+import { id, idParams, instant, level, pageOf, pageQuery, person, plainDate, withReason } from "./common"
+import { deleteQuery } from "./files"
+import type { RouteTable } from "./route"
 
 export const MAX_VOUCHER_PAGES = 100
 
@@ -146,6 +148,41 @@ export const voucherTotals = z.object({
 	/** False for anyone but an administrator: the figures cover only what the caller can see. */
 	complete: z.boolean()
 })
+
+export const voucherRoutes = {
+	uploadVoucher: { method: "POST", path: "/vouchers", scope: "member", multipart: true, reply: voucherDetail, creates: true },
+	fileAsVoucher: {
+		method: "POST",
+		path: "/files/:id/voucher",
+		scope: "member",
+		params: idParams,
+		body: fileAsVoucherBody.nullish(),
+		reply: voucherDetail,
+		creates: true
+	},
+	listVouchers: { method: "GET", path: "/vouchers", scope: "member", query: vouchersQuery, reply: pageOf(voucher) },
+	totalVouchers: { method: "GET", path: "/vouchers/totals", scope: "member", query: voucherFilter, reply: voucherTotals },
+	exportVouchers: { method: "GET", path: "/vouchers/export.zip", scope: "member", query: voucherFilter, sends: "application/zip" },
+	getVoucher: { method: "GET", path: "/vouchers/:id", scope: "member", params: idParams, reply: voucherDetail },
+	saveVoucher: { method: "PATCH", path: "/vouchers/:id", scope: "member", params: idParams, body: saveVoucherBody, reply: voucherDetail },
+	deleteVoucher: {
+		method: "DELETE",
+		path: "/vouchers/:id",
+		scope: "member",
+		params: idParams,
+		query: deleteQuery,
+		body: withReason.nullish()
+	},
+	listVoucherEdits: {
+		method: "GET",
+		path: "/vouchers/:id/edits",
+		scope: "member",
+		params: idParams,
+		query: pageQuery,
+		reply: pageOf(voucherEdit)
+	},
+	readVoucherAgain: { method: "POST", path: "/vouchers/:id/ocr", scope: "member", params: idParams, reply: voucherDetail }
+} as const satisfies RouteTable
 
 export type DocType = z.infer<typeof docType>
 export type VoucherSource = z.infer<typeof voucherSource>

@@ -1,4 +1,4 @@
-import type { SearchQuery } from "@bcs/shared/api/files"
+import type { SearchQuery } from "@bcs/shared/api/search"
 import { foldForSearch, lengthOf } from "@bcs/shared/rules/text"
 import { sql, type RawBuilder, type SqlBool } from "kysely"
 import type { Reader } from "@/core/access/access"

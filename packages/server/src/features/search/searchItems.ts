@@ -1,5 +1,6 @@
 import { id, type Page } from "@bcs/shared/api/common"
-import type { Entry, SearchQuery } from "@bcs/shared/api/files"
+import type { Entry } from "@bcs/shared/api/files"
+import type { SearchQuery } from "@bcs/shared/api/search"
 import { foldForSearch } from "@bcs/shared/rules/text"
 import { sql } from "kysely"
 import { z } from "zod"

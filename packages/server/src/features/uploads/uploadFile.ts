@@ -1,4 +1,5 @@
-import { uploadFields, type StoredFile } from "@bcs/shared/api/files"
+import type { StoredFile } from "@bcs/shared/api/files"
+import { uploadFields } from "@bcs/shared/api/uploads"
 import { itemName } from "@bcs/shared/rules/names"
 import type { FastifyRequest } from "fastify"
 import { z } from "zod"

@@ -1,0 +1,7 @@
+import type { searchRoutes } from "@bcs/shared/api/search"
+import type { Handlers } from "@/platform/routing"
+import { searchItems } from "./searchItems"
+
+export const searchHandlers: Handlers<typeof searchRoutes> = {
+	search: ({ context, query }) => searchItems(context, query)
+}

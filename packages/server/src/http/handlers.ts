@@ -1,0 +1,39 @@
+import type { Routes } from "@bcs/shared/api/routes"
+import { accountHandlers } from "@/features/accounts/accounts.routes"
+import { auditHandlers } from "@/features/audit/audit.routes"
+import { cardHandlers } from "@/features/cards/cards.routes"
+import { deviceHandlers } from "@/features/devices/devices.routes"
+import { fileHandlers } from "@/features/files/files.routes"
+import { memberHandlers } from "@/features/members/members.routes"
+import { networkHandlers } from "@/features/networks/networks.routes"
+import { previewHandlers } from "@/features/previews/previews.routes"
+import { rewindHandlers } from "@/features/rewind/rewind.routes"
+import { grantHandlers } from "@/features/rights/rights.routes"
+import { searchHandlers } from "@/features/search/search.routes"
+import { shareHandlers } from "@/features/shares/shares.routes"
+import { supportHandlers } from "@/features/support/support.routes"
+import { trashHandlers } from "@/features/trash/trash.routes"
+import { uploadHandlers } from "@/features/uploads/uploads.routes"
+import { voucherHandlers } from "@/features/vouchers/vouchers.routes"
+import type { Handlers } from "@/platform/routing"
+import { healthHandlers } from "./health.routes"
+
+export const handlers: Handlers<Routes> = {
+	...accountHandlers,
+	...auditHandlers,
+	...cardHandlers,
+	...deviceHandlers,
+	...fileHandlers,
+	...grantHandlers,
+	...healthHandlers,
+	...memberHandlers,
+	...networkHandlers,
+	...previewHandlers,
+	...rewindHandlers,
+	...searchHandlers,
+	...shareHandlers,
+	...supportHandlers,
+	...trashHandlers,
+	...uploadHandlers,
+	...voucherHandlers
+}

@@ -1,0 +1,49 @@
+import { successStatusOf, type Route, type Scope } from "@bcs/shared/api/route"
+import { routes, type RouteName } from "@bcs/shared/api/routes"
+import { omitBy } from "es-toolkit"
+import type { FastifySchema, RouteShorthandOptions } from "fastify"
+import type { Api } from "@/platform/routing"
+import type { Services } from "@/platform/services"
+import { handlers } from "./handlers"
+
+const OPTIONS: Partial<Record<RouteName, RouteShorthandOptions>> = {
+	checkHealth: { exposeHeadRoute: true },
+	downloadVersion: { config: { sendsContent: true } },
+	// `toEntry` names each field, and checking them again was a third of the time for a long list.
+	listChildren: { serializerCompiler: () => page => JSON.stringify(page) }
+}
+
+function schemaOf(route: Route): FastifySchema {
+	const schema = {
+		params: route.params,
+		querystring: route.query,
+		body: route.body,
+		response: route.reply && { [successStatusOf(route)]: route.reply },
+		consumes: route.multipart && ["multipart/form-data"],
+		security: route.scope === "open" ? [] : undefined
+	}
+
+	return omitBy(schema, value => value === undefined)
+}
+
+/** Adds the table's routes of the given scopes. The hooks that `app` already has are what guards them. */
+export function mountRoutes(app: Api, services: Services, scopes: Scope[]): void {
+	for (const [name, route] of Object.entries<Route>(routes).filter(([, { scope }]) => scopes.includes(scope))) {
+		const handle = handlers[name as RouteName] as (call: object) => unknown
+		const status = successStatusOf(route)
+
+		app.route({
+			method: route.method,
+			url: route.path,
+			schema: schemaOf(route),
+			...(route.sends && route.sends !== "text/csv" && { compress: false }),
+			...OPTIONS[name as RouteName],
+			async handler(request, reply) {
+				const { context, params, query, body } = request
+				const result = await handle({ services, context, params, query, body, request, reply })
+
+				return route.sends ? reply : reply.code(status).send(route.reply && result)
+			}
+		})
+	}
+}

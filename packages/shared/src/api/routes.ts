@@ -1,0 +1,41 @@
+import { accountRoutes } from "./accounts"
+import { auditRoutes } from "./audit"
+import { cardRoutes } from "./cards"
+import { deviceRoutes } from "./devices"
+import { fileRoutes } from "./files"
+import { grantRoutes } from "./grants"
+import { healthRoutes } from "./health"
+import { memberRoutes } from "./members"
+import { networkRoutes } from "./networks"
+import { previewRoutes } from "./previews"
+import { rewindRoutes } from "./rewind"
+import { searchRoutes } from "./search"
+import { shareRoutes } from "./shares"
+import { supportRoutes } from "./support"
+import { trashRoutes } from "./trash"
+import { uploadRoutes } from "./uploads"
+import { voucherRoutes } from "./vouchers"
+
+/** Every route, by name. The server mounts this table, the fake implements it, and the app calls through it. */
+export const routes = {
+	...accountRoutes,
+	...auditRoutes,
+	...cardRoutes,
+	...deviceRoutes,
+	...fileRoutes,
+	...grantRoutes,
+	...healthRoutes,
+	...memberRoutes,
+	...networkRoutes,
+	...previewRoutes,
+	...rewindRoutes,
+	...searchRoutes,
+	...shareRoutes,
+	...supportRoutes,
+	...trashRoutes,
+	...uploadRoutes,
+	...voucherRoutes
+}
+
+export type Routes = typeof routes
+export type RouteName = keyof Routes

@@ -1,0 +1,27 @@
+import { itemName } from "../rules/names"
+import { idParams, withReason } from "./common"
+import { storedFile } from "./files"
+import type { RouteTable } from "./route"
+
+export const uploadFields = withReason.extend({ name: itemName.optional() })
+
+export const uploadRoutes = {
+	uploadFile: {
+		method: "POST",
+		path: "/folders/:id/files",
+		scope: "member",
+		params: idParams,
+		multipart: true,
+		reply: storedFile,
+		creates: true
+	},
+	uploadVersion: {
+		method: "POST",
+		path: "/files/:id/upload",
+		scope: "member",
+		params: idParams,
+		multipart: true,
+		reply: storedFile,
+		creates: true
+	}
+} as const satisfies RouteTable
