@@ -26,7 +26,7 @@ for (const command of [
 	program.addCommand(command)
 }
 
-/** A fault of the settings or the machine takes a line. Anything else is ours, and keeps its stack. */
+/** An error of configuration or environment is printed as one line. Anything else is a bug, and keeps its stack. */
 function explain(error: unknown): string {
 	if (error instanceof ApiError && error.cause instanceof Error) {
 		return `The store of contents cannot be used (check S3_ENDPOINT, S3_BUCKET and the credentials): ${error.cause.message || error.cause.name}`

@@ -59,7 +59,7 @@ export function buildApp(services: Services): Api {
 		exposeHeadRoutes: false
 	}).withTypeProvider<ZodTypeProvider>()
 
-	// Declared, so that every request has one shape.
+	// Declared up front, so that V8 gives every request the same hidden class.
 	app.decorateRequest("context", null as never)
 	app.decorateRequest("address", null)
 

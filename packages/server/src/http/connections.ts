@@ -7,7 +7,7 @@ const SHUTDOWN_GRACE_MS = 25_000
 // Longer than the 60 s for which proxies keep a connection, so that they never reuse one that we are closing.
 export const PATIENCE = { headersMs: 20_000, idleMs: 75_000, bodyWindowMs: 30_000, leastBytesPerWindow: 4096 }
 
-/** An upload may take hours, so a body is judged by its pace and not by its whole time. */
+/** An upload may take hours, so a body has a minimum rate and no overall time limit. */
 function requirePace(request: IncomingMessage, { bodyWindowMs, leastBytesPerWindow }: typeof PATIENCE): void {
 	const { socket } = request
 	let read = socket.bytesRead

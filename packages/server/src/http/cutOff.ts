@@ -7,7 +7,7 @@ const CHECK_EVERY_MS = 1500
 
 const refusals = new WeakMap<FastifyRequest, ApiError>()
 
-/** Why a request was stopped half way, which outranks whatever its handler made of the broken stream. */
+/** Why a request was cut off. It is reported instead of the error that its handler got from the broken stream. */
 export function cutOffReason(request: FastifyRequest): ApiError | undefined {
 	return refusals.get(request)
 }
@@ -24,7 +24,7 @@ async function refusalNow(request: FastifyRequest): Promise<ApiError | undefined
 			return error
 		}
 
-		// While the database is away, nobody's access can have changed.
+		// A database outage does not stop transfers, since nobody's access can change during one.
 		request.log.warn({ err: error }, "a running request could not be checked again")
 
 		return undefined
@@ -40,7 +40,7 @@ function hangUp({ raw: { socket } }: FastifyRequest): void {
 	socket.destroy()
 }
 
-/** Passes the gate again and again for as long as a request runs, so that any upload, download or export ends with its caller's access. */
+/** Repeats the gate's checks while a request runs, so that an upload, download or export stops when its caller loses access. */
 export function watchAccess(request: FastifyRequest, reply: FastifyReply): void {
 	let isAnswered = false
 

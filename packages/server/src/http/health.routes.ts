@@ -1,22 +1,22 @@
 import type { healthRoutes } from "@bcs/shared/api/health"
 import { ApiError } from "@bcs/shared/errors"
 import { withTimeout } from "es-toolkit"
-import { readMarks } from "@/platform/installation/storeMark"
+import { readMarkers } from "@/platform/installation/storeMarker"
 import type { Handlers } from "@/platform/routing"
 import type { Services } from "@/platform/services"
 
 const PROBE_TIMEOUT_MS = 3000
 
 async function probe({ pool, store }: Services): Promise<void> {
-	const [marks] = await Promise.all([readMarks(store), pool.query("select")])
+	const [markers] = await Promise.all([readMarkers(store), pool.query("select")])
 
-	// A volume that is not mounted lists as empty. A mark being renewed can be missed once.
-	if (marks.length === 0 && (await readMarks(store)).length === 0) {
+	// An unmounted volume lists as empty. The marker is read twice, since one listing can miss it while it is being replaced.
+	if (markers.length === 0 && (await readMarkers(store)).length === 0) {
 		throw new Error("The store of contents is empty.")
 	}
 }
 
-/** Anyone may ask, so callers share the probe that is under way. */
+/** The route needs no sign-in, so concurrent callers share one probe to limit its cost. */
 const probes = new WeakMap<Services, Promise<void>>()
 
 export const healthHandlers: Handlers<typeof healthRoutes> = {

@@ -20,7 +20,7 @@ export type Caller = Viewer & { deviceId: string; ip: string | null; tokenHash: 
 export type Context<Who extends Actor = Actor> = Services & { caller: Who }
 export type RequestContext = Context<Caller>
 
-/** Not a spread: in Node 20 one that adds a field gives each object a shape of its own, which slows every function that reads it. */
+/** Not a spread: in Node 20 a spread that adds a field gives each object its own hidden class, which slows every reader. */
 export function withCaller<Who extends Actor>(services: Services, caller: Who): Context<Who> {
 	return Object.assign({}, services, { caller })
 }

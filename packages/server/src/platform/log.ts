@@ -1,6 +1,6 @@
 import { destination, pino, type Logger } from "pino"
 
-// Libraries hang rows, headers and addresses with passwords on their errors. Only these fields are logged.
+// Libraries attach rows, headers and URLs with passwords to their errors, so only these fields are logged.
 function describeError(error: unknown): object {
 	if (!(error instanceof Error)) {
 		return { message: String(error) }
@@ -11,7 +11,7 @@ function describeError(error: unknown): object {
 	return { name, message, code, stack, cause: cause === undefined ? undefined : describeError(cause) }
 }
 
-/** JSON lines on standard error, which leaves standard output to the commands. A full disk or a stalled reader costs lines, not service. */
+/** JSON lines on standard error, leaving standard output to the commands. On a full disk or a stalled pipe, lines are dropped. */
 export function createLog(level: string): Logger {
 	const output = destination({ dest: 2, sync: false, minLength: 2048, periodicFlush: 200, maxLength: 8 * 1024 * 1024 }).on(
 		"error",

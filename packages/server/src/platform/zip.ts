@@ -81,7 +81,7 @@ function ending(count: number, offset: number, size: number): Buffer {
 	return Buffer.concat([end64, numbers([4, 4, 8, 4], [0x07064b50, 0, offset + size, 1]), end])
 }
 
-/** Fills in the entry's checksum and sizes. Nothing is given out before the body is being read, so that giving up closes it. */
+/** Fills in the entry's checksum and sizes. It yields nothing until the body is being read, so that an aborted ZIP closes the body. */
 async function* entryBytes(entry: Written, body: ZipEntry["body"]): AsyncGenerator<Buffer> {
 	const pending = [numbers([4], [0x04034b50]), description(entry, 0), entry.name]
 

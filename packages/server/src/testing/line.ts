@@ -40,7 +40,7 @@ async function passOn(reply: IncomingMessage, outgoing: ServerResponse, { stallA
 	outgoing.end()
 }
 
-/** A weak mobile connection in front of a server. To the server it is a trusted proxy, with the caller at `ip`. */
+/** A proxy that simulates a weak mobile connection. The server trusts it, and sees the caller at `ip`. */
 export async function startLine(serverUrl: string) {
 	const faults: Fault[] = []
 	const seen: { call: string; range?: string; status?: number }[] = []

@@ -29,7 +29,7 @@ export async function expectServerToMatch({ admin, members, model }) {
 	}
 }
 
-/** Runs a restoration, and holds that nobody's level on anything rose and no voucher left the live tree. */
+/** Runs a restoration, and asserts that nobody's level on anything rose and no voucher left the live tree. */
 export async function exposingNothing(world, restoration) {
 	const { model, members } = world
 	const ranks = () => model.all().flatMap(thing => members.map(person => model.rank(person.id, thing.id)))

@@ -46,7 +46,7 @@ export const ipRule = z.object({
 	principalId: id.nullable(),
 	principalName: z.string().nullable(),
 	createdAt: instant,
-	/** To the minute. Where several rules admit a request, the narrowest gets the credit. */
+	/** Accurate to the minute. Where several rules admit a request, only the narrowest is updated. */
 	lastAdmittedAt: instant.nullable()
 })
 

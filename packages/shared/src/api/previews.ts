@@ -5,7 +5,7 @@ import type { RouteTable } from "./route"
 export const WORD_MIME = "application/vnd.openxmlformats-officedocument.wordprocessingml.document"
 export const EXCEL_MIME = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 
-// SVG is left out on purpose: it is a program's worth of parser, and can name other files.
+// SVG is left out on purpose: its parser is a large attack surface, and it can refer to other files.
 const DRAWN = /^(image\/(jpeg|png|apng|gif|webp|tiff|avif|hei[cf](-sequence)?)|application\/pdf)$/
 const WRITTEN = new Set([WORD_MIME, EXCEL_MIME, "application/json", "application/xml"])
 

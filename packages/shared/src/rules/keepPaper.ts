@@ -17,7 +17,7 @@ function toPlainDate(day: Date): string {
 
 /** The last day on which paper received on a date may be saved as a scan: two months, then seven business days. */
 export function scanDeadline(receivedDate: string): string {
-	// As the Civil Code counts: from the next day to the eve of its counterpart, or to the end of a month that has none.
+	// As the Civil Code counts: from the next day to the day before the same date two months on, or to the month's end if it has no such date.
 	const first = addDays(parseISO(receivedDate), 1)
 	const counterpart = addMonths(first, CYCLE_MONTHS)
 	let day = counterpart.getDate() === first.getDate() ? addDays(counterpart, -1) : counterpart

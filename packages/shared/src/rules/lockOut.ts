@@ -50,7 +50,7 @@ export function lockOutReason(before: Access, after: Access, now: Date): LockOut
 	const [couldStay, canStay] = [lastingWayIn(before), lastingWayIn(after)]
 	const actorHere = { ...before.actor, addresses: before.actor.ip === null ? [] : [before.actor.ip] }
 
-	// An expiry shuts the actor out as surely as a deletion does, only later.
+	// A rule that will expire does not count: it would lock the actor out later.
 	if (before.enforced && couldStay(actorHere) && !canStay(after.actor)) {
 		return "no_lasting_rule"
 	}
@@ -59,7 +59,7 @@ export function lockOutReason(before: Access, after: Access, now: Date): LockOut
 		return null
 	}
 
-	// After a month away no address is recent. A stolen phone must still be revocable then, so what closes no way back is allowed.
+	// After a month away no address is recent. A stolen phone must still be revocable then, so a change that makes nothing worse is allowed.
 	const kept = lastingRanges(after)
 	const wasAlreadySo = before.enforced && !before.admins.some(couldStay)
 

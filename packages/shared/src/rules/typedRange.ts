@@ -5,7 +5,7 @@ export type TypedRange = { range: Range; hostBitsDropped: boolean } | { problem:
 
 const MAX_LENGTH = 200
 
-/** Gives what a Japanese keyboard or a word processor makes of ASCII its plain form, one character for one. */
+/** Maps the characters that a Japanese keyboard or a word processor puts in place of ASCII back to ASCII, one for one. */
 export function foldWidth(text: string): string {
 	return text
 		.replace(/[！-～]/g, character => String.fromCharCode(character.charCodeAt(0) - 0xfee0))

@@ -3,6 +3,7 @@ import { rankOf, type Level } from "@bcs/shared/rules/rights"
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from "kysely"
 import type { Viewer } from "@/platform/context"
 import type { Db, Tables } from "@/platform/database/db"
+import { plannerFence } from "@/platform/database/plannerFence"
 
 export type Reader = { db: Db; caller: Viewer }
 
@@ -41,7 +42,7 @@ export function holds(viewer: Viewer, level: Level, scopeColumn: string = "right
 /** Whether a folder or any of its real ancestors is deleted. */
 export function underDeletion(lineageColumn: string = "place.lineage"): RawBuilder<SqlBool> {
 	return sql`exists (
-		select from items above where above.id = any(${sql.ref(lineageColumn)}) and above.kind = 'folder' and above.deleted_at is not null offset 0
+		select from items above where above.id = any(${sql.ref(lineageColumn)}) and above.kind = 'folder' and above.deleted_at is not null ${plannerFence}
 	)`
 }
 
@@ -50,7 +51,7 @@ export const isLive = sql<SqlBool>`(item.deleted_at is null and not ${underDelet
 /** The organisation's items, with no check of rights. Start from `visibleItems` wherever a member will see the result. */
 export function itemsOf(db: Db, orgId: string, only?: ItemId): ItemQuery {
 	// Apart from the other conditions, or a planner with stale statistics finds one item by reading all of the organisation's.
-	const source = only === undefined ? sql`items` : sql`(select * from items where id = ${only} offset 0)`
+	const source = only === undefined ? sql`items` : sql`(select * from items where id = ${only} ${plannerFence})`
 
 	return db
 		.selectFrom(source.as("item") as unknown as "items as item")
@@ -67,7 +68,7 @@ function isNoHiddenCard(viewer: Viewer): RawBuilder<SqlBool> {
 	}
 
 	return sql`(place.lineage[1] = ${viewer.rootFolderId} or not exists (
-		select from cards where image_file_id = item.id and cards.deleted_at is not null and created_by <> ${viewer.userId} offset 0
+		select from cards where image_file_id = item.id and cards.deleted_at is not null and created_by <> ${viewer.userId} ${plannerFence}
 	))`
 }
 

@@ -1,13 +1,14 @@
 import { sql } from "kysely"
+import { plannerFence } from "@/platform/database/plannerFence"
 import { holds, type Reader } from "./access"
 import { readerQuery } from "./readerQuery"
 
-/** Past this many, a member sees enough of the organisation for its own indexes to fill their page sooner. */
+/** A member who sees more folders than this gets a page sooner from the organisation-wide indexes. */
 export const FEW_FOLDERS = 2000
 
 const selectFolders = readerQuery(
 	({ caller }) => sql<{ id: string }>`
-		select below.id from folders scope, lateral (select id from folders where scope_id = scope.id offset 0) below
+		select below.id from folders scope, lateral (select id from folders where scope_id = scope.id ${plannerFence}) below
 		where ${holds(caller, "view", "scope.id")} limit ${sql.lit(FEW_FOLDERS + 1)}`
 )
 

@@ -5,7 +5,7 @@ import type { Context } from "@/platform/context"
 
 const ADDRESSES_PER_MEMBER = 50
 
-/** Strangers' guesses are the first to be forgotten, so that they cannot push out an attempt that had the password. */
+/** Attempts with a wrong password are evicted first, so that they cannot push out one that had the right password. */
 export async function noteRefusedAddresses({ db, caller, now }: Context, attempts: { ip: string | null; proof: Proof }[]): Promise<void> {
 	const { orgId, userId } = caller
 

@@ -16,12 +16,12 @@ const batchesByServer = new WeakMap<pg.Pool, Map<string, Batch>>()
 
 function openBatch({ context }: Refusal, earlier: Batch | undefined): Batch {
 	async function write(): Promise<void> {
-		// The earlier batch's own callers hear of its failure.
+		// The earlier batch's failure is reported to its own callers.
 		await earlier?.written.catch(() => undefined)
 
 		batch.hasStarted = true
 
-		// A refusal is recorded even when the transaction that met it is undone.
+		// Written outside the request's transaction, so that a rollback does not lose the entry.
 		const overBudget = await inTransaction({ ...context, db: queryBuilderOn(context.pool) }, change =>
 			writeRefusals(change, batch.refusals)
 		)

@@ -23,7 +23,7 @@ export type Refusal = {
 
 export const closeTalliesJob: Job<unknown> = {
 	name: "close_refusal_tallies",
-	lane: "general",
+	workerPool: "general",
 	maxAttempts: 10,
 	schedule: "53 * * * *",
 	run: services =>

@@ -12,7 +12,7 @@ const NOTE_EVERY_MS = 60_000
 
 export type KeptRule = StoredTerms & { notedAt?: number }
 
-/** What the query that finds the member also reads. */
+/** Columns that the gate's query reads along with the member. */
 type Applicant = { orgId: string; ipEnforced: boolean; rulesRevision: string; principalIds: string[] }
 
 type Kept = { revision: string; index: Promise<RuleIndex<KeptRule>> }
@@ -67,7 +67,7 @@ export async function noteAdmission({ db, now }: Services, rule: KeptRule): Prom
 	}
 }
 
-/** A password alone, which may be stolen, learns nothing about the company or the account. */
+/** A caller with only a password, which may be stolen, is told nothing about the company or the account. */
 export async function ipBlocked(
 	{ db, config }: Services,
 	ip: string | null,

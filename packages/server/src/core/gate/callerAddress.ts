@@ -55,7 +55,7 @@ export function addressReader(trustedProxies: string[]): (request: IncomingMessa
 	}
 }
 
-/** Tells when the address of this request is probably a proxy's, and so everyone's. */
+/** Detects a misconfigured proxy, which makes every caller appear to have the proxy's address. */
 export function proxyTroubleOf(trustedProxies: string[], { socket, headers }: IncomingMessage): ProxyTrouble | null {
 	const peer = readHop(socket.remoteAddress ?? "")
 

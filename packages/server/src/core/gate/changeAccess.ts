@@ -15,7 +15,7 @@ const EXPLANATIONS: Record<LockOutReason, string> = {
 	no_lasting_rule: "This would leave only rules that expire. Keep one with no end for a network that you use."
 }
 
-/** Changes to who gets in take turns within an organisation. */
+/** Serialises an organisation's changes to who may get in. */
 export async function lockAccess({ db, caller }: Context): Promise<void> {
 	await sql`select pg_advisory_xact_lock(hashtext('access'), hashtext(${caller.orgId}))`.execute(db)
 }

@@ -7,6 +7,7 @@ import { z } from "zod"
 import { principalIds } from "@/core/access/viewerOf"
 import type { Context, RequestContext } from "@/platform/context"
 import { beyond, readCursor, toPage } from "@/platform/database/paging"
+import { plannerFence } from "@/platform/database/plannerFence"
 import type { Job } from "@/platform/jobs/job"
 
 // A phone on a carrier may have a new address every few minutes.
@@ -62,7 +63,7 @@ export async function ipv6Sightings({ db, caller, now }: Context, cursor: string
 		select user_id, ip, (select ${principalIds} from users where id = seen.user_id) as principal_ids from (
 			(
 				select user_id, ip from member_addresses address where ${wanted} and last_seen_at > ${since}
-					and exists (select from users where id = address.user_id and ${canPass} offset 0) ${page}
+					and exists (select from users where id = address.user_id and ${canPass} ${plannerFence}) ${page}
 			) union (
 				select user_id, ip from refused_addresses where ${wanted} and last_at > ${since} and proof = ${PROOFS.indexOf("device")} ${page}
 			) ${page}
@@ -73,7 +74,7 @@ export async function ipv6Sightings({ db, caller, now }: Context, cursor: string
 
 export const forgetAddressesJob: Job<unknown> = {
 	name: "forget_addresses",
-	lane: "general",
+	workerPool: "general",
 	maxAttempts: 1,
 	schedule: "47 * * * *",
 	async run({ db, now }) {

@@ -54,7 +54,7 @@ export async function passGate(services: Services, tokenHash: Buffer, ip: string
 	const network = await checkNetwork(services, session, ip)
 	const refusal = refusalFor({ userStatus: session.userStatus, deviceStatus, networkAllowed: network.allowed })
 
-	// An ended session gives its reason for as long as the reason holds.
+	// The token of a disabled member or revoked device gets that error rather than 401, until they are let back in.
 	if (session.ended && (refusal === null || refusal === "ip_blocked")) {
 		throw new ApiError("unauthenticated")
 	}

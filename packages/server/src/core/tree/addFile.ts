@@ -61,7 +61,7 @@ export async function addFileOrVersion(change: TreeChange, wanted: NewFile, reas
 		throw new ApiError("name_taken")
 	}
 
-	// The namesake was restored here with the rights of another folder.
+	// The existing file of this name was restored here, and keeps the rights of the folder that it came from.
 	if (!existing || existing.rank < rankOf("edit")) {
 		return (await addFile(change, wanted)).id
 	}

@@ -49,7 +49,7 @@ export async function addVersion(
 
 	const id = timeOrderedId()
 
-	// The update locks the file's row, so racing uploads take their numbers in turn.
+	// The update locks the file's row, so concurrent uploads get consecutive version numbers.
 	await change.db
 		.updateTable("items")
 		.set({ currentVersionId: id, size: content.size, mime: content.mime, updatedAt: change.now() })

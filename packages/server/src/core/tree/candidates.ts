@@ -1,17 +1,18 @@
 import { sql, type Expression, type RawBuilder, type SqlBool } from "kysely"
 import { holds, type ItemId, type Reader } from "@/core/access/access"
+import { plannerFence } from "@/platform/database/plannerFence"
 
 const MOST_AT_ONCE = 10_000
 
-/** A list of ids as rows. The planner is not shown its length, or it would plan the statement anew at each call. */
+/** A list of ids as rows. The subquery hides the list's length from the planner, which would otherwise replan at each call. */
 export function idRows(ids: string[]): RawBuilder<unknown> {
 	return sql`unnest((select ${ids}::uuid[]))`
 }
 
-/** What a query about one item gives for each of these, in their order. It stays a look-up by key whatever the statistics say. */
+/** Runs a single-item query for each id, in order. It stays a primary key lookup even when statistics are stale. */
 export function forEachItem<Row>(ids: string[], query: (only: ItemId) => Expression<Row>, limit?: number): RawBuilder<Row> {
 	return sql`
-		select found.* from ${idRows(ids)} with ordinality wanted(id, position), lateral (select * from ${query(sql`wanted.id`)} one offset 0) found
+		select found.* from ${idRows(ids)} with ordinality wanted(id, position), lateral (select * from ${query(sql`wanted.id`)} one ${plannerFence}) found
 		order by wanted.position ${limit === undefined ? sql`` : sql`limit ${limit}`}`
 }
 
@@ -21,14 +22,14 @@ export function mayBeVisible({ caller }: Reader): RawBuilder<SqlBool> {
 		return sql`true`
 	}
 
-	return sql`exists (select from folders rights where rights.id = rights_folder_id and ${holds(caller, "view")} offset 0)`
+	return sql`exists (select from folders rights where rights.id = rights_folder_id and ${holds(caller, "view")} ${plannerFence})`
 }
 
 /**
  * The first `wanted` rows of a list whose candidates come cheaply from an index, and whose rows come from the full access check.
  * `next` gives the candidates after one, fewer than `count` only at the end, and `admit` the rows for the first `room` of them that pass.
  */
-export async function firstAdmitted<Candidate, Row>(
+export async function firstVisible<Candidate, Row>(
 	wanted: number,
 	next: (after: Candidate | undefined, count: number) => Promise<Candidate[]>,
 	admit: (candidates: Candidate[], room: number) => Promise<Row[]>

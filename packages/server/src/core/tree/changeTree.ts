@@ -4,7 +4,7 @@ import { precompiled } from "@/platform/database/prepared"
 
 declare const locked: unique symbol
 
-/** A context inside `changeTree`. Its clock stands still, so that everything in one change bears one time. */
+/** A context inside `changeTree`. Its `now()` is fixed, so that all the rows of one change have the same timestamp. */
 export type TreeChange<Who extends Context["caller"] = Caller> = Context<Who> & { [locked]: true }
 
 type Lock = "shared" | "exclusive"

@@ -8,7 +8,7 @@ import { requireItem } from "./items.queries"
 import { requireDetachable } from "./requireDetachable"
 import { recordVoucherEvent } from "./voucherEvents"
 
-/** The columns of a deletion. It fixes its own purge date, which no later setting brings forward. */
+/** The columns that a deletion sets. The purge date is fixed now, and no later setting makes it earlier. */
 export function deletionColumns({ caller, now }: RequestContext): { deletedAt: Date; deletedBy: string; purgeAt: RawBuilder<string> } {
 	return {
 		deletedAt: now(),

@@ -12,7 +12,7 @@ const selectNames = readerQuery((reader, { ids }: { ids: string[] }) =>
 	forEachItem(ids, only => visibleItems(reader, { inTrash: true, only }).select(["item.id", "item.name"]))
 )
 
-/** The way down from the root as the caller knows it. A hidden ancestor is left out with everything above it. */
+/** The path from the root. An ancestor that the caller cannot view is left out, with everything above it. */
 export async function pathTo(reader: Reader, item: Pick<FoundItem, "id" | "lineage">): Promise<Folder["path"]> {
 	const above = item.lineage.filter(id => id !== item.id)
 	const rows = await selectNames(reader, { ids: above })

@@ -3,19 +3,20 @@ import { foldForSearch, lengthOf } from "@bcs/shared/rules/text"
 import { sql, type RawBuilder, type SqlBool } from "kysely"
 import type { Reader } from "@/core/access/access"
 import { beyond } from "@/platform/database/paging"
+import { plannerFence } from "@/platform/database/plannerFence"
 import { idRows } from "./candidates"
 import { mayContain } from "./itemNames"
 
 /** Asks for `count` candidates with ids below `before`. Ids begin with the time they were made, so these are the newest. */
 export type NameSearch = Pick<SearchQuery, "q" | "kind"> & { before: string | undefined; count: number }
 
-/** About a millisecond of reading in order. */
-export const WALK_LENGTH = 2000
+/** How many of the newest items are scanned before the name index is used. It takes about a millisecond. */
+export const SCAN_LENGTH = 2000
 
-/** About thirty milliseconds of reading the index of folders' contents. */
+/** The most items that `findInFolders` scans. It takes about 30 ms. */
 const FEW_ITEMS = 100_000
 
-/** Spare candidates cost less than reading all the names again when some turn out not to match. */
+/** Extra candidates are fetched, since a second scan would cost more when some turn out not to match. */
 const SPARE = 10
 
 function olderThan(before: string | undefined): RawBuilder<unknown> {
@@ -26,7 +27,7 @@ function ofKind(kind: NameSearch["kind"]): RawBuilder<unknown> {
 	return kind ? sql`kind = ${sql.lit(kind)}` : sql`true`
 }
 
-/** Reads the names of all that these folders decide for. It gives up, with undefined, where those are too many. */
+/** Scans the names of the items that take their rights from these folders. Gives undefined if there are too many. */
 export async function findInFolders(
 	{ db, caller }: Reader,
 	folders: string[],
@@ -38,7 +39,7 @@ export async function findInFolders(
 		select count(*) < ${FEW_ITEMS} as complete,
 			(array_agg(id order by id desc) filter (where ${mayContain(q)} and ${olderThan(before)}))[1:${count * SPARE}] as ids
 		from (
-			select item.* from folder, lateral (select id, sort_name from items where parent_id = folder.id and ${ofKind(kind)} offset 0) item
+			select item.* from folder, lateral (select id, sort_name from items where parent_id = folder.id and ${ofKind(kind)} ${plannerFence}) item
 			union all
 			select id, sort_name from items where ${ofKind(kind)} and parent_id not in (table folder) and id = any(array(
 				select id from items where rights_from_id = any(array(table folder))
@@ -67,11 +68,11 @@ export async function findInOrganisation(
 	const isMatch = sql`strpos(search_name, ${folded}) > 0 and ${ofKind(kind)} and ${narrowing}`
 	const columns = sql`id, org_id, kind, search_name, rights_folder_id`
 
-	const walked = await sql<{ id: string }>`
-		select id from (select ${columns} ${newest} limit ${WALK_LENGTH}) item where ${isMatch} order by id desc limit ${count}`.execute(reader.db)
+	const scanned = await sql<{ id: string }>`
+		select id from (select ${columns} ${newest} limit ${SCAN_LENGTH}) item where ${isMatch} order by id desc limit ${count}`.execute(reader.db)
 
-	if (walked.rows.length === count) {
-		return walked.rows.map(row => row.id)
+	if (scanned.rows.length === count) {
+		return scanned.rows.map(row => row.id)
 	}
 
 	// With no `order by` outside, the recursion stops as soon as the limit is reached.
@@ -88,11 +89,11 @@ export async function findInOrganisation(
 					select ${columns} from items
 					where name_marks(org_id, period_of(id), search_name, 1) @> name_marks(${orgId}, period, ${folded}, ${Math.min(lengthOf(folded), 3)})
 						and ${indexedKind}
-					offset 0
-				) marked
-				where org_id = ${orgId} and ${olderThan(before)} order by id desc offset 0
+					${plannerFence}
+				) candidate
+				where org_id = ${orgId} and ${olderThan(before)} order by id desc ${plannerFence}
 			) item
-			where ${isMatch} offset 0
+			where ${isMatch} ${plannerFence}
 		) match
 		limit ${count}`.execute(reader.db)
 

@@ -15,7 +15,7 @@ export function nameColumns(name: string): { name: string; searchName: string; s
 	return { name, searchName, sortName: Array.from(padded).slice(0, SORT_NAME_LENGTH).join("") }
 }
 
-/** Holds for every item whose name contains what was typed, and for a few others. It reads only `sort_name`, which indexes carry. */
+/** A prefilter: true for every item whose name contains the text, and for a few others. It needs only `sort_name`, which is indexed. */
 export function mayContain(typed: string): RawBuilder<SqlBool> {
 	const pattern = foldForSearch(typed)
 		.replace(/[%_\\]/g, "\\$&")

@@ -3,7 +3,7 @@ import { sql } from "kysely"
 import { holds, underDeletion, type Reader } from "@/core/access/access"
 import type { FoundItem } from "./items.queries"
 
-/** Deleting or moving takes everything below along, so it needs edit on each folder there that has grants of its own. */
+/** Deleting or moving a folder affects all its subfolders, so it needs edit on each of them. */
 export async function requireDetachable({ db, caller }: Reader, item: FoundItem): Promise<void> {
 	if (item.builtIn) {
 		throw new ApiError("built_in")

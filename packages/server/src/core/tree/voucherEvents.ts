@@ -1,6 +1,7 @@
 import type { ItemKind } from "@bcs/shared/api/files"
 import { sql, type RawBuilder } from "kysely"
 import { underDeletion } from "@/core/access/access"
+import { plannerFence } from "@/platform/database/plannerFence"
 import { prepared } from "@/platform/database/prepared"
 import { idRows } from "./candidates"
 import type { TreeChange } from "./changeTree"
@@ -16,12 +17,12 @@ export function liveVouchersIn({ kind, id }: Items): RawBuilder<unknown> {
 
 	return kind === "file"
 		? sql`(
-			select item.* from ${idRows([id].flat())} file, lateral (${live} and id = file offset 0) item
-			where exists (select from folders place where place.id = item.parent_id and not ${underDeletion()} offset 0)
+			select item.* from ${idRows([id].flat())} file, lateral (${live} and id = file ${plannerFence}) item
+			where exists (select from folders place where place.id = item.parent_id and not ${underDeletion()} ${plannerFence})
 		)`
 		: sql`(
-			select item.* from (select id from folders place where lineage @> array[${id}::uuid] and not ${underDeletion()} offset 0) place,
-				lateral (${live} and parent_id = place.id offset 0) item
+			select item.* from (select id from folders place where lineage @> array[${id}::uuid] and not ${underDeletion()} ${plannerFence}) place,
+				lateral (${live} and parent_id = place.id ${plannerFence}) item
 		)`
 }
 

@@ -7,7 +7,7 @@ const IDEMPOTENCY_DAYS = 400
 
 export const housekeepingJob: Job<unknown> = {
 	name: "forget_expired",
-	lane: "general",
+	workerPool: "general",
 	maxAttempts: 1,
 	schedule: "41 * * * *",
 	async run({ db, now }) {

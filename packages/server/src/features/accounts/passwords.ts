@@ -16,7 +16,7 @@ export async function passwordMatches(passwordHash: string | null | undefined, p
 	return passwordHash ? verify(passwordHash, password) : hash(password).then(() => false)
 }
 
-/** Ends the member's other sessions, and any reset link still out. */
+/** Ends the member's other sessions, and invalidates any unused reset link. */
 export async function changePassword(context: RequestContext, { currentPassword, newPassword }: ChangePasswordBody): Promise<void> {
 	const { userId, ip, tokenHash } = context.caller
 	const user = await context.db.selectFrom("users").select(["email", "passwordHash"]).where("id", "=", userId).executeTakeFirstOrThrow()

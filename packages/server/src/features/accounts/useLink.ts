@@ -17,7 +17,7 @@ import { hashPassword } from "./passwords"
 type Account = { email: string }
 type Newcomer = { userId: string | null; displayName: string; passwordHash: string; ip: string | null }
 
-/** A dead link is refused before the costly hash, and the hash is made before any transaction. */
+/** An invalid link is refused before the costly password hash, which in turn runs before the transaction opens. */
 async function withPassword(
 	services: Services,
 	body: ResetPasswordBody,

@@ -9,7 +9,7 @@ import type { RequestContext } from "@/platform/context"
 import { csvLines, type CsvCell } from "@/platform/csv"
 import { beyond, eachPage, mapPage, readCursor, toPage } from "@/platform/database/paging"
 
-// Other calls wait while one page is turned into text.
+// Kept small, since turning a page into text blocks the event loop.
 const ROWS_AT_ONCE = 500
 
 const HEADER = [

@@ -7,7 +7,7 @@ import { openObjectStore, type ObjectStore } from "@/platform/blobs/objectStore"
 import { migrations } from "@/platform/database/migrations"
 import { withSession } from "@/platform/database/sessionLock"
 import { keyCheckOf } from "@/platform/installation/installation"
-import { holdsContents, readMarks, replaceMarks } from "@/platform/installation/storeMark"
+import { holdsContents, readMarkers, replaceMarkers } from "@/platform/installation/storeMarker"
 import { OperatorError } from "@/platform/operatorError"
 import type { ReadyConfig } from "@/platform/services"
 import { DUMP, OBJECTS, runClient, sha256OfFile, type Manifest } from "./backupFolder"
@@ -28,7 +28,7 @@ async function requireUsable(folder: string, manifest: Manifest, masterKey: Buff
 	}
 }
 
-/** A database that a server only started on is as good as empty, if the dump replaces all of its tables. */
+/** A database that was only migrated counts as empty, provided that the dump replaces all of its tables. */
 function requireEmptyDatabase(databaseUrl: string, manifest: Manifest): Promise<void> {
 	return withSession(databaseUrl, async client => {
 		const finds = async (query: string): Promise<boolean> => Boolean((await client.query(query)).rowCount)
@@ -56,8 +56,8 @@ function requireEmptyDatabase(databaseUrl: string, manifest: Manifest): Promise<
 }
 
 async function requireEmptyStore(store: ObjectStore): Promise<void> {
-	const marks = await readMarks(store)
-	const isUnfinishedRestore = marks.length > 0 && marks.every(mark => mark.generation === 0)
+	const markers = await readMarkers(store)
+	const isUnfinishedRestore = markers.length > 0 && markers.every(marker => marker.generation === 0)
 
 	if (!isUnfinishedRestore && (await holdsContents(store))) {
 		throw new OperatorError("The store of contents is not empty. Restore into a new DATA_DIR, or a new bucket.")
@@ -88,7 +88,7 @@ export async function restoreBackup(config: ReadyConfig, folder: string, manifes
 
 	try {
 		await requireEmptyStore(store)
-		await replaceMarks(store, { id, generation: 0 })
+		await replaceMarkers(store, { id, generation: 0 })
 		await copyAll(await openDiskStore(join(folder, OBJECTS)), store)
 	} finally {
 		await store.close()

@@ -39,7 +39,7 @@ async function checkBytes(contents: Contents, version: StoredVersion): Promise<v
 	}
 }
 
-/** Reads back every version of every file, after `prepare` has seen to it. A store that cannot be reached is an error, not damage. */
+/** Calls `prepare` for each version of each file, then reads it back. An unreachable store is an error, not damage. */
 export async function verifyVersions(db: Db, contents: Contents, prepare?: (version: StoredVersion) => Promise<void>): Promise<Findings> {
 	const findings: Findings = { versions: 0, damaged: [] }
 

@@ -10,7 +10,7 @@ import type { Tables } from "@/platform/database/db"
 import { beyond, readCursor, toPage } from "@/platform/database/paging"
 import { containsText } from "@/platform/database/textSearch"
 
-/** Folding removes spaces from what is typed, so no search matches across the one that parts these two. */
+/** Search text has its spaces removed, so no match can span the space between these two fields. */
 export function searchTextOf({ personName, company }: Pick<Card, "personName" | "company">): string {
 	return `${foldForSearch(personName)} ${foldForSearch(company)}`
 }

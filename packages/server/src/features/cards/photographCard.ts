@@ -41,7 +41,7 @@ function applyReading(context: Context, id: string, reading: Reading | null): Pr
 
 export const readCardJob: Job<{ cardId: string }> = {
 	name: "read_card",
-	lane: "recognition",
+	workerPool: "recognition",
 	maxAttempts: 3,
 	async run(services, { cardId }, { isLast }) {
 		const image = await services.db

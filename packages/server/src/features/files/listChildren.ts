@@ -26,7 +26,7 @@ const foldersUnderHiddenParents = readerQuery(({ db, caller }) =>
 type Place = { folderId: string; adopted: string[]; afterKey: string | number; afterId: string; limit: number }
 type Shape = Pick<ChildrenQuery, "sort" | "direction"> & { kinds: ItemKind[]; cursorKind: ItemKind | undefined; adopts: boolean }
 
-/** One statement checks the folder and reads each kind from its own stretch of the index. A folder that is hidden gives no rows. */
+/** One statement checks the folder and reads an index range for each kind. A folder that the caller cannot view gives no rows. */
 const selectChildren = readerQuery((reader, { folderId, adopted, afterKey, afterId, limit }: Place, shape: Shape) => {
 	const { column } = ORDERS[shape.sort]
 	const inFolder = sql<boolean>`item.parent_id = ${folderId}`

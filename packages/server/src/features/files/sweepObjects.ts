@@ -36,7 +36,7 @@ async function* keysBegunBefore({ store, caller }: Context, limit: Date): AsyncG
 /** Gives how many it removed, or null when no bytes may be deleted now. */
 function removeOrphans(context: Context, suspects: string[]): Promise<number | null> {
 	return whileDeletionAllowed(context, async () => {
-		// The lock waits for every commit under way, and each later one refuses objects as old as these.
+		// Taking the lock waits for commits in progress. Later commits refuse objects this old, so none of these can gain a row.
 		const orphans = await changeTree(context, "exclusive", change => unnamedAmong(change, suspects))
 
 		for (const objectKey of orphans) {
@@ -49,7 +49,7 @@ function removeOrphans(context: Context, suspects: string[]): Promise<number | n
 
 /** Removes what a crash left in the store: objects that no row names. It looks only in the folders of this database's organisations. */
 export async function sweepObjects(services: Services): Promise<number> {
-	// Keys bear the machine's own time. The second day is room for servers whose clocks disagree.
+	// Keys carry the writing server's time. The extra day allows for clock skew between servers.
 	const limit = new Date(Date.now() - 2 * LONGEST_UPLOAD_MS)
 	let removed = 0
 
@@ -75,7 +75,7 @@ export async function sweepObjects(services: Services): Promise<number> {
 
 export const sweepObjectsJob: Job<unknown> = {
 	name: "sweep_objects",
-	lane: "general",
+	workerPool: "general",
 	maxAttempts: 3,
 	// 03:23 in Japan.
 	schedule: "23 18 * * *",

@@ -14,7 +14,7 @@ import { violates } from "@/platform/database/connect"
 import { depthOf } from "./createFolder"
 
 async function requireRoomIn({ db }: TreeChange, folder: FoundItem, destination: FoundItem): Promise<void> {
-	// A folder restored to the root inherits from where it came from, so rights can form a loop where places do not.
+	// A folder restored to the root inherits from its old parent, so a move can create a cycle of rights without a cycle of folders.
 	const { rows } = await sql<{ loops: boolean; height: number }>`
 		with recursive above as (
 			select ${destination.id}::uuid as id

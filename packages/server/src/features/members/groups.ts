@@ -45,7 +45,7 @@ function refuseTakenName(error: unknown): never {
 	throw violates(error, "groups_name") ? new ApiError("name_taken") : error
 }
 
-/** Returns the names of who came and who went, for the audit log. */
+/** Returns the names of the members added and removed, for the audit log. */
 async function setMembers(
 	{ db, caller }: Context,
 	group: Pick<Group, "id" | "memberIds">,

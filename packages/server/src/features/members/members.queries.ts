@@ -22,7 +22,7 @@ export function requireMember(context: Context, id: string): Promise<Member> {
 		.executeTakeFirstOrThrow(() => new ApiError("not_found"))
 }
 
-/** A company's names are few enough to fold here, by the same rule as every other search. They come as one text, parted by control characters. */
+/** A company has few enough names to fold here, by the rule of every other search. They arrive joined by control characters. */
 async function idsMatching({ db, caller }: Context, typed: string): Promise<string[]> {
 	const { ids, names } = await db
 		.selectFrom("users")

@@ -11,7 +11,7 @@ import { termsOf } from "@/core/gate/ruleTerms"
 import type { Context } from "@/platform/context"
 import { beyond, cursorText, mapPage, readCursor, toPage } from "@/platform/database/paging"
 
-/** The last day's refusals of someone who had the password or a device. */
+/** The last day's refusals of callers who had the right password or a signed-in device. */
 export function latelyRefused({ db, caller, now }: Context): Promise<MemberAt[]> {
 	return db
 		.selectFrom("refusedAddresses")

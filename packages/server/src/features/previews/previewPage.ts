@@ -2,8 +2,8 @@ import type { PreviewQuery } from "@bcs/shared/api/previews"
 import type { VersionRow } from "@/core/tree/versions.queries"
 import type { RequestContext } from "@/platform/context"
 import type { RenderedPage } from "@/platform/decoder/results"
-import { inTurn } from "./inTurn"
-import { findKeptPage, keepPage } from "./keptPages"
+import { inTurn } from "./decodeQueue"
+import { findKeptPage, keepPage } from "./pageCache"
 import { decodeVersion, requirePreviewSource } from "./previewSource"
 
 async function drawPage(context: RequestContext, version: VersionRow, query: PreviewQuery): Promise<RenderedPage> {
@@ -23,7 +23,7 @@ export async function previewPage(context: RequestContext, versionId: string, qu
 		(await kept()) ??
 		(await inTurn(`${context.caller.userId} ${query.size}`, async () => (await kept()) ?? drawPage(context, version, query)))
 
-	// A thumbnail is too small to read, and is part of a list.
+	// Thumbnails are not audited: they are too small to read, and come with every list.
 	if (query.size === "page") {
 		await recordView()
 	}

@@ -26,7 +26,7 @@ export async function requirePreviewSource(context: RequestContext, versionId: s
 	return { version, recordView: () => recordView(context, { type: "file", id: file.id }, { name: file.name, version: version.number }) }
 }
 
-/** Gives `decode` the file, or its first `length` bytes, and turns the decoder's complaint into the API's. */
+/** Passes the file, or its first `length` bytes, to `decode`, and turns a decoder error into an API error. */
 export async function decodeVersion<Result>(
 	{ contents, log }: RequestContext,
 	version: VersionRow,

@@ -1,7 +1,7 @@
 import { EXCEL_MIME, WORD_MIME, type TextPreview } from "@bcs/shared/api/previews"
 import type { RequestContext } from "@/platform/context"
 import { MAX_TEXT_LENGTH } from "@/platform/decoder/limits"
-import { inTurn } from "./inTurn"
+import { inTurn } from "./decodeQueue"
 import { decodeVersion, requirePreviewSource } from "./previewSource"
 
 // More characters than are shown, in any encoding, so a log of any size can be previewed.

@@ -1,12 +1,12 @@
 import type { LeftReason } from "@bcs/shared/api/rewind"
-import { chainFrom, type Wish } from "./findWishes"
+import { chainFrom, type PlannedChange } from "./findPlannedChanges"
 import type { Place, RewindNode, RewindNodes } from "./rewindNodes"
 
-/** The tree as it would be if the wishes that still stand came true. Until they are settled, it can have loops. */
+/** The tree as it would be after the planned changes. It can have cycles until they are validated. */
 export type DraftTree = {
 	nodes: RewindNodes
-	wishes: Wish[]
-	wishOf: (node: RewindNode) => Wish | undefined
+	plannedChanges: PlannedChange[]
+	plannedFor: (node: RewindNode) => PlannedChange | undefined
 	placeOf: (node: RewindNode) => Place
 	/** From the item's own folder up to the root. */
 	foldersAbove: (node: RewindNode) => RewindNode[]
@@ -16,19 +16,19 @@ export type DraftTree = {
 	isInLiveFolder: (node: RewindNode) => boolean
 }
 
-export function draftTree(nodes: RewindNodes, wishes: Wish[]): DraftTree {
-	const byNode = new Map(wishes.map(wish => [wish.node, wish]))
+export function draftTree(nodes: RewindNodes, plannedChanges: PlannedChange[]): DraftTree {
+	const byNode = new Map(plannedChanges.map(planned => [planned.node, planned]))
 
 	function placeOf(node: RewindNode): Place {
-		const wish = byNode.get(node)
+		const planned = byNode.get(node)
 
-		return wish?.move ? wish.earlier : node
+		return planned?.move ? planned.earlier : node
 	}
 
 	function isDeleted(node: RewindNode): boolean {
-		const wish = byNode.get(node)
+		const planned = byNode.get(node)
 
-		return node.deleted ? !wish?.restore : Boolean(wish?.trash)
+		return node.deleted ? !planned?.restore : Boolean(planned?.trash)
 	}
 
 	const foldersAbove = (node: RewindNode): RewindNode[] =>
@@ -36,8 +36,8 @@ export function draftTree(nodes: RewindNodes, wishes: Wish[]): DraftTree {
 
 	return {
 		nodes,
-		wishes,
-		wishOf: node => byNode.get(node),
+		plannedChanges,
+		plannedFor: node => byNode.get(node),
 		placeOf,
 		foldersAbove,
 		rightsChain: node => chainFrom(nodes, node.id, link => placeOf(link).rightsFromId ?? placeOf(link).parentId),
@@ -51,15 +51,15 @@ export function foldersAboveToday(nodes: RewindNodes, node: RewindNode): RewindN
 	return chainFrom(nodes, node.parentId, folder => folder.parentId).chain
 }
 
-export function wantsAnything({ node, trash, restore, move, name, content }: Wish): boolean {
+export function hasEffect({ node, trash, restore, move, name, content }: PlannedChange): boolean {
 	return trash || restore || move || content || name !== node.name
 }
 
-export function leaveAlone(wish: Wish, reason: LeftReason): void {
-	Object.assign(wish, { trash: false, restore: false, move: false, content: false, name: wish.node.name, left: reason })
+export function leaveAlone(planned: PlannedChange, reason: LeftReason): void {
+	Object.assign(planned, { trash: false, restore: false, move: false, content: false, name: planned.node.name, left: reason })
 }
 
 /** The name stays too: the old one was shown only to those who could open the old folder. */
-export function leaveInPlace(wish: Wish, reason: LeftReason): void {
-	Object.assign(wish, { move: false, name: wish.node.name, left: reason })
+export function leaveInPlace(planned: PlannedChange, reason: LeftReason): void {
+	Object.assign(planned, { move: false, name: planned.node.name, left: reason })
 }

@@ -4,7 +4,7 @@ import type { Job } from "@/platform/jobs/job"
 
 export const forgetRewindPreviewsJob: Job = {
 	name: "forget_rewind_previews",
-	lane: "general",
+	workerPool: "general",
 	maxAttempts: 3,
 	schedule: "41 18 * * *",
 	async run({ db, now }) {

@@ -8,6 +8,7 @@ import { holds, type Reader } from "@/core/access/access"
 import { idRows } from "@/core/tree/candidates"
 import { requireItem } from "@/core/tree/items.queries"
 import { beyond, readCursor, toPage } from "@/platform/database/paging"
+import { plannerFence } from "@/platform/database/plannerFence"
 import { rewindOfChange, touchesFolders } from "./rewindNodes"
 
 // Room for the largest rewind with several changes to each item. Older moments are reached by their date.
@@ -17,7 +18,7 @@ const CHANGES_ON_TIMELINE = 4 * MAX_REWIND_ITEMS
 const CHANGES_PER_BURST = 10
 const WIDENING = 8
 
-/** Which changes make up a timeline, and a query for the times of about the latest `count` of them, which decide only how much is read. */
+/** The condition on a timeline's changes, and a query for the times of roughly the latest `count`, used only to bound the scan. */
 type Journal = { touches: RawBuilder<SqlBool>; latest: (count: number) => RawBuilder<unknown> }
 
 async function journalOf({ db, caller }: Reader, folderId: string): Promise<Journal> {
@@ -26,7 +27,7 @@ async function journalOf({ db, caller }: Reader, folderId: string): Promise<Jour
 	// Nearly every change lies below the root, so its folders need no listing.
 	if (folderId === caller.rootFolderId) {
 		return {
-			touches: sql`exists (select from folders rights where id in (after_parent_id, before_parent_id) and (${isInside}) is true offset 0)`,
+			touches: sql`exists (select from folders rights where id in (after_parent_id, before_parent_id) and (${isInside}) is true ${plannerFence})`,
 			latest: () => sql`select at from changes where org_id = ${caller.orgId}`
 		}
 	}
@@ -42,7 +43,7 @@ async function journalOf({ db, caller }: Reader, folderId: string): Promise<Jour
 	}
 }
 
-/** The bursts among these changes. With `since`, only those that are known to have begun after it, which are whole. */
+/** Groups these changes into bursts. With `since`, it leaves out any burst that may have begun earlier and so be incomplete. */
 async function burstsAmong(
 	{ db, caller }: Reader,
 	changes: RawBuilder<SqlBool>,
@@ -62,7 +63,7 @@ async function burstsAmong(
 			where change.org_id = ${caller.orgId} and change.at >= ${edge} and ${changes}
 				and exists (
 					select from items item join folders rights on rights.id = item.rights_folder_id
-					where item.id = change.item_id and item.built_in is null and ${holds(caller, "view")} offset 0
+					where item.id = change.item_id and item.built_in is null and ${holds(caller, "view")} ${plannerFence}
 				)
 			order by change.at desc limit ${CHANGES_ON_TIMELINE}
 		), paced as (

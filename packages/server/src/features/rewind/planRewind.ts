@@ -3,15 +3,15 @@ import type { LeftItem, RewindChange, RewindPreview } from "@bcs/shared/api/rewi
 import { rankOf } from "@bcs/shared/rules/rights"
 import { sortBy } from "es-toolkit"
 import type { Reader } from "@/core/access/access"
-import { draftTree, foldersAboveToday, wantsAnything, type DraftTree } from "./draftTree"
-import { findWishes, type RewindRequest, type Wish } from "./findWishes"
+import { draftTree, foldersAboveToday, hasEffect, type DraftTree } from "./draftTree"
+import { findPlannedChanges, type RewindRequest, type PlannedChange } from "./findPlannedChanges"
+import { resolveNameClashes } from "./resolveNameClashes"
 import type { RewindNode } from "./rewindNodes"
-import { settleNames } from "./settleNames"
-import { settleWishes } from "./settleWishes"
+import { validateChanges } from "./validateChanges"
 
 export type RewindPlan = Pick<RewindPreview, "counts" | "changes" | "left"> & {
 	tree: DraftTree
-	steps: Wish[]
+	steps: PlannedChange[]
 	/** Equal for two plans exactly when they would do the same to the same items. */
 	fingerprint: string
 }
@@ -22,39 +22,39 @@ function listed({ nodes }: DraftTree, { kind, id, name, parentId }: RewindNode):
 	return { kind, id, name, folderName: folder && (folder.rank >= rankOf("view") || folder.parentId === null) ? folder.name : null }
 }
 
-function toChange(tree: DraftTree, { node, earlier, ...wish }: Wish): RewindChange {
-	const destination = wish.move ? tree.nodes.get(earlier.parentId ?? "") : undefined
+function toChange(tree: DraftTree, { node, earlier, ...planned }: PlannedChange): RewindChange {
+	const destination = planned.move ? tree.nodes.get(earlier.parentId ?? "") : undefined
 
 	return {
 		...listed(tree, node),
-		toVersion: wish.content ? (earlier.versionNumber ?? undefined) : undefined,
-		toName: wish.name === node.name ? undefined : wish.name,
+		toVersion: planned.content ? (earlier.versionNumber ?? undefined) : undefined,
+		toName: planned.name === node.name ? undefined : planned.name,
 		toFolder: destination && { id: destination.id, name: destination.name },
-		trash: wish.trash ? "into" : wish.restore ? "outOf" : undefined
+		trash: planned.trash ? "into" : planned.restore ? "outOf" : undefined
 	}
 }
 
 /** Whether the item was absent then, lies in a deleted folder today, and will stay there. */
-function staysAbsent(tree: DraftTree, { wasAbsent, node }: Wish): boolean {
+function staysAbsent(tree: DraftTree, { wasAbsent, node }: PlannedChange): boolean {
 	return wasAbsent && !tree.isInLiveFolder(node) && foldersAboveToday(tree.nodes, node).some(folder => folder.deleted)
 }
 
 /** Works out what a rewind would do today. It reads and never writes. */
 export async function planRewind(reader: Reader, request: RewindRequest): Promise<RewindPlan> {
-	const { nodes, wishes } = await findWishes(reader, request)
-	const tree = draftTree(nodes, wishes)
+	const { nodes, plannedChanges } = await findPlannedChanges(reader, request)
+	const tree = draftTree(nodes, plannedChanges)
 
-	await settleWishes(reader.db, tree, request.folderId)
-	await settleNames(reader.db, tree)
+	await validateChanges(reader.db, tree, request.folderId)
+	await resolveNameClashes(reader.db, tree)
 
-	const shown = wishes.filter(wish => wish.node.rank >= rankOf("view") && !staysAbsent(tree, wish))
-	const steps = shown.filter(wantsAnything)
+	const shown = plannedChanges.filter(planned => planned.node.rank >= rankOf("view") && !staysAbsent(tree, planned))
+	const steps = shown.filter(hasEffect)
 	const changes = steps.map(step => toChange(tree, step))
 	const left = shown.flatMap(({ node, left: reason }) => (reason ? { ...listed(tree, node), reason } : []))
 	const purged = left.filter(item => item.reason === "purged").length
 	const count = (test: (change: RewindChange) => unknown): number => changes.filter(test).length
 
-	const essence = steps.map(({ node, earlier, trash, restore, move, name, content }) => [
+	const effects = steps.map(({ node, earlier, trash, restore, move, name, content }) => [
 		node.id,
 		node.lastChangeId,
 		earlier.changeId,
@@ -68,7 +68,7 @@ export async function planRewind(reader: Reader, request: RewindRequest): Promis
 	return {
 		tree,
 		steps,
-		fingerprint: createHash("sha256").update(JSON.stringify(essence)).digest("hex"),
+		fingerprint: createHash("sha256").update(JSON.stringify(effects)).digest("hex"),
 		changes: sortBy(changes, [change => change.kind !== "folder"]),
 		left,
 		counts: {

@@ -5,7 +5,7 @@ import { sql } from "kysely"
 import { requireItem } from "@/core/tree/items.queries"
 import type { RequestContext } from "@/platform/context"
 import type { Db } from "@/platform/database/db"
-import type { RewindRequest } from "./findWishes"
+import type { RewindRequest } from "./findPlannedChanges"
 import { planRewind } from "./planRewind"
 
 type Wanted = Omit<RewindRequest, "horizon">

@@ -4,6 +4,7 @@ import { MAX_REWIND_ITEMS } from "@bcs/shared/rules/restoration"
 import { sql, type RawBuilder, type SqlBool } from "kysely"
 import { rankIn, type Reader } from "@/core/access/access"
 import { isBeingPurged } from "@/features/trash/trash.queries"
+import { plannerFence } from "@/platform/database/plannerFence"
 
 /** Which rows of the journal, named `change`, a rewind looks at, and of those, which it takes back and which it must keep. */
 export type JournalRange = Record<"seen" | "takenBack" | "kept", RawBuilder<SqlBool>>
@@ -47,7 +48,7 @@ export type RewindNode = Place & {
 
 export type RewindNodes = Map<string, RewindNode>
 
-// Each `offset 0` keeps a look-up by key, since the statistics are at their worst just after the burst that is to be rewound.
+// The planner fences keep these as lookups by key: statistics are most stale just after the burst that is to be rewound.
 async function selectNodes({ db, caller }: Reader, range: JournalRange, ids: string[]): Promise<RewindNode[]> {
 	const { rows } = await sql<RewindNode>`
 		select item.id, item.kind, item.name, item.parent_id, item.rights_from_id, rights.scope_id, ${rankIn(caller)} as rank,
@@ -62,15 +63,15 @@ async function selectNodes({ db, caller }: Reader, range: JournalRange, ids: str
 				'parentId', first.before_parent_id, 'rightsFromId', first.before_rights_from_id, 'versionId', old.id, 'versionNumber', old.number
 			) end as earlier
 		from unnest(${ids}::uuid[]) wanted(id)
-		cross join lateral (select * from items where id = wanted.id offset 0) item
-		cross join lateral (select scope_id, lineage from folders where id = item.rights_folder_id offset 0) rights
+		cross join lateral (select * from items where id = wanted.id ${plannerFence}) item
+		cross join lateral (select scope_id, lineage from folders where id = item.rights_folder_id ${plannerFence}) rights
 		cross join lateral (
 			select min(id) filter (where ${range.takenBack}) as first_id, max(id) filter (where ${range.kept}) as last_kept_id,
 				max(id) as last_id, (array_agg(before_parent_id order by id))[1] as first_parent_id
-			from (select * from changes where item_id = item.id offset 0) change where ${range.seen}
+			from (select * from changes where item_id = item.id ${plannerFence}) change where ${range.seen}
 		) history
-		left join lateral (select * from changes where id = history.first_id offset 0) first on true
-		left join lateral (select id, number, sha256 from file_versions where id = first.before_version_id offset 0) old on true`.execute(db)
+		left join lateral (select * from changes where id = history.first_id ${plannerFence}) first on true
+		left join lateral (select id, number, sha256 from file_versions where id = first.before_version_id ${plannerFence}) old on true`.execute(db)
 
 	return rows
 }
@@ -142,10 +143,10 @@ export function obstaclesBelow(reader: Reader, range: JournalRange, folderIds: s
 		sql`
 			${below}
 			union
-			select voucher.id from (${below}) below, lateral (select id from items where parent_id = below.id and voucher_id is not null offset 0) voucher
+			select voucher.id from (${below}) below, lateral (select id from items where parent_id = below.id and voucher_id is not null ${plannerFence}) voucher
 			union
 			select item_id from (${below}) below, lateral (
-				select item_id from changes change where after_parent_id = below.id and ${range.seen} and ${range.kept} offset 0
+				select item_id from changes change where after_parent_id = below.id and ${range.seen} and ${range.kept} ${plannerFence}
 			) kept`
 	)
 }

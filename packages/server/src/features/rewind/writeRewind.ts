@@ -5,15 +5,16 @@ import type { TreeChange } from "@/core/tree/changeTree"
 import { deletionColumns } from "@/core/tree/deleteItem"
 import { nameColumns } from "@/core/tree/itemNames"
 import { recordVoucherEvent } from "@/core/tree/voucherEvents"
+import { plannerFence } from "@/platform/database/plannerFence"
 import { foldersAboveToday, type DraftTree } from "./draftTree"
-import type { Wish } from "./findWishes"
+import type { PlannedChange } from "./findPlannedChanges"
 import type { RewindPlan } from "./planRewind"
-import { slotOf, takesNewSlot } from "./settleNames"
+import { slotOf, takesNewSlot } from "./resolveNameClashes"
 
-const among = (steps: Wish[]): ReturnType<typeof sql<boolean>> => sql`id = any(${steps.map(step => step.node.id)})`
+const among = (steps: PlannedChange[]): ReturnType<typeof sql<boolean>> => sql`id = any(${steps.map(step => step.node.id)})`
 
-/** Names are checked row by row, so an item whose name another is about to take steps aside first. */
-async function stepAside({ db }: TreeChange, tree: DraftTree, steps: Wish[]): Promise<void> {
+/** Name uniqueness is checked row by row, so an item whose name another is about to take gets a temporary name first. */
+async function assignTemporaryNames({ db }: TreeChange, tree: DraftTree, steps: PlannedChange[]): Promise<void> {
 	const placed = steps.filter(takesNewSlot)
 	const claimed = new Set(placed.map(({ node, name }) => slotOf(tree.placeOf(node).parentId, name)))
 	const inTheWay = placed.filter(({ node }) => !node.deleted && claimed.has(slotOf(node.parentId, node.name)))
@@ -26,7 +27,7 @@ async function stepAside({ db }: TreeChange, tree: DraftTree, steps: Wish[]): Pr
 }
 
 /** One statement, so that the folders' triggers never see a half-moved tree. */
-async function putBack({ db, caller, now }: TreeChange, tree: DraftTree, steps: Wish[]): Promise<void> {
+async function putBack({ db, caller, now }: TreeChange, tree: DraftTree, steps: PlannedChange[]): Promise<void> {
 	const rows = steps.map(({ node, earlier, name, content }) => {
 		const { parentId, rightsFromId } = tree.placeOf(node)
 		const version = content ? { oldVersionId: earlier.versionId, newVersionId: timeOrderedId() } : {}
@@ -40,7 +41,7 @@ async function putBack({ db, caller, now }: TreeChange, tree: DraftTree, steps: 
 				id uuid, "parentId" uuid, "rightsFromId" uuid, name text, "searchName" text, "sortName" text, "oldVersionId" uuid, "newVersionId" uuid
 			)
 			left join lateral (
-				select object_key, size, mime, sha256, number from file_versions where file_versions.id = step."oldVersionId" offset 0
+				select object_key, size, mime, sha256, number from file_versions where file_versions.id = step."oldVersionId" ${plannerFence}
 			) old on true
 		), appended as (
 			insert into file_versions (id, org_id, file_id, number, object_key, size, mime, sha256, restored_from, created_by, created_at)
@@ -57,7 +58,7 @@ async function putBack({ db, caller, now }: TreeChange, tree: DraftTree, steps: 
 }
 
 /** The vouchers in the trash that these steps may bring back. */
-async function vouchersToRevive({ db, caller }: TreeChange, tree: DraftTree, steps: Wish[]): Promise<{ id: string }[]> {
+async function vouchersToRevive({ db, caller }: TreeChange, tree: DraftTree, steps: PlannedChange[]): Promise<{ id: string }[]> {
 	const revived = steps
 		.filter(({ node }) => [node, ...foldersAboveToday(tree.nodes, node)].some(item => item.deleted))
 		.map(({ node }) => node.id)
@@ -69,7 +70,7 @@ async function vouchersToRevive({ db, caller }: TreeChange, tree: DraftTree, ste
 	const candidates = sql`(
 		select unnest(${revived}::uuid[])
 		union all
-		select voucher.id from folders below, lateral (select id from items where parent_id = below.id and voucher_id is not null offset 0) voucher
+		select voucher.id from folders below, lateral (select id from items where parent_id = below.id and voucher_id is not null ${plannerFence}) voucher
 		where below.lineage && ${revived}::uuid[]
 	)`
 
@@ -84,14 +85,14 @@ export async function writeRewind(change: TreeChange, { tree, steps }: RewindPla
 	const returning = steps.filter(step => !step.trash)
 	const vouchers = await vouchersToRevive(change, tree, returning)
 
-	// What lies in a trashed folder goes with it unmarked, so that restoring the folder brings all of it back.
+	// Items inside a trashed folder are not marked themselves, so that restoring the folder brings all of them back.
 	await change.db
 		.updateTable("items")
 		.set(deletionColumns(change))
 		.where(among(steps.filter(step => step.trash && tree.isInLiveFolder(step.node))))
 		.execute()
 
-	await stepAside(change, tree, returning)
+	await assignTemporaryNames(change, tree, returning)
 	await putBack(change, tree, returning)
 	await recordVoucherEvent(
 		change,

@@ -52,7 +52,7 @@ export function activeMembers({ db, caller }: RequestContext): SelectQueryBuilde
 		.orderBy("email")
 }
 
-/** Spells out for a manager what the access check makes of these grants for one member. */
+/** Explains to a manager which level these grants give a member, and through which grant. */
 export function explain(member: Person, grants: Grant[]): Opener {
 	const through = grants.filter(grant => member.principalIds.includes(grant.principalId))
 	const isAdmin = member.role === "admin"

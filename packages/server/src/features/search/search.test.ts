@@ -1,7 +1,7 @@
 import { range } from "es-toolkit"
 import { expect, test } from "vitest"
 import { FEW_FOLDERS } from "@/core/access/fewFolders"
-import { WALK_LENGTH } from "@/core/tree/findByName"
+import { SCAN_LENGTH } from "@/core/tree/findByName"
 import { namesInTrash, rename, restore } from "@/testing/restoration"
 import { seedFolders } from "@/testing/seedFiles"
 import { startCompany } from "@/testing/server"
@@ -53,7 +53,7 @@ test("a member finds a folder granted under a hidden one, and a file that kept i
 test("in a large tree, search and the trash page through years of items for those who see much of it", async () => {
 	const { admin, member, server } = await startCompany()
 	const [open, closed] = [await admin.createFolder("Open", admin.shared), await admin.createFolder("Closed")]
-	const count = Math.max(FEW_FOLDERS, WALK_LENGTH) + 200
+	const count = Math.max(FEW_FOLDERS, SCAN_LENGTH) + 200
 
 	await seedFolders(server.services.pool, admin, open, count)
 	await seedFolders(server.services.pool, admin, closed, 300)

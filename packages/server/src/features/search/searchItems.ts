@@ -7,7 +7,7 @@ import { z } from "zod"
 import { visibleItems, type Reader } from "@/core/access/access"
 import { fewFolders } from "@/core/access/fewFolders"
 import { readerQuery } from "@/core/access/readerQuery"
-import { firstAdmitted, forEachItem, mayBeVisible } from "@/core/tree/candidates"
+import { firstVisible, forEachItem, mayBeVisible } from "@/core/tree/candidates"
 import { findInFolders, findInOrganisation } from "@/core/tree/findByName"
 import { selectEntries, toEntry } from "@/core/tree/items.queries"
 import { mapPage, readCursor, toPage } from "@/platform/database/paging"
@@ -34,7 +34,7 @@ export async function searchItems(reader: Reader, { q, kind, cursor, limit }: Se
 		return (folders && (await findInFolders(reader, folders, search))) ?? findInOrganisation(reader, search, mayBeVisible(reader))
 	}
 
-	const rows = await firstAdmitted(limit + 1, candidates, (ids, room) => selectMatches(reader, { ids, folded: foldForSearch(q), room }))
+	const rows = await firstVisible(limit + 1, candidates, (ids, room) => selectMatches(reader, { ids, folded: foldForSearch(q), room }))
 
 	return mapPage(
 		toPage(rows, limit, row => [row.id]),

@@ -6,12 +6,13 @@ import { holds, type Reader } from "@/core/access/access"
 import { idRows, mayBeVisible } from "@/core/tree/candidates"
 import { mayContain } from "@/core/tree/itemNames"
 import { beyond } from "@/platform/database/paging"
+import { plannerFence } from "@/platform/database/plannerFence"
 import { decidingDeletion, nearestDeletedFolder } from "./trash.queries"
 
 /** A place in the trash's order. */
 export type Position = { deletedAt: string; id: string }
 
-export type Stretch = { filter: TrashFilter; after: Position | undefined; count: number }
+export type TrashRange = { filter: TrashFilter; after: Position | undefined; count: number }
 
 export const isInTrash = sql<SqlBool>`deleted_at is not null and purged_at is null`
 
@@ -33,8 +34,12 @@ export function isAfter(position: Position | undefined, deletion: string, item: 
 	return beyond([`${deletion}.deletedAt`, `${item}.id`], position && [position.deletedAt, position.id], "desc")
 }
 
-/** Candidates that were themselves deleted, the latest first: among those that `folders` decide for, or else in the whole organisation. */
-export async function findDeleted(reader: Reader, folders: string[] | undefined, { filter, after, count }: Stretch): Promise<Position[]> {
+/** Candidates deleted directly, the latest first: those that take their rights from `folders`, or else the whole organisation's. */
+export async function findDeleted(
+	reader: Reader,
+	folders: string[] | undefined,
+	{ filter, after, count }: TrashRange
+): Promise<Position[]> {
 	const latest = sql`order by deleted_at desc, id desc limit ${count}`
 	const wanted = sql`${isInTrash} and ${deletedAsAsked(filter, "item")} and ${isAfter(after, "item")} and ${filter.q ? mayContain(filter.q) : sql`true`}`
 	const among = (part: RawBuilder<unknown>): RawBuilder<Position> =>
@@ -47,8 +52,8 @@ export async function findDeleted(reader: Reader, folders: string[] | undefined,
 	return (await query.execute(reader.db)).rows
 }
 
-/** Candidates that went to the trash inside a folder, and may have `q` in their names. Each bears that folder's time. */
-export async function findInsideDeleted({ db, caller }: Reader, q: string, { filter, after, count }: Stretch): Promise<Position[]> {
+/** Candidates inside a deleted folder that may have `q` in their names. Each has that folder's time of deletion. */
+export async function findInsideDeleted({ db, caller }: Reader, q: string, { filter, after, count }: TrashRange): Promise<Position[]> {
 	// The deletions of each instant are read together, and no further back than the page needs.
 	// Where the member cannot view a folder, only its subfolders can have grants that let them in.
 	const { rows } = await sql<Position>`
@@ -57,15 +62,15 @@ export async function findInsideDeleted({ db, caller }: Reader, q: string, { fil
 			select deleted_at, array_agg(id) as ids from items deletion
 			where org_id = ${caller.orgId} and kind = 'folder' and ${isInTrash} and ${deletedAsAsked(filter, "deletion")}
 				and ${after ? sql`deleted_at <= ${after.deletedAt}` : sql`true`}
-			group by deleted_at order by deleted_at desc offset 0
+			group by deleted_at order by deleted_at desc ${plannerFence}
 		) deletion,
 		lateral (
 			select item.id from (
 				select id, case when (${holds(caller, "view", "place.scopeId")}) is true then '{file,folder}' else '{folder}' end::text[] as kinds
-				from unnest(deletion.ids) top, lateral (select * from folders where lineage @> array[top] offset 0) place
-				where place.id = top or ${nearestDeletedFolder} = top offset 0
+				from unnest(deletion.ids) top, lateral (select * from folders where lineage @> array[top] ${plannerFence}) place
+				where place.id = top or ${nearestDeletedFolder} = top ${plannerFence}
 			) folder,
-			lateral (select id from items where parent_id = folder.id and kind = any(folder.kinds) and ${mayContain(q)} offset 0) item
+			lateral (select id from items where parent_id = folder.id and kind = any(folder.kinds) and ${mayContain(q)} ${plannerFence}) item
 			where ${isAfter(after, "deletion", "item")} order by item.id desc limit ${count}
 		) item
 		limit ${count}`.execute(db)
@@ -74,12 +79,12 @@ export async function findInsideDeleted({ db, caller }: Reader, q: string, { fil
 }
 
 /** Those of these items that are in the trash, alone or inside a folder. */
-export async function findDeletedAmong({ db }: Reader, ids: string[], { filter, after, count }: Stretch): Promise<Position[]> {
+export async function findDeletedAmong({ db }: Reader, ids: string[], { filter, after, count }: TrashRange): Promise<Position[]> {
 	const { rows } = await sql<Position>`
 		select item.id, deletion.deleted_at from ${idRows(ids)} wanted,
-			lateral (select id, parent_id, deleted_at from items where id = wanted offset 0) item,
-			lateral (select lineage from folders where id = item.parent_id offset 0) place,
-			lateral (select deleted_at, deleted_by from items where id = ${decidingDeletion} offset 0) deletion
+			lateral (select id, parent_id, deleted_at from items where id = wanted ${plannerFence}) item,
+			lateral (select lineage from folders where id = item.parent_id ${plannerFence}) place,
+			lateral (select deleted_at, deleted_by from items where id = ${decidingDeletion} ${plannerFence}) deletion
 		where ${deletedAsAsked(filter, "deletion")} and ${isAfter(after, "deletion", "item")}
 		order by deletion.deleted_at desc, item.id desc limit ${count}`.execute(db)
 

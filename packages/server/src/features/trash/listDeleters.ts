@@ -6,6 +6,7 @@ import { fewFolders } from "@/core/access/fewFolders"
 import { idRows, mayBeVisible } from "@/core/tree/candidates"
 import type { RequestContext } from "@/platform/context"
 import { beyond, cursorText, readCursor, toPage } from "@/platform/database/paging"
+import { plannerFence } from "@/platform/database/plannerFence"
 import { isInTrash } from "./findDeletions"
 import { isBeingPurged } from "./trash.queries"
 
@@ -17,7 +18,7 @@ export async function listDeleters(context: RequestContext, { cursor, limit }: D
 
 	const hasDeleted = folders
 		? sql`person.id in (
-			select deleted_by from ${idRows(folders)} folder, lateral (select id, deleted_by from items item where rights_folder_id = folder and ${listed} offset 0) item
+			select deleted_by from ${idRows(folders)} folder, lateral (select id, deleted_by from items item where rights_folder_id = folder and ${listed} ${plannerFence}) item
 		)`
 		: sql`(
 			select true from items item where org_id = ${caller.orgId} and deleted_by = person.id and ${listed} and ${mayBeVisible(context)}
@@ -28,7 +29,7 @@ export async function listDeleters(context: RequestContext, { cursor, limit }: D
 		select id, display_name from (
 			select id, display_name from users
 			where org_id = ${caller.orgId} and ${beyond(["displayName", "id"], readCursor(cursor, z.tuple([cursorText, id])), "asc")}
-			order by display_name, id offset 0
+			order by display_name, id ${plannerFence}
 		) person
 		where id = ${caller.userId} or ${hasDeleted} order by display_name, id limit ${limit + 1}`.execute(db)
 

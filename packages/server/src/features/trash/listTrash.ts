@@ -7,16 +7,16 @@ import { orderBy } from "es-toolkit"
 import { sql } from "kysely"
 import { z } from "zod"
 import { fewFolders } from "@/core/access/fewFolders"
-import { firstAdmitted } from "@/core/tree/candidates"
+import { firstVisible } from "@/core/tree/candidates"
 import { findInOrganisation } from "@/core/tree/findByName"
 import type { RequestContext } from "@/platform/context"
 import { beyond, cursorText, readCursor, toPage } from "@/platform/database/paging"
 import { containsText } from "@/platform/database/textSearch"
-import { deletedAsAsked, findDeleted, findDeletedAmong, findInsideDeleted, isAfter, type Position, type Stretch } from "./findDeletions"
+import { deletedAsAsked, findDeleted, findDeletedAmong, findInsideDeleted, isAfter, type Position, type TrashRange } from "./findDeletions"
 import { trashedCards } from "./trashedCards"
-import { toTrashEntries, trashedItems, type TrashedRow, type Went } from "./trashedItems"
+import { toTrashEntries, trashedItems, type TrashedRow, type DeletedAs } from "./trashedItems"
 
-/** A word that fewer names hold is looked up in the index of names. For any other, the trash itself is read. */
+/** Text found in fewer names than this is looked up in the name index. For commoner text the trash itself is scanned. */
 export const RARE_NAME = 100
 
 const trashPosition = z.tuple([instant, id]).transform(([deletedAt, id]) => ({ deletedAt, id }))
@@ -34,23 +34,23 @@ async function firstItems(
 ): Promise<TrashedRow[]> {
 	const { q } = filter
 
-	function firstThatWent(went: Went, find: (stretch: Stretch) => Promise<Position[]>): Promise<TrashedRow[]> {
-		return firstAdmitted<Position, TrashedRow>(
+	function firstDeletedAs(deletedAs: DeletedAs, find: (range: TrashRange) => Promise<Position[]>): Promise<TrashedRow[]> {
+		return firstVisible<Position, TrashedRow>(
 			wanted,
 			(after = start, count) => find({ filter, after, count }),
-			(found, room) => trashedItems(context, { ids: found.map(item => item.id), room, folded: foldForSearch(q ?? "") }, went)
+			(found, room) => trashedItems(context, { ids: found.map(item => item.id), room, folded: foldForSearch(q ?? "") }, deletedAs)
 		)
 	}
 
 	const named = q ? await findInOrganisation(context, { q, before: undefined, count: RARE_NAME }) : undefined
 
 	if (named && named.length < RARE_NAME) {
-		return firstThatWent("either", stretch => findDeletedAmong(context, named, stretch))
+		return firstDeletedAs("either", range => findDeletedAmong(context, named, range))
 	}
 
 	const folders = await fewFolders(context)
-	const alone = await firstThatWent("alone", stretch => findDeleted(context, folders, stretch))
-	const inside = q ? await firstThatWent("inside", stretch => findInsideDeleted(context, q, stretch)) : []
+	const alone = await firstDeletedAs("alone", range => findDeleted(context, folders, range))
+	const inside = q ? await firstDeletedAs("inside", range => findInsideDeleted(context, q, range)) : []
 
 	return latestFirst([...alone, ...inside]).slice(0, wanted)
 }
@@ -108,7 +108,7 @@ export async function listInsideTrashed(
 				.limit(count)
 				.execute()
 
-		const admitted = await firstAdmitted(limit + 1 - rows.length, children, (found, room) =>
+		const admitted = await firstVisible(limit + 1 - rows.length, children, (found, room) =>
 			trashedItems(context, { ids: found.map(item => item.id), room, folded: "" }, "inside")
 		)
 

@@ -2,14 +2,15 @@ import { sql } from "kysely"
 import { recordAudit } from "@/core/audit/recordAudit"
 import type { TreeChange } from "@/core/tree/changeTree"
 import type { Actor } from "@/platform/context"
+import { plannerFence } from "@/platform/database/plannerFence"
 import { holdsVoucher, isBeingPurged, nearestDeletedFolder } from "./trash.queries"
 import { cardName } from "./trashedCards"
 
-/** How much one hold of the organisation's lock removes. */
+/** How many rows are removed in one transaction, which holds the organisation's tree lock. */
 export const PURGE_BATCH = 500
 
 type Purge = TreeChange<Actor>
-type Doomed = { id: string; deletedBy: string }
+type DueItem = { id: string; deletedBy: string }
 
 /** The deletions whose time has run out, and retained folders whose last voucher was taken out. */
 export function dueDeletions(now: Date): ReturnType<typeof sql> {
@@ -20,11 +21,11 @@ export function dueDeletions(now: Date): ReturnType<typeof sql> {
 	)`
 }
 
-/** A deleted folder and those below it, but for the ones that were deleted apart and have a date of their own. */
-function foldersOfMarks(orgId: string): ReturnType<typeof sql> {
+/** Each folder marked for purging and its subfolders, except those deleted separately, which have purge dates of their own. */
+function markedFolders(orgId: string): ReturnType<typeof sql> {
 	return sql`(
 		select place.id, mark.item_id as mark_id from purges mark,
-			lateral (select id, lineage from folders where lineage @> array[mark.item_id] offset 0) place
+			lateral (select id, lineage from folders where lineage @> array[mark.item_id] ${plannerFence}) place
 		where mark.org_id = ${orgId} and ${nearestDeletedFolder} = mark.item_id
 	)`
 }
@@ -36,18 +37,18 @@ export async function markDue({ db, caller, now }: Purge): Promise<void> {
 		limit ${PURGE_BATCH}`.execute(db)
 }
 
-/** The row stays, hidden, so that a rewind can say what was purged and a folder's grants go on deciding for what left it. */
-async function entomb({ db, now }: Purge, doomed: Doomed[]): Promise<void> {
+/** The row stays as a tombstone, so that a rewind can say what was purged and a folder's grants still apply to items restored out of it. */
+async function leaveTombstones({ db, now }: Purge, due: DueItem[]): Promise<void> {
 	await sql`
-		update items set purged_at = ${now()}, deleted_at = coalesce(deleted_at, ${now()}), deleted_by = doomed."deletedBy",
+		update items set purged_at = ${now()}, deleted_at = coalesce(deleted_at, ${now()}), deleted_by = due."deletedBy",
 			current_version_id = null, size = 0
-		from json_to_recordset(${JSON.stringify(doomed)}) as doomed(id uuid, "deletedBy" uuid) where items.id = doomed.id`.execute(db)
+		from json_to_recordset(${JSON.stringify(due)}) as due(id uuid, "deletedBy" uuid) where items.id = due.id`.execute(db)
 }
 
-async function removeFiles(purge: Purge, files: Doomed[]): Promise<void> {
+async function removeFiles(purge: Purge, files: DueItem[]): Promise<void> {
 	const ids = files.map(file => file.id)
 
-	await entomb(purge, files)
+	await leaveTombstones(purge, files)
 
 	await sql`
 		with versions as (delete from file_versions where file_id = any(${ids}) returning id, object_key),
@@ -61,14 +62,14 @@ async function removeFiles(purge: Purge, files: Doomed[]): Promise<void> {
 }
 
 /** Folders go last, and only those with no voucher below. The others stay in the trash with no date. */
-async function finishMarks(purge: Purge): Promise<number> {
+async function finishPurges(purge: Purge): Promise<number> {
 	const { db, caller } = purge
 
-	const { rows: folders } = await sql<Doomed>`
+	const { rows: folders } = await sql<DueItem>`
 		select folder.id, (select deleted_by from items where id = folder.mark_id)
-		from ${foldersOfMarks(caller.orgId)} folder where not ${holdsVoucher(sql`folder.id`)}`.execute(db)
+		from ${markedFolders(caller.orgId)} folder where not ${holdsVoucher(sql`folder.id`)}`.execute(db)
 
-	await entomb(purge, folders)
+	await leaveTombstones(purge, folders)
 
 	const { rows: finished } = await sql<{ id: string; kind: string; name: string; files: number; retained: boolean }>`
 		with mark as (delete from purges where org_id = ${caller.orgId} returning item_id, file_count)
@@ -86,24 +87,24 @@ async function finishMarks(purge: Purge): Promise<number> {
 export async function removeMarked(purge: Purge): Promise<boolean> {
 	const { db, caller } = purge
 
-	const { rows: files } = await sql<Doomed>`
-		with doomed as (
+	const { rows: files } = await sql<DueItem>`
+		with due as (
 			select item_id as id, item_id as mark_id from purges
 			where org_id = ${caller.orgId} and (select kind = 'file' and purged_at is null from items where id = item_id)
 			union all
-			select file.id, folder.mark_id from ${foldersOfMarks(caller.orgId)} folder, lateral (
+			select file.id, folder.mark_id from ${markedFolders(caller.orgId)} folder, lateral (
 				select id from items where parent_id = folder.id and kind = 'file' and deleted_at is null and voucher_id is null limit ${PURGE_BATCH}
 			) file
 			limit ${PURGE_BATCH}
 		), counted as (
 			update purges set file_count = file_count + batch.files
-			from (select mark_id, count(*) as files from doomed group by mark_id) batch where item_id = batch.mark_id
+			from (select mark_id, count(*) as files from due group by mark_id) batch where item_id = batch.mark_id
 		)
-		select id, (select deleted_by from items where id = mark_id) from doomed`.execute(db)
+		select id, (select deleted_by from items where id = mark_id) from due`.execute(db)
 
 	await removeFiles(purge, files)
 
-	return files.length === PURGE_BATCH || (await finishMarks(purge)) > 0
+	return files.length === PURGE_BATCH || (await finishPurges(purge)) > 0
 }
 
 export async function removeExpiredCards(purge: Purge): Promise<boolean> {

@@ -62,4 +62,4 @@ export async function purgeTrash(services: Services): Promise<void> {
 	}
 }
 
-export const purgeTrashJob: Job = { name: "purge_trash", lane: "general", maxAttempts: 3, schedule: "*/10 * * * *", run: purgeTrash }
+export const purgeTrashJob: Job = { name: "purge_trash", workerPool: "general", maxAttempts: 3, schedule: "*/10 * * * *", run: purgeTrash }

@@ -1,4 +1,5 @@
 import { sql, type RawBuilder, type SqlBool } from "kysely"
+import { plannerFence } from "@/platform/database/plannerFence"
 
 /** The id of the folder `place` if it is deleted, or else of the nearest deleted folder above it. */
 export const nearestDeletedFolder = sql<string | null>`(
@@ -6,7 +7,7 @@ export const nearestDeletedFolder = sql<string | null>`(
 	where above.id = any(place.lineage) and above.kind = 'folder' and above.deleted_at is not null
 )`
 
-/** The id of the deletion that decides the fate of `item`: its own, or the one that it went with. Null for a live item. */
+/** The id of the deleted item that put `item` in the trash: itself, or the nearest deleted folder above it. Null for a live item. */
 export const decidingDeletion = sql<string | null>`case when item.deleted_at is not null then item.id else ${nearestDeletedFolder} end`
 
 export function isBeingPurged(deletionId: RawBuilder<unknown>): RawBuilder<SqlBool> {
@@ -18,7 +19,7 @@ export function holdsVoucher(folderId: RawBuilder<unknown>): RawBuilder<SqlBool>
 	return sql`exists (
 		select from folders below
 		where below.lineage @> array[${folderId}]
-			and exists (select from items voucher where voucher.parent_id = below.id and voucher.voucher_id is not null offset 0)
-		offset 0
+			and exists (select from items voucher where voucher.parent_id = below.id and voucher.voucher_id is not null ${plannerFence})
+		${plannerFence}
 	)`
 }

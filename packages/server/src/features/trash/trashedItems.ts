@@ -8,6 +8,7 @@ import { readerQuery } from "@/core/access/readerQuery"
 import { forEachItem } from "@/core/tree/candidates"
 import { selectEntries, type EntryRow } from "@/core/tree/items.queries"
 import type { RequestContext } from "@/platform/context"
+import { plannerFence } from "@/platform/database/plannerFence"
 import { decidingDeletion, holdsVoucher, isBeingPurged } from "./trash.queries"
 
 type Deletion = { id: string; deletedAt: string; deletedBy: string; purgeAt: string | null }
@@ -20,7 +21,7 @@ type FolderAbove = { id: string; name: string; rank: number; deleted: boolean; g
 
 /** An item that the caller may view in the trash, with the deletion that put it there: its own, or a folder's above it. */
 function trashedItem(reader: Reader, only: ItemId): TrashedQuery {
-	const deletion = sql<Deletion>`(select id, deleted_at, deleted_by, purge_at from items where id = ${decidingDeletion} offset 0)`
+	const deletion = sql<Deletion>`(select id, deleted_at, deleted_by, purge_at from items where id = ${decidingDeletion} ${plannerFence})`
 
 	return selectEntries(visibleItems(reader, { inTrash: true, only }), reader.caller)
 		.crossJoinLateral(deletion.as("deletion"))
@@ -38,18 +39,19 @@ function trashedItem(reader: Reader, only: ItemId): TrashedQuery {
 }
 
 /** Which of the items in the trash count: those deleted themselves, those that went with a folder, or both. */
-export type Went = "alone" | "inside" | "either"
+export type DeletedAs = "alone" | "inside" | "either"
 
 /** The first `room` of these that the caller may view in the trash, and whose folded names contain `folded`. */
-export const trashedItems = readerQuery((reader, { ids, room, folded }: { ids: string[]; room: number; folded: string }, went: Went) =>
-	forEachItem(
-		ids,
-		only =>
-			trashedItem(reader, only)
-				.where(sql<SqlBool>`strpos(item.search_name, ${folded}) > 0`)
-				.$if(went !== "either", query => query.where("item.deletedAt", went === "alone" ? "is not" : "is", null)),
-		room
-	)
+export const trashedItems = readerQuery(
+	(reader, { ids, room, folded }: { ids: string[]; room: number; folded: string }, deletedAs: DeletedAs) =>
+		forEachItem(
+			ids,
+			only =>
+				trashedItem(reader, only)
+					.where(sql<SqlBool>`strpos(item.search_name, ${folded}) > 0`)
+					.$if(deletedAs !== "either", query => query.where("item.deletedAt", deletedAs === "alone" ? "is not" : "is", null)),
+			room
+		)
 )
 
 /** Includes hidden and purged folders, since they too decide where an item would go. */

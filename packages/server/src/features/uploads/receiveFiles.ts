@@ -26,7 +26,7 @@ type Upload<Fields> = {
 	check?: (fields: Fields, filename: string) => Promise<unknown>
 	/** Slow work outside the transaction, which makes one file of those received. They are removed if it returns another. */
 	merge?: (files: Received<Fields>["files"]) => Promise<ReceivedFile>
-	/** Checks rights again and writes the rows, and may run twice. Returns the id of what was made, which a resend gets too. */
+	/** Checks rights again and writes the rows. Returns the id of what was made, which a resend gets too. */
 	commit: (change: TreeChange, received: Received<Fields>) => Promise<string>
 }
 
@@ -51,7 +51,7 @@ function mimeOf(part: MultipartFile, name: string): string {
 	return isUsable ? part.mimetype : (mimeTypes.getType(name) ?? "application/octet-stream")
 }
 
-/** The parser's own failures, such as a body that ends early, are the sender's. */
+/** A parser error, such as a body that ends early, is reported as bad input. */
 async function* wellFormed<Chunk>(source: AsyncIterable<Chunk>): AsyncGenerator<Chunk> {
 	try {
 		yield* source
@@ -141,7 +141,7 @@ export async function receiveFiles<Fields>(request: FastifyRequest, upload: Uplo
 
 				const id = await upload.commit(change, received)
 
-				// From here the commit may succeed even if its answer is lost, so only the sweep may take these.
+				// From here the commit may succeed even if we get an error, so only the orphan sweep may remove these objects.
 				kept = received.files
 
 				return id

@@ -61,7 +61,7 @@ function readBatch(context: RequestContext, filter: VoucherFilter, cursor: strin
 		})
 }
 
-/** The originals, which add their lines to the two tables. */
+/** Yields the original files, and adds their lines to the index and history tables. */
 async function* originals(context: RequestContext, filter: VoucherFilter, index: Spool, history: Spool): AsyncGenerator<Original> {
 	let serial = 0
 

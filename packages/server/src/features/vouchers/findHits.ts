@@ -5,14 +5,15 @@ import { sql, type RawBuilder } from "kysely"
 import { z } from "zod"
 import type { Reader } from "@/core/access/access"
 import { beyond, readCursor } from "@/platform/database/paging"
+import { plannerFence } from "@/platform/database/plannerFence"
 import { prepared } from "@/platform/database/prepared"
-import { hasWords, marked, scopeWords } from "./searchMarks"
+import { hasTokens, candidatesByTokens, scopeTokens } from "./searchTokens"
 import { dateBounds, matches } from "./voucherConditions"
 
 export type Hit = { id: string; position: string }
 
-/** The days, in Japan, of the first row in the list's order, of the row at which a walk ends, and of the last row. */
-type Extent = { first: string; walked: string | null; last: string }
+/** The dates, in Japan, of the list's first row, of the row where the initial scan ends, and of its last row. */
+type Extent = { first: string; scanned: string | null; last: string }
 
 const ORDERS = {
 	date: { column: "txDate", day: sql`tx_date`, position: plainDate },
@@ -20,7 +21,7 @@ const ORDERS = {
 	saved: { column: "savedAt", day: sql`(saved_at at time zone 'UTC' + interval '9 hours')::date`, position: instant }
 } as const
 
-/** A period is made this much longer than the matches so far say it must be. */
+/** Each period is this much longer than the matches so far suggest is needed. */
 const MARGIN = 1.5
 
 function rangeToOrderBy(filter: VoucherFilter): keyof typeof ORDERS {
@@ -28,11 +29,11 @@ function rangeToOrderBy(filter: VoucherFilter): keyof typeof ORDERS {
 }
 
 /**
- * The first `limit + 1` matches, at a cost that follows the page and not the archive. Common matches fill a page in a short walk down the list.
- * Rarer ones come from the index of marks, for periods that grow until one fills a page, so few more are fetched than are shown.
+ * The first `limit + 1` matches, at a cost that depends on the page size, not the archive's. A short scan in list order finds common ones.
+ * Rare ones come from the token index, over a period that is widened until it fills a page, so few more rows are fetched than are shown.
  * The planner cannot be left to choose: it has no estimate for a substring or a member's rights, and its wrong guess reads the whole table.
  */
-export async function findHits(reader: Reader, query: VouchersQuery, walkLength: number): Promise<Hit[]> {
+export async function findHits(reader: Reader, query: VouchersQuery, scanLength: number): Promise<Hit[]> {
 	const range = rangeToOrderBy(query)
 	const { column, day, position } = ORDERS[range]
 	const key = sql.ref(`voucher.${column}`)
@@ -48,7 +49,7 @@ export async function findHits(reader: Reader, query: VouchersQuery, walkLength:
 		return rows
 	}
 
-	let hits = await hitsAmong(sql`select * ${listed} ${latestFirst} limit ${walkLength}`, query)
+	let hits = await hitsAmong(sql`select * ${listed} ${latestFirst} limit ${scanLength}`, query)
 
 	if (hits.length > query.limit) {
 		return hits
@@ -56,33 +57,36 @@ export async function findHits(reader: Reader, query: VouchersQuery, walkLength:
 
 	const { rows } = await sql<Extent>`
 		select (select ${day} ${listed} ${latestFirst} limit 1) as first,
-			(select ${day} ${listed} ${latestFirst} limit 1 offset ${walkLength}) as walked,
+			(select ${day} ${listed} ${latestFirst} limit 1 offset ${scanLength}) as scanned,
 			(select ${day} ${listed} order by ${key}, voucher.id limit 1) as last ${prepared}`.execute(reader.db)
 
 	const [extent] = rows
 
-	if (!extent?.walked) {
+	if (!extent?.scanned) {
 		return hits
 	}
 
-	const scopes = await scopeWords(reader)
+	const scopes = await scopeTokens(reader)
 
-	// The marks of the whole archive's period take long to read, and are needed only where no others narrow the search.
-	const needsNoPeriod = (hasWords(query) || scopes !== undefined) && !query[`${range}From`] && !query[`${range}To`]
+	// Date tokens for the whole archive are slow to read, so they are used only where no other token narrows the search.
+	const needsNoPeriod = (hasTokens(query) || scopes !== undefined) && !query[`${range}From`] && !query[`${range}To`]
 
 	const [end, wholeLength] = [Date.parse(extent.first), Date.parse(extent.first) - Date.parse(extent.last)]
-	let length = Math.max(end - Date.parse(extent.walked), millisecondsInDay)
+	let length = Math.max(end - Date.parse(extent.scanned), millisecondsInDay)
 
 	do {
-		// Where only rights narrow the list, an empty walk means that others filed last, not that matches are rare.
-		const seen = hits.length || (hasWords(query) || (query.amountFrom ?? query.amountTo) !== undefined ? 0 : 1)
+		// With no filter but rights, an empty scan means that other members filed the latest vouchers, not that matches are rare.
+		const seen = hits.length || (hasTokens(query) || (query.amountFrom ?? query.amountTo) !== undefined ? 0 : 1)
 
 		length = seen > 0 ? (length * MARGIN * (query.limit + 1)) / seen : wholeLength
 
 		const from = new Date(end - Math.min(length, wholeLength)).toISOString().slice(0, 10)
 		const period = length >= wholeLength && needsNoPeriod ? query : { ...query, [`${range}From`]: from, [`${range}To`]: extent.first }
 
-		hits = await hitsAmong(sql`select * from (${marked(reader, period, scopes)}) marked offset 0`, period)
+		hits = await hitsAmong(
+			sql`select * from (${candidatesByTokens(reader, period, scopes)}) candidatesByTokens ${plannerFence}`,
+			period
+		)
 	} while (hits.length <= query.limit && length < wholeLength)
 
 	return hits

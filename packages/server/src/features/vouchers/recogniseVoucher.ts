@@ -37,7 +37,7 @@ async function decode(context: Context, object: ObjectRef, isLast: boolean): Pro
 
 export const recogniseVoucherJob: Job<VoucherToRead> = {
 	...recogniseVoucher,
-	lane: "recognition",
+	workerPool: "recognition",
 	async run(services, { orgId, voucherId }, { isLast }) {
 		const context = asOperator(services, orgId)
 

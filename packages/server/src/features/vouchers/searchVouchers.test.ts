@@ -64,7 +64,7 @@ test("each field finds its vouchers, with inclusive bounds and text as people ty
 
 	for (const [query, expected] of cases) {
 		expect(await idsFound(admin, { ...query, limit: "1" }), JSON.stringify(query)).toEqual(expected.map(voucher => voucher.id))
-		// A count always goes through the index of marks, which a list this short never needs.
+		// A count always uses the token index, which a list this short never does.
 		expect((await admin.get(`/vouchers/totals?${new URLSearchParams(query)}`)).count, JSON.stringify(query)).toBe(expected.length)
 	}
 

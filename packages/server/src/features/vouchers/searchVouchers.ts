@@ -4,16 +4,16 @@ import { sql } from "kysely"
 import type { Reader } from "@/core/access/access"
 import { toPage } from "@/platform/database/paging"
 import { findHits } from "./findHits"
-import { marked, scopeWords } from "./searchMarks"
+import { candidatesByTokens, scopeTokens } from "./searchTokens"
 import { matches } from "./voucherConditions"
 import { loadVouchers, toVoucher } from "./vouchers.queries"
 
-/** About a millisecond of reading in order. */
-const WALK_LENGTH = 1000
+/** How many rows are scanned in list order before the token index is used. It takes about a millisecond. */
+const SCAN_LENGTH = 1000
 
 /** Latest first: by transaction date or date received where the search has a range of it, else by time saved. */
-export async function searchVouchers(reader: Reader, query: VouchersQuery, walkLength: number = WALK_LENGTH): Promise<Page<Voucher>> {
-	const { items, nextCursor } = toPage(await findHits(reader, query, walkLength), query.limit, hit => [hit.position, hit.id])
+export async function searchVouchers(reader: Reader, query: VouchersQuery, scanLength: number = SCAN_LENGTH): Promise<Page<Voucher>> {
+	const { items, nextCursor } = toPage(await findHits(reader, query, scanLength), query.limit, hit => [hit.position, hit.id])
 	const rows = await loadVouchers(
 		reader,
 		items.map(hit => hit.id)
@@ -24,7 +24,7 @@ export async function searchVouchers(reader: Reader, query: VouchersQuery, walkL
 
 export async function totalVouchers(reader: Reader, filter: VoucherFilter): Promise<VoucherTotals> {
 	const totals = await reader.db
-		.selectFrom(sql`(${marked(reader, filter, await scopeWords(reader))})`.as("voucher"))
+		.selectFrom(sql`(${candidatesByTokens(reader, filter, await scopeTokens(reader))})`.as("voucher"))
 		.select([
 			sql<number>`count(*)`.as("count"),
 			sql<number>`coalesce(sum(amount_yen), 0)::float8`.as("totalYen"),

@@ -33,7 +33,7 @@ export function dateBounds(filter: VoucherFilter): Record<"txDate" | "receivedDa
 	}
 }
 
-/** What a search means, with the access check. */
+/** The exact condition of a search, including the access check. */
 export function matches(reader: Reader, filter: VoucherFilter): Condition {
 	if (filter.deleted && reader.caller.role !== "admin") {
 		throw new ApiError("forbidden")

@@ -6,6 +6,7 @@ import { sql, type Selectable, type SelectQueryBuilder, type SqlBool } from "kys
 import { demand, holds, rankIn, visibleItems, type Reader } from "@/core/access/access"
 import { refuseIfDeleted } from "@/core/tree/versions.queries"
 import type { Tables } from "@/platform/database/db"
+import { plannerFence } from "@/platform/database/plannerFence"
 import { prepared } from "@/platform/database/prepared"
 
 export type VoucherQuery<Row = object> = SelectQueryBuilder<Tables & { voucher: Tables["vouchers"] }, "voucher", Row>
@@ -13,7 +14,7 @@ export type VoucherQuery<Row = object> = SelectQueryBuilder<Tables & { voucher: 
 export type VoucherRow = Selectable<Tables["vouchers"]> &
 	Pick<Voucher, "name" | "folderId" | "currentVersionId" | "mime" | "size"> & { rank: number; submitterName: string }
 
-/** All but the marks, which take longer to parse than the rest together. */
+/** Every column but the search tokens (`marks`), which take longer to parse than all the others. */
 const COLUMNS = sql`
 	id, org_id, file_id, submitted_by, saved_at, scope_id, deleted, confirmed, tx_date, amount_yen, received_date, doc_type, source,
 	search_counterparty, search_ledger_ref, search_memo, registration_number, counterparty, ledger_ref, memo, sha256, revision,
@@ -49,8 +50,8 @@ export async function loadVouchers(reader: Reader, ids: string[]): Promise<Vouch
 	const { rows } = await sql<VoucherRow>`
 		select voucher.*, file.*, (select display_name from users where users.id = voucher.submitted_by) as submitter_name
 		from unnest(${ids}::uuid[]) with ordinality as wanted (id, place),
-			lateral (select ${COLUMNS} from vouchers where id = wanted.id offset 0) voucher,
-			lateral ${file.offset(0)} file
+			lateral (select ${COLUMNS} from vouchers where id = wanted.id ${plannerFence}) voucher,
+			lateral ${file.modifyEnd(plannerFence)} file
 		order by wanted.place ${prepared}`.execute(reader.db)
 
 	return rows
@@ -71,7 +72,7 @@ export async function requireVoucher(reader: Reader, id: string, level: Level): 
 	return row
 }
 
-/** Saves and recognition take turns on a voucher. Call it inside a transaction, before reading. */
+/** Serialises saves and recognition on one voucher. Call it inside a transaction, before reading. */
 export async function lockVoucher({ db }: Pick<Reader, "db">, orgId: string, id: string): Promise<Selectable<Tables["vouchers"]>> {
 	return db
 		.selectFrom("vouchers")

@@ -12,7 +12,7 @@ type Write = {
 	values: Partial<VoucherAttributes>
 	changes: AttributeChange[]
 	reason?: string
-	/** Columns that are no attributes. */
+	/** Other columns to update, which get no history. */
 	also: Updateable<Tables["vouchers"]>
 }
 

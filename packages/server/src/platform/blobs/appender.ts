@@ -23,7 +23,7 @@ const STAGE_PAGES = 18
 async function openDirect(path: string): Promise<Direct | null> {
 	const { O_DIRECT, O_WRONLY } = fs.constants
 
-	// The only memory in JavaScript that is sure to begin at a page.
+	// WebAssembly memory is the only kind in JavaScript that is guaranteed to be page-aligned.
 	const stage = Buffer.from(new WebAssembly.Memory({ initial: STAGE_PAGES }).buffer)
 	const file = O_DIRECT ? await open(path, O_WRONLY | O_DIRECT).catch(() => null) : null
 

@@ -6,7 +6,7 @@ export type Block = { bytes: Buffer; index: number; last: boolean }
 type Options = {
 	/** A piece that is exactly one block becomes that block without a copy. */
 	adopt?: boolean
-	/** Is given each piece once all of it has been copied. */
+	/** Called with each piece once all of it has been copied. */
 	onCopied?: (piece: Buffer) => void
 }
 

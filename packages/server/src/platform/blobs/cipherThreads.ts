@@ -13,14 +13,14 @@ export type CipherThreads = { leastBusy: () => CipherRunner; close: () => Promis
 
 type Thread = { run: CipherRunner; backlog: () => number; stop: () => Promise<unknown> }
 
-// One hashes an upload while the other seals it, and two open a download faster than a socket takes it.
+// Two are enough: one hashes an upload while the other encrypts it, and two decrypt faster than a socket sends.
 const THREADS = 2
 
 function asBuffer({ buffer, byteOffset, length }: Uint8Array): Buffer {
 	return Buffer.from(buffer, byteOffset, length)
 }
 
-/** For an object of one block, which takes less time than handing it over would. */
+/** For an object of one block, where the work takes less time than passing it to a thread. */
 export const runHere: CipherRunner = async task => asBuffer(runTask(task))
 
 function startThread(onExit: () => void): Thread {
@@ -66,7 +66,7 @@ function startThread(onExit: () => void): Thread {
 	}
 }
 
-/** Threads start when first needed, and one that has failed is replaced. Its runner keeps failing, so no hash goes on from half way. */
+/** Threads start on demand, and a failed one is replaced. Its old runner keeps failing, so that no hash resumes without its state. */
 export function createCipherThreads(): CipherThreads {
 	const threads = new Set<Thread>()
 

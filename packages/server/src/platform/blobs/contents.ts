@@ -19,7 +19,7 @@ export type Contents = {
 	write(orgId: string, source: ByteSource, onCopied?: (piece: Buffer) => void): Promise<StoredObject>
 	/** Rejects if the first bytes cannot be read. Damage further on ends the stream with a DamagedObjectError. */
 	read(orgId: string, object: ObjectRef, range?: ByteRange): Promise<Readable>
-	/** Like `read`, at a fraction of its cost, for a target that is done with each piece when it calls back. The caller must start it. */
+	/** Like `read`, but reuses its buffers, so the target must be done with each piece when it calls back. The caller must start it. */
 	prepareSending(orgId: string, object: ObjectRef, range?: ByteRange): Promise<(target: Writable) => Promise<void>>
 	readAll(orgId: string, object: ObjectRef, range?: ByteRange): Promise<Buffer>
 	remove(orgId: string, objectKey: string): Promise<void>

@@ -49,13 +49,13 @@ export function openHeader(organisationKey: Buffer, objectKey: string, header: B
 	return key
 }
 
-/** Writes the sealed bytes over the plain ones, where those have a block to themselves. */
+/** Encrypts in place, if the plain bytes have a block to themselves. */
 export function sealRun(run: Run, plain: Uint8Array): Uint8Array {
 	const count = chunkCount(plain.length)
 	const size = sealedSize(plain.length)
 	const sealed = plain.buffer.byteLength === SEALED_BLOCK_BYTES ? new Uint8Array(plain.buffer, 0, size) : Buffer.allocUnsafe(size)
 
-	// From the end, as each chunk moves on by the tags before it.
+	// Last chunk first, since each moves forward to make room for the tags before it.
 	for (let index = count - 1; index >= 0; index--) {
 		const chunk = plain.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES)
 		const [ciphertext, tag] = encrypt(run.key, chunkNonce(run, index, count), chunk)
@@ -68,7 +68,7 @@ export function sealRun(run: Run, plain: Uint8Array): Uint8Array {
 	return sealed
 }
 
-/** Writes the plain bytes over the sealed ones. */
+/** Decrypts in place. */
 export function openRun(run: Run, sealed: Uint8Array): Uint8Array {
 	const count = Math.ceil(sealed.length / SEALED_CHUNK_BYTES)
 
@@ -91,7 +91,7 @@ function keyOwner(objectKey: string): string {
 	return `object:${VERSION}:${objectKey}`
 }
 
-// A key seals one object only, so counting cannot repeat a nonce.
+// A key encrypts only one object, so a counter never repeats a nonce.
 function chunkNonce({ firstChunk, endsObject }: Run, index: number, count: number): Buffer {
 	const nonce = Buffer.alloc(NONCE_BYTES)
 

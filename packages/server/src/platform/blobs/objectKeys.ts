@@ -1,11 +1,11 @@
 import { v7, validate, version } from "uuid"
 
-/** An older object may not be committed, which is what lets the sweep take one that no row names. */
+/** An older object may not be committed, so the sweep can safely remove one that no row refers to. */
 export const LONGEST_UPLOAD_MS = 24 * 3_600_000
 
 /** A version 7 UUID, so the key itself tells when its upload began. */
 export function newObjectKey(): string {
-	// Left to itself, the library never lets its time go back, and so would keep a wrong clock's time after it was set right.
+	// By default the library's time never goes back, so it would keep a wrong clock's time after the clock was corrected.
 	return v7({ msecs: Date.now() })
 }
 

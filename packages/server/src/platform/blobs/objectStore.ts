@@ -20,7 +20,7 @@ export type ObjectStore = {
 	remove(key: string): Promise<void>
 	/** Every key under a folder such as "a/b", or in the whole store, in no particular order. */
 	list(folder?: string): AsyncIterable<string>
-	/** Frees what puts that began before this time left behind when their process died, and `list` does not show. */
+	/** Removes the partial uploads begun before this time by processes that died. `list` does not show them. */
 	discardUnfinished(before: Date): Promise<void>
 	close(): Promise<void>
 }

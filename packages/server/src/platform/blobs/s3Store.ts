@@ -39,7 +39,7 @@ function connect(endpoint: string): S3Client {
 	return new S3Client({
 		endpoint,
 		region: AWS_REGION ?? "us-east-1",
-		// Given outright, because the SDK's own search ends at a cloud provider's metadata address.
+		// Passed explicitly, because the SDK's default credential chain ends by calling a cloud provider's metadata address.
 		credentials: { accessKeyId: AWS_ACCESS_KEY_ID, secretAccessKey: AWS_SECRET_ACCESS_KEY, sessionToken: AWS_SESSION_TOKEN },
 		forcePathStyle: true,
 		// Every chunk is authenticated already, and many compatible stores refuse the newer checksum headers.

@@ -14,7 +14,7 @@ export function takeBlock(): Buffer {
 	return memory ? Buffer.from(memory) : Buffer.allocUnsafeSlow(SEALED_BLOCK_BYTES)
 }
 
-/** Takes back the block that these bytes lie in, if any. Every view of it becomes empty, so none can show another file's bytes. */
+/** Returns these bytes' block to the pool, if they have one. Every view of it is detached, so none can show another file's bytes. */
 export function returnBlock({ buffer }: Uint8Array): void {
 	if (buffer.byteLength === SEALED_BLOCK_BYTES && spare.length < MOST_SPARE) {
 		spare.push(structuredClone(buffer as ArrayBuffer, { transfer: [buffer as ArrayBuffer] }))

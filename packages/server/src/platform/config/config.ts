@@ -8,7 +8,7 @@ export type Config = {
 	dataDir: string
 	host: string
 	port: number
-	/** How many answer requests. */
+	/** How many processes answer requests. */
 	processes: number
 	/** With no slash at its end. */
 	publicUrl: string

@@ -3,7 +3,7 @@ import type { PostgresPool, PostgresPoolClient, PostgresQueryResult } from "kyse
 import pg from "pg"
 
 /** Ends the text of a statement that each connection prepares once. */
-export const MARK = "/* prepared */"
+export const PREPARED_TAG = "/* prepared */"
 
 type Row = Record<string, unknown>
 
@@ -12,7 +12,7 @@ const camelCase = memoize((column: string) => column.replace(/_+(.?)/g, (_match,
 
 /** pg prepares only a statement that has a name, and Kysely gives none. */
 function nameOf(text: string): string | undefined {
-	if (text.includes(MARK) && !statementNames.has(text)) {
+	if (text.includes(PREPARED_TAG) && !statementNames.has(text)) {
 		statementNames.set(text, `s${statementNames.size}`)
 	}
 

@@ -1,15 +1,15 @@
 import { mapValues } from "es-toolkit"
 import { sql, type CompiledQuery } from "kysely"
-import { MARK } from "./client"
+import { PREPARED_TAG } from "./client"
 import type { Db } from "./db"
 
 /**
  * Ends a statement that each connection should plan once: `query.modifyEnd(prepared)`. It suits hot look-ups whose text takes few
  * forms, and not searches, whose best plan depends on their values.
  */
-export const prepared = sql.raw(MARK)
+export const prepared = sql.raw(PREPARED_TAG)
 
-/** Stands for a value while a query is built. */
+/** A placeholder for a value while a query is built. */
 class Slot {
 	readonly name: string
 
@@ -29,7 +29,7 @@ export type Precompiled<Values, Form, Row> = (db: Db, values: Values, form: Form
 
 /**
  * A prepared statement that is also built only once, since building a query costs the server more than running it.
- * `build` gets stand-ins for `values`, and may only pass them on. Whatever changes the statement's text belongs in `form`.
+ * `build` gets placeholders for `values`, and may only pass them to the query. Whatever changes the statement's text belongs in `form`.
  */
 export function precompiled<Values extends object, Row, Form = void>(
 	build: (db: Db, values: Values, form: Form) => Statement<Row>
@@ -39,7 +39,7 @@ export function precompiled<Values extends object, Row, Form = void>(
 	function compile(db: Db, values: Values, form: Form): CompiledQuery<Row> {
 		const query = build(db, mapValues(values, (_value, name) => new Slot(String(name))) as Values, form).compile(db)
 
-		return { ...query, sql: `${query.sql} ${MARK}` }
+		return { ...query, sql: `${query.sql} ${PREPARED_TAG}` }
 	}
 
 	return async (db, values, form) => {

@@ -12,7 +12,7 @@ async function answer(operations: Operations, { name, args }: Call): Promise<Rep
 	}
 }
 
-/** The child's side of a lane. */
+/** Runs in a child process of a pool, and answers the parent's calls. */
 export function answerCalls(operations: Operations): void {
 	new Worker(distPath("decoderWatchdog.js"), { workerData: process.ppid }).unref()
 

@@ -2,8 +2,8 @@ import { availableParallelism } from "node:os"
 import { clamp } from "es-toolkit"
 import { distPath } from "@/platform/distPath"
 import type { PreviewOperations } from "@/platform/previews/previewer.entry"
-import { createLane } from "./lane"
 import { PREVIEW_TIMEOUT_MS, RECOGNITION_TIMEOUT_MS } from "./limits"
+import { createProcessPool } from "./processPool"
 import type { RecognitionOperations } from "./results"
 
 /** Everything that parses a user's file, run in child processes. Each method throws `UnreadableError` for a file that it cannot read. */
@@ -12,16 +12,16 @@ export type Decoder = PreviewOperations & RecognitionOperations & { close: () =>
 export const PREVIEW_PROCESSES = 2
 export const RECOGNITION_PROCESSES = clamp(Math.floor(availableParallelism() / 2), 1, 4)
 
-/** Starts nothing until it is used. Previews have a lane of their own, so that no backlog of scans delays one. */
+/** Starts nothing until it is used. Previews have their own process pool, so that a backlog of scans does not delay them. */
 export function createDecoder(): Decoder {
-	const previews = createLane<PreviewOperations>({
+	const previews = createProcessPool<PreviewOperations>({
 		script: distPath("previewer.js"),
 		processes: PREVIEW_PROCESSES,
 		niceness: 5,
 		timeoutMs: PREVIEW_TIMEOUT_MS
 	})
 
-	const recognition = createLane<RecognitionOperations>({
+	const recognition = createProcessPool<RecognitionOperations>({
 		script: distPath("recogniser.js"),
 		processes: RECOGNITION_PROCESSES,
 		niceness: 10,

@@ -10,7 +10,7 @@ export const MAX_TEXT_LENGTH = 200_000
 
 export const MAX_PROCESS_BYTES = 2 * 2 ** 30
 
-/** Inside the app's 20 seconds for a call, so that it hears the cause. */
+/** Less than the app's 20-second timeout, so that the app gets the real error. */
 export const PREVIEW_TIMEOUT_MS = 15_000
 
 export const RECOGNITION_TIMEOUT_MS = 120_000

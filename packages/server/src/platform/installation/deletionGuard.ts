@@ -4,7 +4,7 @@ import { confirmPairing, MISMATCHES, readInstallation } from "./installation"
 
 const LOCK = "deleting contents"
 
-// Past this a job gives its worker back, and its next run takes the work up.
+// After this long a job ends to free its worker, and its next run continues the work.
 const WAIT_FOR_BACKUP_MS = 15_000
 
 export const PAUSED = 'Purge is paused, as this installation was restored. Check the trash, then run "bcs purge resume".'

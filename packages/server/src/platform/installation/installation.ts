@@ -7,11 +7,11 @@ import type { Job } from "@/platform/jobs/job"
 import { OperatorError } from "@/platform/operatorError"
 import { deriveKey } from "@/platform/secrets"
 import type { Services } from "@/platform/services"
-import { holdsContents, readMarks, replaceMarks } from "./storeMark"
+import { holdsContents, readMarkers, replaceMarkers } from "./storeMarker"
 
 export type Installation = Selectable<Tables["installation"]>
 
-/** How the database stands to the contents. */
+/** Whether the database belongs with the stored contents. */
 export type Pairing = "own" | "older" | "foreign"
 
 type Parts = Pick<Services, "config" | "ownerPool" | "store" | "log">
@@ -54,50 +54,50 @@ export async function enterInstallation(parts: Parts): Promise<void> {
 
 async function pairingOf(parts: Parts): Promise<Pairing> {
 	const { id, generation } = await readInstallation(parts)
-	const marks = await readMarks(parts.store)
+	const markers = await readMarkers(parts.store)
 
-	if (marks.length === 0) {
+	if (markers.length === 0) {
 		const inUse = await queryBuilderOn(parts.ownerPool).selectFrom("fileVersions").select("id").limit(1).executeTakeFirst()
 
 		return inUse || (await holdsContents(parts.store)) ? "foreign" : "own"
 	}
 
-	if (marks.some(mark => mark.id !== id)) {
+	if (markers.some(marker => marker.id !== id)) {
 		return "foreign"
 	}
 
-	return marks.some(mark => mark.generation > generation) ? "older" : "own"
+	return markers.some(marker => marker.generation > generation) ? "older" : "own"
 }
 
-/** The database counts first, so a crash between the two steps never makes it look older. */
+/** The database's generation goes up first, so a crash between the two steps never makes it look older than the store. */
 async function advance({ ownerPool, store }: Parts): Promise<void> {
-	const mark = await queryBuilderOn(ownerPool)
+	const marker = await queryBuilderOn(ownerPool)
 		.updateTable("installation")
 		.set(eb => ({ generation: eb("generation", "+", 1) }))
 		.returning(["id", "generation"])
 		.executeTakeFirstOrThrow()
 
-	await replaceMarks(store, mark)
+	await replaceMarkers(store, marker)
 }
 
-/** Compares the two. Where they belong together both move on, so that every earlier copy of the database is older from now on. */
+/** Compares the database with the store's marker. If they match, both move to the next generation, so earlier copies become "older". */
 export function confirmPairing(parts: Parts): Promise<Pairing> {
 	return withLock(parts.config.databaseUrl, { name: "store mark" }, async () => {
 		const pairing = await pairingOf(parts)
 
 		if (pairing === "own") {
 			// A full disk must not stop the purge that would free it.
-			await advance(parts).catch((err: unknown) => parts.log.warn({ err }, "the contents' mark could not be renewed"))
+			await advance(parts).catch((err: unknown) => parts.log.warn({ err }, "the contents' marker could not be renewed"))
 		}
 
 		return pairing
 	})
 }
 
-/** The operator's word that this database is the contents' own. */
+/** The operator confirms that this database belongs with the stored contents. */
 export function adoptContents(parts: Parts): Promise<void> {
 	return withLock(parts.config.databaseUrl, { name: "store mark" }, async () => {
-		// With a new id, the database that it replaces is foreign from now on.
+		// The new id makes the replaced database "foreign" to this store.
 		await queryBuilderOn(parts.ownerPool).updateTable("installation").set({ id: randomUUID() }).execute()
 		await advance(parts)
 	})
@@ -105,7 +105,7 @@ export function adoptContents(parts: Parts): Promise<void> {
 
 export const confirmPairingJob: Job<unknown> = {
 	name: "confirm_pairing",
-	lane: "general",
+	workerPool: "general",
 	maxAttempts: 1,
 	schedule: "* * * * *",
 	async run(services) {

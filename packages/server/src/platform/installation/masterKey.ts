@@ -7,7 +7,7 @@ import type { Config } from "@/platform/config/config"
 import { masterKeySchema } from "@/platform/config/settings"
 import { withSession } from "@/platform/database/sessionLock"
 import { OperatorError } from "@/platform/operatorError"
-import { holdsContents } from "./storeMark"
+import { holdsContents } from "./storeMarker"
 
 export type LocatedConfig = Config & { databaseUrl: string }
 
@@ -48,7 +48,7 @@ async function createKeyFile(config: Config): Promise<void> {
 	await mkdir(config.dataDir, { recursive: true, mode: 0o700 })
 	await writeFile(draft, `${randomBytes(32).toString("hex")}\n`, { mode: 0o600, flush: true })
 
-	// A link appears whole, and never replaces a key that another command has just made.
+	// A hard link is atomic, and never replaces a key that another command has just made.
 	await link(draft, keyFileOf(config))
 		.catch((error: NodeJS.ErrnoException) => (error.code === "EEXIST" ? undefined : Promise.reject(error)))
 		.finally(() => rm(draft))

@@ -16,7 +16,7 @@ export async function freeAbandonedJobs({ ownerPool, log }: Services): Promise<v
 	for (const { id, pool, attempts } of rows) {
 		log.warn({ job: id }, "a job's worker is gone, so it will run again")
 
-		// The attempt is given back: were it the last, the job would neither run nor report its failure.
+		// The attempt is not counted: if it were the last, the job would neither run nor report its failure.
 		await ownerPool.query(
 			`select graphile_worker.reschedule_jobs(array[$1::bigint], attempts => $3) from graphile_worker.force_unlock_workers(array[$2])`,
 			[id, pool, attempts - 1]

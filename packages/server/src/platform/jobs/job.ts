@@ -5,7 +5,7 @@ import type { Services } from "@/platform/services"
 export type Job<Payload = never> = {
 	name: string
 	/** Recognition has workers of its own, so that a backlog of scans delays no mail or purge. */
-	lane: "general" | "recognition"
+	workerPool: "general" | "recognition"
 	maxAttempts: number
 	/** A crontab time such as "17 * * * *", for a job that runs by itself. */
 	schedule?: string

@@ -14,7 +14,7 @@ const LOOK_FOR_ABANDONED_MS = 3000
 const RETRY_MS = 1000
 const SHUTDOWN_GRACE_MS = 25_000
 
-function runLane(services: Services, lane: string, jobs: Job[], events: WorkerEvents): Promise<Runner> {
+function runPool(services: Services, pool: string, jobs: Job[], events: WorkerEvents): Promise<Runner> {
 	const taskOf =
 		(job: Job): Task =>
 		(payload, helpers) =>
@@ -24,7 +24,7 @@ function runLane(services: Services, lane: string, jobs: Job[], events: WorkerEv
 		events,
 		pgPool: services.ownerPool,
 		logger: queueLogger(services.log),
-		concurrency: CONCURRENCY[lane],
+		concurrency: CONCURRENCY[pool],
 		noHandleSignals: true,
 		// Unbatched, the queue leaves a failure to record a job's outcome unhandled, which ends the process.
 		preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
@@ -37,30 +37,30 @@ function runLane(services: Services, lane: string, jobs: Job[], events: WorkerEv
 	})
 }
 
-/** Works until told to stop, or until the database is lost: the queue's own workers do not all outlive that. */
-async function workShift(services: Services, jobs: Job[], stopping: AbortSignal): Promise<void> {
+/** Runs until stopped or until the database connection is lost, which some of graphile-worker's workers do not survive. */
+async function runWorkers(services: Services, jobs: Job[], stopping: AbortSignal): Promise<void> {
 	const session = await openSession(services.config.databaseUrl)
-	const shift = new AbortController()
-	const end = (): void => shift.abort()
+	const running = new AbortController()
+	const end = (): void => running.abort()
 	const events = new EventEmitter() as WorkerEvents
 	const runners: Runner[] = []
 
 	session.once("end", end)
-	stopping.addEventListener("abort", end, { signal: shift.signal })
+	stopping.addEventListener("abort", end, { signal: running.signal })
 	events.on("worker:fatalError", end).on("pool:fatalError", end)
 	events.on("pool:create", ({ workerPool }) => markAlive(session, workerPool.id).catch(end))
 
 	try {
-		for (const [lane, laneJobs] of Object.entries(groupBy(jobs, job => job.lane))) {
-			const runner = await runLane(services, lane, laneJobs, events)
+		for (const [pool, poolJobs] of Object.entries(groupBy(jobs, job => job.workerPool))) {
+			const runner = await runPool(services, pool, poolJobs, events)
 
 			runners.push(runner)
 			runner.promise.then(end, end)
 		}
 
-		while (!shift.signal.aborted && !stopping.aborted) {
+		while (!running.signal.aborted && !stopping.aborted) {
 			await freeAbandonedJobs(services)
-			await sleep(LOOK_FOR_ABANDONED_MS, undefined, { signal: shift.signal }).catch(() => {})
+			await sleep(LOOK_FOR_ABANDONED_MS, undefined, { signal: running.signal }).catch(() => {})
 		}
 	} finally {
 		end()
@@ -75,7 +75,7 @@ export async function startWorkers(services: Services, jobs: Job[]): Promise<{ s
 
 	async function work(): Promise<void> {
 		while (!stopping.signal.aborted) {
-			await workShift(services, jobs, stopping.signal).catch((err: unknown) =>
+			await runWorkers(services, jobs, stopping.signal).catch((err: unknown) =>
 				services.log.warn({ err }, "the workers will start again")
 			)
 			await sleep(RETRY_MS, undefined, { signal: stopping.signal }).catch(() => {})

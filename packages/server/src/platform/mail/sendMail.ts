@@ -11,7 +11,7 @@ type SealedMail = { iv: string; body: string; tag: string }
 
 export const sendMailJob: Job<SealedMail> = {
 	name: "send_mail",
-	lane: "general",
+	workerPool: "general",
 	maxAttempts: 10,
 	async run({ config }, { iv, body, tag }) {
 		const decipher = createDecipheriv("aes-256-gcm", deriveKey(config.masterKey, "mail"), Buffer.from(iv, "base64"))

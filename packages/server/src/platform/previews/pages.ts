@@ -12,7 +12,7 @@ export type Page = {
 
 export type Pages = { count: number; page: (number: number) => Promise<Page>; close: () => Promise<void> }
 
-/** The scale at which a page has this many pixels. A picture is never enlarged, and a sliver stays within what an encoder takes. */
+/** The scale at which a page has this many pixels. A picture is never enlarged, and a long thin one stays within the encoder's limit. */
 export function scaleFor(page: Page, pixels: number): number {
 	const scale = Math.min(Math.sqrt(pixels / (page.width * page.height)), 16_000 / Math.max(page.width, page.height))
 

@@ -29,7 +29,7 @@ function isInForeignCurrency(rows: Row[]): boolean {
 	return count(foreign) > count(/¥ ?\d|\d ?円|JPY/g)
 }
 
-/** A yen sign is often read as a digit, 4 above all. Where the rest of the number is borne out and the whole is not, the rest is meant. */
+/** A yen sign is often read as a digit, usually 4. If other figures confirm the number only without its first digit, drop that digit. */
 function mendYenSigns(figures: Figure[]): Figure[] {
 	const known = [...figures.map(figure => figure.value), ...totalsFromCash(figures), ...totalsFromSubtotals(figures)]
 	const usesSigns = figures.filter(figure => figure.hasYenSign).length >= 2
@@ -54,7 +54,7 @@ function pitchOf({ left, right, text }: Figure["piece"]): number {
 	return (right - left) / sumBy(Array.from(text), character => (character > "\u2000" ? 2 : 1))
 }
 
-/** The total paid or billed. Labels, print size and the document's own sums each vote, and a close or thin vote proposes nothing. */
+/** The total paid or billed. Labels, print size and the document's arithmetic are scored, and a low or close score proposes nothing. */
 export function findAmount(rows: Row[]): Choice<number> & { isLabelled: boolean } {
 	const read = figuresIn(rows).filter(figure => figure.value <= MAX_AMOUNT_YEN)
 

@@ -7,7 +7,7 @@ const FORMS = String.raw`株式会社|有限会社|合同会社|合資会社|合
 
 export const LEGAL_FORM = new RegExp(String.raw`${FORMS}|\b(?:Co\.?,? ?Ltd|Inc|LLC|Ltd|Corp|Corporation|K\.K|G\.K)\b`, "i")
 
-/** What the first reading makes of a legal form. It is enough to earn the line a close reading. */
+/** How the fast engine misreads a legal form such as 株式会社. A match has the line read again by the Japanese engine. */
 export const LEGAL_FORM_HINT = /株|[式限同]会|会社|法人|組合|\(有\)|Ltd|Inc\b|LLC|Corp|K\.K/i
 
 export const ADDRESS =

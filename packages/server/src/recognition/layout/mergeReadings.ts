@@ -57,7 +57,7 @@ function align(slots: Slot[], reading: Glyph[], earlierReadings: number): Slot[]
 }
 
 function weightOfFirst(first: Glyph | undefined, others: Glyph[], isAmongLetters: boolean): number {
-	// It leaves out kana and the kanji that it lacks, but no letter of a word that it reads.
+	// The first engine skips kana and unknown kanji, but never a Latin letter within a word.
 	if (!first) {
 		return isAmongLetters && others.every(glyph => /[A-Za-z0-9]/.test(glyph.character)) ? 1.3 : 0
 	}

@@ -2,9 +2,9 @@ import { Semaphore } from "es-toolkit"
 import { startDecoderProcess, type DecoderProcess } from "./decoderProcess"
 import type { Operations } from "./protocol"
 
-export type LaneOptions = { script: string; processes: number; niceness: number; timeoutMs: number }
+export type PoolOptions = { script: string; processes: number; niceness: number; timeoutMs: number }
 
-export type Lane<Known extends Operations> = {
+export type ProcessPool<Known extends Operations> = {
 	operation: <Name extends keyof Known & string>(name: Name) => Known[Name]
 	close: () => Promise<void>
 }
@@ -12,7 +12,7 @@ export type Lane<Known extends Operations> = {
 const IDLE_MS = 5 * 60_000
 
 /** A queue served by a few child processes. They start when needed, and end when idle to give their memory back. */
-export function createLane<Known extends Operations>({ script, processes, niceness, timeoutMs }: LaneOptions): Lane<Known> {
+export function createProcessPool<Known extends Operations>({ script, processes, niceness, timeoutMs }: PoolOptions): ProcessPool<Known> {
 	const turns = new Semaphore(processes)
 	const busy = new Set<DecoderProcess>()
 	const idle = new Map<DecoderProcess, NodeJS.Timeout>()

@@ -28,7 +28,7 @@ export async function findKeptPage(
 	}
 }
 
-/** An object that this replaces, or fails to record, is left to the sweep. */
+/** The orphan sweep removes any object that this replaces or fails to record. */
 export async function keepPage({ db, contents }: Services, version: VersionRow, query: PreviewQuery, drawn: RenderedPage): Promise<void> {
 	const { objectKey, size } = await contents.write(version.orgId, [drawn.image])
 	const stored = { objectKey, size, mime: drawn.mime, pageCount: drawn.pageCount }

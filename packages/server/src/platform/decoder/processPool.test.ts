@@ -3,9 +3,9 @@ import { tmpdir } from "node:os"
 import { join } from "node:path"
 import { buildSync } from "esbuild"
 import { afterAll, expect, onTestFinished, test, vi } from "vitest"
-import { createLane } from "./lane"
+import { createProcessPool } from "./processPool"
 
-const folder = mkdtempSync(join(tmpdir(), "bcs-lane-"))
+const folder = mkdtempSync(join(tmpdir(), "bcs-pool-"))
 const script = join(folder, "child.mjs")
 
 buildSync({
@@ -32,12 +32,12 @@ buildSync({
 
 afterAll(() => rmSync(folder, { recursive: true }))
 
-function openLane({ timeoutMs = 600_000, path = script } = {}) {
-	const lane = createLane({ script: path, processes: 1, niceness: 10, timeoutMs })
+function openPool({ timeoutMs = 600_000, path = script } = {}) {
+	const pool = createProcessPool({ script: path, processes: 1, niceness: 10, timeoutMs })
 
-	onTestFinished(lane.close)
+	onTestFinished(pool.close)
 
-	return { ...lane, call: (name: string) => lane.operation(name)() }
+	return { ...pool, call: (name: string) => pool.operation(name)() }
 }
 
 test.each([
@@ -45,7 +45,7 @@ test.each([
 	["crash", undefined],
 	["swell", undefined]
 ])("a process that does %s is replaced, and the call behind it is answered", async (misdeed, timeoutMs) => {
-	const { call } = openLane({ timeoutMs })
+	const { call } = openPool({ timeoutMs })
 	const [before, failure, after] = await Promise.all([call("describe"), call(misdeed).catch(error => error), call("describe")])
 
 	expect(failure).toMatchObject({ name: "UnreadableError", reason: "gave_up" })
@@ -54,7 +54,7 @@ test.each([
 })
 
 test("a file that a library refuses costs no process", async () => {
-	const { call } = openLane()
+	const { call } = openPool()
 	const { pid } = await call("describe")
 
 	await expect(call("refuse")).rejects.toMatchObject({ name: "UnreadableError", reason: "damaged" })
@@ -64,7 +64,7 @@ test("a file that a library refuses costs no process", async () => {
 test("the process runs at low priority, without the server's secrets", async () => {
 	vi.stubEnv("MASTER_KEY", "secret")
 
-	const { priority, env } = await openLane().call("describe")
+	const { priority, env } = await openPool().call("describe")
 
 	vi.unstubAllEnvs()
 
@@ -73,12 +73,12 @@ test("the process runs at low priority, without the server's secrets", async () 
 })
 
 test("a shutdown or a broken installation is not blamed on the file", async () => {
-	const { call, close } = openLane()
+	const { call, close } = openPool()
 
 	await call("describe")
 
 	const [interrupted] = await Promise.all([call("spin").catch(error => error), close()])
 
 	expect(interrupted).toMatchObject({ name: "Error" })
-	await expect(openLane({ path: join(folder, "missing.js") }).call("describe")).rejects.toMatchObject({ name: "Error" })
+	await expect(openPool({ path: join(folder, "missing.js") }).call("describe")).rejects.toMatchObject({ name: "Error" })
 })

@@ -5,10 +5,11 @@ import { EARLIEST_VOUCHER_DATE } from "@bcs/shared/rules/vouchers"
 import { compact, windowed } from "es-toolkit"
 import { sql, type RawBuilder } from "kysely"
 import { holds, type Reader } from "@/core/access/access"
+import { plannerFence } from "@/platform/database/plannerFence"
 import { prepared } from "@/platform/database/prepared"
 import { allOf, dateBounds } from "./voucherConditions"
 
-/** Past this many, checking a row against each scope's mark costs more than reading the row. */
+/** With more scopes than this, checking a row against each scope's token costs more than reading the row. */
 const MAX_SCOPES = 256
 
 /** More pairs of characters than this narrow a search no further. */
@@ -16,14 +17,14 @@ const MAX_PAIRS = 12
 
 const LAST_DATE = "9999-12-31"
 
-function textWords(field: string, typed: string = ""): string[] {
+function textTokens(field: string, typed: string = ""): string[] {
 	const characters = Array.from(foldForSearch(typed))
 	const grams = characters.length === 1 ? characters : windowed(characters, 2).map(pair => pair.join(""))
 
 	return grams.slice(0, MAX_PAIRS).map(gram => `${field} ${gram}`)
 }
 
-function wordsOf(filter: VoucherFilter): string[] {
+function tokensOf(filter: VoucherFilter): string[] {
 	return compact([
 		...(["submittedBy", "docType", "source", "registrationNumber", "empty"] as const).map(
 			field => filter[field] && `${field} ${filter[field]}`
@@ -31,13 +32,13 @@ function wordsOf(filter: VoucherFilter): string[] {
 		filter.ledgerRef && `ledgerRef ${foldForSearch(filter.ledgerRef)}`,
 		filter.deleted === "only" && "deleted",
 		filter.confirmed === false && "unconfirmed",
-		...textWords("counterparty", filter.counterparty),
-		...textWords("memo", filter.memo)
+		...textTokens("counterparty", filter.counterparty),
+		...textTokens("memo", filter.memo)
 	])
 }
 
-export function hasWords(filter: VoucherFilter): boolean {
-	return wordsOf(filter).length > 0
+export function hasTokens(filter: VoucherFilter): boolean {
+	return tokensOf(filter).length > 0
 }
 
 function spansOf(filter: VoucherFilter): RawBuilder<unknown>[] {
@@ -57,7 +58,7 @@ function spansOf(filter: VoucherFilter): RawBuilder<unknown>[] {
 }
 
 /** The scopes that a member may view, or undefined where naming them would not narrow a search. */
-export async function scopeWords({ db, caller }: Reader): Promise<string[] | undefined> {
+export async function scopeTokens({ db, caller }: Reader): Promise<string[] | undefined> {
 	if (caller.role === "admin") {
 		return undefined
 	}
@@ -74,27 +75,31 @@ export async function scopeWords({ db, caller }: Reader): Promise<string[] | und
 }
 
 /**
- * Rows of `vouchers` that include every match. The words are those of the `marks` column, and decide nothing by themselves.
- * Where they narrow the search, the planner is shown nothing else: it would also read a whole range of another index.
+ * A superset of the matching `vouchers` rows, from the inverted index on their hashed tokens (the column `marks`).
+ * Selective tokens get a planner fence, or PostgreSQL would also read a whole range of another index.
  */
-export function marked({ caller: { orgId } }: Reader, filter: VoucherFilter, scopes: string[] | undefined): RawBuilder<unknown> {
-	const words = wordsOf(filter)
+export function candidatesByTokens(
+	{ caller: { orgId } }: Reader,
+	filter: VoucherFilter,
+	scopes: string[] | undefined
+): RawBuilder<unknown> {
+	const tokens = tokensOf(filter)
 
-	// Marks know an amount only to within 2%, and would bring all its neighbours.
-	if (words.length === 0 && filter.amountFrom !== undefined && filter.amountFrom === filter.amountTo) {
+	// Amount tokens are buckets 2% wide, so an exact amount uses the ordinary index.
+	if (tokens.length === 0 && filter.amountFrom !== undefined && filter.amountFrom === filter.amountTo) {
 		const dates = allOf(Object.values(dateBounds(filter)))
 
 		return sql`select * from vouchers voucher where org_id = ${orgId} and amount_yen = ${filter.amountFrom} and ${dates}`
 	}
 
-	// Subqueries hide the marks. Shown common ones, the planner would read the table, as it underrates what comparing two lists costs.
-	const marksOf = (some: unknown): RawBuilder<unknown> => sql`(select marks_of(${orgId}, ${some}))`
+	// The subquery hides the tokens from the planner, which for common ones would scan the table: it underrates the cost of comparing arrays.
+	const hashed = (some: unknown): RawBuilder<unknown> => sql`(select marks_of(${orgId}, ${some}))`
 
-	const hasMarks = allOf([
-		words.length > 0 && sql`voucher.marks @> (select telling_marks(marks_of(${orgId}, ${words})))`,
-		scopes && sql`voucher.marks && ${marksOf(scopes)}`,
-		...spansOf(filter).map(spans => sql<boolean>`(${spans} is null or voucher.marks && ${marksOf(spans)})`)
+	const hasAllTokens = allOf([
+		tokens.length > 0 && sql`voucher.marks @> (select telling_marks(marks_of(${orgId}, ${tokens})))`,
+		scopes && sql`voucher.marks && ${hashed(scopes)}`,
+		...spansOf(filter).map(spans => sql<boolean>`(${spans} is null or voucher.marks && ${hashed(spans)})`)
 	])
 
-	return sql`select * from vouchers voucher where ${hasMarks} ${words.length > 0 || scopes ? sql`offset 0` : sql``}`
+	return sql`select * from vouchers voucher where ${hasAllTokens} ${tokens.length > 0 || scopes ? plannerFence : sql``}`
 }

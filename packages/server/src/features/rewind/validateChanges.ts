@@ -5,8 +5,8 @@ import { memoize, sortBy, sumBy } from "es-toolkit"
 import { sql } from "kysely"
 import { accountingSees, anyoneGains } from "@/core/access/exposure"
 import type { Db } from "@/platform/database/db"
-import { foldersAboveToday, leaveAlone, leaveInPlace, wantsAnything, type DraftTree } from "./draftTree"
-import type { Wish } from "./findWishes"
+import { foldersAboveToday, leaveAlone, leaveInPlace, hasEffect, type DraftTree } from "./draftTree"
+import type { PlannedChange } from "./findPlannedChanges"
 import type { RewindNode } from "./rewindNodes"
 
 type Audience = { widens: boolean; losesAccounting: boolean }
@@ -16,41 +16,41 @@ const mayEdit = (node: RewindNode | undefined): boolean => node !== undefined &&
 const hasOwnGrants = (node: RewindNode): boolean => node.scopeId === node.id
 
 /** The rules that look at one item alone. */
-function screenWish({ nodes }: DraftTree, wish: Wish): void {
-	const { node, earlier } = wish
+function validateItem({ nodes }: DraftTree, planned: PlannedChange): void {
+	const { node, earlier } = planned
 	const destination = nodes.get(earlier.rightsFromId ?? earlier.parentId ?? "")
 
 	if (node.purged) {
-		leaveAlone(wish, "purged")
+		leaveAlone(planned, "purged")
 	} else if (node.lastKeptChangeId > earlier.changeId) {
-		leaveAlone(wish, "changed_afterwards")
-	} else if (node.builtIn && wish.trash) {
-		leaveAlone(wish, "built_in")
+		leaveAlone(planned, "changed_afterwards")
+	} else if (node.builtIn && planned.trash) {
+		leaveAlone(planned, "built_in")
 	} else if (node.rank < rankOf(node.builtIn ? "manage" : "edit")) {
-		leaveAlone(wish, "no_right")
-	} else if (node.voucher && (wish.trash || wish.content)) {
-		Object.assign(wish, { trash: false, content: false, left: "voucher" })
+		leaveAlone(planned, "no_right")
+	} else if (node.voucher && (planned.trash || planned.content)) {
+		Object.assign(planned, { trash: false, content: false, left: "voucher" })
 	}
 
-	if (wish.move && !mayEdit(destination)) {
-		leaveInPlace(wish, "no_right")
+	if (planned.move && !mayEdit(destination)) {
+		leaveInPlace(planned, "no_right")
 	}
 }
 
 /** Moving a folder takes along all below it, so it needs edit on each folder there that has grants of its own. */
-function holdGuardedFolders(tree: DraftTree): void {
+function cancelForbiddenMoves(tree: DraftTree): void {
 	for (const node of tree.nodes.values()) {
-		const carriers = hasOwnGrants(node) && !node.deleted && !mayEdit(node) ? foldersAboveToday(tree.nodes, node) : []
+		const ancestors = hasOwnGrants(node) && !node.deleted && !mayEdit(node) ? foldersAboveToday(tree.nodes, node) : []
 
-		for (const wish of carriers.map(tree.wishOf)) {
-			if (wish?.move) {
-				leaveInPlace(wish, "no_right")
+		for (const planned of ancestors.map(tree.plannedFor)) {
+			if (planned?.move) {
+				leaveInPlace(planned, "no_right")
 			}
 		}
 	}
 }
 
-function untangle(tree: DraftTree): void {
+function cancelInvalidNesting(tree: DraftTree): void {
 	for (const node of tree.nodes.values()) {
 		if (node.kind !== "folder") {
 			continue
@@ -59,9 +59,9 @@ function untangle(tree: DraftTree): void {
 		const { chain, loops } = tree.rightsChain(node)
 		const above = tree.foldersAbove(node)
 
-		// The last mover on a looping chain is part of the loop itself.
+		// In a chain that ends in a cycle, the last folder that moves is inside the cycle.
 		const suspects = loops ? chain.toReversed() : above.length > MAX_FOLDER_DEPTH ? [node, ...above] : []
-		const mover = suspects.map(tree.wishOf).find(wish => wish?.move)
+		const mover = suspects.map(tree.plannedFor).find(planned => planned?.move)
 
 		if (mover) {
 			leaveInPlace(mover, "cannot_nest")
@@ -69,33 +69,33 @@ function untangle(tree: DraftTree): void {
 	}
 }
 
-async function guardAudience(tree: DraftTree, topDown: Wish[], compare: CompareScopes): Promise<void> {
+async function cancelExposingMoves(tree: DraftTree, topDown: PlannedChange[], compare: CompareScopes): Promise<void> {
 	const vouchers = [...tree.nodes.values()].filter(node => node.voucher && !node.deleted)
 	const withVouchers = new Set(
 		vouchers.flatMap(node => [node, ...tree.foldersAbove(node).filter(above => above.scopeId === node.scopeId)])
 	)
 
-	for (const wish of topDown.filter(({ move }) => move)) {
-		const { node } = wish
+	for (const planned of topDown.filter(({ move }) => move)) {
+		const { node } = planned
 		const scope = tree.rightsChain(node).chain.find(hasOwnGrants)
 		const audience = scope && scope.id !== node.scopeId ? await compare([node.scopeId, scope.id]) : undefined
 
 		if (audience?.widens) {
-			leaveInPlace(wish, "wider_audience")
+			leaveInPlace(planned, "wider_audience")
 		} else if (audience?.losesAccounting && withVouchers.has(node) && node.rank < rankOf("manage")) {
-			leaveInPlace(wish, "no_right")
+			leaveInPlace(planned, "no_right")
 		}
 	}
 }
 
 function whyItStays(tree: DraftTree, node: RewindNode, folderId: string): LeftReason | undefined {
-	const wish = tree.wishOf(node)
+	const planned = tree.plannedFor(node)
 
 	if (node.voucher) {
 		return "voucher"
 	}
 
-	if (node.lastKeptChangeId > 0 || node.id === folderId || (wish && !wish.trash)) {
+	if (node.lastKeptChangeId > 0 || node.id === folderId || (planned && !planned.trash)) {
 		return "holds_other_work"
 	}
 
@@ -103,7 +103,7 @@ function whyItStays(tree: DraftTree, node: RewindNode, folderId: string): LeftRe
 }
 
 /** A folder goes to the trash only if everything in it may. */
-function spareFolders(tree: DraftTree, folderId: string): void {
+function keepNeededFolders(tree: DraftTree, folderId: string): void {
 	for (const node of tree.nodes.values()) {
 		const reason = tree.isDeleted(node) ? undefined : whyItStays(tree, node, folderId)
 
@@ -112,10 +112,10 @@ function spareFolders(tree: DraftTree, folderId: string): void {
 		}
 
 		for (const folder of tree.foldersAbove(node)) {
-			const wish = tree.wishOf(folder)
+			const planned = tree.plannedFor(folder)
 
-			if (wish?.trash) {
-				leaveAlone(wish, node.rank < rankOf("view") ? "no_right" : reason)
+			if (planned?.trash) {
+				leaveAlone(planned, node.rank < rankOf("view") ? "no_right" : reason)
 			} else if (tree.isDeleted(folder)) {
 				break
 			}
@@ -123,20 +123,20 @@ function spareFolders(tree: DraftTree, folderId: string): void {
 	}
 }
 
-function requireLiveFolders(tree: DraftTree, topDown: Wish[]): void {
-	for (const wish of topDown.filter(({ wasAbsent }) => !wasAbsent)) {
-		if (wish.move && !tree.isInLiveFolder(wish.node)) {
-			leaveInPlace(wish, "folder_gone")
+function requireLiveFolders(tree: DraftTree, topDown: PlannedChange[]): void {
+	for (const planned of topDown.filter(({ wasAbsent }) => !wasAbsent)) {
+		if (planned.move && !tree.isInLiveFolder(planned.node)) {
+			leaveInPlace(planned, "folder_gone")
 		}
 
-		if (wantsAnything(wish) && !tree.isInLiveFolder(wish.node)) {
-			leaveAlone(wish, wish.left ?? "folder_gone")
+		if (hasEffect(planned) && !tree.isInLiveFolder(planned.node)) {
+			leaveAlone(planned, planned.left ?? "folder_gone")
 		}
 	}
 }
 
-/** Switches off every wish that breaks a rule. Each one that falls can bring down others, so it repeats until none does. */
-export async function settleWishes(db: Db, tree: DraftTree, folderId: string): Promise<void> {
+/** Cancels every planned change that breaks a rule. Cancelling one can invalidate others, so it repeats until nothing changes. */
+export async function validateChanges(db: Db, tree: DraftTree, folderId: string): Promise<void> {
 	const compare: CompareScopes = memoize(
 		async (scopes: [string, string]) => {
 			const [from, to] = [sql`${scopes[0]}::uuid`, sql`${scopes[1]}::uuid`]
@@ -149,23 +149,24 @@ export async function settleWishes(db: Db, tree: DraftTree, folderId: string): P
 		{ getCacheKey: String }
 	)
 
-	const standing = (): number => sumBy(tree.wishes, wish => Number(wish.trash) + Number(wish.restore) + Number(wish.move))
+	const standing = (): number =>
+		sumBy(tree.plannedChanges, planned => Number(planned.trash) + Number(planned.restore) + Number(planned.move))
 
-	for (const wish of tree.wishes.filter(wantsAnything)) {
-		screenWish(tree, wish)
+	for (const planned of tree.plannedChanges.filter(hasEffect)) {
+		validateItem(tree, planned)
 	}
 
-	holdGuardedFolders(tree)
+	cancelForbiddenMoves(tree)
 
 	for (let before = Infinity; standing() < before;) {
 		before = standing()
-		untangle(tree)
+		cancelInvalidNesting(tree)
 
-		const depths = new Map(tree.wishes.map(wish => [wish, tree.foldersAbove(wish.node).length]))
-		const topDown = sortBy(tree.wishes, [wish => depths.get(wish)])
+		const depths = new Map(tree.plannedChanges.map(planned => [planned, tree.foldersAbove(planned.node).length]))
+		const topDown = sortBy(tree.plannedChanges, [planned => depths.get(planned)])
 
-		await guardAudience(tree, topDown, compare)
-		spareFolders(tree, folderId)
+		await cancelExposingMoves(tree, topDown, compare)
+		keepNeededFolders(tree, folderId)
 		requireLiveFolders(tree, topDown)
 	}
 }

@@ -20,8 +20,8 @@ export type RewindRequest = Pick<
 	"folderId" | "moment" | "onlyUserId" | "onlyDeviceId" | "undoesId" | "horizon"
 >
 
-/** What going back would do to one item. The planner switches off what cannot be done, and says why. */
-export type Wish = {
+/** What the rewind would do to one item. Validation switches off the parts that cannot be done, and sets `left` to the reason. */
+export type PlannedChange = {
 	node: RewindNode
 	earlier: Earlier
 	/** It was not among the live items then: it did not exist, or lay in the trash. */
@@ -58,7 +58,7 @@ async function rangeOf(
 		and ${onlyDeviceId ? sql`change.device_id is not distinct from ${onlyDeviceId}` : sql`true`}
 	)`
 
-	// Otherwise a first try that did not go back far enough would stand in the way of the second.
+	// The caller's own earlier rewinds are not protected, or one that did not go back far enough would block a second try.
 	const ownEarlierRewind = sql`(change.id <= ${horizon} and change.user_id is not distinct from ${caller.userId} and ${rewindOfChange} is not null)`
 
 	return { seen: sql`change.at > ${new Date(moment ?? 0)}`, takenBack, kept: sql`not (${takenBack} or ${ownEarlierRewind})` }
@@ -129,13 +129,16 @@ function earlierOf(node: RewindNode): Earlier {
 }
 
 /** Every item that would have to change for the tree to stand as it stood, before rights and rules are considered. */
-export async function findWishes(reader: Reader, request: RewindRequest): Promise<{ nodes: RewindNodes; wishes: Wish[] }> {
+export async function findPlannedChanges(
+	reader: Reader,
+	request: RewindRequest
+): Promise<{ nodes: RewindNodes; plannedChanges: PlannedChange[] }> {
 	const range = await rangeOf(reader, request)
 	const nodes: RewindNodes = new Map()
 	const changed = await loadChanged(reader, request, range, nodes)
 	const earlierById = new Map(changed.map(node => [node.id, earlierOf(node)]))
 
-	// What a colleague has worked on since was in use, whatever became of its folder.
+	// An item that a colleague has changed since does not count as deleted, even if its folder was.
 	function layInDeletedFolder(node: RewindNode, earlier: Earlier): boolean {
 		const { chain } = chainFrom(nodes, earlier.parentId, folder => earlierById.get(folder.id)?.parentId ?? folder.parentId)
 
@@ -145,7 +148,7 @@ export async function findWishes(reader: Reader, request: RewindRequest): Promis
 		)
 	}
 
-	const wishes = changed.map((node): Wish => {
+	const plannedChanges = changed.map((node): PlannedChange => {
 		const earlier = earlierOf(node)
 		const wasAbsent = earlier.deleted || layInDeletedFolder(node, earlier)
 
@@ -161,9 +164,11 @@ export async function findWishes(reader: Reader, request: RewindRequest): Promis
 		}
 	})
 
-	const uprooted = wishes.filter(wish => wish.node.kind === "folder" && (wish.trash || wish.move)).map(wish => wish.node.id)
+	const movedOrTrashed = plannedChanges
+		.filter(planned => planned.node.kind === "folder" && (planned.trash || planned.move))
+		.map(planned => planned.node.id)
 
-	await loadNodes(reader, range, nodes, uprooted.length > 0 ? await obstaclesBelow(reader, range, uprooted) : [])
+	await loadNodes(reader, range, nodes, movedOrTrashed.length > 0 ? await obstaclesBelow(reader, range, movedOrTrashed) : [])
 
-	return { nodes, wishes }
+	return { nodes, plannedChanges }
 }

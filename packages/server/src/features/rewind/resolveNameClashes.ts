@@ -2,17 +2,17 @@ import { numberedName } from "@bcs/shared/rules/names"
 import { sql } from "kysely"
 import type { Db } from "@/platform/database/db"
 import type { DraftTree } from "./draftTree"
-import type { Wish } from "./findWishes"
+import type { PlannedChange } from "./findPlannedChanges"
 
 export function slotOf(parentId: string | null, name: string): string {
 	return `${parentId}/${name}`
 }
 
-export function takesNewSlot(wish: Wish): boolean {
-	return wish.restore || wish.move || wish.name !== wish.node.name
+export function takesNewSlot(planned: PlannedChange): boolean {
+	return planned.restore || planned.move || planned.name !== planned.node.name
 }
 
-// Asked as a seek in the order of the names' index. Asked as an equality, stale statistics can make it read the folder once per name.
+// Written as an ordered index seek. With an equality, stale statistics can make PostgreSQL scan the folder once per name.
 async function occupants(db: Db, parentIds: (string | null)[], names: string[]): Promise<{ id: string; parentId: string; name: string }[]> {
 	const { rows } = await sql<{ id: string; parentId: string; name: string }>`
 		select item.* from unnest(${parentIds}::uuid[], ${names}::text[]) slot(parent_id, name), lateral (
@@ -25,16 +25,16 @@ async function occupants(db: Db, parentIds: (string | null)[], names: string[]):
 }
 
 /** A clash keeps both: the item that comes back gets "name (2)". */
-export async function settleNames(db: Db, tree: DraftTree): Promise<void> {
-	const leaving = new Set(tree.wishes.filter(wish => wish.trash || takesNewSlot(wish)).map(wish => wish.node.id))
+export async function resolveNameClashes(db: Db, tree: DraftTree): Promise<void> {
+	const leaving = new Set(tree.plannedChanges.filter(planned => planned.trash || takesNewSlot(planned)).map(planned => planned.node.id))
 	const taken = new Set<string>()
-	let waiting = tree.wishes.filter(takesNewSlot)
+	let waiting = tree.plannedChanges.filter(takesNewSlot)
 
 	for (let number = 1; waiting.length > 0; number++) {
-		const claims = waiting.map(wish => ({
-			wish,
-			parentId: tree.placeOf(wish.node).parentId,
-			name: number === 1 ? wish.name : numberedName(wish.name, number, wish.node.kind)
+		const claims = waiting.map(planned => ({
+			planned,
+			parentId: tree.placeOf(planned.node).parentId,
+			name: number === 1 ? planned.name : numberedName(planned.name, number, planned.node.kind)
 		}))
 
 		const found = await occupants(
@@ -49,12 +49,12 @@ export async function settleNames(db: Db, tree: DraftTree): Promise<void> {
 
 		waiting = []
 
-		for (const { wish, parentId, name } of claims) {
+		for (const { planned, parentId, name } of claims) {
 			if (taken.has(slotOf(parentId, name))) {
-				wish.left ??= "name_taken"
-				waiting.push(wish)
+				planned.left ??= "name_taken"
+				waiting.push(planned)
 			} else {
-				wish.name = name
+				planned.name = name
 				taken.add(slotOf(parentId, name))
 			}
 		}
