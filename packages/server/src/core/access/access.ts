@@ -4,6 +4,7 @@ import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from "kys
 import type { Viewer } from "@/platform/context"
 import type { Db, Tables } from "@/platform/database/db"
 import { plannerFence } from "@/platform/database/plannerFence"
+import { holds } from "./accessRule"
 
 export type Reader = { db: Db; caller: Viewer }
 
@@ -13,31 +14,6 @@ export type ItemQuery = SelectQueryBuilder<ItemTables, "item" | "rights" | "plac
 
 /** One item's id, or SQL that gives it. */
 export type ItemId = string | RawBuilder<unknown>
-
-function rankOn(viewer: Viewer, scopeId: RawBuilder<unknown>): RawBuilder<number> {
-	if (viewer.role === "admin") {
-		return sql`${sql.lit(rankOf("manage"))}`
-	}
-
-	return sql`(select coalesce(max(rank), 0) from folder_grants where folder_id = ${scopeId} and principal_id = any(${viewer.principalIds}))`
-}
-
-/** The highest of a member's own and group grants on a scope folder. */
-export function rankIn(viewer: Viewer, scopeColumn: string = "rights.scopeId"): RawBuilder<number> {
-	return rankOn(viewer, sql.ref(scopeColumn))
-}
-
-/** The same rule as a condition, in a form that lets the planner start from the member's grants or from the row. */
-export function holds(viewer: Viewer, level: Level, scopeColumn: string = "rights.scopeId"): RawBuilder<SqlBool> {
-	if (viewer.role === "admin") {
-		return sql`true`
-	}
-
-	return sql`exists (
-		select from (select folder_id as held_id from folder_grants where principal_id = any(${viewer.principalIds}) and rank >= ${sql.lit(rankOf(level))}) held
-		where held_id = ${sql.ref(scopeColumn)}
-	)`
-}
 
 /** Whether a folder or any of its real ancestors is deleted. */
 export function underDeletion(lineageColumn: string = "place.lineage"): RawBuilder<SqlBool> {
@@ -50,7 +26,7 @@ export const isLive = sql<SqlBool>`(item.deleted_at is null and not ${underDelet
 
 /** The organisation's items, with no check of rights. Start from `visibleItems` wherever a member will see the result. */
 export function itemsOf(db: Db, orgId: string, only?: ItemId): ItemQuery {
-	// Apart from the other conditions, or a planner with stale statistics finds one item by reading all of the organisation's.
+	// Fenced, or with stale statistics the planner may find one item by scanning all of the organisation's.
 	const source = only === undefined ? sql`items` : sql`(select * from items where id = ${only} ${plannerFence})`
 
 	return db
@@ -72,7 +48,7 @@ function isNoHiddenCard(viewer: Viewer): RawBuilder<SqlBool> {
 	))`
 }
 
-/** The one access check: the items that the caller may view. Everyone may list the root. */
+/** The access check for a query: the items that the caller may view, and the root. For one item, use `requireItem`. */
 export function visibleItems({ db, caller }: Reader, { inTrash = false, only }: { inTrash?: boolean; only?: ItemId } = {}): ItemQuery {
 	const query = itemsOf(db, caller.orgId, only)
 		.where(sql<SqlBool>`(item.built_in = 'root' or ${holds(caller, "view")})`)
@@ -81,29 +57,7 @@ export function visibleItems({ db, caller }: Reader, { inTrash = false, only }: 
 	return inTrash ? query : query.where(isLive)
 }
 
-/**
- * The same check for the children of a live folder, with their ranks. Nearly every file has its folder's rights, which are worked out
- * once. `among` says which items to look at.
- */
-export function visibleChildren(
-	{ db, caller }: Reader,
-	folderId: string,
-	among: RawBuilder<SqlBool>
-): SelectQueryBuilder<ItemTables, "item" | "place", { rank: number }> {
-	const rankBy = (id: unknown): RawBuilder<number> => rankOn(caller, sql`(select scope_id from folders where id = ${id})`)
-	const rank = sql<number>`case when item.rights_folder_id = ${folderId} then ${rankBy(folderId)} else ${rankBy(sql`item.rights_folder_id`)} end`
-
-	return db
-		.selectFrom("items as item")
-		.innerJoin("folders as place", join => join.on("place.id", "=", folderId).on("place.orgId", "=", caller.orgId))
-		.select(rank.as("rank"))
-		.where(among)
-		.where("item.deletedAt", "is", null)
-		.where(rank, ">=", sql.lit(rankOf("view")))
-		.where(isNoHiddenCard(caller))
-}
-
-/** What a member cannot view does not exist for them. What they can view but not do is forbidden. */
+/** Throws 404 for what the caller cannot view, and 403 where they can view it but lack the level. */
 export function demand<Found extends { rank: number }>(found: Found | undefined, level: Level): Found {
 	if (!found) {
 		throw new ApiError("not_found")

@@ -1,6 +1,7 @@
 import { sql } from "kysely"
 import { plannerFence } from "@/platform/database/plannerFence"
-import { holds, type Reader } from "./access"
+import type { Reader } from "./access"
+import { holds } from "./accessRule"
 import { readerQuery } from "./readerQuery"
 
 /** A member who sees more folders than this gets a page sooner from the organisation-wide indexes. */
@@ -9,7 +10,7 @@ export const FEW_FOLDERS = 2000
 const selectFolders = readerQuery(
 	({ caller }) => sql<{ id: string }>`
 		select below.id from folders scope, lateral (select id from folders where scope_id = scope.id ${plannerFence}) below
-		where ${holds(caller, "view", "scope.id")} limit ${sql.lit(FEW_FOLDERS + 1)}`
+		where ${holds(caller, "view", { id: sql`below.id`, scopeId: sql`scope.id` })} limit ${sql.lit(FEW_FOLDERS + 1)}`
 )
 
 /** The folders that the caller may view, where they are few. A list that starts from them costs the same in an organisation of any size. */

@@ -1,5 +1,6 @@
 import { sql, type Expression, type RawBuilder, type SqlBool } from "kysely"
-import { holds, type ItemId, type Reader } from "@/core/access/access"
+import { type ItemId, type Reader } from "@/core/access/access"
+import { holds } from "@/core/access/accessRule"
 import { plannerFence } from "@/platform/database/plannerFence"
 
 const MOST_AT_ONCE = 10_000
@@ -16,13 +17,9 @@ export function forEachItem<Row>(ids: string[], query: (only: ItemId) => Express
 		order by wanted.position ${limit === undefined ? sql`` : sql`limit ${limit}`}`
 }
 
-/** Spares the access check most of the candidates that it would refuse. It reads `rights_folder_id`. */
+/** A cheap filter on rows of `items`, ahead of `visibleItems`. "is true" keeps it a filter, which leaves an index's order intact. */
 export function mayBeVisible({ caller }: Reader): RawBuilder<SqlBool> {
-	if (caller.role === "admin") {
-		return sql`true`
-	}
-
-	return sql`exists (select from folders rights where rights.id = rights_folder_id and ${holds(caller, "view")} ${plannerFence})`
+	return sql`(${holds(caller, "view", { id: sql`rights_folder_id` })}) is true`
 }
 
 /**

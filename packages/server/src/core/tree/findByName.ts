@@ -2,6 +2,7 @@ import type { SearchQuery } from "@bcs/shared/api/search"
 import { foldForSearch, lengthOf } from "@bcs/shared/rules/text"
 import { sql, type RawBuilder, type SqlBool } from "kysely"
 import type { Reader } from "@/core/access/access"
+import { holds, ownGrantsOf } from "@/core/access/accessRule"
 import { beyond } from "@/platform/database/paging"
 import { plannerFence } from "@/platform/database/plannerFence"
 import { idRows } from "./candidates"
@@ -44,7 +45,7 @@ export async function findInFolders(
 			select id, sort_name from items where ${ofKind(kind)} and parent_id not in (table folder) and id = any(array(
 				select id from items where rights_from_id = any(array(table folder))
 				union all
-				select id from folder where id in (select folder_id from folder_grants where principal_id = any(${caller.principalIds}))
+				select id from folder where ${holds(caller, "view", ownGrantsOf("folder.id"))}
 			))
 			limit ${FEW_ITEMS}
 		) own`.execute(db)

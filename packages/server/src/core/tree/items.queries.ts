@@ -2,7 +2,8 @@ import type { Entry, FileEntry, FolderEntry, ItemKind } from "@bcs/shared/api/fi
 import { ApiError } from "@bcs/shared/errors"
 import { levelOf, rankOf, type Level } from "@bcs/shared/rules/rights"
 import { sql, type Selectable, type SelectQueryBuilder } from "kysely"
-import { demand, isLive, rankIn, visibleItems, type ItemId, type ItemQuery, type ItemTables, type Reader } from "@/core/access/access"
+import { demand, isLive, visibleItems, type ItemId, type ItemQuery, type ItemTables, type Reader } from "@/core/access/access"
+import { rankIn } from "@/core/access/accessRule"
 import { readerLookUp } from "@/core/access/readerQuery"
 import type { Viewer } from "@/platform/context"
 import type { Tables } from "@/platform/database/db"
@@ -67,7 +68,7 @@ export function demandItem<Found extends FoundItem>({ caller }: Reader, found: F
 	return item
 }
 
-/** The item, if the caller holds the level on it. Deleted items count only with `inTrash`. */
+/** The access check for one item: it throws unless the caller holds the level. Deleted items count only with `inTrash`. */
 export async function requireItem(
 	reader: Reader,
 	kind: ItemKind,

@@ -1,6 +1,7 @@
 import { ApiError } from "@bcs/shared/errors"
 import { sql } from "kysely"
-import { holds, underDeletion, type Reader } from "@/core/access/access"
+import { underDeletion, type Reader } from "@/core/access/access"
+import { folderRow, holds } from "@/core/access/accessRule"
 import type { FoundItem } from "./items.queries"
 
 /** Deleting or moving a folder affects all its subfolders, so it needs edit on each of them. */
@@ -9,14 +10,14 @@ export async function requireDetachable({ db, caller }: Reader, item: FoundItem)
 		throw new ApiError("built_in")
 	}
 
-	if (item.kind === "file" || caller.role === "admin") {
+	if (item.kind === "file") {
 		return
 	}
 
 	const { rows } = await sql`
 		select from folders below
-		where below.lineage @> array[${item.id}::uuid] and below.scope_id = below.id
-			and not ${holds(caller, "edit", "below.id")} and not ${underDeletion("below.lineage")}
+		where below.lineage @> array[${item.id}::uuid]
+			and not ${holds(caller, "edit", folderRow("below"))} and not ${underDeletion("below.lineage")}
 		limit 1`.execute(db)
 
 	if (rows.length > 0) {

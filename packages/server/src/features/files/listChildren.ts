@@ -2,9 +2,10 @@ import { id, instant, type Page } from "@bcs/shared/api/common"
 import { itemKind, type ChildrenQuery, type Entry, type ItemKind } from "@bcs/shared/api/files"
 import { sql } from "kysely"
 import { z } from "zod"
-import { holds, isLive, itemsOf, visibleChildren, visibleItems, type Reader } from "@/core/access/access"
+import { isLive, itemsOf, visibleItems, type Reader } from "@/core/access/access"
+import { folderRow, holds, ownGrantsOf } from "@/core/access/accessRule"
 import { readerQuery } from "@/core/access/readerQuery"
-import { ENTRY_COLUMNS, requireItem, toEntry, type EntryRow } from "@/core/tree/items.queries"
+import { requireItem, selectEntries, toEntry, type EntryRow } from "@/core/tree/items.queries"
 import { beyond, cursorText, mapPage, readCursor, toPage } from "@/platform/database/paging"
 
 const ORDERS = {
@@ -17,8 +18,8 @@ const ORDERS = {
 const foldersUnderHiddenParents = readerQuery(({ db, caller }) =>
 	itemsOf(db, caller.orgId)
 		.select("item.id")
-		.where(holds(caller, "view", "item.id"))
-		.where(sql<boolean>`not ${holds(caller, "view", "place.scopeId")}`)
+		.where(holds(caller, "view", ownGrantsOf("item.id")))
+		.where(sql<boolean>`not ${holds(caller, "view", folderRow("place"))}`)
 		.where("item.parentId", "is not", null)
 		.where(isLive)
 )
@@ -33,8 +34,10 @@ const selectChildren = readerQuery((reader, { folderId, adopted, afterKey, after
 	const folder = visibleItems(reader, { only: folderId }).select("item.id")
 
 	const byKind = shape.kinds.map(kind =>
-		visibleChildren(reader, folderId, shape.adopts && kind === "folder" ? sql`(${inFolder} or item.id = any(${adopted}))` : inFolder)
-			.select(ENTRY_COLUMNS)
+		// The folder's ancestors are checked for deletion once, above, and not for each child.
+		selectEntries(visibleItems(reader, { inTrash: true }), reader.caller)
+			.where("item.deletedAt", "is", null)
+			.where(shape.adopts && kind === "folder" ? sql<boolean>`(${inFolder} or item.id = any(${adopted}))` : inFolder)
 			.select(`${column} as sortKey`)
 			.where("item.kind", "=", sql.lit(kind))
 			.where(beyond([column, "item.id"], kind === shape.cursorKind ? [afterKey, afterId] : undefined, shape.direction))

@@ -2,7 +2,8 @@ import type { ItemKind } from "@bcs/shared/api/files"
 import { ApiError } from "@bcs/shared/errors"
 import { MAX_REWIND_ITEMS } from "@bcs/shared/rules/restoration"
 import { sql, type RawBuilder, type SqlBool } from "kysely"
-import { rankIn, type Reader } from "@/core/access/access"
+import type { Reader } from "@/core/access/access"
+import { rankIn } from "@/core/access/accessRule"
 import { isBeingPurged } from "@/features/trash/trash.queries"
 import { plannerFence } from "@/platform/database/plannerFence"
 
@@ -64,7 +65,7 @@ async function selectNodes({ db, caller }: Reader, range: JournalRange, ids: str
 			) end as earlier
 		from unnest(${ids}::uuid[]) wanted(id)
 		cross join lateral (select * from items where id = wanted.id ${plannerFence}) item
-		cross join lateral (select scope_id, lineage from folders where id = item.rights_folder_id ${plannerFence}) rights
+		cross join lateral (select id, scope_id, lineage from folders where id = item.rights_folder_id ${plannerFence}) rights
 		cross join lateral (
 			select min(id) filter (where ${range.takenBack}) as first_id, max(id) filter (where ${range.kept}) as last_kept_id,
 				max(id) as last_id, (array_agg(before_parent_id order by id))[1] as first_parent_id

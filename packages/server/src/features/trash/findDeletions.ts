@@ -2,7 +2,8 @@ import type { TrashFilter } from "@bcs/shared/api/trash"
 import { endOfJapanDay, startOfJapanDay } from "@bcs/shared/rules/japanTime"
 import { compact } from "es-toolkit"
 import { sql, type RawBuilder, type SqlBool } from "kysely"
-import { holds, type Reader } from "@/core/access/access"
+import type { Reader } from "@/core/access/access"
+import { folderRow, holds } from "@/core/access/accessRule"
 import { idRows, mayBeVisible } from "@/core/tree/candidates"
 import { mayContain } from "@/core/tree/itemNames"
 import { beyond } from "@/platform/database/paging"
@@ -66,7 +67,7 @@ export async function findInsideDeleted({ db, caller }: Reader, q: string, { fil
 		) deletion,
 		lateral (
 			select item.id from (
-				select id, case when (${holds(caller, "view", "place.scopeId")}) is true then '{file,folder}' else '{folder}' end::text[] as kinds
+				select id, case when (${holds(caller, "view", folderRow("place"))}) is true then '{file,folder}' else '{folder}' end::text[] as kinds
 				from unnest(deletion.ids) top, lateral (select * from folders where lineage @> array[top] ${plannerFence}) place
 				where place.id = top or ${nearestDeletedFolder} = top ${plannerFence}
 			) folder,

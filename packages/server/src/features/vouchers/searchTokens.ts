@@ -4,7 +4,8 @@ import { foldForSearch } from "@bcs/shared/rules/text"
 import { EARLIEST_VOUCHER_DATE } from "@bcs/shared/rules/vouchers"
 import { compact, windowed } from "es-toolkit"
 import { sql, type RawBuilder } from "kysely"
-import { holds, type Reader } from "@/core/access/access"
+import type { Reader } from "@/core/access/access"
+import { holds, ownGrantsOf } from "@/core/access/accessRule"
 import { plannerFence } from "@/platform/database/plannerFence"
 import { prepared } from "@/platform/database/prepared"
 import { allOf, dateBounds } from "./voucherConditions"
@@ -66,7 +67,7 @@ export async function scopeTokens({ db, caller }: Reader): Promise<string[] | un
 	const scopes = await db
 		.selectFrom("folders")
 		.select("id")
-		.where(holds(caller, "view", "folders.id"))
+		.where(holds(caller, "view", ownGrantsOf("folders.id")))
 		.limit(MAX_SCOPES + 1)
 		.modifyEnd(prepared)
 		.execute()

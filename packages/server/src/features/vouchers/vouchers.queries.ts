@@ -3,7 +3,8 @@ import { ApiError } from "@bcs/shared/errors"
 import { reasonsToKeepPaper } from "@bcs/shared/rules/keepPaper"
 import { levelOf, type Level } from "@bcs/shared/rules/rights"
 import { sql, type Selectable, type SelectQueryBuilder, type SqlBool } from "kysely"
-import { demand, holds, rankIn, visibleItems, type Reader } from "@/core/access/access"
+import { demand, visibleItems, type Reader } from "@/core/access/access"
+import { holds, rankIn } from "@/core/access/accessRule"
 import { refuseIfDeleted } from "@/core/tree/versions.queries"
 import type { Tables } from "@/platform/database/db"
 import { plannerFence } from "@/platform/database/plannerFence"
@@ -22,7 +23,9 @@ const COLUMNS = sql`
 
 /** The access check on the voucher's copy of its scope. "is true" makes it one hashed look-up that leaves an index's order intact. */
 export function mayView({ caller }: Reader): ReturnType<typeof sql<SqlBool>> {
-	return sql`(${holds(caller, "view", "voucher.scopeId")}) is true`
+	const folder = { id: sql`(select rights_folder_id from items where items.id = voucher.file_id)`, scopeId: sql`voucher.scope_id` }
+
+	return sql`(${holds(caller, "view", folder)}) is true`
 }
 
 /** The vouchers that the caller may view and that are not deleted. */

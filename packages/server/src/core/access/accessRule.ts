@@ -1,0 +1,48 @@
+import { rankOf, type Level } from "@bcs/shared/rules/rights"
+import { sql, type RawBuilder, type SqlBool } from "kysely"
+import type { Viewer } from "@/platform/context"
+
+/**
+ * The folder that an item takes its rights from (`items.rights_folder_id`; for a folder, itself). `scopeId` is the folder whose grants
+ * apply there. Give it where the query has it already, to save a lookup.
+ */
+export type RightsFolder = { id: RawBuilder<unknown>; scopeId?: RawBuilder<unknown> }
+
+/** A row of `folders` that the query has under this alias. */
+export function folderRow(alias: string): RightsFolder {
+	return { id: sql.ref(`${alias}.id`), scopeId: sql.ref(`${alias}.scopeId`) }
+}
+
+/** A folder, counting only grants on the folder itself. */
+export function ownGrantsOf(idColumn: string): RightsFolder {
+	return { id: sql.ref(idColumn), scopeId: sql.ref(idColumn) }
+}
+
+/**
+ * The one definition of access: the `from` and `where` of the ranks that a viewer holds in a folder. Every check is built on it, so a
+ * condition added here holds everywhere, for administrators too. It must go in the outer `where`, or PostgreSQL cannot plan `holds` as a join.
+ */
+function heldRanks(
+	viewer: Viewer,
+	{ id, scopeId = sql`(select scope_id from folders scoped where scoped.id = ${id})` }: RightsFolder
+): RawBuilder<unknown> {
+	const [ranks, applies] =
+		viewer.role === "admin"
+			? [sql`select ${sql.lit(rankOf("manage"))} as held_rank`, sql`true`]
+			: [
+					sql`select folder_id as held_id, rank as held_rank from folder_grants where principal_id = any(${viewer.principalIds})`,
+					sql`held_id = ${scopeId}`
+				]
+
+	return sql`from (${ranks}) held where ${applies}`
+}
+
+/** The rule as a column: the viewer's highest rank, or 0. */
+export function rankIn(viewer: Viewer, folder: RightsFolder = folderRow("rights")): RawBuilder<number> {
+	return sql`(select coalesce(max(held_rank), 0) ${heldRanks(viewer, folder)})`
+}
+
+/** The rule as a condition. */
+export function holds(viewer: Viewer, level: Level, folder: RightsFolder = folderRow("rights")): RawBuilder<SqlBool> {
+	return sql`exists (select ${heldRanks(viewer, folder)} and held_rank >= ${sql.lit(rankOf(level))})`
+}
