@@ -4,7 +4,6 @@ import { buildApp } from "@/http/app"
 import { closeGracefully } from "@/http/connections"
 import { OperatorError } from "@/platform/operatorError"
 import type { Services } from "@/platform/services"
-import { lowerHelperThreads } from "@/platform/threadPriority"
 
 export type Running = { stop: () => Promise<void> }
 
@@ -15,9 +14,6 @@ export async function listen(services: Services): Promise<Running> {
 	const app = buildApp(services)
 
 	await app.ready()
-
-	lowerHelperThreads()
-
 	await app.listen({ host, port }).catch((error: Error) => {
 		throw new OperatorError(`Cannot listen on ${host}, port ${port}: ${error.message}. Change HOST or PORT.`)
 	})

@@ -6,7 +6,6 @@ import swagger from "@fastify/swagger"
 import Fastify, { LogController, type FastifyBaseLogger } from "fastify"
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod"
 import { addressReader } from "@/core/gate/callerAddress"
-import { beginCall } from "@/platform/rightOfWay"
 import type { Api } from "@/platform/routing"
 import type { Services } from "@/platform/services"
 import { serveBrowserApp } from "./browserApp"
@@ -25,11 +24,6 @@ async function serveApi(app: Api, services: Services): Promise<void> {
 	app.addHook("onRequest", (request, reply, done) => {
 		request.address = addressOf(request.raw)
 		reply.header("cache-control", "no-store")
-
-		if (!request.routeOptions.config.sendsContent && !request.headers["content-type"]?.startsWith("multipart/")) {
-			reply.raw.once("close", beginCall())
-		}
-
 		done()
 	})
 

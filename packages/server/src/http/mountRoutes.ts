@@ -8,7 +8,6 @@ import { handlers } from "./handlers"
 
 const OPTIONS: Partial<Record<RouteName, RouteShorthandOptions>> = {
 	checkHealth: { exposeHeadRoute: true },
-	downloadVersion: { config: { sendsContent: true } },
 	// `toEntry` names each field, and checking them again was a third of the time for a long list.
 	listChildren: { serializerCompiler: () => page => JSON.stringify(page) }
 }

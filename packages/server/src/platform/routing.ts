@@ -20,12 +20,6 @@ declare module "fastify" {
 		/** The caller's address, or null when it cannot be read. */
 		address: string | null
 	}
-
-	// eslint-disable-next-line @typescript-eslint/consistent-type-definitions -- as above
-	interface FastifyContextConfig {
-		/** A transfer, which gives way to other calls. */
-		sendsContent?: boolean
-	}
 }
 
 export type Api = FastifyInstance<

@@ -17,7 +17,7 @@ async function holding<Result>(semaphore: Semaphore, work: () => Promise<Result>
  * A file is loaded into memory only when a decoder is free for it. Each member's queue submits one file at a time,
  * so a member who opens a folder of a thousand photographs keeps nobody else waiting.
  */
-export async function inTurn<Result>(queueName: string, work: () => Promise<Result>): Promise<Result> {
+export async function queueDecoding<Result>(queueName: string, work: () => Promise<Result>): Promise<Result> {
 	const queue = queues.get(queueName) ?? { turn: new Semaphore(1), waiting: 0 }
 
 	if (queue.waiting >= MAX_WAITING_PREVIEWS) {

@@ -4,7 +4,7 @@ import { DamagedObjectError } from "@/platform/blobs/damage"
 import type { RenderedPage } from "@/platform/decoder/results"
 import type { Services } from "@/platform/services"
 
-export async function findKeptPage(
+export async function findCachedPage(
 	{ db, contents }: Services,
 	version: VersionRow,
 	query: PreviewQuery
@@ -29,7 +29,7 @@ export async function findKeptPage(
 }
 
 /** The orphan sweep removes any object that this replaces or fails to record. */
-export async function keepPage({ db, contents }: Services, version: VersionRow, query: PreviewQuery, drawn: RenderedPage): Promise<void> {
+export async function cachePage({ db, contents }: Services, version: VersionRow, query: PreviewQuery, drawn: RenderedPage): Promise<void> {
 	const { objectKey, size } = await contents.write(version.orgId, [drawn.image])
 	const stored = { objectKey, size, mime: drawn.mime, pageCount: drawn.pageCount }
 

@@ -6,13 +6,11 @@ import mimeTypes from "mime"
 import type { z } from "zod"
 import { passGate } from "@/core/gate/passGate"
 import type { Content } from "@/core/tree/addVersion"
-import type { TreeChange } from "@/core/tree/changeTree"
+import { changeTree, type TreeChange } from "@/core/tree/changeTree"
 import { release } from "@/platform/blobs/memory"
 import { begunAt, LONGEST_UPLOAD_MS } from "@/platform/blobs/objectKeys"
 import type { RequestContext } from "@/platform/context"
 import { piecesOf } from "@/platform/piecesOf"
-import { givingWay } from "@/platform/rightOfWay"
-import { addTogether } from "./addTogether"
 import { onceForKey } from "./idempotency"
 
 export type ReceivedFile = Content & { filename: string }
@@ -97,7 +95,7 @@ async function storeParts<Fields>(request: FastifyRequest, upload: Upload<Fields
 			throw new ApiError("too_large")
 		}
 
-		const object = await contents.write(caller.orgId, givingWay(wellFormed(piecesOf(part.file))), release)
+		const object = await contents.write(caller.orgId, wellFormed(piecesOf(part.file)), release)
 
 		stored.push({ filename: part.filename, mime: mimeOf(part, String(typed.name ?? part.filename)), ...object })
 	}
@@ -131,10 +129,8 @@ export async function receiveFiles<Fields>(request: FastifyRequest, upload: Uplo
 		const context: RequestContext = await passGate(request.context, request.context.caller.tokenHash, request.address, request)
 		const key = request.headers["idempotency-key"]?.toString()
 
-		return await addTogether(context, change => {
-			kept = []
-
-			return onceForKey(change, { key, fingerprint }, async () => {
+		return await changeTree(context, "shared", change =>
+			onceForKey(change, { key, fingerprint }, async () => {
 				if (received.files.some(file => Date.now() - begunAt(file.objectKey).getTime() > LONGEST_UPLOAD_MS)) {
 					throw new ApiError("unavailable", {}, "The upload took more than a day. Send it again.")
 				}
@@ -146,7 +142,7 @@ export async function receiveFiles<Fields>(request: FastifyRequest, upload: Uplo
 
 				return id
 			})
-		})
+		)
 	} finally {
 		for (const file of stored.filter(file => !kept.includes(file))) {
 			await request.context.contents.remove(request.context.caller.orgId, file.objectKey)

@@ -97,11 +97,11 @@ async function* originals(context: RequestContext, filter: VoucherFilter, index:
 
 /** A small original is read ahead of its turn. A large one is not opened before it. */
 async function withBytes({ contents, caller }: RequestContext, { name, savedAt, object }: Original): Promise<ZipEntry> {
-	async function* inTurn(): AsyncGenerator<Buffer> {
+	async function* streamed(): AsyncGenerator<Buffer> {
 		yield* await contents.read(caller.orgId, object)
 	}
 
-	return { name, savedAt, body: object.size <= SMALL_BYTES ? [await contents.readAll(caller.orgId, object)] : inTurn() }
+	return { name, savedAt, body: object.size <= SMALL_BYTES ? [await contents.readAll(caller.orgId, object)] : streamed() }
 }
 
 /** The tables come last, so that they describe exactly the files that went before. */

@@ -1,11 +1,8 @@
 import { parentPort } from "node:worker_threads"
-import { lowerThisThread } from "@/platform/threadPriority"
 import { runTask, type CipherTask } from "./cipherTasks"
 import type { CipherReply } from "./cipherThreads"
 import { DamagedObjectError } from "./damage"
 import { transferable } from "./memory"
-
-lowerThisThread()
 
 parentPort?.on("message", (task: CipherTask) => {
 	try {

@@ -1,5 +1,4 @@
 import type { Writable } from "node:stream"
-import { giveWay } from "@/platform/rightOfWay"
 import { returnBlock } from "./spareBlocks"
 
 /** False when the target has gone. An HTTP reply whose connection closes may never call back. */
@@ -18,8 +17,6 @@ function written(target: Writable, bytes: Buffer): Promise<boolean> {
 export async function sendBlocks(first: IteratorResult<Buffer>, rest: AsyncGenerator<Buffer>, target: Writable): Promise<void> {
 	try {
 		for (let block = first; !block.done; block = await rest.next()) {
-			await giveWay()
-
 			if (target.destroyed || !(await written(target, block.value))) {
 				return void target.destroy()
 			}

@@ -54,13 +54,13 @@ export function createProcessPool<Known extends Operations>({ script, processes,
 
 	return {
 		operation<Name extends keyof Known & string>(name: Name) {
-			const inTurn: Operations[string] = async (...args) => {
+			const queued: Operations[string] = async (...args) => {
 				await turns.acquire()
 
 				return run(name, args).finally(() => turns.release())
 			}
 
-			return inTurn as Known[Name]
+			return queued as Known[Name]
 		},
 		async close() {
 			closed = true
