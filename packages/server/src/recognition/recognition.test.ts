@@ -97,7 +97,7 @@ test("an iPhone's photograph is read without touching the network or the working
 
 	const child = fork(distPath("recogniser.js"), {
 		cwd: folder,
-		execArgv: ["--require", "@/platform/recognition/trap.cjs"],
+		execArgv: ["--require", "./trap.cjs"],
 		serialization: "advanced"
 	})
 
