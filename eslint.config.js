@@ -63,6 +63,23 @@ export default defineConfig(
 		plugins: { layout: { rules: { "no-feature-circles": noFeatureCircles } } },
 		rules: { "layout/no-feature-circles": "error" }
 	},
+	{
+		files: ["packages/mobile/src/{navigation,features,shell,ui}/**"],
+		ignores: [...TESTS, "**/features/*/*.queries.ts", "**/features/transfers/sendForm.ts"],
+		rules: {
+			"@typescript-eslint/no-restricted-imports": [
+				"error",
+				{
+					paths: [
+						{ name: "axios" },
+						{ name: "@/lib/api/client" },
+						{ name: "@/lib/api/http", importNames: ["http"] },
+						{ name: "@/lib/api/queries", importNames: ["apiQuery", "itemsOf", "useApiQuery", "usePagedItems"] }
+					].map(path => ({ ...path, allowTypeImports: true, message: "Call the API from the feature's queries file." }))
+				}
+			]
+		}
+	},
 	oneWay("packages/server/src", ["cli", "http", "features", "core", "recognition", "platform"]),
 	oneWay("packages/mobile/src", ["navigation", "features", "shell", "ui", "lib"])
 )

@@ -1,10 +1,13 @@
 import type { FunctionComponent } from "react"
-import { type AdminParams, adminRoutes } from "@/features/admin/admin.routes"
+import { type AuditParams, auditRoutes } from "@/features/audit/audit.routes"
 import { type CardsParams, cardsRoutes } from "@/features/cards/cards.routes"
 import { CardsScreen } from "@/features/cards/screens/cards"
+import { type DevicesParams, devicesRoutes } from "@/features/devices/devices.routes"
 import { type FilesParams, filesRoutes } from "@/features/files/files.routes"
 import { FolderScreen } from "@/features/files/screens/folder"
+import { type MembersParams, membersRoutes } from "@/features/members/members.routes"
 import { type NetworksParams, networksRoutes } from "@/features/networks/networks.routes"
+import { type RightsParams, rightsRoutes } from "@/features/rights/rights.routes"
 import { MoreScreen } from "@/features/settings/screens/more"
 import { type SettingsParams, settingsRoutes } from "@/features/settings/settings.routes"
 import { type TransfersParams, transfersRoutes } from "@/features/transfers/transfers.routes"
@@ -14,7 +17,17 @@ import { type VouchersParams, vouchersRoutes } from "@/features/vouchers/voucher
 import type { TextKey } from "@/lib/i18n/i18n"
 import type { IconName } from "@/ui/display/icon"
 
-type AllParams = AdminParams & CardsParams & FilesParams & NetworksParams & SettingsParams & TransfersParams & TrashParams & VouchersParams
+type AllParams = AuditParams &
+	CardsParams &
+	DevicesParams &
+	FilesParams &
+	MembersParams &
+	NetworksParams &
+	RightsParams &
+	SettingsParams &
+	TransfersParams &
+	TrashParams &
+	VouchersParams
 
 declare global {
 	// eslint-disable-next-line @typescript-eslint/no-namespace
@@ -29,10 +42,13 @@ export type Tab = { icon: IconName; activeIcon: IconName; home: Route; inner?: R
 
 /** These open above the tabs. */
 export const routes: Record<string, Route> = {
-	...adminRoutes,
+	...auditRoutes,
 	...cardsRoutes,
+	...devicesRoutes,
 	...filesRoutes,
+	...membersRoutes,
 	...networksRoutes,
+	...rightsRoutes,
 	...settingsRoutes,
 	...transfersRoutes,
 	...trashRoutes,

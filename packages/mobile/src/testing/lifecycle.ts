@@ -87,6 +87,7 @@ export function launchWithoutScreens() {
 		...(require("@/lib/api/connection.store") as typeof import("@/lib/api/connection.store")),
 		...(require("@/lib/api/queryClient") as typeof import("@/lib/api/queryClient")),
 		...(require("@/lib/api/http") as typeof import("@/lib/api/http")),
+		...(require("@/lib/api/client") as typeof import("@/lib/api/client")),
 		...(require("@/lib/device/camera") as typeof import("@/lib/device/camera")),
 		...(require("@/features/transfers/transfers") as typeof import("@/features/transfers/transfers")),
 		...(require("@/features/transfers/saveExport") as typeof import("@/features/transfers/saveExport")),

@@ -1,7 +1,7 @@
-import type { SignedIn } from "@bcs/shared/api/accounts"
 import { ApiError } from "@bcs/shared/errors"
+import { createSession } from "@/features/accounts/accounts.queries"
 import { ExplainedError } from "@/lib/api/errorText"
-import { api, isApiError } from "@/lib/api/http"
+import { isApiError } from "@/lib/api/http"
 import { describeDevice } from "@/lib/device/device"
 import { t } from "@/lib/i18n/i18n"
 import { installId } from "@/lib/session/installId"
@@ -25,9 +25,9 @@ export async function signIn(email: string, password: string): Promise<void> {
 	preferences.set("email", email)
 
 	try {
-		const { data } = await api.post<SignedIn>("/auth/sign-in", { email, password, installId: installId(), ...describeDevice() })
+		const { token, userId } = await createSession({ email, password, installId: installId(), ...describeDevice() })
 
-		startSession({ token: data.token, userId: data.userId })
+		startSession({ token, userId })
 	} catch (error) {
 		if (isApiError(error, "ip_blocked")) {
 			refused = { email, password }

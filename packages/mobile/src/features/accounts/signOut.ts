@@ -1,10 +1,10 @@
 import { Platform } from "react-native"
-import { api, authorization } from "@/lib/api/http"
+import { deleteSession } from "@/features/accounts/accounts.queries"
 import { endSession } from "@/lib/session/session.store"
 
 /** The device forgets the session at once, whether or not the server can be told. */
 export function signOut(): void {
-	api.post("/auth/sign-out", undefined, { headers: { Authorization: authorization() } }).catch(() => undefined)
+	deleteSession().catch(() => undefined)
 	endSession()
 
 	if (Platform.OS === "web") {

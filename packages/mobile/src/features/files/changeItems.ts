@@ -2,9 +2,10 @@ import { reason as reasonText } from "@bcs/shared/api/common"
 import type { Entry } from "@bcs/shared/api/files"
 import { itemName } from "@bcs/shared/rules/names"
 import { pickFolder } from "@/features/browse/pickers/pickFolder"
+import { deleteEntry, moveEntry, renameEntry } from "@/features/files/files.queries"
 import { offerUndo } from "@/features/trash/offerUndo"
 import { errorText } from "@/lib/api/errorText"
-import { api, isApiError, UnreachableError } from "@/lib/api/http"
+import { isApiError, UnreachableError } from "@/lib/api/http"
 import { refreshQueries } from "@/lib/api/queryClient"
 import { showToast } from "@/lib/device/toast"
 import { t } from "@/lib/i18n/i18n"
@@ -13,10 +14,6 @@ import { askForText } from "@/ui/overlay/askForText"
 import { confirm, endsAccess, inform } from "@/ui/overlay/dialogs"
 
 const FAILURES_NAMED = 5
-
-function pathOf(item: Entry): string {
-	return `/${item.kind}s/${item.id}`
-}
 
 /** One refusal does not stop the rest. Resolves with the items that were changed, once the others have been named. */
 async function changeEach(items: Entry[], change: (item: Entry) => Promise<"cancelled" | undefined>): Promise<Entry[]> {
@@ -63,7 +60,7 @@ export async function renameItem(item: Entry): Promise<void> {
 		label: t("files.name"),
 		initial: item.name,
 		schema: itemName,
-		save: name => api.patch(pathOf(item), { name })
+		save: name => renameEntry(item, { name })
 	})
 }
 
@@ -81,7 +78,7 @@ export async function moveItems(items: Entry[], startId?: string): Promise<Entry
 	}
 
 	const moved = await changeEach(items, async item => {
-		await api.patch(pathOf(item), item.kind === "folder" ? { parentId: target.id } : { folderId: target.id })
+		await moveEntry(item, target.id)
 	})
 
 	if (moved.length > 0) {
@@ -113,11 +110,9 @@ export async function deleteItems(items: Entry[]): Promise<Entry[]> {
 	// Only the server knows whether a folder holds a voucher. One reason then serves the whole selection.
 	let reason: string | undefined
 
-	const send = (item: Entry): Promise<unknown> => api.delete(pathOf(item), { params: { requireReason: true, reason } })
-
 	const deleted = await changeEach(items, async item => {
 		try {
-			await send(item)
+			await deleteEntry(item, reason)
 		} catch (error) {
 			if (!isApiError(error) || error.details.fields?.reason !== "reason_required") {
 				throw error
@@ -129,7 +124,7 @@ export async function deleteItems(items: Entry[]): Promise<Entry[]> {
 				return "cancelled"
 			}
 
-			await send(item)
+			await deleteEntry(item, reason)
 		}
 	})
 

@@ -1,15 +1,14 @@
-import type { Entry, FileEntry, Version } from "@bcs/shared/api/files"
-import type { Page } from "@bcs/shared/api/common"
+import type { Entry, FileEntry } from "@bcs/shared/api/files"
 import { rankOf } from "@bcs/shared/rules/rights"
 import { minBy } from "es-toolkit/array/minBy"
-import { adminItemEntries } from "@/features/admin/admin.menus"
 import { deleteItems, moveItems, renameItem } from "@/features/files/changeItems"
-import { shareFile } from "@/features/files/components/shareSheet"
+import { fetchLatestVersion } from "@/features/files/files.queries"
 import { uploadNewVersion } from "@/features/files/upload"
+import { rightsItemEntries } from "@/features/rights/rights.menus"
+import { shareFile } from "@/features/shares/components/shareSheet"
 import { startDownload } from "@/features/transfers/transfers"
 import { trashItemEntries } from "@/features/trash/trash.menus"
 import { vouchersItemEntries } from "@/features/vouchers/vouchers.menus"
-import { api } from "@/lib/api/http"
 import { t } from "@/lib/i18n/i18n"
 import { type Entries, needsEdit } from "@/ui/controls/actions"
 import { showError } from "@/ui/overlay/dialogs"
@@ -25,7 +24,7 @@ type Context = {
 async function download(files: FileEntry[]): Promise<void> {
 	try {
 		for (const { id, name } of files) {
-			const [latest] = (await api.get<Page<Version>>(`/files/${id}/versions`, { params: { limit: 1 } })).data.items
+			const latest = await fetchLatestVersion(id)
 
 			if (latest) {
 				startDownload({ versionId: latest.id, name, size: latest.size, sha256: latest.sha256, mime: latest.mime })
@@ -74,7 +73,7 @@ export function moveAndDeleteEntries(items: Entry[], { folderId, onMoved, onDele
 
 /** What other features offer on a file or folder. */
 export function featureEntries(item: Entry): Entries<MenuEntry> {
-	return [...vouchersItemEntries(item), ...adminItemEntries(item), ...trashItemEntries(item)]
+	return [...vouchersItemEntries(item), ...rightsItemEntries(item), ...trashItemEntries(item)]
 }
 
 export function itemEntries(item: Entry, context: Context): Entries<MenuEntry> {

@@ -1,5 +1,5 @@
 import { FileScreen } from "@/features/files/screens/file"
-import { SharedWithMeScreen } from "@/features/files/screens/sharedWithMe"
+import { SharedWithMeScreen } from "@/features/shares/screens/sharedWithMe"
 import type { Routes } from "@/lib/navigation"
 
 export type FilesParams = { File: { fileId: string }; SharedWithMe: undefined }

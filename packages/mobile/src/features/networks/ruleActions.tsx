@@ -1,7 +1,6 @@
-import type { Enforcement, ImpactBody, IpRule, UpdateIpRuleBody } from "@bcs/shared/api/networks"
+import type { ImpactBody, IpRule, UpdateIpRuleBody } from "@bcs/shared/api/networks"
 import { networkAround } from "@bcs/shared/rules/addresses"
 import { ExplainedError } from "@/lib/api/errorText"
-import { api } from "@/lib/api/http"
 import { showToast } from "@/lib/device/toast"
 import { t } from "@/lib/i18n/i18n"
 import { openScreen } from "@/lib/navigation"
@@ -9,7 +8,7 @@ import { attempt, confirm } from "@/ui/overlay/dialogs"
 import { openMenu } from "@/ui/overlay/menu"
 import { openOverlay } from "@/ui/overlay/overlay.store"
 import { ImpactSheet } from "./components/impactSheet"
-import { fetchImpact } from "./networks.query"
+import { deleteIpRule, fetchEnforcement, fetchImpact, setEnforcement, updateIpRule } from "./networks.queries"
 import { ruleName } from "./ruleText"
 
 const needs = { online: true }
@@ -44,7 +43,7 @@ export async function updateRule(id: string, rule: UpdateIpRuleBody): Promise<bo
 		return false
 	}
 
-	await api.patch(`/ip-rules/${id}`, rule)
+	await updateIpRule(id, rule)
 	showToast(t("common.saved"))
 
 	return true
@@ -55,7 +54,7 @@ async function deleteRule(rule: IpRule): Promise<void> {
 	const question = { title: t("networks.deleteTitle", { name: ruleName(rule) }), message: t("networks.deleteMessage"), destructive: true }
 
 	if (await review({ change: "delete", id: rule.id }, confirmLabel, () => confirm({ ...question, confirmLabel }))) {
-		await api.delete(`/ip-rules/${rule.id}`)
+		await deleteIpRule(rule.id)
 		showToast(t("networks.deleted"))
 	}
 }
@@ -81,13 +80,13 @@ export async function turnOff(): Promise<void> {
 	const question = { title: t("networks.turnOffTitle"), message: t("networks.turnOffMessage"), confirmLabel: t("networks.turnOff") }
 
 	if (await confirm({ ...question, destructive: true })) {
-		await api.put("/ip-enforcement", { enforced: false })
+		await setEnforcement({ enforced: false })
 	}
 }
 
 export async function turnOn(): Promise<void> {
 	// What the screen shows may date from another network.
-	const { ip, covered, proxyTrouble, recoveryCodesLeft } = (await api.get<Enforcement>("/ip-enforcement")).data
+	const { ip, covered, proxyTrouble, recoveryCodesLeft } = await fetchEnforcement()
 
 	if (proxyTrouble) {
 		const question = { title: t("networks.proxy.title"), message: t(`networks.proxy.${proxyTrouble}`, { ip }), destructive: true }
@@ -104,7 +103,7 @@ export async function turnOn(): Promise<void> {
 	}
 
 	if (await review({ change: "enforce" }, t("networks.turnOn"))) {
-		await api.put("/ip-enforcement", { enforced: true, acknowledgeProxy: proxyTrouble !== null })
+		await setEnforcement({ enforced: true, acknowledgeProxy: proxyTrouble !== null })
 		showToast(t("networks.turnedOn"))
 
 		if (recoveryCodesLeft === 0) {

@@ -2,7 +2,7 @@ import type { IpRule } from "@bcs/shared/api/networks"
 import { ANY_NETWORK, type RangeWarning } from "@bcs/shared/rules/networks"
 import { formatDateTime, joinFacts } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
-import type { NamedRange } from "./networks.query"
+import type { NamedRange } from "./networks.queries"
 
 export function rangeText(cidr: string): string {
 	return cidr === ANY_NETWORK ? t("networks.anyNetwork") : cidr

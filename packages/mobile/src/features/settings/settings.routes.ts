@@ -1,6 +1,6 @@
 import { PasswordScreen } from "@/features/settings/screens/password"
 import { SettingsScreen } from "@/features/settings/screens/settings"
-import { SupportScreen } from "@/features/settings/screens/support"
+import { SupportScreen } from "@/features/support/screens/support"
 import type { Routes } from "@/lib/navigation"
 
 export type SettingsParams = { Settings: undefined; Password: undefined; Support: undefined }

@@ -1,5 +1,6 @@
 import { delay } from "es-toolkit/promise/delay"
-import { api, UnreachableError } from "@/lib/api/http"
+import { fetchMe } from "@/features/transfers/transfers.queries"
+import { UnreachableError } from "@/lib/api/http"
 import { TransferError } from "@/lib/transport/transferError"
 import { transport } from "@/lib/transport/transport"
 import { type Sending, sizeOfForm, type Watch } from "@/lib/transport/transportTypes"
@@ -7,7 +8,7 @@ import { type Sending, sizeOfForm, type Watch } from "@/lib/transport/transportT
 export type Control = { signal?: AbortSignal; onProgress?: (bytesDone: number) => void }
 
 const SILENT_SECONDS = 20
-const FRUITLESS_ATTEMPTS = 3
+const MAX_STALLED_ATTEMPTS = 3
 const PROBE_TIMEOUT_MS = 5000
 /** How fast a slow phone copies a form to disk, which it does before the first byte leaves. */
 const COPIED_BYTES_PER_SECOND = 20e6
@@ -15,7 +16,7 @@ const COPIED_BYTES_PER_SECOND = 20e6
 /** A refusal in the middle of an upload arrives as a broken connection. This throws it, so that it is not taken for being offline. */
 async function serverAnswers(): Promise<boolean> {
 	try {
-		await api.get("/me", { timeout: PROBE_TIMEOUT_MS })
+		await fetchMe({ timeout: PROBE_TIMEOUT_MS })
 
 		return true
 	} catch (error) {
@@ -24,7 +25,7 @@ async function serverAnswers(): Promise<boolean> {
 }
 
 /** Repeats an attempt whose connection broke, and gives up after 20 s without a byte. */
-export async function persevere<Result>(
+export async function withRetries<Result>(
 	attempt: (watch: Watch) => Promise<Result>,
 	{ signal, onProgress }: Control,
 	extraSeconds = 0
@@ -33,7 +34,7 @@ export async function persevere<Result>(
 	const abort = (): void => stop.abort()
 	let silence = -extraSeconds
 	let furthest = 0
-	let fruitless = 0
+	let stalled = 0
 
 	// Ticks are counted, not the clock, so that time spent suspended in the background is no silence.
 	const ticker = setInterval(() => ++silence >= SILENT_SECONDS && abort(), 1000)
@@ -51,7 +52,7 @@ export async function persevere<Result>(
 	signal?.addEventListener("abort", abort)
 
 	try {
-		while (!stop.signal.aborted && !signal?.aborted && fruitless < FRUITLESS_ATTEMPTS) {
+		while (!stop.signal.aborted && !signal?.aborted && stalled < MAX_STALLED_ATTEMPTS) {
 			const before = furthest
 
 			try {
@@ -66,7 +67,7 @@ export async function persevere<Result>(
 				}
 			}
 
-			fruitless += (await serverAnswers()) && furthest === before ? 1 : 0
+			stalled += (await serverAnswers()) && furthest === before ? 1 : 0
 
 			await delay(1000)
 		}
@@ -80,5 +81,5 @@ export async function persevere<Result>(
 
 /** Every attempt carries the same key, so the server keeps one however many reach it. */
 export function sendOnce<Reply>(sending: Sending, control: Control): Promise<Reply> {
-	return persevere(watch => transport.send<Reply>(sending, watch), control, sizeOfForm(sending) / COPIED_BYTES_PER_SECOND)
+	return withRetries(watch => transport.send<Reply>(sending, watch), control, sizeOfForm(sending) / COPIED_BYTES_PER_SECOND)
 }

@@ -1,13 +1,13 @@
-import { api, UnreachableError } from "@/lib/api/http"
-import type { QueryParams } from "@/lib/api/queries"
+import { UnreachableError } from "@/lib/api/http"
 import { enqueue, mayTransfer, onTransferEnd } from "./queue/queue"
 import { findTransfer, useTransfers } from "./queue/transfers.store"
 import { newTask } from "./transfers"
 
-type ExportRequest = { path: string; params?: QueryParams; name: string; mime: string }
+/** `path` comes from `urlOf`. */
+type ExportRequest = { path: string; name: string; mime: string }
 
 /** Streams an export to the device through the queue, which hands it over. Resolves when that ends or is cancelled. */
-export async function saveExport({ path, params, name, mime }: ExportRequest): Promise<void> {
+export async function saveExport({ path, name, mime }: ExportRequest): Promise<void> {
 	if (!mayTransfer()) {
 		throw new UnreachableError()
 	}
@@ -21,6 +21,6 @@ export async function saveExport({ path, params, name, mime }: ExportRequest): P
 			useTransfers.subscribe(() => (findTransfer(task.id)?.status ?? "cancelled") === "cancelled" && resolve())
 		)
 
-		enqueue([{ ...task, kind: "export", path: api.getUri({ baseURL: "", url: path, params }), name, mime, bytesTotal: null }])
+		enqueue([{ ...task, kind: "export", path, name, mime, bytesTotal: null }])
 	}).finally(() => stops.forEach(stop => stop()))
 }

@@ -1,6 +1,6 @@
+import { ApiError, invalidInput } from "@bcs/shared/errors"
 import { MAX_FILE_BYTES } from "@bcs/shared/rules/limits"
 import { itemName } from "@bcs/shared/rules/names"
-import { ApiError, invalidInput } from "@bcs/shared/errors"
 import { randomUUID } from "expo-crypto"
 import { handOver, holdFile } from "@/lib/device/deviceFiles"
 import type { LocalFile } from "@/lib/device/localFile"
@@ -9,9 +9,9 @@ import { showError } from "@/ui/overlay/dialogs"
 import { failureOf } from "./failure"
 import { enqueue, whenTidy } from "./queue/queue"
 import { changeTransfer, findTransfer, isActive, putTransfers, slotOf, type Transfer, type Upload } from "./queue/transfers.store"
+import { downloadUrl, type UploadTarget, uploadUrl } from "./transfers.queries"
 
 export type DownloadableFile = { versionId: string; name: string; size: number; sha256: string; mime: string }
-export type UploadTarget = { folderId: string } | { fileId: string; reason?: string }
 
 let lastOrder = 0
 
@@ -36,10 +36,7 @@ export function requireSendable({ name, size }: Pick<LocalFile, "name" | "size">
 
 /** Each file's failure shows on its own row, so one bad file stops no other. */
 export async function queueUploads(files: LocalFile[], target: UploadTarget): Promise<void> {
-	const place =
-		"folderId" in target
-			? { path: `/folders/${target.folderId}/files` }
-			: { path: `/files/${target.fileId}/upload`, reason: target.reason }
+	const place = { path: uploadUrl(target), reason: "reason" in target ? target.reason : undefined }
 	const accepted: Upload[] = []
 
 	await whenTidy()
@@ -70,7 +67,7 @@ export function startDownload({ versionId: id, name, size, sha256, mime }: Downl
 
 	const bytesDone = earlier?.bytesDone ?? 0
 
-	enqueue([{ ...newTask(), kind: "download", id, path: `/versions/${id}/content`, name, mime, sha256, bytesDone, bytesTotal: size }])
+	enqueue([{ ...newTask(), kind: "download", id, path: downloadUrl(id), name, mime, sha256, bytesDone, bytesTotal: size }])
 }
 
 /** Hands a finished download to another app. `name` is for a file renamed since. */

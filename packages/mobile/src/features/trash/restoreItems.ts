@@ -1,17 +1,13 @@
-import type { RestoreReply, TrashEntry, TrashRef } from "@bcs/shared/api/trash"
+import type { TrashEntry, TrashRef } from "@bcs/shared/api/trash"
 import { uniqBy } from "es-toolkit/array/uniqBy"
 import { askAboutFolders } from "@/features/trash/components/folderQuestion"
 import { showRestored } from "@/features/trash/components/restoredSheet"
-import { api } from "@/lib/api/http"
+import { restoreFromTrash } from "@/features/trash/trash.queries"
 import { attempt } from "@/ui/overlay/dialogs"
 
 /** Restores, and says where everything went. Resolves with whether it worked. */
 export function restoreItems(items: TrashRef[]): Promise<boolean> {
-	return attempt(async () => {
-		const { data } = await api.post<RestoreReply>("/trash/restore", { items: items.map(({ kind, id }) => ({ kind, id })) })
-
-		showRestored(data.items)
-	})
+	return attempt(async () => showRestored((await restoreFromTrash(items)).items))
 }
 
 /** Where an entry's folder is in the trash too, first offers to bring that back with it. */

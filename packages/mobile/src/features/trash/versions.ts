@@ -1,6 +1,6 @@
 import { reason } from "@bcs/shared/api/common"
 import type { StoredFile, Version } from "@bcs/shared/api/files"
-import { api } from "@/lib/api/http"
+import { makeVersionCurrent } from "@/features/trash/trash.queries"
 import { showToast } from "@/lib/device/toast"
 import { formatDateTime, formatSize, joinFacts } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
@@ -27,7 +27,7 @@ export async function restoreVersion(file: StoredFile, { id, number }: Version):
 	}
 
 	async function save(why?: string): Promise<void> {
-		await api.post(`/versions/${id}/restore`, { reason: why })
+		await makeVersionCurrent(id, why)
 
 		showToast(t("trash.versions.restored"))
 	}

@@ -1,7 +1,7 @@
 import type { FileEntry } from "@bcs/shared/api/files"
-import { type Voucher, type VoucherSource, voucherSource } from "@bcs/shared/api/vouchers"
+import { type VoucherSource, voucherSource } from "@bcs/shared/api/vouchers"
 import { sendScan } from "@/features/transfers/outbox/outbox"
-import { api } from "@/lib/api/http"
+import { createVoucherFromFile } from "@/features/vouchers/vouchers.queries"
 import { scanDocument } from "@/lib/device/camera"
 import { chooseFiles } from "@/lib/device/filePicker"
 import type { LocalFile } from "@/lib/device/localFile"
@@ -88,8 +88,6 @@ export async function fileAsVoucher({ id, name }: FileEntry): Promise<void> {
 	const source = await choose(t("vouchers.add.fileAs"), t("vouchers.add.fileAsHint", { name }), answers, true)
 
 	if (source) {
-		await attempt(async () =>
-			openScreen("Voucher", { voucherId: (await api.post<Voucher>(`/files/${id}/voucher`, { source })).data.id })
-		)
+		await attempt(async () => openScreen("Voucher", { voucherId: (await createVoucherFromFile(id, source)).id }))
 	}
 }

@@ -1,14 +1,11 @@
 import { previewKindOf } from "@bcs/shared/api/previews"
-import { type Voucher, type VoucherEdit, voucherField, type VoucherTotals } from "@bcs/shared/api/vouchers"
-import { MAX_PAGE_SIZE } from "@bcs/shared/rules/limits"
+import { type Voucher, voucherField } from "@bcs/shared/api/vouchers"
 import { compact } from "es-toolkit/array/compact"
-import { pagesOf } from "@/features/vouchers/vouchers.query"
+import { fetchAllVoucherEdits, fetchAllVouchers, fetchVoucherTotals } from "@/features/vouchers/vouchers.queries"
 import { conditionsOf, type VoucherSearch } from "@/features/vouchers/voucherSearch"
 import { attributeText, editText, statusOf, totalsText } from "@/features/vouchers/voucherText"
 import { ExplainedError } from "@/lib/api/errorText"
-import { api } from "@/lib/api/http"
 import { fetchPreview } from "@/lib/api/previews"
-import type { QueryParams } from "@/lib/api/queries"
 import { print } from "@/lib/device/print"
 import { formatDateTime, formatNumber, joinFacts } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
@@ -16,28 +13,18 @@ import { t } from "@/lib/i18n/i18n"
 const MAX_PRINTED_ROWS = 5000
 const COLUMNS = ["txDate", "amountYen", "counterparty", "docType", "ledgerRef", "memo"] as const
 
-async function everyItem<Item>(path: string, params: QueryParams = {}): Promise<Item[]> {
-	const items: Item[] = []
-
-	for await (const page of pagesOf<Item>(path, { ...params, limit: MAX_PAGE_SIZE })) {
-		items.push(...page)
-	}
-
-	return items
-}
-
 function printedAt(): string {
 	return t("vouchers.printedAt", { time: formatDateTime(new Date()) })
 }
 
 export async function printList(search: VoucherSearch): Promise<void> {
-	const { data: totals } = await api.get<VoucherTotals>("/vouchers/totals", { params: search.filter })
+	const totals = await fetchVoucherTotals(search.filter)
 
 	if (totals.count > MAX_PRINTED_ROWS) {
 		throw new ExplainedError(t("vouchers.tooManyToPrint", { number: formatNumber(MAX_PRINTED_ROWS) }))
 	}
 
-	const vouchers = await everyItem<Voucher>("/vouchers", search.filter)
+	const vouchers = await fetchAllVouchers(search.filter)
 	const { figures, caveats } = totalsText(totals)
 
 	await print({
@@ -67,7 +54,7 @@ async function everyPage({ currentVersionId, mime }: Voucher): Promise<string[]>
 }
 
 export async function printVoucher(voucher: Voucher): Promise<void> {
-	const edits = await everyItem<VoucherEdit>(`/vouchers/${voucher.id}/edits`)
+	const edits = await fetchAllVoucherEdits(voucher.id)
 
 	const facts = [
 		...voucherField.options.map(field => [t(`vouchers.fields.${field}`), attributeText(voucher, field)]),

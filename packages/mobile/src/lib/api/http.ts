@@ -13,7 +13,8 @@ export class UnreachableError extends Error {
 const PROXY_CODES: Record<number, ErrorCode> = { 403: "forbidden", 404: "not_found", 413: "too_large", 429: "rate_limited" }
 const SERVER_DOWN = [502, 503, 504]
 
-export const api = axios.create({ timeout: 20_000 })
+/** Features do not use this directly, but `api` in client.ts. */
+export const http = axios.create({ timeout: 20_000 })
 
 /** The value of the Authorization header, while signed in. */
 export function authorization(): string | undefined {
@@ -84,13 +85,12 @@ function failed(failure: unknown): never {
 	throw error
 }
 
-api.interceptors.request.use(
+http.interceptors.request.use(
 	request => {
-		const isPublic = request.url?.startsWith("/auth/") && request.url !== "/auth/sign-out"
-
 		request.baseURL ??= serverAddress()
 
-		if (!isPublic && request.baseURL === serverAddress()) {
+		// A header that the caller set, to `false` for none, is left as it is.
+		if (request.baseURL === serverAddress()) {
 			request.headers.set("Authorization", authorization(), false)
 		}
 
@@ -99,4 +99,4 @@ api.interceptors.request.use(
 	null,
 	{ synchronous: true }
 )
-api.interceptors.response.use(answered, failed)
+http.interceptors.response.use(answered, failed)

@@ -1,22 +1,19 @@
-import type { PreviewSize } from "@bcs/shared/api/previews"
+import type { PreviewSize, TextPreview } from "@bcs/shared/api/previews"
 import { useQuery, type UseQueryResult } from "@tanstack/react-query"
 import { chunk } from "es-toolkit/array/chunk"
-import { api } from "@/lib/api/http"
+import { api } from "@/lib/api/client"
+import { useApiQuery } from "@/lib/api/queries"
 
 export type PreviewImage = { uri: string; pageCount: number }
 
 /** A version never changes, and its pictures stay in memory only. */
-export const PREVIEW_CACHING = { staleTime: "static", gcTime: 2 * 60_000, meta: { inMemoryOnly: true } } as const
+const PREVIEW_CACHING = { staleTime: "static", gcTime: 2 * 60_000, meta: { inMemoryOnly: true } } as const
 
 const CHARACTERS_AT_ONCE = 8192
 
 // Through axios, not the image component: that would hide a refusal, and keep an unencrypted copy on disk.
 export async function fetchPreview(versionId: string, page: number, size: PreviewSize, signal?: AbortSignal): Promise<PreviewImage> {
-	const { data, headers } = await api.get<ArrayBuffer>(`/versions/${versionId}/preview`, {
-		params: { page, size },
-		responseType: "arraybuffer",
-		signal
-	})
+	const { data, headers } = await api.previewPage({ params: { id: versionId }, query: { page, size } }, { signal })
 	const binary = chunk(Array.from(new Uint8Array(data)), CHARACTERS_AT_ONCE).map(codes => String.fromCharCode(...codes))
 
 	return { uri: `data:${headers["content-type"]};base64,${btoa(binary.join(""))}`, pageCount: Number(headers["x-page-count"] ?? 1) }
@@ -28,4 +25,8 @@ export function usePreviewImage(versionId: string, page = 1, size: PreviewSize =
 		queryKey: ["preview", versionId, page, size],
 		queryFn: ({ signal }) => fetchPreview(versionId, page, size, signal)
 	})
+}
+
+export function usePreviewText(versionId: string): UseQueryResult<TextPreview> {
+	return useApiQuery("previewText", { params: { id: versionId } }, PREVIEW_CACHING)
 }

@@ -1,17 +1,28 @@
 import type { Page } from "@bcs/shared/api/common"
+import type { RouteName } from "@bcs/shared/api/routes"
 import { NavigationContext } from "@react-navigation/native"
-import { type QueryKey, useInfiniteQuery, useQuery, type UseQueryOptions, type UseQueryResult } from "@tanstack/react-query"
+import {
+	type DataTag,
+	type QueryFunction,
+	type QueryKey,
+	useInfiniteQuery,
+	useQuery,
+	type UseQueryOptions,
+	type UseQueryResult
+} from "@tanstack/react-query"
+import { compact } from "es-toolkit/array/compact"
 import { startTransition, use, useEffect, useState } from "react"
-import { api, isWithdrawn } from "@/lib/api/http"
+import { type AnyRequest, type Arguments, callRoute, type CallOptions, pathOf, type Reply } from "@/lib/api/client"
+import { isWithdrawn } from "@/lib/api/http"
 import { isCached } from "@/lib/storage/offlineCache"
 
-export type QueryParams = Record<string, string | number | boolean | undefined>
+type ListRoute = { [Name in RouteName]: Reply<Name> extends Page<unknown> ? Name : never }[RouteName]
+type ItemOf<Name extends ListRoute> = Name extends unknown ? (Reply<Name> extends Page<infer Item> ? Item : never) : never
+type ReadOptions<Name extends RouteName> = Omit<UseQueryOptions<Reply<Name>>, "queryKey" | "queryFn">
 
-export type PagedItems<Item, Extra = object> = {
+export type PagedItems<Item> = {
 	/** Undefined until the first page has come. */
 	items: Item[] | undefined
-	/** For whatever a list's reply holds beside its items, such as a total. */
-	firstPage: (Page<Item> & Extra) | undefined
 	error: Error | null
 	hasMore: boolean
 	loadMore: () => void
@@ -20,6 +31,8 @@ export type PagedItems<Item, Extra = object> = {
 
 type ListOptions<Item> = {
 	enabled?: boolean
+	/** Loads each next page without being asked, for a list that is searched or offered as a whole. */
+	everyPage?: boolean
 	/** Milliseconds until the list is read again, or false. */
 	pollEvery?: (items: Item[]) => number | false
 }
@@ -49,33 +62,56 @@ function useSubscribed(queryKey: QueryKey): boolean {
 	return useInFront(() => isCached(queryKey))
 }
 
-/** Reads one resource. Its key is `[path, params]`. */
-export function useApiQuery<Reply>(
-	path: string,
-	params: QueryParams = {},
-	options: Omit<UseQueryOptions<Reply>, "queryKey" | "queryFn"> = {}
-): UseQueryResult<Reply> {
-	const queryKey = [path, params]
+/** Replies are stored on the device under this key, so a change of its form would empty the offline cache. */
+function keyOf(name: RouteName, request: AnyRequest = {}): QueryKey {
+	return compact([pathOf(name, request), request.query ?? {}, request.body])
+}
+
+function fetchPage<Name extends ListRoute>(
+	name: Name,
+	request: AnyRequest,
+	cursor: string | null,
+	options?: CallOptions
+): Promise<Page<ItemOf<Name>>> {
+	return callRoute(name, { ...request, query: { ...request.query, cursor: cursor ?? undefined } }, options) as Promise<Page<ItemOf<Name>>>
+}
+
+/** The key and the function of a route's query, for `useQuery` and the query client. */
+export function apiQuery<Name extends RouteName>(
+	name: Name,
+	...[request]: Arguments<Name>
+): { queryKey: DataTag<QueryKey, Reply<Name>>; queryFn: QueryFunction<Reply<Name>> } {
+	return {
+		queryKey: keyOf(name, request) as DataTag<QueryKey, Reply<Name>>,
+		queryFn: ({ signal }) => callRoute(name, request, { signal })
+	}
+}
+
+/** Reads one resource. */
+export function useApiQuery<Name extends RouteName>(
+	name: Name,
+	...[request, options]: Arguments<Name, ReadOptions<Name>>
+): UseQueryResult<Reply<Name>> {
+	const queryKey = keyOf(name, request)
 
 	return useQuery({
 		queryKey,
-		queryFn: async ({ signal }) => (await api.get<Reply>(path, { params, signal })).data,
+		queryFn: ({ signal }) => callRoute(name, request, { signal }),
 		subscribed: useSubscribed(queryKey),
 		...options
 	})
 }
 
 /** Reads a list of `{items, nextCursor}` a page at a time. */
-export function usePagedItems<Item, Extra = object>(
-	path: string,
-	params: QueryParams = {},
-	{ enabled = true, pollEvery }: ListOptions<Item> = {}
-): PagedItems<Item, Extra> {
-	const queryKey = [path, params, "pages"]
+export function usePagedItems<Name extends ListRoute>(
+	name: Name,
+	...[request, options]: Arguments<Name, ListOptions<ItemOf<Name>>>
+): PagedItems<ItemOf<Name>> {
+	const { enabled = true, everyPage, pollEvery } = options ?? {}
+	const queryKey = [...keyOf(name, request), "pages"]
 	const { data, error, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
 		queryKey,
-		queryFn: async ({ pageParam, signal }) =>
-			(await api.get<Page<Item> & Extra>(path, { params: { ...params, cursor: pageParam ?? undefined }, signal })).data,
+		queryFn: ({ pageParam, signal }) => fetchPage(name, request ?? {}, pageParam, { signal }),
 		initialPageParam: null as string | null,
 		getNextPageParam: page => page.nextCursor,
 		refetchInterval: ({ state }) => pollEvery?.(state.data?.pages.flatMap(page => page.items) ?? []) ?? false,
@@ -97,5 +133,43 @@ export function usePagedItems<Item, Extra = object>(
 		}
 	}
 
-	return { items: pages?.flatMap(page => page.items), firstPage: pages?.[0], error, hasMore: hasNextPage, loadMore, refetch }
+	useEffect(() => {
+		if (everyPage && hasNextPage && !error) {
+			void loadMore()
+		}
+	})
+
+	return { items: pages?.flatMap(page => page.items), error, hasMore: hasNextPage, loadMore, refetch }
+}
+
+/** A list's items, fetched a page at a time for as long as the caller asks for more. */
+export async function* itemsOf<Name extends ListRoute>(name: Name, ...[request]: Arguments<Name>): AsyncGenerator<ItemOf<Name>> {
+	let cursor: string | null = null
+
+	do {
+		const page: Page<ItemOf<Name>> = await fetchPage(name, request ?? {}, cursor)
+
+		yield* page.items
+		cursor = page.nextCursor
+	} while (cursor)
+}
+
+export async function findItem<Item>(items: AsyncIterable<Item>, matches: (item: Item) => boolean): Promise<Item | undefined> {
+	for await (const item of items) {
+		if (matches(item)) {
+			return item
+		}
+	}
+
+	return undefined
+}
+
+export async function allItems<Item>(items: AsyncIterable<Item>): Promise<Item[]> {
+	const all: Item[] = []
+
+	for await (const item of items) {
+		all.push(item)
+	}
+
+	return all
 }

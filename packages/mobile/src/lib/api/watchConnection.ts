@@ -1,7 +1,7 @@
 import { noop } from "es-toolkit/function/noop"
 import { AppState } from "react-native"
+import { api } from "@/lib/api/client"
 import { setOnline, useConnection } from "@/lib/api/connection.store"
-import { api } from "@/lib/api/http"
 import { serverAddress } from "@/lib/api/serverAddress"
 import { onNetworkChange } from "@/lib/device/networkChanges"
 
@@ -10,7 +10,7 @@ const ASK_EVERY_MS = 5000
 /** The API client takes any answer as being online, and the lack of one as being offline. */
 function askServer(): void {
 	if (!useConnection.getState().online && serverAddress()) {
-		api.get("/health", { timeout: ASK_EVERY_MS }).catch(noop)
+		api.checkHealth({}, { timeout: ASK_EVERY_MS }).catch(noop)
 	}
 }
 

@@ -1,13 +1,13 @@
 import type { Me } from "@bcs/shared/api/accounts"
 import { queryOptions } from "@tanstack/react-query"
 import { createContext, use } from "react"
-import { api } from "@/lib/api/http"
+import { api, pathOf } from "@/lib/api/client"
 import { queryClient } from "@/lib/api/queryClient"
 import { liftHold } from "@/lib/session/session.store"
 
 export const meQuery = queryOptions({
-	queryKey: ["/me"],
-	queryFn: async () => (await api.get<Me>("/me")).data
+	queryKey: [pathOf("getMe")],
+	queryFn: () => api.getMe()
 })
 
 export const MeContext = createContext<Me | null>(null)

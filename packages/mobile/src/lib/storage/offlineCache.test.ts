@@ -13,8 +13,7 @@ beforeAll(async () => {
 afterEach(() => jest.restoreAllMocks())
 
 async function namesShown({ queryClient, api }, folderId = admin.shared) {
-	const path = `/folders/${folderId}/children`
-	const list = new QueryObserver(queryClient, { queryKey: [path], queryFn: async () => (await api.get(path)).data })
+	const list = new QueryObserver(queryClient, { queryKey: [folderId], queryFn: () => api.listChildren({ params: { id: folderId } }) })
 
 	return (await list.refetch()).data?.items.map(({ name }) => name)
 }
@@ -50,7 +49,7 @@ test.each([
 	expect(await namesShown(app)).toEqual(["契約書.pdf"])
 
 	await end(app, member)
-	await app.api.get("/me").catch(() => {})
+	await app.api.getMe().catch(() => {})
 
 	expect(phone.storedText()).not.toContain("契約書")
 	expect(await namesShown(restartOffline())).toBeUndefined()

@@ -1,6 +1,7 @@
 import { DownloadTask, File, type UploadOptions, UploadType } from "expo-file-system"
 import { Platform } from "react-native"
-import { api, authorization, errorFromReply, UnreachableError } from "@/lib/api/http"
+import { api } from "@/lib/api/client"
+import { authorization, errorFromReply, UnreachableError } from "@/lib/api/http"
 import { serverAddress } from "@/lib/api/serverAddress"
 import { fileIn, folderOf, requireRoom } from "@/lib/device/deviceFiles"
 import { onSessionEnd } from "@/lib/session/session.store"
@@ -39,7 +40,7 @@ async function explainFailure(failure: unknown): Promise<Error> {
 
 	if (status === 401 || status === 403) {
 		// Throws the refusal with its code, if it was one of the three checks.
-		await api.get("/me")
+		await api.getMe()
 	}
 
 	return errorFromReply(status, null)

@@ -1,4 +1,4 @@
-import { api, authorization } from "@/lib/api/http"
+import { authorization, http } from "@/lib/api/http"
 import { serverAddress } from "@/lib/api/serverAddress"
 import { requireStorage, storedFile } from "@/lib/device/deviceFiles.web"
 import { runFileJob } from "@/lib/device/runFileJob.web"
@@ -33,7 +33,7 @@ async function send<Reply>(sending: Sending, { signal, onProgress }: Watch): Pro
 		form.append("file", blob.slice(0, blob.size, mime), name)
 	}
 
-	const { data } = await api.post<Reply>(sending.path, form, {
+	const { data } = await http.post<Reply>(sending.path, form, {
 		headers: { "Idempotency-Key": sending.idempotencyKey },
 		timeout: 0,
 		signal,

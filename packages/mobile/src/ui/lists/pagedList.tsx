@@ -13,7 +13,7 @@ import { RowScroller } from "@/ui/lists/rowScroller"
 
 type Props<Item> = {
 	/** From `usePagedItems`. Items held on the device need only `{ items }`. */
-	list: Pick<PagedItems<Item>, "items"> & Partial<Omit<PagedItems<Item>, "firstPage">>
+	list: Pick<PagedItems<Item>, "items"> & Partial<PagedItems<Item>>
 	renderItem: (item: Item, index: number) => ReactElement | null
 	keyOf: (item: Item) => string
 	empty: EmptyStateProps

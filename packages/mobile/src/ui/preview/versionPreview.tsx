@@ -1,10 +1,9 @@
-import { previewKindOf, type TextPreview } from "@bcs/shared/api/previews"
+import { previewKindOf } from "@bcs/shared/api/previews"
 import { type ReactNode, useState } from "react"
 import { ScrollView, View } from "react-native"
 import { errorText } from "@/lib/api/errorText"
 import { isApiError } from "@/lib/api/http"
-import { PREVIEW_CACHING, usePreviewImage } from "@/lib/api/previews"
-import { useApiQuery } from "@/lib/api/queries"
+import { usePreviewImage, usePreviewText } from "@/lib/api/previews"
 import { t } from "@/lib/i18n/i18n"
 import { Button, IconButton } from "@/ui/controls/button"
 import { ItemIcon } from "@/ui/display/itemIcon"
@@ -77,7 +76,7 @@ function Pages({ versionId, name }: Props): ReactNode {
 }
 
 function PlainText({ versionId, name }: Props): ReactNode {
-	const { data, error, refetch } = useApiQuery<TextPreview>(`/versions/${versionId}/text`, {}, PREVIEW_CACHING)
+	const { data, error, refetch } = usePreviewText(versionId)
 
 	if (!data) {
 		return (

@@ -1,10 +1,10 @@
-import { acceptInvitationBody, type LinkInfo, resetPasswordBody, setupBody } from "@bcs/shared/api/accounts"
+import { acceptInvitationBody, type LinkInfo, type ResetPasswordBody, resetPasswordBody, setupBody } from "@bcs/shared/api/accounts"
 import type { ReactNode } from "react"
 import type { z } from "zod"
+import { redeemLink } from "@/features/accounts/accounts.queries"
 import { closeLink } from "@/features/accounts/link.store"
 import { signIn } from "@/features/accounts/signIn"
 import { signOut } from "@/features/accounts/signOut"
-import { api } from "@/lib/api/http"
 import { setServerAddress } from "@/lib/api/serverAddress"
 import { t, useLanguage } from "@/lib/i18n/i18n"
 import { useSession } from "@/lib/session/session.store"
@@ -15,23 +15,21 @@ import { showError } from "@/ui/overlay/dialogs"
 
 type Typed = z.input<typeof resetPasswordBody> & Partial<z.input<typeof setupBody>>
 
-const PURPOSES: Record<LinkInfo["purpose"], { path: string; schema: z.ZodType<{ password: string }, Typed> }> = {
-	setup: { path: "/auth/setup", schema: setupBody },
-	invitation: { path: "/auth/invitations/accept", schema: acceptInvitationBody },
-	reset: { path: "/auth/password-reset", schema: resetPasswordBody }
+const SCHEMAS: Record<LinkInfo["purpose"], z.ZodType<ResetPasswordBody, Typed>> = {
+	setup: setupBody,
+	invitation: acceptInvitationBody,
+	reset: resetPasswordBody
 }
 
 type Props = { purpose: LinkInfo["purpose"]; token: string; server: string }
 
 export function LinkForm({ purpose, token, server }: Props): ReactNode {
 	const language = useLanguage(state => state.language)
-	const { path, schema } = PURPOSES[purpose]
-
 	const form = useApiForm({
-		schema,
+		schema: SCHEMAS[purpose],
 		defaultValues: { token, language, organisationName: "", displayName: "", email: "", password: "" },
 		save: async values => {
-			const { data } = await api.post<{ email: string }>(path, values, { baseURL: server })
+			const { email } = await redeemLink(server, purpose, values)
 
 			if (useSession.getState().session) {
 				signOut()
@@ -39,8 +37,8 @@ export function LinkForm({ purpose, token, server }: Props): ReactNode {
 
 			setServerAddress(server)
 
-			// The link is spent, so a failure from here on is mended on the sign-in screen.
-			await signIn(data.email, values.password).catch(showError)
+			// The link is spent, so a failure from here on is dealt with on the sign-in screen.
+			await signIn(email, values.password).catch(showError)
 			closeLink()
 		}
 	})

@@ -1,12 +1,11 @@
-import type { LinkInfo } from "@bcs/shared/api/accounts"
-import { useQuery } from "@tanstack/react-query"
 import type { ReactNode } from "react"
+import { useLinkInfo } from "@/features/accounts/accounts.queries"
 import type { OneTimeLink } from "@/features/accounts/addresses"
 import { LinkForm } from "@/features/accounts/components/linkForm"
 import { OpenInApp } from "@/features/accounts/components/openInApp"
 import { closeLink } from "@/features/accounts/link.store"
 import { errorText } from "@/lib/api/errorText"
-import { api, isApiError } from "@/lib/api/http"
+import { isApiError } from "@/lib/api/http"
 import { asksForServerAddress, serverAddress } from "@/lib/api/serverAddress"
 import { t } from "@/lib/i18n/i18n"
 import { Button } from "@/ui/controls/button"
@@ -17,17 +16,7 @@ import { GateScreen } from "@/ui/screen/gateScreen"
 export function LinkScreen({ link }: { link: OneTimeLink }): ReactNode {
 	const { token } = link
 	const server = (asksForServerAddress() && link.server) || serverAddress()
-	const {
-		data: info,
-		error,
-		refetch
-	} = useQuery({
-		queryKey: ["link", server, token],
-		queryFn: async () => (await api.post<LinkInfo>("/auth/links/inspect", { token }, { baseURL: server })).data,
-		staleTime: "static",
-		gcTime: 0,
-		meta: { inMemoryOnly: true }
-	})
+	const { data: info, error, refetch } = useLinkInfo(server, token)
 
 	if (info) {
 		return (

@@ -1,8 +1,7 @@
 import type { Colleague } from "@bcs/shared/api/members"
-import { MAX_PAGE_SIZE } from "@bcs/shared/rules/limits"
 import { foldForSearch } from "@bcs/shared/rules/text"
-import { type ReactNode, useEffect, useState } from "react"
-import { usePagedItems } from "@/lib/api/queries"
+import { type ReactNode, useState } from "react"
+import { useColleagues } from "@/features/browse/browse.queries"
 import { t } from "@/lib/i18n/i18n"
 import { useMe } from "@/lib/session/me"
 import { SearchBar } from "@/ui/controls/searchBar"
@@ -27,19 +26,11 @@ export function pickColleague(question: Question): Promise<Colleague | undefined
 function ColleaguePicker({ title, includeMe, includeDisabled, close }: Question & { close: Close<Colleague> }): ReactNode {
 	const { user } = useMe()
 	const [search, setSearch] = useState("")
-	const colleagues = usePagedItems<Colleague>(includeDisabled ? "/members" : "/colleagues", { limit: MAX_PAGE_SIZE })
-	const { hasMore, loadMore, error } = colleagues
+	const colleagues = useColleagues(includeDisabled)
 	const wanted = foldForSearch(search)
 	const items = colleagues.items?.filter(
 		({ id, displayName, email }) => (includeMe || id !== user.id) && foldForSearch(`${displayName}\0${email}`).includes(wanted)
 	)
-
-	// The search runs here, so it needs every page.
-	useEffect(() => {
-		if (hasMore && !error) {
-			loadMore()
-		}
-	}, [hasMore, error, loadMore])
 
 	return (
 		<Sheet

@@ -1,6 +1,6 @@
 import type { Card } from "@bcs/shared/api/cards"
 import type { ReactNode } from "react"
-import { api } from "@/lib/api/http"
+import { readCardAgain } from "@/features/cards/cards.queries"
 import { t } from "@/lib/i18n/i18n"
 import { Notice } from "@/ui/feedback/notice"
 import { attempt } from "@/ui/overlay/dialogs"
@@ -31,7 +31,7 @@ export function CardLayout({ card, children }: { card: Card; children: ReactNode
 					action={{
 						label: t("common.retry"),
 						needs: { online: true },
-						onPress: () => attempt(() => api.post(`/cards/${card.id}/ocr`))
+						onPress: () => attempt(() => readCardAgain(card.id))
 					}}
 				/>
 			)}

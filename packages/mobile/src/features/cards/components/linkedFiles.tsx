@@ -3,9 +3,8 @@ import type { FileEntry } from "@bcs/shared/api/files"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { pickFile } from "@/features/browse/pickers/pickFile"
+import { addCardLink, removeCardLink, useCardLinks } from "@/features/cards/cards.queries"
 import { errorText } from "@/lib/api/errorText"
-import { api } from "@/lib/api/http"
-import { usePagedItems } from "@/lib/api/queries"
 import { t } from "@/lib/i18n/i18n"
 import { openScreen } from "@/lib/navigation"
 import { useMe } from "@/lib/session/me"
@@ -26,7 +25,7 @@ function linkWithNote(cardId: string, file: FileEntry, initial?: string | null):
 		initial: initial ?? "",
 		confirmLabel: initial === undefined ? t("cards.confirmLink") : undefined,
 		schema: linkNote,
-		save: note => api.post(`/cards/${cardId}/links`, { fileId: file.id, note })
+		save: note => addCardLink(cardId, { fileId: file.id, note })
 	})
 }
 
@@ -49,7 +48,7 @@ function LinkRow({ cardId, link }: { cardId: string; link: CardLink }): ReactNod
 				icon: "unlink-outline",
 				destructive: true,
 				needs: { online: true },
-				onPress: () => attempt(() => api.delete(`/cards/${cardId}/links/${link.id}`), t("cards.unlinked"))
+				onPress: () => attempt(() => removeCardLink(cardId, link.id), t("cards.unlinked"))
 			}
 		])
 	}
@@ -81,7 +80,7 @@ function LinkRow({ cardId, link }: { cardId: string; link: CardLink }): ReactNod
 }
 
 export function LinkedFiles({ cardId }: { cardId: string }): ReactNode {
-	const { items, error, hasMore, loadMore, refetch } = usePagedItems<CardLink>(`/cards/${cardId}/links`)
+	const { items, error, hasMore, loadMore, refetch } = useCardLinks(cardId)
 
 	async function linkFile(): Promise<void> {
 		const file = await pickFile({ title: t("cards.link") })

@@ -2,11 +2,10 @@ import type { Card } from "@bcs/shared/api/cards"
 import { openURL } from "expo-linking"
 import type { ReactNode } from "react"
 import { View } from "react-native"
-import { useCard } from "@/features/cards/card.query"
+import { deleteCard, useCard } from "@/features/cards/cards.queries"
 import { CardLayout } from "@/features/cards/components/cardLayout"
 import { LinkedFiles } from "@/features/cards/components/linkedFiles"
 import { offerUndo } from "@/features/trash/offerUndo"
-import { api } from "@/lib/api/http"
 import { formatDate, joinFacts } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
 import { goBack, openScreen, type ScreenProps } from "@/lib/navigation"
@@ -26,8 +25,8 @@ function dialled(phone: string): string {
 	return (/[+\d(][\d\s().-]*/.exec(phone)?.[0] ?? "").replace("(0)", "").replace(/[^+\d]/g, "")
 }
 
-async function deleteCard({ id, personName }: Card): Promise<void> {
-	if (await attempt(() => api.delete(`/cards/${id}`))) {
+async function confirmDelete({ id, personName }: Card): Promise<void> {
+	if (await attempt(() => deleteCard(id))) {
 		goBack()
 		offerUndo([{ kind: "card", id, name: personName || t("cards.card") }])
 	}
@@ -48,7 +47,7 @@ function CardDetail({ card }: { card: Card }): ReactNode {
 						destructive: true,
 						needs: { online: true },
 						blockedBecause: user.role !== "admin" && user.id !== createdBy.id && t("cards.onlyCreator"),
-						onPress: () => deleteCard(card)
+						onPress: () => confirmDelete(card)
 					}
 				]}
 			/>

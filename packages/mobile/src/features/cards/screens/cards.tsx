@@ -1,8 +1,5 @@
-import type { Card } from "@bcs/shared/api/cards"
 import { useState, type ReactNode } from "react"
-import { READING_POLL_MS } from "@/features/cards/card.query"
-import { sendForm } from "@/features/transfers/sendForm"
-import { usePagedItems } from "@/lib/api/queries"
+import { sendCardPhoto, useCards } from "@/features/cards/cards.queries"
 import { takePhoto } from "@/lib/device/camera"
 import { releaseFile } from "@/lib/device/deviceFiles"
 import { chooseFiles } from "@/lib/device/filePicker"
@@ -23,11 +20,7 @@ import { ScreenHeader } from "@/ui/screen/screenHeader"
 export function CardsScreen(): ReactNode {
 	const [q, setQ] = useState("")
 	const [sending, setSending] = useState(false)
-	const cards = usePagedItems<Card>(
-		"/cards",
-		{ q: q || undefined },
-		{ pollEvery: items => items.some(card => card.ocrStatus === "queued") && READING_POLL_MS }
-	)
+	const cards = useCards(q)
 
 	async function addFrom(getPhoto: () => Promise<LocalFile | null | undefined>): Promise<void> {
 		await attempt(async () => {
@@ -36,7 +29,7 @@ export function CardsScreen(): ReactNode {
 			if (photo) {
 				setSending(true)
 				openScreen("EditCard", {
-					cardId: (await sendForm<Card>("/cards/photo", { files: [photo] }).finally(() => releaseFile(photo))).id
+					cardId: (await sendCardPhoto(photo).finally(() => releaseFile(photo))).id
 				})
 			}
 		})

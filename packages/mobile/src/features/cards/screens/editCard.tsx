@@ -2,9 +2,8 @@ import { cardFields, type Card, type CardFields } from "@bcs/shared/api/cards"
 import { mapValues } from "es-toolkit/object/mapValues"
 import { useEffect, type ReactNode } from "react"
 import { useFormState } from "react-hook-form"
-import { useCard } from "@/features/cards/card.query"
+import { createCard, updateCard, useCard } from "@/features/cards/cards.queries"
 import { CardLayout } from "@/features/cards/components/cardLayout"
-import { api } from "@/lib/api/http"
 import { showToast } from "@/lib/device/toast"
 import { t } from "@/lib/i18n/i18n"
 import { goBack, replaceScreen, type ScreenProps } from "@/lib/navigation"
@@ -49,7 +48,7 @@ function CardForm({ card, save }: { card?: Card; save: (fields: CardFields) => P
 export function NewCardScreen(): ReactNode {
 	return (
 		<ScrollScreen>
-			<CardForm save={async fields => replaceScreen("Card", { cardId: (await api.post<Card>("/cards", fields)).data.id })} />
+			<CardForm save={async fields => replaceScreen("Card", { cardId: (await createCard(fields)).id })} />
 		</ScrollScreen>
 	)
 }
@@ -58,7 +57,7 @@ export function EditCardScreen({ route }: ScreenProps<"EditCard">): ReactNode {
 	const { cardId } = route.params
 
 	async function save(fields: CardFields): Promise<void> {
-		await api.patch(`/cards/${cardId}`, fields)
+		await updateCard(cardId, fields)
 		showToast(t("common.saved"))
 		goBack()
 	}

@@ -2,12 +2,12 @@ import type { FileDetail } from "@bcs/shared/api/files"
 import { splitExtension } from "@bcs/shared/rules/names"
 import type { ReactNode } from "react"
 import { crumbsOf } from "@/features/browse/browse.queries"
-import { shareFile } from "@/features/files/components/shareSheet"
 import { itemEntries } from "@/features/files/files.menus"
+import { useFile } from "@/features/files/files.queries"
+import { shareFile } from "@/features/shares/components/shareSheet"
 import { DownloadControl } from "@/features/transfers/components/downloadControl"
 import { VersionList } from "@/features/trash/components/versionList"
 import { isWithdrawn } from "@/lib/api/http"
-import { useApiQuery } from "@/lib/api/queries"
 import { copyText } from "@/lib/device/clipboard"
 import { formatDateTime, formatSize } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
@@ -22,7 +22,7 @@ import { ScreenHeader } from "@/ui/screen/screenHeader"
 import { PreviewScreen } from "@/ui/screen/scrollScreen"
 
 export function FileScreen({ route }: ScreenProps<"File">): ReactNode {
-	const query = useApiQuery<FileDetail>(`/files/${route.params.fileId}`)
+	const query = useFile(route.params.fileId)
 	const file = isWithdrawn(query.error) ? undefined : query.data
 
 	return (

@@ -5,9 +5,8 @@ import { chunk } from "es-toolkit/array/chunk"
 import { sumBy } from "es-toolkit/math/sumBy"
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
-import { fetchImpact } from "@/features/networks/networks.query"
+import { createIpRules, fetchImpact } from "@/features/networks/networks.queries"
 import { errorText } from "@/lib/api/errorText"
-import { api } from "@/lib/api/http"
 import { formatDate, formatDateTime, joinFacts } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
 import { Button } from "@/ui/controls/button"
@@ -84,7 +83,7 @@ export function ImpactSheet({ change, first, confirmLabel, close }: Props): Reac
 	const { mutate, isPending, error } = useMutation({
 		mutationFn: async (wanted: CreateIpRuleBody[]) => {
 			for (const rules of chunk(wanted, MAX_RULES_AT_ONCE)) {
-				await api.post("/ip-rules/batch", { rules })
+				await createIpRules(rules)
 			}
 
 			setImpact(await fetchImpact(change))

@@ -1,8 +1,9 @@
 import { recoverNetworkBody } from "@bcs/shared/api/networks"
 import type { ReactNode } from "react"
 import { lastEmail, retryAccess } from "@/features/accounts/signIn"
+import { recoverNetwork } from "@/features/networks/networks.queries"
 import { ExplainedError } from "@/lib/api/errorText"
-import { api, isApiError } from "@/lib/api/http"
+import { isApiError } from "@/lib/api/http"
 import { t } from "@/lib/i18n/i18n"
 import { navigationRef, openScreen } from "@/lib/navigation"
 import { installId } from "@/lib/session/installId"
@@ -27,7 +28,7 @@ async function offerRules(): Promise<void> {
 
 async function recover(typed: { password: string; code: string }): Promise<void> {
 	try {
-		await api.post("/auth/recover-network", { ...typed, email: lastEmail(), installId: installId() })
+		await recoverNetwork({ ...typed, email: lastEmail(), installId: installId() })
 	} catch (error) {
 		throw isApiError(error, "unauthenticated") ? new ExplainedError(t("networks.recovery.wrong")) : error
 	}

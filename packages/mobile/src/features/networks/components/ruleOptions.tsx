@@ -1,12 +1,10 @@
-import type { Group } from "@bcs/shared/api/members"
 import type { CreateIpRuleBody } from "@bcs/shared/api/networks"
-import { MAX_PAGE_SIZE } from "@bcs/shared/rules/limits"
 import { compact } from "es-toolkit/array/compact"
 import type { ReactNode } from "react"
 import { useWatch } from "react-hook-form"
 import { pickColleague } from "@/features/browse/pickers/pickColleague"
+import { useAllGroups } from "@/features/members/members.queries"
 import type { RuleFields } from "@/features/networks/ruleForm"
-import { usePagedItems } from "@/lib/api/queries"
 import { formatDateTime } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
 import { PickerField } from "@/ui/form/choiceField"
@@ -20,7 +18,7 @@ type Props = { form: FormOf<RuleFields, CreateIpRuleBody>; currentEnd?: string |
 export function RuleOptions({ form, currentEnd }: Props): ReactNode {
 	const { value: principal, onChange } = useField(form, "principal")
 	const ends = useWatch({ control: form.control, name: "ends" })
-	const groups = usePagedItems<Group>("/groups", { limit: MAX_PAGE_SIZE }).items ?? []
+	const groups = useAllGroups().items ?? []
 
 	async function chooseMember(): Promise<void> {
 		const member = await pickColleague({ title: t("networks.form.oneMember"), includeMe: true })

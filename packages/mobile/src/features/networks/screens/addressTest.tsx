@@ -5,8 +5,8 @@ import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 import { ADDRESS_INPUT } from "@/features/networks/components/addressInput"
 import { RuleRow } from "@/features/networks/components/ruleRow"
+import { useAddressTest } from "@/features/networks/networks.queries"
 import { addNetworkOf } from "@/features/networks/ruleActions"
-import { useApiQuery } from "@/lib/api/queries"
 import { t } from "@/lib/i18n/i18n"
 import { Loaded } from "@/ui/feedback/loaded"
 import { Notice } from "@/ui/feedback/notice"
@@ -41,8 +41,8 @@ function Verdict({ test: { ip, enforced, rules } }: { test: AddressTest }): Reac
 }
 
 export function AddressTestScreen(): ReactNode {
-	const [address, setAddress] = useState<string>()
-	const query = useApiQuery<AddressTest>("/ip-rules/test", { address }, { enabled: address !== undefined, meta: { inMemoryOnly: true } })
+	const [address, setAddress] = useState("")
+	const query = useAddressTest(address)
 	const form = useApiForm({ schema: addressTestQuery, defaultValues: { address: "" }, save: async typed => setAddress(typed.address) })
 
 	return (
@@ -60,7 +60,7 @@ export function AddressTestScreen(): ReactNode {
 				form={form}
 				label={t("networks.test.run")}
 			/>
-			{address !== undefined && <Loaded query={query}>{test => <Verdict test={test} />}</Loaded>}
+			{address !== "" && <Loaded query={query}>{test => <Verdict test={test} />}</Loaded>}
 		</ScrollScreen>
 	)
 }

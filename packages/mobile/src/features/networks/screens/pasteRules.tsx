@@ -5,11 +5,10 @@ import { sortBy } from "es-toolkit/array/sortBy"
 import { type ReactNode, useDeferredValue, useState } from "react"
 import { useWatch } from "react-hook-form"
 import { View } from "react-native"
-import { type NamedRange, rangesOpenTo, useRules } from "@/features/networks/networks.query"
+import { createIpRules, type NamedRange, rangesOpenTo, useRules } from "@/features/networks/networks.queries"
 import { pastedRules } from "@/features/networks/ruleForm"
 import { warningText } from "@/features/networks/ruleText"
 import { ExplainedError, problemText } from "@/lib/api/errorText"
-import { api } from "@/lib/api/http"
 import { showToast } from "@/lib/device/toast"
 import { joinFacts } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
@@ -64,7 +63,7 @@ async function saveList({ text }: { text: string }): Promise<void> {
 		throw new ExplainedError(count > 0 ? t("networks.paste.mend", { count }) : problemText("address_malformed"))
 	}
 
-	await api.post("/ip-rules/batch", { rules })
+	await createIpRules(rules)
 	showToast(t("networks.added"))
 	goBack()
 }

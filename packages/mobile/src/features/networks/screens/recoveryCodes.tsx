@@ -3,8 +3,7 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native"
 import { useMutation } from "@tanstack/react-query"
 import { type ReactNode, useState } from "react"
 import { Platform, View } from "react-native"
-import { useEnforcement } from "@/features/networks/networks.query"
-import { api } from "@/lib/api/http"
+import { renewRecoveryCodes, useEnforcement } from "@/features/networks/networks.queries"
 import { copyText } from "@/lib/device/clipboard"
 import { t } from "@/lib/i18n/i18n"
 import { goBack } from "@/lib/navigation"
@@ -67,7 +66,7 @@ export function RecoveryCodesScreen(): ReactNode {
 			const question = { title: t("networks.codes.renewTitle"), message: t("networks.codes.renewMessage") }
 
 			if (!replacesSome || (await confirm({ ...question, confirmLabel: t("networks.codes.renew") }))) {
-				await attempt(async () => setCodes((await api.post<RecoveryCodes>("/recovery-codes")).data.codes))
+				await attempt(async () => setCodes((await renewRecoveryCodes()).codes))
 			}
 		}
 	})

@@ -3,9 +3,8 @@ import { networkAround } from "@bcs/shared/rules/addresses"
 import { useMutation } from "@tanstack/react-query"
 import type { ReactNode } from "react"
 import { View } from "react-native"
+import { createIpRule, useRefusals } from "@/features/networks/networks.queries"
 import { hoursFromNow } from "@/features/networks/ruleForm"
-import { api } from "@/lib/api/http"
-import { usePagedItems } from "@/lib/api/queries"
 import { formatDateTime, formatNumber, joinFacts } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
 import { Button } from "@/ui/controls/button"
@@ -30,7 +29,7 @@ async function allowForDay({ user, ip, proof }: RefusedAttempts): Promise<void> 
 
 	const rule = { cidr: networkAround(ip), label: t("networks.refusals.ruleLabel"), expiresAt: hoursFromNow("day") }
 
-	await attempt(() => api.post("/ip-rules", { ...rule, principalType: "user", principalId: user.id }), t("networks.refusals.allowed"))
+	await attempt(() => createIpRule({ ...rule, principalType: "user", principalId: user.id }), t("networks.refusals.allowed"))
 }
 
 function RefusalRow({ attempts }: { attempts: RefusedAttempts }): ReactNode {
@@ -76,7 +75,7 @@ function RefusalRow({ attempts }: { attempts: RefusedAttempts }): ReactNode {
 }
 
 export function RefusalsScreen(): ReactNode {
-	const refusals = usePagedItems<RefusedAttempts>("/ip-refusals")
+	const refusals = useRefusals()
 
 	return (
 		<View className="w-full max-w-2xl flex-1 self-center">

@@ -5,12 +5,10 @@ import { useWatch } from "react-hook-form"
 import { ADDRESS_INPUT } from "@/features/networks/components/addressInput"
 import { RangePreview } from "@/features/networks/components/rangePreview"
 import { RuleOptions } from "@/features/networks/components/ruleOptions"
-import { rangesOpenTo, useEnforcement, useRules } from "@/features/networks/networks.query"
+import { createIpRule, rangesOpenTo, useEnforcement, useRule, useRules } from "@/features/networks/networks.queries"
 import { updateRule } from "@/features/networks/ruleActions"
 import { fieldsOf, ruleForm } from "@/features/networks/ruleForm"
 import { ExplainedError } from "@/lib/api/errorText"
-import { api } from "@/lib/api/http"
-import { useApiQuery } from "@/lib/api/queries"
 import { showToast } from "@/lib/device/toast"
 import { t } from "@/lib/i18n/i18n"
 import { goBack, type ScreenProps } from "@/lib/navigation"
@@ -22,7 +20,7 @@ import { useApiForm } from "@/ui/form/useApiForm"
 
 async function saveRule(id: string | undefined, body: CreateIpRuleBody): Promise<void> {
 	if (!id) {
-		await api.post("/ip-rules", body)
+		await createIpRule(body)
 		showToast(t("networks.added"))
 	} else if (!(await updateRule(id, body))) {
 		throw new ExplainedError(t("networks.form.notSaved"))
@@ -102,7 +100,7 @@ export function NewRuleScreen({ route }: ScreenProps<"NewIpRule">): ReactNode {
 
 export function EditRuleScreen({ route }: ScreenProps<"IpRule">): ReactNode {
 	// A form filled from a remembered copy would undo another administrator's change.
-	const query = useApiQuery<IpRule>(`/ip-rules/${route.params.ruleId}`, {}, { gcTime: 0, meta: { inMemoryOnly: true } })
+	const query = useRule(route.params.ruleId)
 
 	return <Loaded query={query}>{rule => <RuleForm rule={rule} />}</Loaded>
 }

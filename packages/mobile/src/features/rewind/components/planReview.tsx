@@ -1,10 +1,10 @@
-import type { Rewind, RewindPreview, RewindPreviewBody } from "@bcs/shared/api/rewind"
-import { useMutation, useQuery } from "@tanstack/react-query"
+import { useMutation } from "@tanstack/react-query"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { PlanLines } from "@/features/rewind/components/planLines"
 import { RewindDone } from "@/features/rewind/components/rewindDone"
-import { api, isApiError } from "@/lib/api/http"
+import { applyRewind, type PlanSource, useRewindPlan } from "@/features/rewind/rewind.queries"
+import { isApiError } from "@/lib/api/http"
 import { refreshQueries } from "@/lib/api/queryClient"
 import { t } from "@/lib/i18n/i18n"
 import { Button } from "@/ui/controls/button"
@@ -14,27 +14,18 @@ import { showError } from "@/ui/overlay/dialogs"
 import { BottomBar } from "@/ui/screen/bottomBar"
 
 type Props = {
-	/** The route that previews the plan, and what it takes. */
-	path: string
-	body: Partial<RewindPreviewBody>
+	source: PlanSource
 	applyLabel: string
 	/** Says what is being taken back. */
 	children: ReactNode
 }
 
 /** Shows a plan, applies it, and then shows what was done. */
-export function PlanReview({ path, body, applyLabel, children }: Props): ReactNode {
-	// Never refreshed unasked: what is applied has to be what the member read.
-	const preview = useQuery({
-		queryKey: [path, body],
-		queryFn: async ({ signal }) => (await api.post<RewindPreview>(path, body, { signal })).data,
-		staleTime: "static",
-		gcTime: 0,
-		meta: { inMemoryOnly: true }
-	})
+export function PlanReview({ source, applyLabel, children }: Props): ReactNode {
+	const preview = useRewindPlan(source)
 
 	const apply = useMutation({
-		mutationFn: async ({ folderId, planId }: RewindPreview) => (await api.post<Rewind>(`/folders/${folderId}/rewind`, { planId })).data,
+		mutationFn: applyRewind,
 		onSuccess: () => void refreshQueries(),
 		onError: error => (isApiError(error, "stale") ? preview.refetch() : showError(error))
 	})

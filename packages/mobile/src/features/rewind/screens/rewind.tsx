@@ -3,9 +3,10 @@ import type { Burst } from "@bcs/shared/api/rewind"
 import { uniqBy } from "es-toolkit/array/uniqBy"
 import type { ReactNode } from "react"
 import { View } from "react-native"
+import { useFolder } from "@/features/browse/browse.queries"
 import { BurstRow } from "@/features/rewind/components/burstRow"
 import { askForMoment } from "@/features/rewind/components/momentSheet"
-import { useApiQuery, usePagedItems } from "@/lib/api/queries"
+import { useActivity } from "@/features/rewind/rewind.queries"
 import { formatDate } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
 import { openScreen, type ScreenProps } from "@/lib/navigation"
@@ -16,14 +17,14 @@ import { Loaded } from "@/ui/feedback/loaded"
 import { PagedList } from "@/ui/lists/pagedList"
 
 export function RewindScreen({ route }: ScreenProps<"Rewind">): ReactNode {
-	const query = useApiQuery<Folder>(`/folders/${encodeURIComponent(route.params.folderId)}`)
+	const query = useFolder(route.params.folderId)
 
 	return <Loaded query={query}>{folder => <Timeline folder={folder} />}</Loaded>
 }
 
 function Timeline({ folder }: { folder: Folder }): ReactNode {
 	const { user } = useMe()
-	const list = usePagedItems<Burst>(`/folders/${folder.id}/activity`)
+	const list = useActivity(folder.id)
 	const bursts = list.items ?? []
 	const manages = folder.level === "manage"
 

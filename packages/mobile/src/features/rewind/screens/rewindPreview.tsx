@@ -1,10 +1,9 @@
-import type { Folder } from "@bcs/shared/api/files"
-import type { Burst } from "@bcs/shared/api/rewind"
 import { formatInJapan } from "@bcs/shared/rules/japanTime"
 import { compact } from "es-toolkit/array/compact"
 import { type ReactNode, useState } from "react"
+import { useFolder } from "@/features/browse/browse.queries"
 import { PlanReview } from "@/features/rewind/components/planReview"
-import { useApiQuery, usePagedItems } from "@/lib/api/queries"
+import { useActivity } from "@/features/rewind/rewind.queries"
 import { formatDate } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
 import type { ScreenProps } from "@/lib/navigation"
@@ -16,11 +15,10 @@ type Scope = "device" | "member" | "everyone"
 
 /** Opens on the narrowest scope, which leaves colleagues' work alone. */
 export function RewindPreviewScreen({ route }: ScreenProps<"RewindPreview">): ReactNode {
-	const { at, userId, deviceId } = route.params
-	const folderPath = `/folders/${encodeURIComponent(route.params.folderId)}`
+	const { folderId, at, userId, deviceId } = route.params
 	const { user } = useMe()
-	const folder = useApiQuery<Folder>(folderPath).data
-	const bursts = usePagedItems<Burst>(`${folderPath}/activity`).items ?? []
+	const folder = useFolder(folderId).data
+	const bursts = useActivity(folderId).items ?? []
 	const scopes = compact([deviceId && "device", userId && "member", folder?.level === "manage" && "everyone"] as const)
 	const [scope, setScope] = useState<Scope>(scopes[0] ?? "everyone")
 	const moment = new Date(at)
@@ -33,8 +31,10 @@ export function RewindPreviewScreen({ route }: ScreenProps<"RewindPreview">): Re
 
 	return (
 		<PlanReview
-			path={`${folderPath}/rewind/preview`}
-			body={{ at, userId: scope === "everyone" ? undefined : userId, deviceId: scope === "device" ? deviceId : undefined }}
+			source={{
+				folderId,
+				body: { at, userId: scope === "everyone" ? undefined : userId, deviceId: scope === "device" ? deviceId : undefined }
+			}}
 			applyLabel={t("trash.rewind.apply")}
 		>
 			{scopes.length > 1 && (

@@ -7,8 +7,7 @@ import { Text } from "@/ui/display/text"
 export function UndoRewindScreen({ route }: ScreenProps<"UndoRewind">): ReactNode {
 	return (
 		<PlanReview
-			path={`/rewinds/${encodeURIComponent(route.params.rewindId)}/undo/preview`}
-			body={{}}
+			source={{ rewindId: route.params.rewindId }}
 			applyLabel={t("trash.rewind.undo")}
 		>
 			<Text variant="small">{t("trash.rewind.undoIntro")}</Text>

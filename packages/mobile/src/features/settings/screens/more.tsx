@@ -1,7 +1,7 @@
 import type { ReactNode } from "react"
 import { View } from "react-native"
-import { adminMoreRows } from "@/features/admin/admin.menus"
 import { networksMoreRows } from "@/features/networks/networks.menus"
+import { adminMoreRows } from "@/features/settings/settings.menus"
 import { transfersMoreRows } from "@/features/transfers/transfers.menus"
 import { trashMoreRows } from "@/features/trash/trash.menus"
 import { t } from "@/lib/i18n/i18n"

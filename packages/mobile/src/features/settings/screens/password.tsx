@@ -1,6 +1,6 @@
 import { changePasswordBody } from "@bcs/shared/api/accounts"
 import type { ReactNode } from "react"
-import { api } from "@/lib/api/http"
+import { changePassword } from "@/features/accounts/accounts.queries"
 import { showToast } from "@/lib/device/toast"
 import { t } from "@/lib/i18n/i18n"
 import { goBack } from "@/lib/navigation"
@@ -14,7 +14,7 @@ export function PasswordScreen(): ReactNode {
 		schema: changePasswordBody,
 		defaultValues: { currentPassword: "", newPassword: "" },
 		save: async body => {
-			await api.post("/me/password", body)
+			await changePassword(body)
 
 			showToast(t("settings.passwordChanged"))
 			goBack()

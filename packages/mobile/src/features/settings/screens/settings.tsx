@@ -4,7 +4,7 @@ import Constants from "expo-constants"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { signOut } from "@/features/accounts/signOut"
-import { api } from "@/lib/api/http"
+import { renameOwnDevice } from "@/features/devices/devices.queries"
 import { serverAddress } from "@/lib/api/serverAddress"
 import { LANGUAGE_NAMES, setLanguage, t, useLanguage } from "@/lib/i18n/i18n"
 import { openScreen } from "@/lib/navigation"
@@ -34,7 +34,7 @@ async function renameDevice(initial: string): Promise<void> {
 		hint: t("settings.deviceNameHint"),
 		initial,
 		schema: deviceName,
-		save: name => api.patch("/me/device", { name })
+		save: renameOwnDevice
 	})
 }
 

@@ -1,5 +1,3 @@
-import type { Me } from "@bcs/shared/api/accounts"
-import type { Folder } from "@bcs/shared/api/files"
 import { allows } from "@bcs/shared/rules/rights"
 import { compact } from "es-toolkit/array/compact"
 import { noop } from "es-toolkit/function/noop"
@@ -7,7 +5,8 @@ import { failureOf } from "@/features/transfers/failure"
 import { progressMeter } from "@/features/transfers/queue/progressMeter"
 import { mayTransfer } from "@/features/transfers/queue/queue"
 import { type Control, sendOnce } from "@/features/transfers/retry"
-import { api, isApiError, isWithdrawn } from "@/lib/api/http"
+import { fetchFolder, fetchMe, uploadUrl, voucherUploadUrl } from "@/features/transfers/transfers.queries"
+import { isApiError, isWithdrawn } from "@/lib/api/http"
 import { refreshQueries } from "@/lib/api/queryClient"
 import { discardStored, storedFile } from "@/lib/device/deviceFiles"
 import { useSession } from "@/lib/session/session.store"
@@ -24,14 +23,14 @@ let retryTimer: ReturnType<typeof setTimeout> | undefined
 /** Asked beforehand, as the refusal of a large upload may arrive as a broken connection. Without a folder, a scan goes to the member's own. */
 async function usableFolder(folderId: string | undefined, { signal }: Control): Promise<string | undefined> {
 	try {
-		return folderId && allows((await api.get<Folder>(`/folders/${folderId}`, { signal })).data.level, "edit") ? folderId : undefined
+		return folderId && allows((await fetchFolder(folderId, { signal })).level, "edit") ? folderId : undefined
 	} catch (error) {
 		return isWithdrawn(error) ? undefined : Promise.reject(error)
 	}
 }
 
 async function ownFolder({ signal }: Control): Promise<string> {
-	return (await api.get<Me>("/me", { signal })).data.voucherFolderId
+	return (await fetchMe({ signal })).voucherFolderId
 }
 
 async function send({ id, ownerId, name, folderId, asFile, docType, source, pages }: WaitingScan): Promise<void> {
@@ -56,8 +55,8 @@ async function send({ id, ownerId, name, folderId, asFile, docType, source, page
 
 		const usable = await usableFolder(folderId, control)
 		const call = asFile
-			? { path: `/folders/${usable ?? (await ownFolder(control))}/files`, fields: { name } }
-			: { path: "/vouchers", fields: { name, folderId: usable, docType, source } }
+			? { path: uploadUrl({ folderId: usable ?? (await ownFolder(control)) }), fields: { name } }
+			: { path: voucherUploadUrl(), fields: { name, folderId: usable, docType, source } }
 
 		await sendOnce({ ...call, files, idempotencyKey: id }, control)
 	} finally {

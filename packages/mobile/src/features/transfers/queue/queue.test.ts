@@ -2,6 +2,7 @@ import { randomBytes, randomUUID } from "node:crypto"
 import { readFileSync, statSync } from "node:fs"
 import { basename } from "node:path"
 import { Platform } from "react-native"
+import { urlOf } from "@/lib/api/client"
 import { launchAs, launchWithoutScreens, letSecondsPass, line, setConnected, until } from "@/testing/lifecycle"
 
 const MB = 2 ** 20
@@ -214,7 +215,7 @@ test("an upload whose answer was lost in a kill makes one version", async () => 
 })
 
 test("an export is streamed to the device and handed over, and its refusal is thrown", async () => {
-	const request = { path: "/audit/export.csv", params: { action: "sign_in" }, name: "監査ログ.csv", mime: "text/csv" }
+	const request = { path: urlOf("exportAudit", { query: { action: "sign_in" } }), name: "監査ログ.csv", mime: "text/csv" }
 
 	await launchAs(admin).saveExport(request)
 	await until(() => expect(basename(phone.handedOver[0])).toBe("監査ログ.csv"))

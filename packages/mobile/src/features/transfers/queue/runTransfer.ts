@@ -1,4 +1,4 @@
-import { type Control, persevere, sendOnce } from "@/features/transfers/retry"
+import { type Control, withRetries, sendOnce } from "@/features/transfers/retry"
 import { discardStored, sha256Of, storedFile } from "@/lib/device/deviceFiles"
 import { TransferError } from "@/lib/transport/transferError"
 import { transport } from "@/lib/transport/transport"
@@ -10,7 +10,7 @@ async function download(transfer: Download, control: Running): Promise<void> {
 	const { id, path, bytesTotal: size } = transfer
 	const slot = slotOf(transfer)
 
-	await persevere(async watch => {
+	await withRetries(async watch => {
 		const held = await storedFile(slot, transfer)
 
 		// With every byte here already, a request for the rest would be refused.
@@ -34,7 +34,7 @@ async function download(transfer: Download, control: Running): Promise<void> {
 async function fetchExport(transfer: Export, control: Running): Promise<void> {
 	const slot = slotOf(transfer)
 
-	await persevere(async watch => {
+	await withRetries(async watch => {
 		await discardStored(slot)
 		await transport.download({ path: transfer.path, slot, size: null }, watch)
 	}, control)

@@ -1,7 +1,7 @@
 import { updateOrganisationBody } from "@bcs/shared/api/accounts"
 import type { ReactNode } from "react"
 import { z } from "zod"
-import { api } from "@/lib/api/http"
+import { updateOrganisation } from "@/features/trash/trash.queries"
 import { showToast } from "@/lib/device/toast"
 import { t } from "@/lib/i18n/i18n"
 import { FormText } from "@/ui/form/fields"
@@ -28,7 +28,7 @@ function TrashDaysSheet({ current, close }: { current: number; close: Close<unde
 		schema: z.object({ trashDays: typedDays }),
 		defaultValues: { trashDays: String(current) },
 		async save(values) {
-			await api.patch("/organisation", values)
+			await updateOrganisation(values)
 
 			close()
 			showToast(t("common.saved"))

@@ -5,7 +5,7 @@ import { subDays } from "date-fns/subDays"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { askForDates } from "@/features/trash/components/datesSheet"
-import { usePagedItems } from "@/lib/api/queries"
+import { useDeleters } from "@/features/trash/trash.queries"
 import { formatDate } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
 import { Touchable } from "@/ui/controls/touchable"
@@ -21,7 +21,7 @@ const PERIODS = { today: [0, 0], yesterday: [1, 1], week: [6, 0], month: [29, 0]
 
 export function TrashFilters({ filters, onChange }: { filters: Filters; onChange: (filters: Filters) => void }): ReactNode {
 	const { who, when } = filters
-	const deleters = usePagedItems<Person>("/trash/deleters").items ?? []
+	const deleters = useDeleters().items ?? []
 
 	const people = [undefined, ...deleters].map(person => ({
 		label: person?.displayName ?? t("trash.filter.anyone"),

@@ -3,9 +3,9 @@ import type { ReactNode } from "react"
 import { View } from "react-native"
 import { RestoreButton } from "@/features/trash/components/restoreButton"
 import { showVersion } from "@/features/trash/components/versionSheet"
+import { useVersions } from "@/features/trash/trash.queries"
 import { restoreVersion, versionFacts, versionTitle } from "@/features/trash/versions"
 import { errorText } from "@/lib/api/errorText"
-import { usePagedItems } from "@/lib/api/queries"
 import { t } from "@/lib/i18n/i18n"
 import { Button } from "@/ui/controls/button"
 import { Touchable } from "@/ui/controls/touchable"
@@ -16,7 +16,7 @@ import { Notice } from "@/ui/feedback/notice"
 import { SectionTitle } from "@/ui/lists/facts"
 
 export function VersionList({ file }: { file: StoredFile }): ReactNode {
-	const { items, error, hasMore, loadMore, refetch } = usePagedItems<Version>(`/files/${file.id}/versions`, { limit: 20 })
+	const { items, error, hasMore, loadMore, refetch } = useVersions(file.id)
 
 	return (
 		<View>

@@ -1,9 +1,8 @@
-import type { TrashEntry } from "@bcs/shared/api/trash"
 import { type ReactNode, useState } from "react"
 import { editTrashDays } from "@/features/trash/components/trashDaysSheet"
 import { type Filters, TrashFilters } from "@/features/trash/components/trashFilters"
 import { TrashList } from "@/features/trash/components/trashList"
-import { usePagedItems } from "@/lib/api/queries"
+import { useTrash } from "@/features/trash/trash.queries"
 import { t } from "@/lib/i18n/i18n"
 import { useMe } from "@/lib/session/me"
 import { noResults } from "@/ui/feedback/emptyState"
@@ -13,7 +12,7 @@ export function TrashScreen(): ReactNode {
 	const [q, setQ] = useState("")
 	const [filters, setFilters] = useState<Filters>({})
 	const { who, when } = filters
-	const list = usePagedItems<TrashEntry>("/trash", {
+	const list = useTrash({
 		q: q || undefined,
 		deletedBy: who?.id,
 		dateFrom: when?.dateFrom,

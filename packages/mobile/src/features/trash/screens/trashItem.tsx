@@ -4,9 +4,9 @@ import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 import { TrashList } from "@/features/trash/components/trashList"
 import { restoreEntries } from "@/features/trash/restoreItems"
+import { useInsideTrashed, useTrashedItem } from "@/features/trash/trash.queries"
 import { placeOf, timeLeftOf } from "@/features/trash/trashText"
 import { isApiError } from "@/lib/api/http"
-import { useApiQuery, usePagedItems } from "@/lib/api/queries"
 import { formatDateTime, formatSize, joinFacts } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
 import { goBack, type ScreenProps } from "@/lib/navigation"
@@ -21,7 +21,7 @@ import { VersionPreview } from "@/ui/preview/versionPreview"
 import { PreviewScreen, ScrollScreen } from "@/ui/screen/scrollScreen"
 
 export function TrashItemScreen({ route: { params } }: ScreenProps<"TrashItem">): ReactNode {
-	const query = useApiQuery<TrashEntry>(`/trash/${encodeURIComponent(params.kind)}/${encodeURIComponent(params.id)}`)
+	const query = useTrashedItem(params)
 
 	if (isApiError(query.error, "not_found")) {
 		return (
@@ -42,7 +42,7 @@ export function TrashItemScreen({ route: { params } }: ScreenProps<"TrashItem">)
 }
 
 function DeletedFolder({ entry }: { entry: TrashEntry }): ReactNode {
-	const list = usePagedItems<TrashEntry>(`/trash/folder/${entry.id}/children`)
+	const list = useInsideTrashed(entry.id)
 
 	return (
 		<TrashList

@@ -1,11 +1,9 @@
-import type { Version } from "@bcs/shared/api/files"
 import type { VoucherDetail, VoucherEdit } from "@bcs/shared/api/vouchers"
 import { type ReactNode, useEffect, useEffectEvent } from "react"
 import { View } from "react-native"
 import { DownloadControl } from "@/features/transfers/components/downloadControl"
-import { pagesOf } from "@/features/vouchers/vouchers.query"
+import { findVersion, useVoucherEdits } from "@/features/vouchers/vouchers.queries"
 import { editText } from "@/features/vouchers/voucherText"
-import { usePagedItems } from "@/lib/api/queries"
 import { formatDateTime, joinFacts } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
 import { Button } from "@/ui/controls/button"
@@ -19,25 +17,23 @@ import { VersionPreview } from "@/ui/preview/versionPreview"
 
 /** From here and not from File detail, which a deleted voucher no longer has. */
 async function showVersion({ fileId, name }: VoucherDetail, number: number): Promise<void> {
-	for await (const versions of pagesOf<Version>(`/files/${fileId}/versions`, {})) {
-		const version = versions.find(each => each.number === number)
+	const version = await findVersion(fileId, number)
 
-		if (version) {
-			const file = { ...version, versionId: version.id, name }
+	if (version) {
+		const file = { ...version, versionId: version.id, name }
 
-			return void openOverlay(close => (
-				<Sheet
-					tall
-					title={t("vouchers.edits.earlierVersion", { number })}
-					onClose={close}
-					footer={<DownloadControl file={file} />}
-				>
-					<View className="flex-1 px-4">
-						<VersionPreview {...file} />
-					</View>
-				</Sheet>
-			))
-		}
+		void openOverlay(close => (
+			<Sheet
+				tall
+				title={t("vouchers.edits.earlierVersion", { number })}
+				onClose={close}
+				footer={<DownloadControl file={file} />}
+			>
+				<View className="flex-1 px-4">
+					<VersionPreview {...file} />
+				</View>
+			</Sheet>
+		))
 	}
 }
 
@@ -100,7 +96,7 @@ function EditLine({ voucher, edit }: { voucher: VoucherDetail; edit: VoucherEdit
 }
 
 export function EditHistory({ voucher }: { voucher: VoucherDetail }): ReactNode {
-	const { items, error, hasMore, loadMore, refetch } = usePagedItems<VoucherEdit>(`/vouchers/${voucher.id}/edits`)
+	const { items, error, hasMore, loadMore, refetch } = useVoucherEdits(voucher.id)
 	const refresh = useEffectEvent(refetch)
 
 	// Recognition adds lines by itself, while this is open or while it is closed.

@@ -1,12 +1,11 @@
-import type { VoucherFilter, VoucherTotals } from "@bcs/shared/api/vouchers"
+import type { VoucherFilter } from "@bcs/shared/api/vouchers"
 import { type ReactNode, useEffect, useRef } from "react"
 import { ScrollView } from "react-native"
 import { Chip } from "@/features/vouchers/components/chip"
-import { nextToConfirm } from "@/features/vouchers/vouchers.query"
+import { nextToConfirm, useVoucherTotals } from "@/features/vouchers/vouchers.queries"
 import type { Condition } from "@/features/vouchers/voucherSearch"
 import { setVoucherSearch } from "@/features/vouchers/voucherSearch.store"
 import { totalsText } from "@/features/vouchers/voucherText"
-import { useApiQuery } from "@/lib/api/queries"
 import { t } from "@/lib/i18n/i18n"
 import { openScreen } from "@/lib/navigation"
 import { Button } from "@/ui/controls/button"
@@ -25,7 +24,7 @@ type Props = { filter: VoucherFilter; conditions: Condition[]; beingRead: number
 
 /** The search's conditions, and its count and total. Those are fetched apart from the list, which need not wait for them. */
 export function ListSummary({ filter, conditions, beingRead }: Props): ReactNode {
-	const { data: totals, refetch } = useApiQuery<VoucherTotals>("/vouchers/totals", filter)
+	const { data: totals, refetch } = useVoucherTotals(filter)
 	const wereBeingRead = useRef(beingRead)
 	const text = totals && totalsText(totals)
 

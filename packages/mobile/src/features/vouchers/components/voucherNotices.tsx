@@ -1,8 +1,8 @@
 import type { VoucherDetail } from "@bcs/shared/api/vouchers"
 import { compact } from "es-toolkit/array/compact"
 import type { ReactNode } from "react"
+import { readVoucherAgain } from "@/features/vouchers/vouchers.queries"
 import { duplicateText } from "@/features/vouchers/voucherText"
-import { api } from "@/lib/api/http"
 import { t } from "@/lib/i18n/i18n"
 import { openScreen } from "@/lib/navigation"
 import { type Action, needsEdit } from "@/ui/controls/actions"
@@ -15,7 +15,7 @@ export function readAgain({ id, level }: VoucherDetail): Action {
 		label: t("vouchers.readAgain"),
 		icon: "refresh",
 		needs: needsEdit(level),
-		onPress: () => attempt(() => api.post(`/vouchers/${id}/ocr`))
+		onPress: () => attempt(() => readVoucherAgain(id))
 	}
 }
 

@@ -4,9 +4,9 @@ import { mapValues } from "es-toolkit/object/mapValues"
 import { pickBy } from "es-toolkit/object/pickBy"
 import { useEffect, useEffectEvent, useRef } from "react"
 import { z } from "zod"
-import { showVoucher } from "@/features/vouchers/vouchers.query"
+import { fetchVoucher, saveVoucher, showVoucher } from "@/features/vouchers/vouchers.queries"
 import { ExplainedError } from "@/lib/api/errorText"
-import { api, isApiError } from "@/lib/api/http"
+import { isApiError } from "@/lib/api/http"
 import { formatNumber } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
 import { type ApiForm, useApiForm } from "@/ui/form/useApiForm"
@@ -34,8 +34,6 @@ function draftOf(voucher: VoucherDetail): VoucherDraft {
 export function useVoucherForm(voucher: VoucherDetail, onSaved: (saved: VoucherDetail) => Promise<void>): VoucherForm {
 	"use no memo"
 
-	const path = `/vouchers/${voucher.id}`
-
 	// What the form was last filled from, and so what a save claims to have seen.
 	const basis = useRef(voucher)
 
@@ -43,9 +41,7 @@ export function useVoucherForm(voucher: VoucherDetail, onSaved: (saved: VoucherD
 		schema,
 		defaultValues: draftOf(voucher),
 		async save(wanted) {
-			const { data: saved } = await api
-				.patch<VoucherDetail>(path, { ...wanted, revision: basis.current.revision })
-				.catch(explainStale)
+			const saved = await saveVoucher(voucher.id, { ...wanted, revision: basis.current.revision }).catch(explainStale)
 
 			fill(saved, {})
 			showVoucher(saved)
@@ -70,7 +66,7 @@ export function useVoucherForm(voucher: VoucherDetail, onSaved: (saved: VoucherD
 			throw error
 		}
 
-		const { data: latest } = await api.get<VoucherDetail>(path)
+		const latest = await fetchVoucher(voucher.id)
 
 		fill(latest, typedOver())
 		showVoucher(latest)

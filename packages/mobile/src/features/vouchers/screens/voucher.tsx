@@ -11,8 +11,8 @@ import { VoucherFields } from "@/features/vouchers/components/voucherFields"
 import { readAgain, VoucherNotices } from "@/features/vouchers/components/voucherNotices"
 import { useVoucherEditor } from "@/features/vouchers/hooks/useVoucherEditor"
 import { printVoucher } from "@/features/vouchers/printVouchers"
-import { useVoucher } from "@/features/vouchers/vouchers.query"
-import { api, isWithdrawn } from "@/lib/api/http"
+import { deleteVoucher, useVoucher } from "@/features/vouchers/vouchers.queries"
+import { isWithdrawn } from "@/lib/api/http"
 import { chooseFiles } from "@/lib/device/filePicker"
 import { canPrint } from "@/lib/device/print"
 import { formatDateTime, joinFacts } from "@/lib/i18n/format"
@@ -29,7 +29,7 @@ import { VersionPreview } from "@/ui/preview/versionPreview"
 import { ScreenHeader } from "@/ui/screen/screenHeader"
 import { PreviewScreen } from "@/ui/screen/scrollScreen"
 
-async function deleteVoucher({ id, fileId, name }: VoucherDetail): Promise<void> {
+async function confirmDelete({ id, fileId, name }: VoucherDetail): Promise<void> {
 	const given = await askForText({
 		title: t("vouchers.deleteTitle"),
 		message: t("vouchers.deleteHint"),
@@ -37,7 +37,7 @@ async function deleteVoucher({ id, fileId, name }: VoucherDetail): Promise<void>
 		confirmLabel: t("common.delete"),
 		destructive: true,
 		schema: reason.min(1, "reason_required"),
-		save: text => api.delete(`/vouchers/${id}`, { data: { reason: text } })
+		save: text => deleteVoucher(id, text)
 	})
 
 	if (given) {
@@ -65,7 +65,7 @@ function menuFor(voucher: VoucherDetail): Entries<MenuEntry> {
 			needs,
 			onPress: () => attempt(async () => queueUploads(await chooseFiles({ multiple: false }), { fileId }))
 		},
-		!deleted && { label: t("common.delete"), icon: "trash-outline", needs, destructive: true, onPress: () => deleteVoucher(voucher) }
+		!deleted && { label: t("common.delete"), icon: "trash-outline", needs, destructive: true, onPress: () => confirmDelete(voucher) }
 	]
 }
 

@@ -7,7 +7,7 @@ import { ListSummary } from "@/features/vouchers/components/listSummary"
 import { openSearchPanel } from "@/features/vouchers/components/searchPanel"
 import { VoucherRow } from "@/features/vouchers/components/voucherRow"
 import { printList } from "@/features/vouchers/printVouchers"
-import { isBeingRead, useVouchers } from "@/features/vouchers/vouchers.query"
+import { isBeingRead, useVouchers, voucherExportUrl } from "@/features/vouchers/vouchers.queries"
 import { conditionsOf } from "@/features/vouchers/voucherSearch"
 import { NO_SEARCH, setVoucherSearch, useVoucherSearch } from "@/features/vouchers/voucherSearch.store"
 import { canPrint } from "@/lib/device/print"
@@ -31,7 +31,7 @@ export function VouchersScreen(): ReactNode {
 	function download(): Promise<void> {
 		const name = `vouchers-${formatInJapan(new Date(), "yyyyMMdd-HHmm")}.zip`
 
-		return saveExport({ path: "/vouchers/export.zip", params: search.filter, name, mime: "application/zip" }).catch(showError)
+		return saveExport({ path: voucherExportUrl(search.filter), name, mime: "application/zip" }).catch(showError)
 	}
 
 	return (

@@ -1,0 +1,65 @@
+import type { Member, UpdateMemberBody } from "@bcs/shared/api/members"
+import { resendInvitation, resetMemberPassword, updateMember } from "@/features/members/members.queries"
+import { t } from "@/lib/i18n/i18n"
+import type { Action } from "@/ui/controls/actions"
+import { attempt, confirm, inform } from "@/ui/overlay/dialogs"
+import { openMenu } from "@/ui/overlay/menu"
+import { showInvitation } from "./components/inviteSheet"
+import { showLink } from "./components/linkSheet"
+
+type Step = "promote" | "demote" | "disable" | "enable" | "reset" | "resend"
+
+const ICONS = {
+	promote: "shield-checkmark-outline",
+	demote: "shield-outline",
+	disable: "ban-outline",
+	enable: "checkmark-circle-outline",
+	reset: "key-outline",
+	resend: "mail-outline"
+} as const
+
+/** Each of these changes what someone can do, so each says what will happen and asks. */
+function stepEntry(member: Member, step: Step, change: () => Promise<unknown>, successText?: string): Action {
+	const label = t(`admin.members.steps.${step}.label`)
+	const destructive = step === "disable"
+
+	return {
+		label,
+		icon: ICONS[step],
+		destructive,
+		needs: { online: true },
+		async onPress() {
+			const message = t(`admin.members.steps.${step}.effect`, { name: member.displayName })
+
+			if (await confirm({ title: member.displayName, message, confirmLabel: label, destructive })) {
+				await attempt(change, successText)
+			}
+		}
+	}
+}
+
+export function openMemberMenu(member: Member): void {
+	const { id, email, role, status } = member
+
+	function update(step: Step, body: UpdateMemberBody): Action {
+		return stepEntry(member, step, () => updateMember(id, body), t("common.saved"))
+	}
+
+	async function resend(): Promise<void> {
+		showInvitation(await resendInvitation(id))
+	}
+
+	async function reset(): Promise<void> {
+		const { resetUrl, mailed } = await resetMemberPassword(id)
+		const title = t("admin.members.resetLink")
+
+		return resetUrl ? showLink({ title, email, url: resetUrl, mailed }) : inform(title, t("admin.members.resetMailed", { email }))
+	}
+
+	openMenu(member.displayName, [
+		status === "invited" && stepEntry(member, "resend", resend),
+		status === "active" && stepEntry(member, "reset", reset),
+		role === "admin" ? update("demote", { role: "member" }) : update("promote", { role: "admin" }),
+		status === "disabled" ? update("enable", { status: "active" }) : update("disable", { status: "disabled" })
+	])
+}

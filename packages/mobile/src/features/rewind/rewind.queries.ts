@@ -1,0 +1,25 @@
+import type { Burst, Rewind, RewindPreview, RewindPreviewBody } from "@bcs/shared/api/rewind"
+import { useQuery, type UseQueryResult } from "@tanstack/react-query"
+import { api } from "@/lib/api/client"
+import { apiQuery, type PagedItems, usePagedItems } from "@/lib/api/queries"
+
+/** What a plan takes back: a folder's changes since a moment, or an earlier rewind. */
+export type PlanSource = { folderId: string; body: RewindPreviewBody } | { rewindId: string }
+
+/** Never refreshed unasked: what is applied has to be what the member read. */
+export function useRewindPlan(source: PlanSource): UseQueryResult<RewindPreview> {
+	const query =
+		"rewindId" in source
+			? apiQuery("previewUndo", { params: { id: source.rewindId } })
+			: apiQuery("previewRewind", { params: { id: source.folderId }, body: source.body })
+
+	return useQuery({ ...query, staleTime: "static", gcTime: 0, meta: { inMemoryOnly: true } })
+}
+
+export function useActivity(id: string): PagedItems<Burst> {
+	return usePagedItems("listActivity", { params: { id } })
+}
+
+export function applyRewind({ folderId, planId }: RewindPreview): Promise<Rewind> {
+	return api.applyRewind({ params: { id: folderId }, body: { planId } })
+}

@@ -1,0 +1,95 @@
+import type { Version } from "@bcs/shared/api/files"
+import type {
+	SaveVoucherBody,
+	Voucher,
+	VoucherDetail,
+	VoucherEdit,
+	VoucherFilter,
+	VoucherSource,
+	VoucherTotals
+} from "@bcs/shared/api/vouchers"
+import { MAX_PAGE_SIZE } from "@bcs/shared/rules/limits"
+import { allows } from "@bcs/shared/rules/rights"
+import type { UseQueryResult } from "@tanstack/react-query"
+import { api, urlOf } from "@/lib/api/client"
+import { allItems, apiQuery, findItem, itemsOf, type PagedItems, useApiQuery, usePagedItems } from "@/lib/api/queries"
+import { queryClient } from "@/lib/api/queryClient"
+
+const PAGE_SIZE = 50
+const POLL_MS = 1500
+
+export function isBeingRead(voucher: Voucher | undefined): boolean {
+	return voucher?.ocrStatus === "queued"
+}
+
+export function useVouchers(filter: VoucherFilter): PagedItems<Voucher> {
+	// Each poll reads every page that has been loaded.
+	const pollEvery = (vouchers: Voucher[]): number | false =>
+		vouchers.some(isBeingRead) && POLL_MS * Math.ceil(vouchers.length / PAGE_SIZE)
+
+	return usePagedItems("listVouchers", { query: { ...filter, limit: PAGE_SIZE } }, { pollEvery })
+}
+
+export function useVoucher(id: string): UseQueryResult<VoucherDetail> {
+	return useApiQuery("getVoucher", { params: { id } }, { refetchInterval: ({ state }) => isBeingRead(state.data) && POLL_MS })
+}
+
+/** Puts a voucher that the server has just sent where `useVoucher` reads it. */
+export function showVoucher(voucher: VoucherDetail): void {
+	queryClient.setQueryData(apiQuery("getVoucher", { params: { id: voucher.id } }).queryKey, voucher)
+}
+
+/** The latest match that waits for confirmation and that this member may confirm. */
+export function nextToConfirm(filter: VoucherFilter): Promise<Voucher | undefined> {
+	const waiting = itemsOf("listVouchers", { query: { ...filter, confirmed: false, deleted: undefined } })
+
+	return findItem(waiting, voucher => allows(voucher.level, "edit"))
+}
+
+export function fetchVoucher(id: string): Promise<VoucherDetail> {
+	return api.getVoucher({ params: { id } })
+}
+
+export function fetchAllVouchers(filter: VoucherFilter): Promise<Voucher[]> {
+	return allItems(itemsOf("listVouchers", { query: { ...filter, limit: MAX_PAGE_SIZE } }))
+}
+
+export function useVoucherTotals(filter: VoucherFilter): UseQueryResult<VoucherTotals> {
+	return useApiQuery("totalVouchers", { query: filter })
+}
+
+export function fetchVoucherTotals(filter: VoucherFilter): Promise<VoucherTotals> {
+	return api.totalVouchers({ query: filter })
+}
+
+export function voucherExportUrl(filter: VoucherFilter): string {
+	return urlOf("exportVouchers", { query: filter })
+}
+
+export function useVoucherEdits(id: string): PagedItems<VoucherEdit> {
+	return usePagedItems("listVoucherEdits", { params: { id } })
+}
+
+export function fetchAllVoucherEdits(id: string): Promise<VoucherEdit[]> {
+	return allItems(itemsOf("listVoucherEdits", { params: { id }, query: { limit: MAX_PAGE_SIZE } }))
+}
+
+export function findVersion(fileId: string, number: number): Promise<Version | undefined> {
+	return findItem(itemsOf("listVersions", { params: { id: fileId } }), version => version.number === number)
+}
+
+export function createVoucherFromFile(fileId: string, source: VoucherSource): Promise<VoucherDetail> {
+	return api.fileAsVoucher({ params: { id: fileId }, body: { source } })
+}
+
+export function saveVoucher(id: string, body: SaveVoucherBody): Promise<VoucherDetail> {
+	return api.saveVoucher({ params: { id }, body })
+}
+
+export function readVoucherAgain(id: string): Promise<VoucherDetail> {
+	return api.readVoucherAgain({ params: { id } })
+}
+
+export function deleteVoucher(id: string, reason: string): Promise<unknown> {
+	return api.deleteVoucher({ params: { id }, body: { reason } })
+}
