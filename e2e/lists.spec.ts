@@ -49,13 +49,15 @@ test("after a restart a folder shows what was kept of it, and then what has chan
 	await openAs(page, member)
 	await member.upload(member.shared, "added.txt")
 
-	const asked = new Promise<Route>(resolve => void page.route(`**/folders/${member.shared}/children*`, resolve))
+	const held: Route[] = []
 
+	await page.route(`**/folders/${member.shared}/children*`, route => void held.push(route), { times: 1 })
 	await row(page, "Shared").click()
 	await expect(row(page, "kept.txt")).toBeVisible()
 	await expect(row(page, "added.txt")).toHaveCount(0)
 
-	await (await asked).continue()
+	await expect.poll(() => held.length).toBe(1)
+	await held[0]?.continue()
 	await expect(row(page, "added.txt")).toBeVisible()
 })
 
@@ -71,4 +73,17 @@ test("the app's script comes compressed, and may be kept for good", async ({ req
 		vary: "accept-encoding"
 	})
 	expect((await reply.body()).equals(await plain.body())).toBe(true)
+})
+
+test("the header and the tabs stay clear of a phone's notch and home bar", async ({ page, member }) => {
+	const devtools = await page.context().newCDPSession(page)
+
+	await devtools.send("Emulation.setSafeAreaInsetsOverride", { insets: { top: 59, bottom: 34 } })
+	await openAs(page, member)
+
+	await expect.poll(async () => (await button(page, "More actions").boundingBox())?.y).toBeGreaterThanOrEqual(59)
+
+	const tab = (await page.getByRole("tab", { name: "Files" }).boundingBox())!
+
+	expect(tab.y + tab.height).toBeLessThanOrEqual(844 - 34)
 })

@@ -1,11 +1,6 @@
 @import "tailwindcss";
 @import "uniwind";
 
-/* As a variable, a browser would work it out anew for every gap and padding of every row. */
-@theme inline {
-	--spacing: 0.25rem;
-}
-
 /* Every colour that carries text reaches 4.5:1 on the page, on a card and on a sheet. */
 @layer theme {
 	:root {
@@ -55,21 +50,11 @@
 	}
 }
 
-/* React Native's defaults, for the browser's bare elements in components/primitives.web.tsx. Not `position`, which costs a layer each. */
-@layer components {
-	.as-view {
-		display: flex;
-		flex-direction: column;
-		flex-shrink: 0;
-		align-content: flex-start;
-		align-items: stretch;
-		min-width: 0;
-		min-height: 0;
-	}
-
-	.as-text {
-		text-align: start;
-		white-space: pre-wrap;
-		overflow-wrap: break-word;
-	}
+/*
+ * A screen behind another, in a browser. React Navigation gives it `display: none`, under which FlashList measures its rows as
+ * empty and loses its place. A tab behind another it only covers, which leaves its controls within the keyboard's reach.
+ */
+#screens [aria-hidden="true"]:has(main) {
+	display: flex !important;
+	visibility: hidden;
 }

@@ -1,7 +1,9 @@
 import { QueryClientProvider, useQuery } from "@tanstack/react-query"
 import { StatusBar } from "expo-status-bar"
 import { type ReactNode, useEffect } from "react"
-import { View } from "react-native"
+import { Platform, View } from "react-native"
+import { GestureHandlerRootView } from "react-native-gesture-handler"
+import { KeyboardProvider } from "react-native-keyboard-controller"
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context"
 import { useLink, watchLinks } from "@/features/accounts/link.store"
 import { DevicePendingScreen } from "@/features/accounts/screens/devicePending"
@@ -10,13 +12,14 @@ import { SignInScreen } from "@/features/accounts/screens/signIn"
 import { BlockedScreen } from "@/features/networks/screens/blocked"
 import { TransfersHost } from "@/features/transfers/components/transfersHost"
 import { queryClient } from "@/lib/api/queryClient"
+import { ToastHost } from "@/lib/device/toastHost"
 import { useLanguage } from "@/lib/i18n/i18n"
 import { MeContext, meQuery } from "@/lib/session/me"
 import { useSession } from "@/lib/session/session.store"
 import { SignedIn } from "@/navigation/signedIn"
 import { CrashBoundary } from "@/shell/crashBoundary"
 import { OverlayHost } from "@/shell/overlayHost"
-import { PlatformRoot } from "@/shell/platformRoot"
+import { SecondTapShield } from "@/ui/controls/secondTap"
 import { useOverlays } from "@/ui/overlay/overlay.store"
 
 /** Decides what may be seen. The navigator exists only once the three checks have passed. */
@@ -55,28 +58,41 @@ export function App(): ReactNode {
 	const covered = useOverlays(state => state.overlays.length > 0)
 	const token = useSession(state => state.session?.token)
 	const held = useSession(state => state.hold !== null)
+	const language = useLanguage(state => state.language)
 
 	useEffect(() => watchLinks(), [])
 
+	useEffect(() => {
+		if (Platform.OS === "web") {
+			// It also makes the browser draw kanji in their Japanese forms.
+			document.documentElement.lang = language
+		}
+	}, [language])
+
 	return (
 		<SafeAreaProvider initialMetrics={initialWindowMetrics}>
-			<PlatformRoot>
-				<QueryClientProvider client={queryClient}>
-					<View
-						aria-hidden={covered}
-						collapsable={false}
-						className="flex-1 bg-page"
-					>
-						<CrashBoundary>
-							<Gate />
-						</CrashBoundary>
-					</View>
-					{/* Mounted anew with each session, as wiping the cache leaves its observers on the old entries. */}
-					<Overlays key={`${token}-${held}`} />
-					<TransfersHost />
-					<StatusBar style="auto" />
-				</QueryClientProvider>
-			</PlatformRoot>
+			<GestureHandlerRootView>
+				<KeyboardProvider>
+					<QueryClientProvider client={queryClient}>
+						<View
+							id="screens"
+							aria-hidden={covered}
+							collapsable={false}
+							className="flex-1 bg-page"
+						>
+							<CrashBoundary>
+								<Gate />
+							</CrashBoundary>
+						</View>
+						{/* Mounted anew with each session, as wiping the cache leaves its observers on the old entries. */}
+						<Overlays key={`${token}-${held}`} />
+						<TransfersHost />
+						<ToastHost />
+						<SecondTapShield />
+						<StatusBar style="auto" />
+					</QueryClientProvider>
+				</KeyboardProvider>
+			</GestureHandlerRootView>
 		</SafeAreaProvider>
 	)
 }

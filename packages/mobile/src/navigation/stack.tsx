@@ -1,19 +1,23 @@
-import type { NativeStackNavigationOptions } from "@react-navigation/native-stack"
+import { createNativeStackNavigator, type NativeStackNavigationOptions } from "@react-navigation/native-stack"
 import type { ComponentType, ReactElement, ReactNode } from "react"
+import { View } from "react-native"
 import { t } from "@/lib/i18n/i18n"
-import { Native } from "@/navigation/navigators"
 import type { Route } from "@/navigation/routes"
 import { OfflineStrip } from "@/shell/offlineStrip"
 import { backButton } from "@/ui/controls/backButton"
-import { Box } from "@/ui/display/primitives"
 import { useColor } from "@/ui/theme"
 
-function underStrip({ children }: { children: ReactElement }): ReactElement {
+const Native = createNativeStackNavigator()
+
+function withOfflineStrip({ children }: { children: ReactElement }): ReactElement {
 	return (
-		<Box className="flex-1">
+		<View
+			role="main"
+			className="flex-1"
+		>
 			<OfflineStrip />
 			{children}
-		</Box>
+		</View>
 	)
 }
 
@@ -43,7 +47,7 @@ export function Stack({ routes, tabs }: { routes: Record<string, Route>; tabs?: 
 					key={name}
 					name={name}
 					component={screen as ComponentType}
-					layout={underStrip}
+					layout={withOfflineStrip}
 					options={{ title: t(title) }}
 				/>
 			))}

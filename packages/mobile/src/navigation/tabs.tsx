@@ -1,13 +1,15 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { TransfersPill } from "@/features/transfers/components/transfersPill"
 import { t } from "@/lib/i18n/i18n"
 import { useMe } from "@/lib/session/me"
-import { Bottom } from "@/navigation/navigators"
 import { tabs } from "@/navigation/routes"
 import { Stack } from "@/navigation/stack"
 import { Icon } from "@/ui/display/icon"
 import { useColor, useWideLayout } from "@/ui/theme"
+
+const Bottom = createBottomTabNavigator()
 
 export function Tabs(): ReactNode {
 	const { pendingDevices } = useMe()

@@ -1,8 +1,8 @@
 import type { Language } from "@bcs/shared/api/accounts"
 import { memoize } from "es-toolkit/function/memoize"
+import { getLocales } from "expo-localization"
 import { I18n } from "i18n-js"
 import { create } from "zustand"
-import { systemLanguage } from "@/lib/device/systemLanguage"
 import { preferences } from "@/lib/storage/preferences"
 import { en } from "@/locales/en"
 import { ja } from "@/locales/ja"
@@ -22,7 +22,7 @@ i18n.translations = { en, ja }
 i18n.interpolate = (_i18n, sentence) => sentence
 
 export const useLanguage = create<{ language: Language }>(() => {
-	const wanted = preferences.getString("language") ?? systemLanguage()
+	const wanted = preferences.getString("language") ?? getLocales()[0]?.languageCode
 
 	return { language: wanted === "ja" ? "ja" : "en" }
 })

@@ -10,6 +10,7 @@ function ownButton({ canGoBack }: { canGoBack?: boolean }): ReactNode {
 			<IconButton
 				icon="chevron-back"
 				label={t("common.back")}
+				repeatable
 				onPress={goBack}
 			/>
 		)

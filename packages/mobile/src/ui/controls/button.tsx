@@ -58,7 +58,7 @@ export function Button({
 	)
 }
 
-type IconButtonProps = Action & { icon: IconName; tone?: Tone; disabled?: boolean }
+type IconButtonProps = Action & { icon: IconName; tone?: Tone; disabled?: boolean; repeatable?: boolean }
 
 export function IconButton({ label, icon, tone = "ink", destructive, checked, ...rest }: IconButtonProps): ReactNode {
 	return (

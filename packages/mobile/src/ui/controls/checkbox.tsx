@@ -1,16 +1,16 @@
 import type { ReactNode } from "react"
+import { View } from "react-native"
 import type { Availability } from "@/ui/controls/actions"
 import { Touchable } from "@/ui/controls/touchable"
 import { Icon } from "@/ui/display/icon"
 import { LabelWithHint } from "@/ui/display/labelWithHint"
-import { Box } from "@/ui/display/primitives"
 import { classes } from "@/ui/theme"
 
 export type ToggleProps = Availability & { label: string; hint?: string; value: boolean; onChange: (value: boolean) => unknown }
 
 export function CheckMark({ checked }: { checked: boolean }): ReactNode {
 	return (
-		<Box className={classes("size-5 items-center justify-center rounded-full", checked ? "bg-action-fill" : "border border-muted")}>
+		<View className={classes("size-5 items-center justify-center rounded-full", checked ? "bg-action-fill" : "border border-muted")}>
 			{checked && (
 				<Icon
 					name="checkmark"
@@ -18,7 +18,7 @@ export function CheckMark({ checked }: { checked: boolean }): ReactNode {
 					tone="white"
 				/>
 			)}
-		</Box>
+		</View>
 	)
 }
 

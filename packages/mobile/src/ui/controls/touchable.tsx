@@ -1,22 +1,72 @@
-import type { ReactNode } from "react"
+import type { KeyboardEvent, ReactNode } from "react"
+import { type GestureResponderEvent, Platform, Pressable, type PressableProps, type Role } from "react-native"
 import { type Availability, useWhyUnavailable } from "@/ui/controls/actions"
-import { PressArea, type PressAreaProps } from "@/ui/display/primitives"
+import { isSecondTap, shieldTap, type TapPoint } from "@/ui/controls/secondTap"
 import { showSnackbar } from "@/ui/feedback/snackbar.store"
 import { classes } from "@/ui/theme"
 
-type Props = Omit<PressAreaProps, "onPress"> & Availability & { onPress?: () => unknown }
+type Props = Omit<PressableProps, "onPress"> &
+	Availability & {
+		onPress?: () => unknown
+		/** Every tap counts, however quickly it follows the last: for Back, or the next page. */
+		repeatable?: boolean
+		"aria-current"?: boolean
+	}
 
-/** The base of every control: at least 44 by 44, shows the press, and is greyed out by its needs. */
-export function Touchable({ needs, blockedBecause, onPress, className, role = "button", ...props }: Props): ReactNode {
+/** These stay in their place when tapped, so a quick second tap is meant. */
+const TOGGLES: Role[] = ["checkbox", "radio", "switch", "tab"]
+
+/** A press by keyboard or screen reader has no position. */
+function pointOf(event?: Partial<GestureResponderEvent>): TapPoint | null {
+	const { pageX = 0, pageY = 0 } = event?.nativeEvent ?? {}
+
+	return pageX || pageY ? { x: pageX, y: pageY } : null
+}
+
+/** react-native-web's Pressable drops `aria-disabled` unless it also refuses presses, and answers Space only as a button. */
+function browserAccessibility(role: Role, greyed: boolean, press: () => void): object {
+	return {
+		ref: (element: HTMLElement | null) => void (element && (element.ariaDisabled = greyed ? "true" : null)),
+		onKeyDown(event: KeyboardEvent) {
+			if (event.key === " " && role !== "button") {
+				event.preventDefault()
+				press()
+			}
+		}
+	}
+}
+
+/** The base of every control: at least 44 by 44, shows the press, is greyed out by its needs, and takes a double tap as one. */
+export function Touchable({ needs, blockedBecause, onPress, repeatable, className, role = "button", ...props }: Props): ReactNode {
 	const why = useWhyUnavailable({ needs, blockedBecause })
+	const greyed = why !== null || props.disabled === true
+
+	function press(event?: GestureResponderEvent): void {
+		const tap = pointOf(event)
+
+		if (props.disabled || (tap && isSecondTap(tap))) {
+			return
+		}
+
+		if (why) {
+			return showSnackbar(why)
+		}
+
+		if (tap && !repeatable && !TOGGLES.includes(role)) {
+			shieldTap(tap)
+		}
+
+		onPress?.()
+	}
 
 	return (
-		<PressArea
+		<Pressable
 			{...props}
-			aria-disabled={why !== null || props.disabled === true}
+			{...(Platform.OS === "web" && browserAccessibility(role, greyed, press))}
+			aria-disabled={greyed}
 			role={role}
-			className={classes("min-h-11 min-w-11", why || props.disabled ? "opacity-50" : "active:opacity-60", className)}
-			onPress={() => (why ? showSnackbar(why) : onPress?.())}
+			className={classes("min-h-11 min-w-11", greyed ? "opacity-50" : "active:opacity-60", className)}
+			onPress={press}
 		/>
 	)
 }

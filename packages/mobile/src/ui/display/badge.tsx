@@ -1,5 +1,5 @@
 import type { ReactNode } from "react"
-import { Box } from "@/ui/display/primitives"
+import { View } from "react-native"
 import { Text } from "@/ui/display/text"
 import { classes, type Tone } from "@/ui/theme"
 
@@ -15,7 +15,7 @@ const BORDERS: Record<Tone, string> = {
 /** A state in a word or two. */
 export function Badge({ label, tone = "muted", className }: { label: string; tone?: Tone; className?: string }): ReactNode {
 	return (
-		<Box className={classes("rounded-full border px-2 py-0.5", BORDERS[tone], className)}>
+		<View className={classes("rounded-full border px-2 py-0.5", BORDERS[tone], className)}>
 			<Text
 				variant="caption"
 				tone={tone}
@@ -24,7 +24,7 @@ export function Badge({ label, tone = "muted", className }: { label: string; ton
 			>
 				{label}
 			</Text>
-		</Box>
+		</View>
 	)
 }
 
@@ -32,7 +32,7 @@ export function Badge({ label, tone = "muted", className }: { label: string; ton
 export function CountBadge({ count }: { count: number }): ReactNode {
 	return (
 		count > 0 && (
-			<Box className="min-w-5 items-center rounded-full bg-danger-fill px-1.5 py-0.5">
+			<View className="min-w-5 items-center rounded-full bg-danger-fill px-1.5 py-0.5">
 				<Text
 					variant="caption"
 					tone="white"
@@ -40,7 +40,7 @@ export function CountBadge({ count }: { count: number }): ReactNode {
 				>
 					{count > 99 ? "99+" : count}
 				</Text>
-			</Box>
+			</View>
 		)
 	)
 }

@@ -4,7 +4,7 @@ import { type Color, useColor } from "@/ui/theme"
 
 export type IconName = keyof typeof Ionicons.glyphMap
 
-export type IconProps = { name: IconName; size?: number; tone?: Color | "white" }
+type IconProps = { name: IconName; size?: number; tone?: Color | "white" }
 
 /** Always decorative: the control or text beside it carries the meaning. */
 export function Icon({ name, size = 22, tone = "ink" }: IconProps): ReactNode {

@@ -2,7 +2,7 @@ import type { ReactNode } from "react"
 
 const KEPT_AT_THE_END = 7
 
-// CSS can only cut the end of a line, so the name's end is a piece of its own that never shrinks.
+// A browser has no `ellipsizeMode="middle"`, so the name's end is a separate piece that never shrinks.
 export function LongName({ name }: { name: string }): ReactNode {
 	const characters = Array.from(name)
 

@@ -1,13 +1,13 @@
 import type { ReactNode } from "react"
+import { ActivityIndicator, View } from "react-native"
 import { t } from "@/lib/i18n/i18n"
-import { Box, Wheel } from "@/ui/display/primitives"
 import { useColor } from "@/ui/theme"
 
 export function Spinner({ large = false, white = false }: { large?: boolean; white?: boolean }): ReactNode {
 	const muted = useColor("muted")
 
 	return (
-		<Wheel
+		<ActivityIndicator
 			aria-label={t("common.loading")}
 			size={large ? "large" : "small"}
 			color={white ? "white" : muted}
@@ -17,8 +17,8 @@ export function Spinner({ large = false, white = false }: { large?: boolean; whi
 
 export function LoadingState(): ReactNode {
 	return (
-		<Box className="grow items-center justify-center p-8">
+		<View className="grow items-center justify-center p-8">
 			<Spinner large />
-		</Box>
+		</View>
 	)
 }

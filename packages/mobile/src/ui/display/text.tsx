@@ -1,5 +1,5 @@
 import type { ReactNode } from "react"
-import { Words, type WordsProps } from "@/ui/display/primitives"
+import { Text as NativeText, type TextProps } from "react-native"
 import { classes, type Tone } from "@/ui/theme"
 
 const VARIANTS = {
@@ -23,12 +23,12 @@ const TONES = {
 	black: "text-black"
 }
 
-type Props = WordsProps & { variant?: keyof typeof VARIANTS; tone?: Tone | "white" | "black" }
+type Props = TextProps & { variant?: keyof typeof VARIANTS; tone?: Tone | "white" | "black" }
 
 /** Size comes from `variant` and colour from `tone`; `className` is for layout. */
 export function Text({ variant = "body", tone = "ink", className, ...props }: Props): ReactNode {
 	return (
-		<Words
+		<NativeText
 			className={classes(VARIANTS[variant], TONES[tone], className)}
 			{...props}
 		/>

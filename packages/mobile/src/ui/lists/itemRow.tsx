@@ -1,4 +1,5 @@
 import type { ReactNode } from "react"
+import { View } from "react-native"
 import { t } from "@/lib/i18n/i18n"
 import type { Availability } from "@/ui/controls/actions"
 import { IconButton } from "@/ui/controls/button"
@@ -6,7 +7,6 @@ import { CheckMark } from "@/ui/controls/checkbox"
 import { Touchable } from "@/ui/controls/touchable"
 import { Icon, type IconName } from "@/ui/display/icon"
 import { LongName } from "@/ui/display/longName"
-import { Box } from "@/ui/display/primitives"
 import { Text } from "@/ui/display/text"
 import { classes } from "@/ui/theme"
 
@@ -41,7 +41,7 @@ export function ItemRow(props: Props): ReactNode {
 		<>
 			{selecting && <CheckMark checked={selected} />}
 			{(leading || icon) && (
-				<Box className="w-9.5 items-center">
+				<View className="w-9.5 items-center">
 					{leading ??
 						(icon && (
 							<Icon
@@ -50,9 +50,9 @@ export function ItemRow(props: Props): ReactNode {
 								tone="muted"
 							/>
 						))}
-				</Box>
+				</View>
 			)}
-			<Box className="flex-1 gap-0.5">
+			<View className="flex-1 gap-0.5">
 				{isFileName ? <LongName name={title} /> : <Text numberOfLines={2}>{title}</Text>}
 				{subtitle ? (
 					<Text
@@ -64,13 +64,13 @@ export function ItemRow(props: Props): ReactNode {
 					</Text>
 				) : null}
 				{children}
-			</Box>
+			</View>
 			{trailing}
 		</>
 	)
 
 	return (
-		<Box className={classes("relative min-h-15 flex-row items-center", hasControls && "pr-1", selected && "bg-selected")}>
+		<View className={classes("min-h-15 flex-row items-center", hasControls && "pr-1", selected && "bg-selected")}>
 			{pressing.onPress ? (
 				<Touchable
 					{...pressing}
@@ -81,7 +81,7 @@ export function ItemRow(props: Props): ReactNode {
 					{content}
 				</Touchable>
 			) : (
-				<Box className={layout}>{content}</Box>
+				<View className={layout}>{content}</View>
 			)}
 			{control}
 			{onMenu && !selecting && (
@@ -92,7 +92,7 @@ export function ItemRow(props: Props): ReactNode {
 					onPress={onMenu}
 				/>
 			)}
-			<Box className={classes("absolute right-0 bottom-0 h-px bg-separator/60", underText)} />
-		</Box>
+			<View className={classes("absolute right-0 bottom-0 h-px bg-separator/60", underText)} />
+		</View>
 	)
 }

@@ -1,15 +1,14 @@
+import { FlashList } from "@shopify/flash-list"
 import { type ReactElement, type ReactNode, useState } from "react"
-import { Platform, ScrollView } from "react-native"
+import { Platform, ScrollView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { useOnline } from "@/lib/api/connection.store"
 import { errorText } from "@/lib/api/errorText"
 import type { PagedItems } from "@/lib/api/queries"
 import { t } from "@/lib/i18n/i18n"
-import { Box } from "@/ui/display/primitives"
 import { LoadingState } from "@/ui/display/spinner"
 import { EmptyState, type EmptyStateProps, FailedState } from "@/ui/feedback/emptyState"
 import { Notice } from "@/ui/feedback/notice"
-import { RowScroller } from "@/ui/lists/rowScroller"
 
 type Props<Item> = {
 	/** From `usePagedItems`. Items held on the device need only `{ items }`. */
@@ -17,12 +16,16 @@ type Props<Item> = {
 	renderItem: (item: Item, index: number) => ReactElement | null
 	keyOf: (item: Item) => string
 	empty: EmptyStateProps
-	/** Scrolls with the rows. It is mounted anew when the list fills or empties, so a text field belongs above the list instead. */
+	/** Scrolls with the rows. It is mounted anew when the list has loaded, so a text field belongs above the list instead. */
 	header?: ReactElement | null
 	footer?: ReactElement | null
 }
 
 const ROOM_FOR_TRANSFERS_PILL = 64
+const SCREENS_LOADED_AHEAD = 3
+
+/** By default the list draws and measures its first rows two at a time. */
+const FIRST_SCREENFUL = { initialDrawBatchSize: 16 }
 
 export function PagedList<Item>({ list, renderItem, keyOf, empty, header, footer }: Props<Item>): ReactNode {
 	const { items, error, hasMore, loadMore, refetch } = list
@@ -35,16 +38,14 @@ export function PagedList<Item>({ list, renderItem, keyOf, empty, header, footer
 		void refetch?.().finally(() => setPulled(false))
 	}
 
-	if (!items || (items.length === 0 && Platform.OS === "web")) {
+	if (!items) {
 		return (
 			<ScrollView
 				contentContainerClassName="grow"
 				keyboardShouldPersistTaps="handled"
 			>
 				{header}
-				{items ? (
-					<EmptyState {...empty} />
-				) : error ? (
+				{error ? (
 					<FailedState
 						error={error}
 						onRetry={refresh}
@@ -52,13 +53,12 @@ export function PagedList<Item>({ list, renderItem, keyOf, empty, header, footer
 				) : (
 					<LoadingState />
 				)}
-				{items && footer}
 			</ScrollView>
 		)
 	}
 
 	return (
-		<Box className="flex-1">
+		<View className="flex-1">
 			{error && online && (
 				<Notice
 					kind="warning"
@@ -67,17 +67,27 @@ export function PagedList<Item>({ list, renderItem, keyOf, empty, header, footer
 					action={{ label: t("common.retry"), onPress: refresh }}
 				/>
 			)}
-			<RowScroller
-				items={items}
-				renderItem={renderItem}
-				keyOf={keyOf}
-				header={header}
-				footer={hasMore && !error ? <LoadingState /> : footer}
-				paddingBottom={bottom + ROOM_FOR_TRANSFERS_PILL}
-				onNearEnd={loadMore}
-				screensAhead={3}
-				pull={{ refreshing: pulled, onRefresh: refetch && refresh, empty: <EmptyState {...empty} /> }}
+			<FlashList
+				data={items}
+				renderItem={({ item, index }) => renderItem(item, index)}
+				keyExtractor={keyOf}
+				ListHeaderComponent={header}
+				ListEmptyComponent={<EmptyState {...empty} />}
+				ListFooterComponent={hasMore && !error ? <LoadingState /> : footer}
+				onEndReached={loadMore}
+				onEndReachedThreshold={SCREENS_LOADED_AHEAD}
+				overrideProps={FIRST_SCREENFUL}
+				refreshing={pulled}
+				onRefresh={refetch && refresh}
+				// Left on, a new first row would be inserted above the top of the screen, out of sight.
+				maintainVisibleContentPosition={{ disabled: true }}
+				keyboardShouldPersistTaps="handled"
+				// A browser reports any scroll as a drag, also the one that a shorter search result causes.
+				keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
+				// A keyboard can then scroll rows that hold no control.
+				tabIndex={0}
+				contentContainerStyle={{ flexGrow: 1, paddingBottom: bottom + ROOM_FOR_TRANSFERS_PILL }}
 			/>
-		</Box>
+		</View>
 	)
 }

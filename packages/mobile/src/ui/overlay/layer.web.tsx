@@ -1,7 +1,9 @@
 import type { ReactNode } from "react"
 import { Modal } from "react-native"
+import { SecondTapShield } from "@/ui/controls/secondTap"
 import type { LayerProps } from "@/ui/overlay/layer"
 
+// A browser has no BackHandler. Its Modal closes on Escape and keeps the keyboard's focus inside.
 export function Layer({ label, onClose, children }: LayerProps): ReactNode {
 	return (
 		<Modal
@@ -10,6 +12,8 @@ export function Layer({ label, onClose, children }: LayerProps): ReactNode {
 			onRequestClose={onClose}
 		>
 			{children}
+			{/* A Modal is drawn above the app's own shield. */}
+			<SecondTapShield />
 		</Modal>
 	)
 }

@@ -59,6 +59,7 @@ function Pages({ versionId, name }: Props): ReactNode {
 					<IconButton
 						icon="chevron-back"
 						label={t("common.preview.previous")}
+						repeatable
 						disabled={page === 1}
 						onPress={() => setPage(page - 1)}
 					/>
@@ -66,6 +67,7 @@ function Pages({ versionId, name }: Props): ReactNode {
 					<IconButton
 						icon="chevron-forward"
 						label={t("common.preview.next")}
+						repeatable
 						disabled={page === total}
 						onPress={() => setPage(page + 1)}
 					/>

@@ -4,14 +4,15 @@ import { View } from "react-native"
 import { Gesture, GestureDetector } from "react-native-gesture-handler"
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated"
 import { scheduleOnRN } from "react-native-worklets"
-
-export type ZoomableImageProps = { uri: string; label: string }
+import { t } from "@/lib/i18n/i18n"
+import { IconButton } from "@/ui/controls/button"
 
 type Frame = { width: number; height: number }
 type Zoom = { scale: number; x: number; y: number }
 
 const MAX_SCALE = 6
 const DOUBLE_TAP_SCALE = 3
+const BUTTON_STEP = 1.5
 
 function movedBy(frame: Frame, { scale, x, y }: Zoom, changeX: number, changeY: number): Zoom {
 	"worklet"
@@ -32,7 +33,7 @@ function scaledTo(frame: Frame, zoom: Zoom, wanted: number, focalX: number, foca
 	return movedBy(frame, { ...zoom, scale }, (frame.width / 2 + zoom.x - focalX) * growth, (frame.height / 2 + zoom.y - focalY) * growth)
 }
 
-export function ZoomableImage({ uri, label }: ZoomableImageProps): ReactNode {
+export function ZoomableImage({ uri, label }: { uri: string; label: string }): ReactNode {
 	const [frame, setFrame] = useState<Frame>({ width: 0, height: 0 })
 	const [zoomed, setZoomed] = useState(false)
 	const zoom = useSharedValue<Zoom>({ scale: 1, x: 0, y: 0 })
@@ -63,30 +64,60 @@ export function ZoomableImage({ uri, label }: ZoomableImageProps): ReactNode {
 			scheduleOnRN(setZoomed, !zoomed)
 		})
 
+	function zoomBy(factor: number): void {
+		const next = scaledTo(frame, zoom.get(), zoom.get().scale * factor, frame.width / 2, frame.height / 2)
+
+		zoom.set(next)
+		setZoomed(next.scale > 1)
+	}
+
 	const style = useAnimatedStyle(() => ({
 		flex: 1,
 		transform: [{ translateX: zoom.get().x }, { translateY: zoom.get().y }, { scale: zoom.get().scale }]
 	}))
 
 	return (
-		<GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
-			<View
-				collapsable={false}
-				className="flex-1"
-				onLayout={event => setFrame(event.nativeEvent.layout)}
+		<View className="flex-1">
+			<GestureDetector
+				gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}
+				touchAction={zoomed ? "none" : "pan-y"}
 			>
-				<Animated.View style={style}>
-					<Image
-						accessible
-						alt={label}
-						source={{ uri }}
-						cachePolicy="none"
-						allowDownscaling={false}
-						contentFit="contain"
-						style={{ flex: 1 }}
-					/>
-				</Animated.View>
+				<View
+					collapsable={false}
+					className="flex-1"
+					onLayout={event => setFrame(event.nativeEvent.layout)}
+				>
+					<Animated.View
+						pointerEvents="none"
+						style={style}
+					>
+						<Image
+							accessible
+							accessibilityLabel={label}
+							source={{ uri }}
+							cachePolicy="none"
+							allowDownscaling={false}
+							contentFit="contain"
+							style={{ flex: 1 }}
+						/>
+					</Animated.View>
+				</View>
+			</GestureDetector>
+			<View className="absolute right-2 bottom-2 flex-row rounded-full border border-separator bg-sheet">
+				<IconButton
+					repeatable
+					icon="remove"
+					label={t("common.preview.zoomOut")}
+					disabled={!zoomed}
+					onPress={() => zoomBy(1 / BUTTON_STEP)}
+				/>
+				<IconButton
+					repeatable
+					icon="add"
+					label={t("common.preview.zoomIn")}
+					onPress={() => zoomBy(BUTTON_STEP)}
+				/>
 			</View>
-		</GestureDetector>
+		</View>
 	)
 }

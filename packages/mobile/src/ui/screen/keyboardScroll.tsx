@@ -6,6 +6,7 @@ const ROOM_FOR_ERROR_AND_BUTTON = 96
 export function KeyboardScroll({ children }: { children: ReactNode }): ReactNode {
 	return (
 		<KeyboardAwareScrollView
+			tabIndex={0}
 			bottomOffset={ROOM_FOR_ERROR_AND_BUTTON}
 			keyboardShouldPersistTaps="handled"
 			contentContainerStyle={{ flexGrow: 1 }}

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native"
 import { compact } from "es-toolkit/array/compact"
 import { type ReactNode, useLayoutEffect, useState } from "react"
+import { View } from "react-native"
 import { t } from "@/lib/i18n/i18n"
 import type { Action, Entries } from "@/ui/controls/actions"
 import { backButton } from "@/ui/controls/backButton"
 import { Button, IconButton } from "@/ui/controls/button"
 import { type Search, SearchBar } from "@/ui/controls/searchBar"
-import { Box } from "@/ui/display/primitives"
 import { type MenuEntry, openMenu } from "@/ui/overlay/menu"
 
 type Props = {
@@ -69,7 +69,7 @@ export function ScreenHeader({ title, actions, menu, search, onCancel }: Props):
 
 function HeaderButtons({ buttons }: { buttons: Action[] }): ReactNode {
 	return (
-		<Box className="flex-row items-center web:px-1">
+		<View className="flex-row items-center web:px-1">
 			{buttons.map(({ icon, ...button }) =>
 				icon ? (
 					<IconButton
@@ -85,6 +85,6 @@ function HeaderButtons({ buttons }: { buttons: Action[] }): ReactNode {
 					/>
 				)
 			)}
-		</Box>
+		</View>
 	)
 }

@@ -1,10 +1,10 @@
 import { Fragment, type ReactNode } from "react"
+import { View } from "react-native"
 import { type Crumb, crumbsOf } from "@/features/browse/browse.queries"
 import { t } from "@/lib/i18n/i18n"
 import { useMe } from "@/lib/session/me"
 import { Touchable } from "@/ui/controls/touchable"
 import { Icon } from "@/ui/display/icon"
-import { Box } from "@/ui/display/primitives"
 import { Text } from "@/ui/display/text"
 import { Trail } from "@/ui/display/trail"
 import { useWideLayout } from "@/ui/theme"
@@ -17,7 +17,7 @@ export function Breadcrumbs({ path, onOpen, trailing }: Props): ReactNode {
 	const room = useWideLayout() ? 3 : 1
 
 	return (
-		<Box
+		<View
 			role="navigation"
 			aria-label={t("files.location")}
 			className="min-h-11 flex-row items-center pr-1"
@@ -60,6 +60,6 @@ export function Breadcrumbs({ path, onOpen, trailing }: Props): ReactNode {
 				)}
 			</Trail>
 			{trailing}
-		</Box>
+		</View>
 	)
 }

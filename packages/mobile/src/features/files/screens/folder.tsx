@@ -1,6 +1,7 @@
 import type { Entry } from "@bcs/shared/api/files"
 import { CommonActions, StackActions, useNavigation } from "@react-navigation/native"
 import { type ReactNode, useState } from "react"
+import { View } from "react-native"
 import { useEntries, useFolder } from "@/features/browse/browse.queries"
 import { Breadcrumbs } from "@/features/browse/components/breadcrumbs"
 import { EntryRow } from "@/features/browse/components/entryRow"
@@ -13,7 +14,6 @@ import { isWithdrawn } from "@/lib/api/http"
 import { t } from "@/lib/i18n/i18n"
 import { openScreen } from "@/lib/navigation"
 import { useMe } from "@/lib/session/me"
-import { Box } from "@/ui/display/primitives"
 import { noResults } from "@/ui/feedback/emptyState"
 import { Notice } from "@/ui/feedback/notice"
 import { PagedList } from "@/ui/lists/pagedList"
@@ -50,21 +50,21 @@ export function FolderScreen({ route }: { route: { params?: FolderParams } }): R
 	}
 
 	return (
-		<Box className="flex-1 flex-row">
+		<View className="flex-1 flex-row">
 			{wide && (
-				<Box className="w-72 border-r border-separator/60">
+				<View className="w-72 border-r border-separator/60">
 					<FolderTree
 						currentId={folderId}
 						onOpen={jumpTo}
 					/>
-				</Box>
+				</View>
 			)}
 			<Contents
 				key={folderId}
 				folderId={folderId}
 				jumpTo={jumpTo}
 			/>
-		</Box>
+		</View>
 	)
 }
 
@@ -105,7 +105,7 @@ function Contents({ folderId, jumpTo }: ContentsProps): ReactNode {
 	}
 
 	return (
-		<Box className="flex-1">
+		<View className="flex-1">
 			<FolderHeader
 				folderId={folderId}
 				folder={folder}
@@ -155,6 +155,6 @@ function Contents({ folderId, jumpTo }: ContentsProps): ReactNode {
 							}
 				}
 			/>
-		</Box>
+		</View>
 	)
 }

@@ -1,6 +1,6 @@
 import type { VoucherFilter } from "@bcs/shared/api/vouchers"
 import { type ReactNode, useEffect, useRef } from "react"
-import { ScrollView } from "react-native"
+import { ScrollView, View } from "react-native"
 import { Chip } from "@/features/vouchers/components/chip"
 import { nextToConfirm, useVoucherTotals } from "@/features/vouchers/vouchers.queries"
 import type { Condition } from "@/features/vouchers/voucherSearch"
@@ -9,7 +9,6 @@ import { totalsText } from "@/features/vouchers/voucherText"
 import { t } from "@/lib/i18n/i18n"
 import { openScreen } from "@/lib/navigation"
 import { Button } from "@/ui/controls/button"
-import { Box } from "@/ui/display/primitives"
 import { Text } from "@/ui/display/text"
 import { showSnackbar } from "@/ui/feedback/snackbar.store"
 import { showError } from "@/ui/overlay/dialogs"
@@ -38,7 +37,7 @@ export function ListSummary({ filter, conditions, beingRead }: Props): ReactNode
 	}, [beingRead, refetch])
 
 	return (
-		<Box>
+		<View>
 			{conditions.length > 0 && (
 				<ScrollView
 					horizontal
@@ -57,8 +56,8 @@ export function ListSummary({ filter, conditions, beingRead }: Props): ReactNode
 				</ScrollView>
 			)}
 			{text && totals.count > 0 && (
-				<Box className="min-h-11 flex-row items-center border-b border-separator/60 py-1 pl-4">
-					<Box className="flex-1 gap-0.5">
+				<View className="min-h-11 flex-row items-center border-b border-separator/60 py-1 pl-4">
+					<View className="flex-1 gap-0.5">
 						<Text variant="label">{text.figures}</Text>
 						{text.caveats !== "" && (
 							<Text
@@ -68,7 +67,7 @@ export function ListSummary({ filter, conditions, beingRead }: Props): ReactNode
 								{text.caveats}
 							</Text>
 						)}
-					</Box>
+					</View>
 					{totals.unconfirmed > 0 && filter.deleted !== "only" && (
 						<Button
 							variant="plain"
@@ -77,8 +76,8 @@ export function ListSummary({ filter, conditions, beingRead }: Props): ReactNode
 							onPress={() => review(filter).catch(showError)}
 						/>
 					)}
-				</Box>
+				</View>
 			)}
-		</Box>
+		</View>
 	)
 }

@@ -1,11 +1,11 @@
 import type { Voucher } from "@bcs/shared/api/vouchers"
 import type { ReactNode } from "react"
+import { View } from "react-native"
 import { attributeText, statusOf } from "@/features/vouchers/voucherText"
 import { joinFacts } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
 import { openScreen } from "@/lib/navigation"
 import { Badge } from "@/ui/display/badge"
-import { Box } from "@/ui/display/primitives"
 import { Text } from "@/ui/display/text"
 import { ItemRow } from "@/ui/lists/itemRow"
 
@@ -19,7 +19,7 @@ export function VoucherRow({ voucher }: { voucher: Voucher }): ReactNode {
 			subtitle={joinFacts(attributeText(voucher, "txDate") || t("vouchers.noDate"), attributeText(voucher, "docType"))}
 			onPress={() => openScreen("Voucher", { voucherId: id })}
 			trailing={
-				<Box className="items-end gap-1">
+				<View className="items-end gap-1">
 					<Text
 						variant={amountYen === null ? "small" : confirmed ? "strong" : "body"}
 						tone={confirmed && amountYen !== null ? "ink" : "muted"}
@@ -28,7 +28,7 @@ export function VoucherRow({ voucher }: { voucher: Voucher }): ReactNode {
 						{attributeText(voucher, "amountYen") || t("vouchers.noAmount")}
 					</Text>
 					{(deleted || !confirmed) && <Badge {...statusOf(voucher)} />}
-				</Box>
+				</View>
 			}
 		>
 			{keepPaper.length > 0 && (
