@@ -4,8 +4,8 @@ import { formatInJapan } from "@bcs/shared/rules/japanTime"
 import { sum } from "es-toolkit"
 import { createSpool } from "./spool"
 
-// The records are those of PKWARE's APPNOTE.TXT, section 4.3. They are written here because ZIP libraries hold every entry in memory
-// until the archive's directory is due, and an export may have a million.
+// The records are those of PKWARE's APPNOTE.TXT, section 4.3. They are written here to save memory, not time: ZIP libraries hold every
+// entry until they write the archive's directory, and an export may have a million.
 
 export type ZipEntry = { name: string; savedAt: Date | string; body: AsyncIterable<Buffer> | Iterable<Buffer> }
 

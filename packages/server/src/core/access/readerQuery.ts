@@ -1,9 +1,9 @@
 import type { Expression } from "kysely"
 import type { Viewer } from "@/platform/context"
+import { lookUp, type SqlTypes } from "@/platform/database/batched"
 import { forLookUps } from "@/platform/database/connect"
 import type { Db } from "@/platform/database/db"
 import { precompiled, type Statement } from "@/platform/database/prepared"
-import { lookUp, type SqlTypes } from "@/platform/database/together"
 import type { Reader } from "./access"
 
 type ViewerValues = Omit<Viewer, "role">
@@ -38,8 +38,8 @@ export function readerLookUp<Values extends object, Row, Form = void>(
 
 		const find =
 			forms.get(key) ??
-			lookUp<ViewerValues & Values, Row>({ ...VIEWER_TYPES, ...types } as SqlTypes<ViewerValues & Values>, (on, standIns) =>
-				build({ db: on, caller: { ...standIns, role } }, standIns, form)
+			lookUp<ViewerValues & Values, Row>({ ...VIEWER_TYPES, ...types } as SqlTypes<ViewerValues & Values>, (on, placeholders) =>
+				build({ db: on, caller: { ...placeholders, role } }, placeholders, form)
 			)
 
 		forms.set(key, find)

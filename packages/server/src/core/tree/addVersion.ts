@@ -2,36 +2,24 @@ import { invalidField } from "@bcs/shared/errors"
 import { sql, type Insertable } from "kysely"
 import { v7 as timeOrderedId } from "uuid"
 import type { StoredObject } from "@/platform/blobs/contents"
+import { precompiled } from "@/platform/database/prepared"
 import type { Tables } from "@/platform/database/db"
-import { insertTogether } from "@/platform/database/together"
 import type { TreeChange } from "./changeTree"
 import { recordVoucherEvent } from "./voucherEvents"
 
 export type Content = StoredObject & { mime: string; restoredFrom?: number }
 
-const insertNext = insertTogether<Omit<Insertable<Tables["fileVersions"]>, "number">, { id: string; number: number }>(
-	{
-		id: "uuid",
-		orgId: "uuid",
-		fileId: "uuid",
-		objectKey: "text",
-		size: "bigint",
-		mime: "text",
-		sha256: "text",
-		restoredFrom: "integer",
-		createdBy: "uuid",
-		createdAt: "timestamptz"
-	},
-	(columns, asked) => sql`
-		insert into file_versions (${columns}, number)
-		select ${columns}, (select coalesce(max(number), 0) + 1 from file_versions where file_id = asked.file_id) from ${asked}
-		returning id, number`
+const insertNext = precompiled((db, row: Omit<Insertable<Tables["fileVersions"]>, "number">) =>
+	db
+		.insertInto("fileVersions")
+		.values({ ...row, number: sql`(select coalesce(max(number), 0) + 1 from file_versions where file_id = ${row.fileId})` })
+		.returning("number")
 )
 
 export async function insertVersion({ db, caller, now }: TreeChange, id: string, fileId: string, content: Content): Promise<number> {
 	const { objectKey, size, sha256, mime, restoredFrom = null } = content
 	const { orgId, userId: createdBy } = caller
-	const row = await insertNext(db, { id, orgId, fileId, createdBy, createdAt: now(), objectKey, size, sha256, mime, restoredFrom })
+	const [row] = await insertNext(db, { id, orgId, fileId, createdBy, createdAt: now(), objectKey, size, sha256, mime, restoredFrom })
 
 	return row?.number ?? NaN
 }

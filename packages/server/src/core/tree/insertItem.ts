@@ -1,45 +1,28 @@
 import type { ItemKind } from "@bcs/shared/api/files"
-import { sql, type Insertable } from "kysely"
+import type { Insertable } from "kysely"
 import { v7 as timeOrderedId } from "uuid"
 import type { Actor } from "@/platform/context"
+import { precompiled } from "@/platform/database/prepared"
 import type { Tables } from "@/platform/database/db"
-import { insertTogether } from "@/platform/database/together"
 import type { TreeChange } from "./changeTree"
 import { freeName, nameColumns } from "./itemNames"
 
-const TYPES = {
-	id: "uuid",
-	orgId: "uuid",
-	kind: "text",
-	parentId: "uuid",
-	name: "text",
-	searchName: "text",
-	sortName: "text",
-	builtIn: "text",
-	ownerId: "uuid",
-	currentVersionId: "uuid",
-	size: "bigint",
-	mime: "text",
-	voucherId: "uuid",
-	updatedAt: "timestamptz"
-}
-
-type ItemRow = Pick<Insertable<Tables["items"]>, keyof typeof TYPES>
+type ItemRow = Insertable<Tables["items"]>
 
 export type NewItem = { kind: ItemKind; parentId: string | null; name: string } & Partial<ItemRow>
 
-// In the order of their names, so that two transactions do not each wait for a name that the other has taken.
-const insertUnlessTaken = insertTogether<ItemRow, { id: string }>(
-	TYPES,
-	(columns, asked) => sql`
-		insert into items (${columns}) select ${columns} from ${asked} order by name, place
-		on conflict (parent_id, name) where deleted_at is null do nothing returning id`
+const insertUnlessTaken = precompiled((db, row: ItemRow) =>
+	db
+		.insertInto("items")
+		.values(row)
+		.onConflict(conflict => conflict.columns(["parentId", "name"]).where("deletedAt", "is", null).doNothing())
+		.returning("id")
 )
 
 /** The new item's id, or null when a live item of that folder has the name. */
 export async function insertItem({ db, caller, now }: TreeChange<Actor>, item: NewItem): Promise<string | null> {
 	const { orgId, userId: ownerId } = caller
-	const row = await insertUnlessTaken(db, {
+	const [row] = await insertUnlessTaken(db, {
 		id: timeOrderedId(),
 		orgId,
 		ownerId,

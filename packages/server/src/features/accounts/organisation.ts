@@ -5,7 +5,7 @@ import { sql } from "kysely"
 import { recordAudit } from "@/core/audit/recordAudit"
 import { organisationOf } from "@/core/organisation"
 import { inTransaction, type RequestContext } from "@/platform/context"
-import { lookUp } from "@/platform/database/together"
+import { lookUp } from "@/platform/database/batched"
 
 function toOrganisation(row: Organisation): Organisation {
 	return pick(row, ["id", "name", "ipEnforced", "trashDays", "createdAt"])

@@ -1,7 +1,7 @@
 import { sql } from "kysely"
 import { expect, test } from "vitest"
 import { startCompany } from "@/testing/server"
-import { lookUp } from "./together"
+import { lookUp } from "./batched"
 
 const findName = lookUp({ id: "uuid" }, (db, { id }) => db.selectFrom("users").select("displayName").where("id", "=", id))
 
