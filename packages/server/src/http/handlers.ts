@@ -1,5 +1,6 @@
 import type { Routes } from "@bcs/shared/api/routes"
 import { accountHandlers } from "@/features/accounts/accounts.routes"
+import { archiveHandlers } from "@/features/archive/archive.routes"
 import { auditHandlers } from "@/features/audit/audit.routes"
 import { cardHandlers } from "@/features/cards/cards.routes"
 import { deviceHandlers } from "@/features/devices/devices.routes"
@@ -20,6 +21,7 @@ import { healthHandlers } from "./health.routes"
 
 export const handlers: Handlers<Routes> = {
 	...accountHandlers,
+	...archiveHandlers,
 	...auditHandlers,
 	...cardHandlers,
 	...deviceHandlers,

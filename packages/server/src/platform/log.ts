@@ -6,9 +6,9 @@ function describeError(error: unknown): object {
 		return { message: String(error) }
 	}
 
-	const { name, message, code, stack, cause } = error as NodeJS.ErrnoException
+	const { name, message, code, stack, cause, fileId } = error as NodeJS.ErrnoException & { fileId?: string }
 
-	return { name, message, code, stack, cause: cause === undefined ? undefined : describeError(cause) }
+	return { name, message, code, stack, fileId, cause: cause === undefined ? undefined : describeError(cause) }
 }
 
 /** JSON lines on standard error, leaving standard output to the commands. On a full disk or a stalled pipe, lines are dropped. */

@@ -1,6 +1,6 @@
 /** Maps in order, with up to `depth` items in work at once. */
 export async function* mapAhead<Item, Result>(
-	source: AsyncIterable<Item>,
+	source: AsyncIterable<Item> | Iterable<Item>,
 	depth: number,
 	work: (item: Item) => Promise<Result>
 ): AsyncGenerator<Result> {

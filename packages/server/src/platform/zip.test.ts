@@ -20,7 +20,9 @@ test("an archive closes the file it is reading when its reader leaves, and fails
 
 test("an entry bears the time in Japan and the checksum that another writer gives it", async () => {
 	const bytes = Buffer.from("領収書")
-	const ours = await buffer(zipStream(Readable.from([{ name: "a", savedAt: "2027-12-31T15:30:58Z", body: [bytes, bytes] }])))
+	const ours = await buffer(
+		zipStream(Readable.from([{ name: "a", savedAt: "2027-12-31T15:30:58Z", body: Readable.from([bytes, bytes]) }]))
+	)
 	const theirs = Buffer.from(zipSync({ a: Buffer.concat([bytes, bytes]) }, { mtime: new Date(2028, 0, 1, 0, 30, 58) }))
 	const timeAndChecksum = archive => archive.subarray(archive.indexOf("PK\x01\x02")).toString("hex", 12, 20)
 
@@ -28,7 +30,7 @@ test("an entry bears the time in Japan and the checksum that another writer give
 })
 
 test("an archive holds more entries than 16 bits can count", async () => {
-	const entries = range(66_000).map(number => ({ name: `領収書${number}`, savedAt: new Date(), body: [Buffer.from(String(number))] }))
+	const entries = range(66_000).map(number => ({ name: `領収書${number}`, savedAt: new Date(), body: Buffer.from(String(number)) }))
 	const files = unzipSync(await buffer(zipStream(Readable.from(entries))))
 
 	expect(Object.keys(files)).toHaveLength(66_000)

@@ -20,6 +20,7 @@ export async function seedFixtures({ admin, member }: Awaited<ReturnType<typeof 
 
 	// By the path segment that comes before the id.
 	const ids: Record<string, string> = {
+		archives: (await admin.post("/archives", { items: [{ kind: "file", id: file.id }] })).id,
 		folders: folder.id,
 		files: file.id,
 		vouchers: (await sendVoucher(admin, { folderId: folder.id })).id,

@@ -1,4 +1,5 @@
 import { accountRoutes } from "./accounts"
+import { archiveRoutes } from "./archive"
 import { auditRoutes } from "./audit"
 import { cardRoutes } from "./cards"
 import { deviceRoutes } from "./devices"
@@ -19,6 +20,7 @@ import { voucherRoutes } from "./vouchers"
 /** Every route, by name. The server mounts this table, the fake implements it, and the app calls through it. */
 export const routes = {
 	...accountRoutes,
+	...archiveRoutes,
 	...auditRoutes,
 	...cardRoutes,
 	...deviceRoutes,

@@ -15,7 +15,7 @@ const ORDERS = {
 } as const
 
 /** Folders that the member may view although their parent is hidden from them. They are listed in the root. */
-const foldersUnderHiddenParents = readerQuery(({ db, caller }) =>
+export const foldersUnderHiddenParents = readerQuery(({ db, caller }) =>
 	itemsOf(db, caller.orgId)
 		.select("item.id")
 		.where(holds(caller, "view", ownGrantsOf("item.id")))

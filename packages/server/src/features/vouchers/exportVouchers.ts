@@ -1,25 +1,20 @@
-import type { Readable } from "node:stream"
 import type { Voucher, VoucherFilter } from "@bcs/shared/api/vouchers"
 import { splitExtension } from "@bcs/shared/rules/names"
+import { windowsName } from "@bcs/shared/rules/windowsNames"
 import { groupBy } from "es-toolkit"
 import mimeTypes from "mime"
 import { recordAudit } from "@/core/audit/recordAudit"
-import type { ObjectRef } from "@/platform/blobs/contents"
 import type { RequestContext } from "@/platform/context"
 import { csvLines, type CsvCell } from "@/platform/csv"
 import { eachPage } from "@/platform/database/paging"
 import { createSpool, type Spool } from "@/platform/spool"
-import { mapAhead } from "@/platform/workAhead"
-import { zipStream, type ZipEntry } from "@/platform/zip"
+import type { ZipEntry } from "@/platform/zip"
+import { withBytes, type StoredEntry } from "@/platform/zipDownload"
 import { HISTORY_HEADER, historyRow, INDEX_HEADER, indexRow, PARTIAL_NOTICE, type ExportedFile } from "./exportTables"
 import { searchVouchers, totalVouchers } from "./searchVouchers"
 import { selectEdits, toEdit } from "./voucherHistory"
 
-type Original = Omit<ZipEntry, "body"> & { object: ObjectRef }
-
 const BATCH = 500
-const ORIGINALS_AHEAD = 8
-const SMALL_BYTES = 2 ** 20
 
 /** Such as files/000012_20270106_さくら商事_5500.pdf: short, and of characters that Windows takes. */
 function pathOf(serial: number, voucher: Voucher, version: { id: string; number: number; mime: string }): string {
@@ -34,7 +29,7 @@ function pathOf(serial: number, voucher: Voucher, version: { id: string; number:
 		.join("_")
 	const [folder, ending] = version.id === voucher.currentVersionId ? ["files", ""] : ["earlier", `_v${version.number}`]
 
-	return `${folder}/${(stem + ending + extension).replace(/[\\/:*?"<>|]/g, "_")}`
+	return `${folder}/${windowsName(stem + ending + extension)}`
 }
 
 /** Vouchers with their versions and history, each batch as of one instant. No connection is held while bytes stream. */
@@ -62,7 +57,7 @@ function readBatch(context: RequestContext, filter: VoucherFilter, cursor: strin
 }
 
 /** Yields the original files, and adds their lines to the index and history tables. */
-async function* originals(context: RequestContext, filter: VoucherFilter, index: Spool, history: Spool): AsyncGenerator<Original> {
+async function* originals(context: RequestContext, filter: VoucherFilter, index: Spool, history: Spool): AsyncGenerator<StoredEntry> {
 	let serial = 0
 
 	for await (const batch of eachPage(cursor => readBatch(context, filter, cursor))) {
@@ -95,15 +90,6 @@ async function* originals(context: RequestContext, filter: VoucherFilter, index:
 	}
 }
 
-/** A small original is read ahead of its turn. A large one is not opened before it. */
-async function withBytes({ contents, caller }: RequestContext, { name, savedAt, object }: Original): Promise<ZipEntry> {
-	async function* streamed(): AsyncGenerator<Buffer> {
-		yield* await contents.read(caller.orgId, object)
-	}
-
-	return { name, savedAt, body: object.size <= SMALL_BYTES ? [await contents.readAll(caller.orgId, object)] : streamed() }
-}
-
 /** The tables come last, so that they describe exactly the files that went before. */
 async function* entriesOf(context: RequestContext, filter: VoucherFilter): AsyncGenerator<ZipEntry> {
 	const [index, history] = [createSpool(), createSpool()]
@@ -112,7 +98,7 @@ async function* entriesOf(context: RequestContext, filter: VoucherFilter): Async
 		await index.add(csvLines([INDEX_HEADER], { isHeader: true }))
 		await history.add(csvLines([HISTORY_HEADER], { isHeader: true }))
 
-		yield* mapAhead(originals(context, filter, index, history), ORIGINALS_AHEAD, original => withBytes(context, original))
+		yield* withBytes(context, originals(context, filter, index, history))
 		yield { name: "index.csv", savedAt: context.now(), body: index.read() }
 		yield { name: "history.csv", savedAt: context.now(), body: history.read() }
 	} finally {
@@ -120,15 +106,15 @@ async function* entriesOf(context: RequestContext, filter: VoucherFilter): Async
 	}
 
 	if (context.caller.role !== "admin") {
-		yield { name: PARTIAL_NOTICE.name, savedAt: context.now(), body: [Buffer.from(PARTIAL_NOTICE.text)] }
+		yield { name: PARTIAL_NOTICE.name, savedAt: context.now(), body: Buffer.from(PARTIAL_NOTICE.text) }
 	}
 }
 
 /** The inspector's download: every version of every match, with an index and the history. */
-export async function exportVouchers(context: RequestContext, filter: VoucherFilter): Promise<Readable> {
+export async function exportVouchers(context: RequestContext, filter: VoucherFilter): Promise<AsyncIterable<ZipEntry>> {
 	const { count } = await totalVouchers(context, filter)
 
 	await recordAudit(context, "export", { type: "vouchers", id: context.caller.orgId }, { name: "vouchers.zip", filter, count })
 
-	return zipStream(entriesOf(context, filter))
+	return entriesOf(context, filter)
 }

@@ -3,8 +3,8 @@ import { formatInJapan } from "@bcs/shared/rules/japanTime"
 import { changeTree } from "@/core/tree/changeTree"
 import { deleteItem } from "@/core/tree/deleteItem"
 import { queueRecognition } from "@/core/tree/queueRecognition"
-import { attachmentHeaders } from "@/platform/attachment"
 import type { Handlers } from "@/platform/routing"
+import { sendZip } from "@/platform/zipDownload"
 import { fileAsVoucher, uploadVoucher } from "./createVoucher"
 import { describeVoucher, viewVoucher } from "./describeVoucher"
 import { exportVouchers } from "./exportVouchers"
@@ -18,13 +18,8 @@ export const voucherHandlers: Handlers<typeof voucherRoutes> = {
 	fileAsVoucher: ({ context, params, body }) => fileAsVoucher(context, params.id, body ?? {}),
 	listVouchers: ({ context, query }) => searchVouchers(context, query),
 	totalVouchers: ({ context, query }) => totalVouchers(context, query),
-	exportVouchers: async ({ context, query, reply }) => {
-		const archive = await exportVouchers(context, query)
-
-		return reply
-			.headers(attachmentHeaders(`vouchers-${formatInJapan(context.now(), "yyyyMMdd-HHmm")}.zip`, "application/zip"))
-			.send(archive)
-	},
+	exportVouchers: async ({ context, query, reply }) =>
+		sendZip(reply, `vouchers-${formatInJapan(context.now(), "yyyyMMdd-HHmm")}.zip`, await exportVouchers(context, query)),
 	getVoucher: ({ context, params }) => viewVoucher(context, params.id),
 	saveVoucher: ({ context, params, body }) => saveVoucher(context, params.id, body),
 	deleteVoucher: async ({ context, params, query, body }) => {

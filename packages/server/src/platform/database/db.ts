@@ -6,6 +6,7 @@ import type { NetworkTables } from "./tables/networks"
 import type { OperationTables } from "./tables/operation"
 import type { PreviewTables } from "./tables/previews"
 import type { RestorationTables } from "./tables/restoration"
+import type { TransferTables } from "./tables/transfers"
 import type { VoucherTables } from "./tables/vouchers"
 
 export type Tables = AccountTables &
@@ -15,6 +16,7 @@ export type Tables = AccountTables &
 	CardTables &
 	OperationTables &
 	PreviewTables &
+	TransferTables &
 	RestorationTables
 
 /** The pool, or a transaction on it. Names are camelCase here and snake_case in SQL. */

@@ -8,6 +8,7 @@ import previews from "./migrations/0007_previews"
 import restoration from "./migrations/0008_restoration"
 import timeline from "./migrations/0009_timeline"
 import scale from "./migrations/0010_scale"
+import transfers from "./migrations/0011_transfers"
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, string> = {
@@ -20,5 +21,6 @@ export const migrations: Record<string, string> = {
 	"0007_previews": previews,
 	"0008_restoration": restoration,
 	"0009_timeline": timeline,
-	"0010_scale": scale
+	"0010_scale": scale,
+	"0011_transfers": transfers
 }
