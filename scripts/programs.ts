@@ -9,6 +9,8 @@ const CONDA_PREFIX = join(envPaths("business-cloud-storage", { suffix: "" }).cac
 
 const PROGRAMS = {
 	nginx: { apt: ["nginx-light"], brew: ["nginx"] },
+	pgbouncer: { apt: ["pgbouncer"], brew: ["pgbouncer"] },
+	faketime: { apt: ["faketime"], brew: ["libfaketime"] },
 	weed: { brew: ["seaweedfs"], conda: "seaweedfs" },
 	rclone: { brew: ["rclone"], conda: "rclone" }
 } satisfies Record<string, Source>

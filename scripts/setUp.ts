@@ -27,6 +27,8 @@ const NEEDS: Record<string, () => void> = {
 	peers() {
 		ensureProgram("nginx")
 		ensureProgram("weed")
+		ensureProgram("pgbouncer")
+		ensureProgram("faketime")
 	}
 }
 

@@ -3,6 +3,8 @@ import { ApiError } from "@bcs/shared/errors"
 import { Command } from "commander"
 import { OperatorError } from "@/platform/operatorError"
 import { backupCommand } from "./backup"
+import { databaseCommand } from "./database"
+import { keyCommand } from "./key"
 import { orgCommand } from "./org"
 import { purgeCommand } from "./purge"
 import { recoverCommand } from "./recover"
@@ -21,7 +23,9 @@ for (const command of [
 	backupCommand,
 	restoreCommand,
 	verifyCommand,
-	purgeCommand
+	purgeCommand,
+	keyCommand,
+	databaseCommand
 ]) {
 	program.addCommand(command)
 }
@@ -29,7 +33,11 @@ for (const command of [
 /** An error of configuration or environment is printed as one line. Anything else is a bug, and keeps its stack. */
 function explain(error: unknown): string {
 	if (error instanceof ApiError && error.cause instanceof Error) {
-		return `The store of contents cannot be used (check S3_ENDPOINT, S3_BUCKET and the credentials): ${error.cause.message || error.cause.name}`
+		const cause = error.cause.message || error.cause.name
+
+		return error.code === "storage_full"
+			? `There is no room left where this command writes: ${cause}`
+			: `The store of contents cannot be used (check S3_ENDPOINT, S3_BUCKET and the credentials): ${cause}`
 	}
 
 	if (!(error instanceof Error)) {

@@ -101,7 +101,8 @@ test("beside a running server, the operator lets an administrator back in, reads
 	)
 	const path = join(object.parentPath, object.name)
 
-	await bcs.succeed("backup", backup)
+	expect(await bcs.run("backup", backup)).toEqual(failure(/no copy of the master key is known[^]*bcs key confirm/))
+	expect(existsSync(join(backup, "manifest.json"))).toBe(true)
 
 	writeFileSync(path, readFileSync(path).subarray(0, -1))
 

@@ -7,7 +7,7 @@ export const purgeCommand = new Command("purge").description("control the deleti
 
 purgeCommand
 	.command("resume")
-	.description("let purge run again after a restore")
+	.description("let purge run again after a restore, a long stop or a jump of the clock")
 	.option("--adopt-contents", "also declare this database the contents' own; stored files that it does not know will be deleted")
 	.action((options: { adoptContents?: boolean }) =>
 		withInstallation(async services => {
@@ -23,7 +23,7 @@ purgeCommand
 				)
 			}
 
-			await services.ownerPool.query("update installation set purge_paused = false")
+			await services.ownerPool.query("update installation set purge_paused = false, hold_minutes = 0, running_at = now()")
 
 			console.log("Purge is on. It deletes expired trash at its next run.")
 		})

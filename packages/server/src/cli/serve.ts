@@ -2,6 +2,7 @@ import cluster from "node:cluster"
 import { Command, Option } from "commander"
 import { issueSetupLink } from "@/features/accounts/createOrganisation"
 import { jobs } from "@/features/jobs"
+import { checkStore } from "@/platform/installation/checkStore"
 import { reasonToKeepBytes } from "@/platform/installation/deletionGuard"
 import { confirmPairing, MISMATCHES } from "@/platform/installation/installation"
 import { startWorkers } from "@/platform/jobs/workers"
@@ -20,8 +21,10 @@ async function checkContents(services: Services): Promise<void> {
 		throw new OperatorError(reason)
 	}
 
+	await checkStore(services.store)
+
 	if (reason) {
-		console.error(`${reason} Until that is settled, no stored bytes are deleted.`)
+		console.error(`${reason} Meanwhile no stored bytes are deleted.`)
 	}
 }
 

@@ -22,7 +22,7 @@ describe.each(readdirSync(STORED))("what release %s stored", release => {
 		const expected = JSON.parse(read("expected.json"))
 		const installation = await newInstallation({ MASTER_KEY: read("test.key") })
 
-		await installation.succeed("restore", join(STORED, release, "backup"))
+		await installation.succeed("restore", join(STORED, release, "backup"), "--moved")
 		await installation.serve()
 
 		async function signIn(body) {

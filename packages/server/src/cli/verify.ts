@@ -3,7 +3,7 @@ import { verifyVersions, type Findings } from "@/features/backup/verifyVersions"
 import { withInstallation } from "./installation"
 
 /** Names what is damaged, and then the command fails. */
-export function report({ versions, damaged }: Findings): void {
+export function report({ versions, skipped, damaged }: Findings): void {
 	for (const { name, number, id, fileId, orgId, objectKey, cause } of damaged) {
 		console.log(
 			`DAMAGED "${name}", version ${number}. ${cause} (version ${id}, file ${fileId}, organisation ${orgId}, object ${objectKey})`
@@ -11,7 +11,7 @@ export function report({ versions, damaged }: Findings): void {
 		process.exitCode = 1
 	}
 
-	console.log(`Versions read back: ${versions}. Damaged: ${damaged.length}.`)
+	console.log(`Versions read back: ${versions - skipped}. Damaged: ${damaged.length}.${skipped > 0 ? ` Linked: ${skipped}.` : ""}`)
 }
 
 export const verifyCommand = new Command("verify")

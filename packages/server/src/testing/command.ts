@@ -13,15 +13,18 @@ const BUILT = join(import.meta.dirname, "../../../../dist/bcs.js")
 export function commandWith(settings: Settings, program = BUILT) {
 	const url = `http://127.0.0.1:${settings.PORT}`
 
-	function start(args: string[]) {
-		return spawn(process.execPath, [program, ...args], {
-			env: { PATH: process.env.PATH, ...settings },
-			stdio: ["ignore", "pipe", "pipe"]
-		})
+	function start(args: string[], input = "") {
+		const child = spawn(process.execPath, [program, ...args], { env: { PATH: process.env.PATH, ...settings } })
+
+		child.stdin.on("error", () => undefined).end(input)
+
+		return child
 	}
 
-	async function run(...args: string[]) {
-		const child = start(args)
+	const run = (...args: string[]) => runWithInput("", ...args)
+
+	async function runWithInput(input: string, ...args: string[]) {
+		const child = start(args, input)
 		const [stdout, stderr, [status]] = await Promise.all([text(child.stdout), text(child.stderr), once(child, "close")])
 
 		return { status: status as number, stdout, stderr }
@@ -79,5 +82,5 @@ export function commandWith(settings: Settings, program = BUILT) {
 		return { orgId: created.orgId as string, admin, member: await admin.addMember("Hanako") }
 	}
 
-	return { url, settings, run, succeed, serve, createCompany }
+	return { url, settings, run, runWithInput, succeed, serve, createCompany }
 }

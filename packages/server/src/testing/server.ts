@@ -41,7 +41,12 @@ export async function newDatabase() {
 /** The real server on a loopback port. Pass another server's `services.config` to share its database and contents. */
 export async function startServer(settings: Partial<ReadyConfig> = {}) {
 	const dataDir = join(inject("scratchDir"), randomBytes(6).toString("hex"))
-	const defaults = readConfig({ DATA_DIR: dataDir, TRUSTED_PROXIES: "127.0.0.1", LOG_LEVEL: process.env.LOG_LEVEL ?? "error" })
+	const defaults = readConfig({
+		DATA_DIR: dataDir,
+		MAIL_FROM: "files@example.jp",
+		TRUSTED_PROXIES: "127.0.0.1",
+		LOG_LEVEL: process.env.LOG_LEVEL ?? "error"
+	})
 	const config = { ...defaults, masterKey: randomBytes(32), ...settings, databaseUrl: settings.databaseUrl ?? (await newDatabase()) }
 
 	/** Real time, until a test freezes it. */

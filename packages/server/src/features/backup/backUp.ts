@@ -1,7 +1,7 @@
 import { createHash } from "node:crypto"
 import { mkdir, readdir } from "node:fs/promises"
 import { join, relative } from "node:path"
-import { mapValues } from "es-toolkit"
+import { mapValues, memoize, uniq } from "es-toolkit"
 import { sql } from "kysely"
 import { createContents } from "@/platform/blobs/contents"
 import { openDiskStore } from "@/platform/blobs/diskStore"
@@ -14,18 +14,17 @@ import { whileNothingIsDeleted } from "@/platform/installation/deletionGuard"
 import { keyCheckOf } from "@/platform/installation/installation"
 import { OperatorError } from "@/platform/operatorError"
 import type { Services } from "@/platform/services"
-import { DUMP, MANIFEST, OBJECTS, runClient, sha256OfFile, type Manifest } from "./backupFolder"
-import { verifyVersions, type Findings } from "./verifyVersions"
-
-// Previews are made again on demand, so neither their rows nor their bytes are kept.
-const DUMP_FLAGS = ["--no-owner", "--no-privileges", "--clean", "--if-exists", "--encoding=UTF8", "--exclude-table-data=previews"]
+import { MANIFEST, OBJECTS, type Manifest } from "./backupFolder"
+import { writeDump } from "./databaseDump"
+import { openLinker, type Linker } from "./linkObjects"
+import { verifyVersions, type Findings, type StoredVersion } from "./verifyVersions"
 
 export function migrationDigests(): Record<string, string> {
 	return mapValues(migrations, statements => createHash("sha256").update(statements).digest("hex"))
 }
 
-/** Copies each version's bytes as they are stored, still encrypted, and reads the copy back. */
-function copyContents({ store, config }: Services, snapshot: Db, target: ObjectStore): Promise<Findings> {
+/** Copies each version's bytes as they are stored, still encrypted, and reads the copy back. What is linked was read back before. */
+function copyContents({ store, config }: Services, snapshot: Db, target: ObjectStore, linker: Linker | undefined): Promise<Findings> {
 	const copy = createContents({
 		store: target,
 		masterKey: config.masterKey,
@@ -33,18 +32,26 @@ function copyContents({ store, config }: Services, snapshot: Db, target: ObjectS
 			(await snapshot.selectFrom("organisations").select("wrappedKey").where("id", "=", orgId).executeTakeFirstOrThrow()).wrappedKey
 	})
 
+	async function take(version: StoredVersion): Promise<"read" | "skip"> {
+		if (await linker?.link(version)) {
+			return "skip"
+		}
+
+		const key = storeKeyOf(version.orgId, version.objectKey)
+
+		await target.put(key, store.get(key))
+
+		return "read"
+	}
+
 	// A restored version shares its bytes with an earlier one, so two can ask for the same object at once.
-	const copying = new Map<string, Promise<void>>()
+	const takeOnce = memoize(take, { getCacheKey: version => version.objectKey })
 
-	return verifyVersions(snapshot, copy, async ({ orgId, objectKey }) => {
-		const key = storeKeyOf(orgId, objectKey)
-
-		await (copying.get(key) ?? copying.set(key, target.put(key, store.get(key))).get(key))
-	}).finally(copy.close)
+	return verifyVersions(snapshot, copy, takeOnce).finally(copy.close)
 }
 
 /** The database at one instant and every byte that it names, while the server goes on working. */
-export async function backUp(services: Services, folder: string): Promise<Findings> {
+export async function backUp(services: Services, folder: string, linkFrom?: string): Promise<Findings> {
 	const { config, ownerPool, now } = services
 
 	if (!relative(join(config.dataDir, OBJECTS), folder).startsWith("..")) {
@@ -58,6 +65,7 @@ export async function backUp(services: Services, folder: string): Promise<Findin
 	}
 
 	const target = await openDiskStore(folder)
+	const linker = linkFrom ? await openLinker(linkFrom, folder, config.masterKey) : undefined
 
 	return whileNothingIsDeleted(services, () =>
 		queryBuilderOn(ownerPool)
@@ -67,16 +75,18 @@ export async function backUp(services: Services, folder: string): Promise<Findin
 				const takenAt = now().toISOString()
 				const { rows } = await sql<{ id: string }>`select pg_export_snapshot() as id`.execute(snapshot)
 
-				await target.put(DUMP, runClient("pg_dump", config.databaseUrl, [...DUMP_FLAGS, `--snapshot=${rows[0]?.id}`]))
+				const database = await writeDump(config, folder, rows[0]?.id ?? "")
+				const findings = await copyContents(services, snapshot, await openDiskStore(join(folder, OBJECTS)), linker)
 
-				const findings = await copyContents(services, snapshot, await openDiskStore(join(folder, OBJECTS)))
+				await linker?.sync()
 
 				const manifest: Manifest = {
-					format: 1,
+					format: 2,
 					takenAt,
 					keyCheck: keyCheckOf(config.masterKey),
 					migrations: migrationDigests(),
-					databaseSha256: await sha256OfFile(join(folder, DUMP))
+					database,
+					damaged: uniq(findings.damaged.map(version => version.objectKey))
 				}
 
 				// Last, so that a backup that was cut short is never taken for a whole one.

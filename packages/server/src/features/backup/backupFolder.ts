@@ -1,38 +1,34 @@
-import { spawn } from "node:child_process"
-import { createHash } from "node:crypto"
-import { once } from "node:events"
-import { createReadStream, existsSync } from "node:fs"
+import { existsSync } from "node:fs"
 import { readFile } from "node:fs/promises"
 import { join } from "node:path"
-import { text } from "node:stream/consumers"
-import { pipeline } from "node:stream/promises"
 import { z } from "zod"
-import { findPostgresPrograms, postgresProgram } from "@/platform/database/postgresPrograms"
-import { postgresMajorOf, withSession } from "@/platform/database/sessionLock"
+import { keyCheckOf } from "@/platform/installation/installation"
 import { OperatorError } from "@/platform/operatorError"
 
 export const MANIFEST = "manifest.json"
-export const DUMP = "database.sql"
 export const OBJECTS = "objects"
 
-const manifestSchema = z.object({
-	format: z.literal(1),
+const everyFormat = z.object({
 	takenAt: z.iso.datetime(),
 	keyCheck: z.string(),
 	/** The sha256 of each migration that the database had been through, by name. */
-	migrations: z.record(z.string(), z.string()),
-	databaseSha256: z.string()
+	migrations: z.record(z.string(), z.string())
 })
 
+const encryptedDump = z.object({ wrappedKey: z.base64(), objectKey: z.guid(), size: z.number(), sha256: z.string() })
+
+const manifestSchema = z.discriminatedUnion("format", [
+	everyFormat.extend({ format: z.literal(1), databaseSha256: z.string() }),
+	everyFormat.extend({
+		format: z.literal(2),
+		database: encryptedDump,
+		/** The keys of objects that did not read back right. A later backup does not link to them. */
+		damaged: z.array(z.string())
+	})
+])
+
+export type EncryptedDump = z.infer<typeof encryptedDump>
 export type Manifest = z.infer<typeof manifestSchema>
-
-export async function sha256OfFile(path: string): Promise<string> {
-	const hash = createHash("sha256")
-
-	await pipeline(createReadStream(path), hash)
-
-	return hash.digest("hex")
-}
 
 export async function readManifest(folder: string): Promise<Manifest> {
 	if (!existsSync(join(folder, MANIFEST))) {
@@ -46,31 +42,8 @@ export async function readManifest(folder: string): Promise<Manifest> {
 	}
 }
 
-/** Runs pg_dump or psql against a database, and yields what it prints. */
-export async function* runClient(name: "pg_dump" | "psql", databaseUrl: string, flags: string[]): AsyncGenerator<Buffer> {
-	// A newer pg_dump writes settings that the server which it dumped would not take back.
-	const major = await withSession(databaseUrl, postgresMajorOf)
-	const program = findPostgresPrograms(name).findLast(found => found.major >= major)?.path ?? postgresProgram(name, major)
-	const url = new URL(databaseUrl)
-
-	// Every user of the machine can read a command line.
-	const password = url.searchParams.get("password") ?? decodeURIComponent(url.password)
-
-	url.password = ""
-	url.search = url.search.replace(/(?<=[?&])password=[^&]*&?/, "")
-
-	const child = spawn(program, [`--dbname=${url.href}`, "--no-password", ...flags], {
-		env: { ...process.env, ...(password && { PGPASSWORD: password }) },
-		stdio: ["ignore", "pipe", "pipe"]
-	})
-
-	const ending = Promise.all([text(child.stderr), once(child, "close")])
-
-	yield* child.stdout
-
-	const [complaint, [status]] = await ending
-
-	if (status !== 0) {
-		throw new OperatorError(`${name} failed: ${complaint.trim()}`)
+export function requireSameKey(manifest: Manifest, masterKey: Buffer): void {
+	if (manifest.keyCheck !== keyCheckOf(masterKey)) {
+		throw new OperatorError("This is not the master key that the backup was made with. Put that one in MASTER_KEY or master.key.")
 	}
 }

@@ -6,25 +6,31 @@ import { openDiskStore } from "@/platform/blobs/diskStore"
 import { openObjectStore, type ObjectStore } from "@/platform/blobs/objectStore"
 import { migrations } from "@/platform/database/migrations"
 import { withSession } from "@/platform/database/sessionLock"
-import { keyCheckOf } from "@/platform/installation/installation"
 import { holdsContents, readMarkers, replaceMarkers } from "@/platform/installation/storeMarker"
 import { OperatorError } from "@/platform/operatorError"
 import type { ReadyConfig } from "@/platform/services"
-import { DUMP, OBJECTS, runClient, sha256OfFile, type Manifest } from "./backupFolder"
+import { OBJECTS, requireSameKey, type Manifest } from "./backupFolder"
+import { withDump } from "./databaseDump"
+import { runClient } from "./postgresClient"
 
 const AT_ONCE = 8
 
-async function requireUsable(folder: string, manifest: Manifest, masterKey: Buffer): Promise<void> {
-	if (manifest.keyCheck !== keyCheckOf(masterKey)) {
-		throw new OperatorError("This is not the master key that the backup was made with. Put that one in MASTER_KEY or master.key.")
-	}
+/**
+ * A backup cannot know what was revoked since. This runs on the dump's own tables, before any migration, so it may name only what
+ * the first release had.
+ */
+const END_ALL_ACCESS = `
+	set search_path = public;
+	update sessions set ended = true;
+	delete from links;
+	with waiting as (update devices set status = 'pending', decided_by = null, decided_at = null where status = 'approved' returning *)
+	insert into audit_entries (org_id, user_id, device_id, ip, action, target_type, target_id, detail, at)
+	select org_id, user_id, id, '', 'device_request', 'device', id, jsonb_build_object('name', name, 'model', model, 'os', os, 'afterRestore', true), now()
+	from waiting`
 
+function requireKnownMigrations(manifest: Manifest): void {
 	if (difference(Object.keys(manifest.migrations), Object.keys(migrations)).length > 0) {
 		throw new OperatorError("The backup was made by a newer release. Restore it with that release or a later one.")
-	}
-
-	if ((await sha256OfFile(join(folder, DUMP))) !== manifest.databaseSha256) {
-		throw new OperatorError(`${join(folder, DUMP)} is damaged: its sha256 is not the recorded one.`)
 	}
 }
 
@@ -76,29 +82,41 @@ async function copyAll(source: ObjectStore, target: ObjectStore): Promise<void> 
 	)
 }
 
-/** Fills an empty installation. The database comes last and in one transaction, so a restore that was cut short can be run again. */
-export async function restoreBackup(config: ReadyConfig, folder: string, manifest: Manifest): Promise<void> {
-	await requireUsable(folder, manifest, config.masterKey)
-	await requireEmptyDatabase(config.databaseUrl, manifest)
-
+async function restoreContents(config: ReadyConfig, folder: string, installationId: string): Promise<void> {
 	const store = await openObjectStore(config)
-
-	// A new identity, so that neither this database nor the original can purge the other's contents.
-	const id = randomUUID()
 
 	try {
 		await requireEmptyStore(store)
-		await replaceMarkers(store, { id, generation: 0 })
+		await replaceMarkers(store, { id: installationId, generation: 0 })
 		await copyAll(await openDiskStore(join(folder, OBJECTS)), store)
 	} finally {
 		await store.close()
 	}
+}
 
-	await text(
-		runClient("psql", config.databaseUrl, [
-			...["--no-psqlrc", "--quiet", "--single-transaction", "--set=ON_ERROR_STOP=1", `--file=${join(folder, DUMP)}`],
+/**
+ * Fills an empty installation. The database comes last and in one transaction, so a restore that was cut short can be run again.
+ * `moved` says that the source has not run since the backup, so its sessions and approvals still hold.
+ */
+export async function restoreBackup(config: ReadyConfig, folder: string, manifest: Manifest, { moved }: { moved: boolean }): Promise<void> {
+	requireSameKey(manifest, config.masterKey)
+	requireKnownMigrations(manifest)
+
+	await requireEmptyDatabase(config.databaseUrl, manifest)
+
+	await withDump(config.masterKey, folder, manifest, async openSql => {
+		// A new identity, so that neither this database nor the original can purge the other's contents.
+		const id = randomUUID()
+
+		await restoreContents(config, folder, id)
+
+		const flags = [
+			...["--no-psqlrc", "--quiet", "--single-transaction", "--set=ON_ERROR_STOP=1", "--file=-"],
 			`--command=update public.installation set id = '${id}', generation = 0, purge_paused = true`,
+			...(moved ? [] : [`--command=${END_ALL_ACCESS}`]),
 			"--command=analyze"
-		])
-	)
+		]
+
+		await text(runClient("psql", config.databaseUrl, flags, await openSql()))
+	})
 }

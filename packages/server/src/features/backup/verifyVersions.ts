@@ -16,7 +16,7 @@ export type StoredVersion = {
 	sha256: string
 }
 export type Damage = StoredVersion & { cause: string }
-export type Findings = { versions: number; damaged: Damage[] }
+export type Findings = { versions: number; skipped: number; damaged: Damage[] }
 
 const AT_ONCE = 8
 
@@ -39,14 +39,21 @@ async function checkBytes(contents: Contents, version: StoredVersion): Promise<v
 	}
 }
 
-/** Calls `prepare` for each version of each file, then reads it back. An unreachable store is an error, not damage. */
-export async function verifyVersions(db: Db, contents: Contents, prepare?: (version: StoredVersion) => Promise<void>): Promise<Findings> {
-	const findings: Findings = { versions: 0, damaged: [] }
+/** Calls `prepare` for each version of each file, then reads it back unless told to skip it. An unreachable store is an error, not damage. */
+export async function verifyVersions(
+	db: Db,
+	contents: Contents,
+	prepare?: (version: StoredVersion) => Promise<"read" | "skip">
+): Promise<Findings> {
+	const findings: Findings = { versions: 0, skipped: 0, damaged: [] }
 
 	const verify = limitAsync(async (version: StoredVersion) => {
 		try {
-			await prepare?.(version)
-			await checkBytes(contents, version)
+			if ((await prepare?.(version)) === "skip") {
+				findings.skipped++
+			} else {
+				await checkBytes(contents, version)
+			}
 		} catch (error) {
 			if (!(error instanceof DamagedObjectError) && (error as NodeJS.ErrnoException).code !== "EIO") {
 				throw error

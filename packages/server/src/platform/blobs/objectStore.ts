@@ -16,8 +16,8 @@ export type ObjectStore = {
 	put(key: string, source: ByteSource): Promise<void>
 	/** Throws DamagedObjectError while iterating if there is no such key. A range is cut at the object's end. The pieces are the caller's to change. */
 	get(key: string, range?: ByteRange): AsyncIterable<Buffer>
-	/** A key that is already gone is no error. */
-	remove(key: string): Promise<void>
+	/** A key that is already gone is no error. A versioned bucket keeps what is removed, unless `leaveNoVersion` asks otherwise and it allows that. */
+	remove(key: string, options?: { leaveNoVersion?: boolean }): Promise<void>
 	/** Every key under a folder such as "a/b", or in the whole store, in no particular order. */
 	list(folder?: string): AsyncIterable<string>
 	/** Removes the partial uploads begun before this time by processes that died. `list` does not show them. */

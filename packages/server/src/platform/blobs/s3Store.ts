@@ -1,8 +1,10 @@
+import { hash } from "node:crypto"
 import { Readable } from "node:stream"
 import {
 	AbortMultipartUploadCommand,
 	DeleteObjectCommand,
 	GetObjectCommand,
+	HeadObjectCommand,
 	ListMultipartUploadsCommand,
 	paginateListObjectsV2,
 	S3Client,
@@ -36,7 +38,7 @@ function connect(endpoint: string): S3Client {
 	// With the default of 50, that many slow downloads would hold up everyone else's.
 	const agent = { keepAlive: true, maxSockets: Infinity }
 
-	return new S3Client({
+	const client = new S3Client({
 		endpoint,
 		region: AWS_REGION ?? "us-east-1",
 		// Passed explicitly, because the SDK's default credential chain ends by calling a cloud provider's metadata address.
@@ -47,6 +49,22 @@ function connect(endpoint: string): S3Client {
 		responseChecksumValidation: "WHEN_REQUIRED",
 		requestHandler: { connectionTimeout: 3000, socketTimeout: 30_000, httpAgent: agent, httpsAgent: agent }
 	})
+
+	// A bucket with Object Lock refuses a write that has no checksum, and this is the one that every store takes.
+	client.middlewareStack.add(
+		next => args => {
+			const { input } = args
+
+			return next(
+				"Body" in input && input.Body instanceof Uint8Array
+					? { ...args, input: { ...input, ContentMD5: hash("md5", input.Body, "base64") } }
+					: args
+			)
+		},
+		{ step: "initialize" }
+	)
+
+	return client
 }
 
 export function openS3Store({ endpoint, bucket: Bucket }: { endpoint: string; bucket: string }): ObjectStore {
@@ -63,23 +81,46 @@ export function openS3Store({ endpoint, bucket: Bucket }: { endpoint: string; bu
 			})
 		},
 
+		// While a slow reader holds a download up, our timeout or the store's closes the connection. Objects never change, so it is resumed.
 		async *get(Key, range) {
-			try {
-				const { Body } = await client.send(
-					new GetObjectCommand({ Bucket, Key, Range: range && `bytes=${range.start}-${range.end}` })
-				)
+			for (let start = range?.start ?? 0; start <= (range?.end ?? Infinity);) {
+				const askedFrom = start
 
-				yield* Body as Readable
-			} catch (error) {
-				// A range that starts past the end holds nothing.
-				if (!(error instanceof S3ServiceException && error.$metadata.httpStatusCode === 416)) {
-					rethrow(error)
+				try {
+					const Range = range || start > 0 ? `bytes=${start}-${range?.end ?? ""}` : undefined
+
+					for await (const piece of (await client.send(new GetObjectCommand({ Bucket, Key, Range }))).Body as Readable) {
+						start += piece.length
+
+						yield piece
+					}
+
+					return
+				} catch (error) {
+					// A range that starts past the end holds nothing.
+					if (error instanceof S3ServiceException && error.$metadata.httpStatusCode === 416) {
+						return
+					}
+
+					if (start === askedFrom) {
+						rethrow(error)
+					}
 				}
 			}
 		},
 
-		async remove(Key) {
-			await client.send(new DeleteObjectCommand({ Bucket, Key })).catch(rethrow)
+		async remove(Key, { leaveNoVersion } = {}) {
+			const remove = (VersionId?: string): Promise<unknown> => client.send(new DeleteObjectCommand({ Bucket, Key, VersionId }))
+
+			// A retention period, or a policy, may forbid removing a version.
+			const removing = leaveNoVersion
+				? client
+						.send(new HeadObjectCommand({ Bucket, Key }))
+						.then(({ VersionId }) => remove(VersionId))
+						.catch(() => remove())
+				: remove()
+
+			await removing.catch(rethrow)
 		},
 
 		async *list(folder) {

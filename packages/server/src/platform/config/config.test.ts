@@ -36,6 +36,8 @@ test.each([
 	[{ PUBLIC_URL: "files.example.jp" }, /PUBLIC_URL must be an address/],
 	[{ PUBLIC_URL: "https://example.jp/files" }, /PUBLIC_URL must have no path/],
 	[{ S3_BUCKET: "contents" }, /S3_ENDPOINT must be set together with S3_BUCKET/],
+	[{ SMTP_URL: "smtps://mail.example.jp" }, /MAIL_FROM must be set/],
+	[{ SMTP_URL: "smtps://mail.example.jp", MAIL_FROM: "files@localhost" }, /MAIL_FROM must be set/],
 	[{ TLS_CERT: "/nowhere/cert.pem", TLS_KEY: "/nowhere/key.pem" }, /TLS_CERT.*no such file/]
 ])("%o stops the start with its cause", (env, cause) => {
 	expect(() => readConfig(env)).toThrow(cause)

@@ -19,7 +19,8 @@ export type Config = {
 	s3: { endpoint: string; bucket: string } | null
 	masterKey: Buffer | null
 	smtpUrl: string | null
-	mailFrom: string
+	/** Set whenever `smtpUrl` is. */
+	mailFrom: string | undefined
 	supportEmail: string | null
 	maxFileBytes: number
 	logLevel: string
@@ -55,7 +56,7 @@ export function readConfig(env: NodeJS.ProcessEnv): Config {
 		s3: settings.S3_ENDPOINT && settings.S3_BUCKET ? { endpoint: settings.S3_ENDPOINT, bucket: settings.S3_BUCKET } : null,
 		masterKey: settings.MASTER_KEY ?? null,
 		smtpUrl: settings.SMTP_URL ?? null,
-		mailFrom: settings.MAIL_FROM ?? settings.SUPPORT_EMAIL ?? "no-reply@localhost",
+		mailFrom: settings.MAIL_FROM ?? settings.SUPPORT_EMAIL,
 		supportEmail: settings.SUPPORT_EMAIL ?? null,
 		maxFileBytes: settings.MAX_FILE_BYTES,
 		logLevel: settings.LOG_LEVEL

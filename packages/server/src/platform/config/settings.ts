@@ -66,4 +66,12 @@ export const settingsSchema = z
 				context.addIssue({ code: "custom", path: [needed], message: `must be set together with ${given}` })
 			}
 		}
+
+		if (settings.SMTP_URL && !/@[^@]+\./.test(settings.MAIL_FROM ?? settings.SUPPORT_EMAIL ?? "")) {
+			context.addIssue({
+				code: "custom",
+				path: ["MAIL_FROM"],
+				message: "must be set, to an address at a real domain, together with SMTP_URL"
+			})
+		}
 	})

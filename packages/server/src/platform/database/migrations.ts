@@ -9,6 +9,7 @@ import restoration from "./migrations/0008_restoration"
 import timeline from "./migrations/0009_timeline"
 import scale from "./migrations/0010_scale"
 import transfers from "./migrations/0011_transfers"
+import safeDefaults from "./migrations/0012_safe_defaults"
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, string> = {
@@ -22,5 +23,6 @@ export const migrations: Record<string, string> = {
 	"0008_restoration": restoration,
 	"0009_timeline": timeline,
 	"0010_scale": scale,
-	"0011_transfers": transfers
+	"0011_transfers": transfers,
+	"0012_safe_defaults": safeDefaults
 }

@@ -6,11 +6,12 @@ type Lock = { name: string; shared?: boolean; waitMs?: number }
 
 /** A connection outside the pools, for whatever must end when this process does. */
 export async function openSession(url: string): Promise<pg.Client> {
-	// Without these, the locks of a machine that lost power would stand for two hours.
-	const options = "-c tcp_keepalives_idle=20 -c tcp_keepalives_interval=5 -c tcp_keepalives_count=4"
-	const client = new pg.Client({ connectionString: url, options, keepAlive: true, connectionTimeoutMillis: 15_000 }).on("error", () => {})
+	const client = new pg.Client({ connectionString: url, keepAlive: true, connectionTimeoutMillis: 15_000 }).on("error", () => {})
 
 	await client.connect()
+
+	// Without these, the locks of a machine that lost power would stand for two hours.
+	await client.query("set tcp_keepalives_idle = 20; set tcp_keepalives_interval = 5; set tcp_keepalives_count = 4")
 
 	return client
 }

@@ -1,5 +1,7 @@
+import { queryBuilderOn } from "@/platform/database/connect"
 import { isLockTimeout, withLock } from "@/platform/database/sessionLock"
 import type { Services } from "@/platform/services"
+import { clockHold } from "./clockJumps"
 import { confirmPairing, MISMATCHES, readInstallation } from "./installation"
 
 const LOCK = "deleting contents"
@@ -17,7 +19,7 @@ export async function reasonToKeepBytes(services: Services): Promise<string | nu
 		return MISMATCHES[pairing]
 	}
 
-	return (await readInstallation(services)).purgePaused ? PAUSED : null
+	return (await readInstallation(services)).purgePaused ? PAUSED : clockHold(queryBuilderOn(services.ownerPool))
 }
 
 /** Whatever deletes stored bytes runs inside this. Gives null, with the reason logged, where `work` may not run now. */

@@ -28,7 +28,7 @@ export async function replaceMarkers(store: ObjectStore, marker: Marker): Promis
 	await store.put(keyOf(marker), [Buffer.from("Ties these contents to their database. Keep it with them.\n")])
 
 	for (const key of (await readMarkers(store)).map(keyOf).filter(key => key !== keyOf(marker))) {
-		await store.remove(key)
+		await store.remove(key, { leaveNoVersion: true })
 	}
 }
 

@@ -8,9 +8,9 @@ export async function markAlive(session: pg.Client, poolId: string): Promise<voi
 
 /** The queue would keep a dead process's jobs locked for four hours. */
 export async function freeAbandonedJobs({ ownerPool, log }: Services): Promise<void> {
-	// A pool takes its first job at the same moment as its lock, so a job locked just now is left alone.
+	// A pool takes its first job at the same moment as its lock, so a job locked just now is left alone. A wrong clock may have locked one in the future.
 	const { rows } = await ownerPool.query<{ id: number; pool: string; attempts: number }>(`
-		with held as materialized (select id, locked_by, attempts from graphile_worker.jobs where locked_at < now() - interval '3 seconds')
+		with held as materialized (select id, locked_by, attempts from graphile_worker.jobs where abs(extract(epoch from now() - locked_at)) > 3)
 		select id, locked_by as pool, attempts from held where pg_try_advisory_xact_lock_shared(hashtext(locked_by), 1)`)
 
 	for (const { id, pool, attempts } of rows) {
@@ -18,7 +18,7 @@ export async function freeAbandonedJobs({ ownerPool, log }: Services): Promise<v
 
 		// The attempt is not counted: if it were the last, the job would neither run nor report its failure.
 		await ownerPool.query(
-			`select graphile_worker.reschedule_jobs(array[$1::bigint], attempts => $3) from graphile_worker.force_unlock_workers(array[$2])`,
+			`select graphile_worker.reschedule_jobs(array[$1::bigint], run_at => now(), attempts => $3) from graphile_worker.force_unlock_workers(array[$2])`,
 			[id, pool, attempts - 1]
 		)
 	}

@@ -1,16 +1,17 @@
 import { EventEmitter } from "node:events"
 import { setTimeout as sleep } from "node:timers/promises"
 import { groupBy } from "es-toolkit"
-import { parseCronItems, run, type Runner, type Task, type WorkerEvents } from "graphile-worker"
+import { run, type Runner, type Task, type WorkerEvents } from "graphile-worker"
 import { openSession } from "@/platform/database/sessionLock"
 import { RECOGNITION_PROCESSES } from "@/platform/decoder/decoder"
 import type { Services } from "@/platform/services"
 import { freeAbandonedJobs, markAlive } from "./abandonedJobs"
 import type { Job } from "./job"
 import { queueLogger } from "./queueLogger"
+import { queueScheduledJobs } from "./schedule"
 
 const CONCURRENCY: Record<string, number> = { general: 3, recognition: RECOGNITION_PROCESSES }
-const LOOK_FOR_ABANDONED_MS = 3000
+const UPKEEP_MS = 3000
 const RETRY_MS = 1000
 const SHUTDOWN_GRACE_MS = 25_000
 
@@ -29,11 +30,7 @@ function runPool(services: Services, pool: string, jobs: Job[], events: WorkerEv
 		// Unbatched, the queue leaves a failure to record a job's outcome unhandled, which ends the process.
 		preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
 		taskList: Object.fromEntries(jobs.map(job => [job.name, taskOf(job)])),
-		parsedCronItems: parseCronItems(
-			jobs.flatMap(({ name, schedule, maxAttempts }) =>
-				schedule ? [{ task: name, match: schedule, options: { maxAttempts, jobKey: name } }] : []
-			)
-		)
+		parsedCronItems: []
 	})
 }
 
@@ -60,7 +57,8 @@ async function runWorkers(services: Services, jobs: Job[], stopping: AbortSignal
 
 		while (!running.signal.aborted && !stopping.aborted) {
 			await freeAbandonedJobs(services)
-			await sleep(LOOK_FOR_ABANDONED_MS, undefined, { signal: running.signal }).catch(() => {})
+			await queueScheduledJobs(services, jobs)
+			await sleep(UPKEEP_MS, undefined, { signal: running.signal }).catch(() => {})
 		}
 	} finally {
 		end()

@@ -1,8 +1,8 @@
 import { createCipheriv, createDecipheriv, randomBytes } from "node:crypto"
-import { createTransport } from "nodemailer"
 import { enqueue, type Job } from "@/platform/jobs/job"
 import { deriveKey } from "@/platform/secrets"
 import type { Services } from "@/platform/services"
+import { transportTo } from "./transport"
 
 export type Mail = { to: string; subject: string; text: string; replyTo?: string }
 
@@ -24,7 +24,7 @@ export const sendMailJob: Job<SealedMail> = {
 			throw new Error("A mail is waiting, but this worker has no SMTP_URL.")
 		}
 
-		await createTransport(config.smtpUrl).sendMail({ ...mail, from: config.mailFrom })
+		await transportTo(config.smtpUrl).sendMail({ ...mail, from: config.mailFrom })
 	}
 }
 
