@@ -1,7 +1,6 @@
 import * as fs from "node:fs"
 import { promisify } from "node:util"
 import { awaitedLater } from "@/platform/workAhead"
-import { appenderFor } from "./appender"
 import { SEALED_BLOCK_BYTES } from "./format"
 import type { ByteRange, ByteSource } from "./objectStore"
 import { returnBlock, takeBlock } from "./spareBlocks"
@@ -10,6 +9,7 @@ import { returnBlock, takeBlock } from "./spareBlocks"
 const open = promisify(fs.open)
 const close = promisify(fs.close)
 const read = promisify(fs.read)
+const append = promisify(fs.writeFile)
 const fsync = promisify(fs.fsync)
 
 const SYNC_AHEAD_BYTES = 16 * 2 ** 20
@@ -17,7 +17,6 @@ const SYNC_AHEAD_BYTES = 16 * 2 ** 20
 /** While one piece is written the next is fetched, and earlier ones are already on their way to the disk, so the last sync is short. */
 export async function writeDurably(path: string, source: ByteSource): Promise<void> {
 	const file = await open(path, "w", 0o600)
-	const appender = appenderFor(path, file)
 	let writing: Promise<void> | undefined
 	let syncing: Promise<unknown> | undefined
 	let unsynced = 0
@@ -33,11 +32,10 @@ export async function writeDurably(path: string, source: ByteSource): Promise<vo
 			}
 
 			unsynced += bytes.length
-			writing = awaitedLater(appender.append(bytes).then(() => returnBlock(bytes)))
+			writing = awaitedLater(append(file, bytes).then(() => returnBlock(bytes)))
 		}
 
 		await writing
-		await appender.finish()
 		await syncing
 		await fsync(file)
 	} catch (error) {
@@ -45,8 +43,6 @@ export async function writeDurably(path: string, source: ByteSource): Promise<vo
 		await close(file)
 
 		throw error
-	} finally {
-		appender.close()
 	}
 
 	// Closing a file with nothing left to write waits for no disk.
