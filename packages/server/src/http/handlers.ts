@@ -2,6 +2,7 @@ import type { Routes } from "@bcs/shared/api/routes"
 import { accountHandlers } from "@/features/accounts/accounts.routes"
 import { archiveHandlers } from "@/features/archive/archive.routes"
 import { auditHandlers } from "@/features/audit/audit.routes"
+import { batchHandlers } from "@/features/batches/batches.routes"
 import { cardHandlers } from "@/features/cards/cards.routes"
 import { deviceHandlers } from "@/features/devices/devices.routes"
 import { fileHandlers } from "@/features/files/files.routes"
@@ -23,6 +24,7 @@ export const handlers: Handlers<Routes> = {
 	...accountHandlers,
 	...archiveHandlers,
 	...auditHandlers,
+	...batchHandlers,
 	...cardHandlers,
 	...deviceHandlers,
 	...fileHandlers,

@@ -51,6 +51,7 @@ export async function seedFixtures({ admin, member }: Awaited<ReturnType<typeof 
 		/** Valid for every route, so that what refuses is the access check and not the schema. */
 		anyBody: {
 			revision: 1,
+			entries: [],
 			planId,
 			at,
 			name: "Ours",

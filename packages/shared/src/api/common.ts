@@ -10,6 +10,11 @@ export const level = z.enum(LEVELS)
 export const principalType = z.enum(["user", "group"])
 export const idParams = z.object({ id })
 
+/** When a file's contents last changed, in UTC and to the millisecond. The years are those that any file system can state. */
+export const modificationTime = instant
+	.transform(text => new Date(text).toISOString())
+	.refine(utc => utc >= "1600" && utc < "9999", "malformed")
+
 export const person = z.object({ id: z.string(), displayName: z.string() })
 
 /** Why a voucher was changed, replaced, deleted or restored. */

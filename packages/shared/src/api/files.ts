@@ -16,6 +16,8 @@ const item = z.object({
 	name: z.string(),
 	level,
 	updatedAt: instant,
+	/** As its sender stated it, or else the same as `updatedAt`. */
+	modifiedAt: instant,
 	/** True for an item restored to the root, which keeps the rights of the folder it came from until it is moved. */
 	keepsOldRights: z.boolean()
 })
@@ -29,6 +31,7 @@ export const version = z.object({
 	sha256: z.string(),
 	createdBy: person,
 	createdAt: instant,
+	modifiedAt: instant,
 	/** The number of the version whose contents this one brought back. */
 	restoredFrom: z.number().nullable()
 })
@@ -50,7 +53,7 @@ export const fileDetail = storedFile.extend({ path })
 
 /** Folders come before files in every order. */
 export const childrenQuery = pageQuery.extend({
-	sort: z.enum(["name", "updatedAt", "size"]).default("name"),
+	sort: z.enum(["name", "updatedAt", "modifiedAt", "size"]).default("name"),
 	direction: z.enum(["asc", "desc"]).default("asc"),
 	kind: itemKind.optional()
 })

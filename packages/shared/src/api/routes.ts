@@ -1,6 +1,7 @@
 import { accountRoutes } from "./accounts"
 import { archiveRoutes } from "./archive"
 import { auditRoutes } from "./audit"
+import { batchRoutes } from "./batches"
 import { cardRoutes } from "./cards"
 import { deviceRoutes } from "./devices"
 import { fileRoutes } from "./files"
@@ -22,6 +23,7 @@ export const routes = {
 	...accountRoutes,
 	...archiveRoutes,
 	...auditRoutes,
+	...batchRoutes,
 	...cardRoutes,
 	...deviceRoutes,
 	...fileRoutes,

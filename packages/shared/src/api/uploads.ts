@@ -1,7 +1,11 @@
+import { z } from "zod"
 import { itemName } from "../rules/names"
-import { idParams, withReason } from "./common"
+import { idParams, modificationTime, withReason } from "./common"
 import { storedFile } from "./files"
 import type { RouteTable } from "./route"
+
+/** Every upload takes this, also that of a voucher or a card. */
+export const withModificationTime = z.object({ modifiedAt: modificationTime.optional() })
 
 export const uploadFields = withReason.extend({ name: itemName.optional() })
 

@@ -4,18 +4,21 @@ import { t } from "@/lib/i18n/i18n"
 import { preferences } from "@/lib/storage/preferences"
 import { openMenu } from "@/ui/overlay/menu"
 
-type Order = Pick<ChildrenQuery, "sort" | "direction">
+type Order = Pick<ChildrenQuery, "direction"> & { sort: Exclude<ChildrenQuery["sort"], "updatedAt"> }
 
 const ORDERS: Order[] = [
 	{ sort: "name", direction: "asc" },
 	{ sort: "name", direction: "desc" },
-	{ sort: "updatedAt", direction: "desc" },
-	{ sort: "updatedAt", direction: "asc" },
+	{ sort: "modifiedAt", direction: "desc" },
+	{ sort: "modifiedAt", direction: "asc" },
 	{ sort: "size", direction: "desc" },
 	{ sort: "size", direction: "asc" }
 ]
 
-export const useSort = create<Order>(() => JSON.parse(preferences.getString("sort") ?? "null") ?? ORDERS[0])
+// An earlier release sorted by the time of the upload.
+export const useSort = create<Order>(
+	() => JSON.parse(preferences.getString("sort")?.replace("updatedAt", "modifiedAt") ?? "null") ?? ORDERS[0]
+)
 
 useSort.subscribe(order => preferences.set("sort", JSON.stringify(order)))
 

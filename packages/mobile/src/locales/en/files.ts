@@ -36,7 +36,7 @@ export const files = {
 	sort: "Sort",
 	orders: {
 		name: { asc: "Name, A to Z", desc: "Name, Z to A" },
-		updatedAt: { desc: "Newest first", asc: "Oldest first" },
+		modifiedAt: { desc: "Newest first", asc: "Oldest first" },
 		size: { desc: "Largest first", asc: "Smallest first" }
 	},
 	searchAll: "Search all folders by name",

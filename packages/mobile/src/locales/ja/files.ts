@@ -39,7 +39,7 @@ export const files: Translation<typeof english> = {
 	sort: "並べ替え",
 	orders: {
 		name: { asc: "名前（昇順）", desc: "名前（降順）" },
-		updatedAt: { desc: "更新日の新しい順", asc: "更新日の古い順" },
+		modifiedAt: { desc: "更新日の新しい順", asc: "更新日の古い順" },
 		size: { desc: "サイズの大きい順", asc: "サイズの小さい順" }
 	},
 	searchAll: "すべてのフォルダから名前で検索",

@@ -10,10 +10,12 @@ import { findItem, type FoundItem } from "./items.queries"
 type NewFile = { folderId: string; name: string; content: Content; voucherId?: string }
 
 function itemFor({ folderId, name, content, voucherId }: NewFile, currentVersionId: string): NewItem & { parentId: string } {
-	return { kind: "file", parentId: folderId, name, size: content.size, mime: content.mime, voucherId, currentVersionId }
+	const { size, mime, modifiedAt } = content
+
+	return { kind: "file", parentId: folderId, name, size, mime, modifiedAt, voucherId, currentVersionId }
 }
 
-function auditUpload(change: TreeChange, file: { id: string; name: string }, content: Content, version: number): Promise<void> {
+export function auditUpload(change: TreeChange, file: { id: string; name: string }, content: Content, version: number): Promise<void> {
 	return recordAudit(
 		change,
 		"upload",
@@ -32,7 +34,12 @@ export async function addFile(change: TreeChange, wanted: NewFile): Promise<{ id
 	return file
 }
 
-export async function replaceFile(change: TreeChange, file: FoundItem, content: Content, reason: string | undefined): Promise<void> {
+export async function replaceFile(
+	change: TreeChange,
+	file: Pick<FoundItem, "id" | "name" | "voucherId">,
+	content: Content,
+	reason: string | undefined
+): Promise<void> {
 	await auditUpload(change, file, content, await addVersion(change, file, content, reason))
 }
 

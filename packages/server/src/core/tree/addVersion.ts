@@ -7,7 +7,7 @@ import type { Tables } from "@/platform/database/db"
 import type { TreeChange } from "./changeTree"
 import { recordVoucherEvent } from "./voucherEvents"
 
-export type Content = StoredObject & { mime: string; restoredFrom?: number }
+export type Content = StoredObject & { mime: string; modifiedAt?: string; restoredFrom?: number }
 
 const insertNext = precompiled((db, row: Omit<Insertable<Tables["fileVersions"]>, "number">) =>
 	db
@@ -17,9 +17,21 @@ const insertNext = precompiled((db, row: Omit<Insertable<Tables["fileVersions"]>
 )
 
 export async function insertVersion({ db, caller, now }: TreeChange, id: string, fileId: string, content: Content): Promise<number> {
-	const { objectKey, size, sha256, mime, restoredFrom = null } = content
+	const { objectKey, size, sha256, mime, modifiedAt = null, restoredFrom = null } = content
 	const { orgId, userId: createdBy } = caller
-	const [row] = await insertNext(db, { id, orgId, fileId, createdBy, createdAt: now(), objectKey, size, sha256, mime, restoredFrom })
+	const [row] = await insertNext(db, {
+		id,
+		orgId,
+		fileId,
+		createdBy,
+		createdAt: now(),
+		objectKey,
+		size,
+		sha256,
+		mime,
+		modifiedAt,
+		restoredFrom
+	})
 
 	return row?.number ?? NaN
 }
@@ -40,7 +52,13 @@ export async function addVersion(
 	// The update locks the file's row, so concurrent uploads get consecutive version numbers.
 	await change.db
 		.updateTable("items")
-		.set({ currentVersionId: id, size: content.size, mime: content.mime, updatedAt: change.now() })
+		.set({
+			currentVersionId: id,
+			size: content.size,
+			mime: content.mime,
+			updatedAt: change.now(),
+			modifiedAt: content.modifiedAt ?? null
+		})
 		.where("id", "=", file.id)
 		.execute()
 

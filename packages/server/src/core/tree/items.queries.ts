@@ -22,13 +22,20 @@ const COLUMNS = [
 	"updatedAt"
 ] as const
 
-export type EntryRow = Pick<Selectable<Tables["items"]>, (typeof COLUMNS)[number]> & { rank: number; ownerName: string | null }
+export type EntryRow = Pick<Selectable<Tables["items"]>, (typeof COLUMNS)[number]> & {
+	rank: number
+	ownerName: string | null
+	modifiedAt: string
+}
 
 /** An item that passed the access check. `lineage` is that of the folder it lies in. */
 export type FoundItem = EntryRow & { parentId: string | null; scopeId: string; lineage: string[]; live: boolean }
 
+export const itemModifiedAt = sql<string>`coalesce(item.modified_at, item.updated_at)`
+
 export const ENTRY_COLUMNS = [
 	...COLUMNS.map(column => `item.${column}` as const),
+	itemModifiedAt.as("modifiedAt"),
 	sql<string | null>`(select display_name from users where users.id = item.owner_id)`.as("ownerName")
 ]
 
@@ -85,9 +92,9 @@ function levelIn(row: EntryRow): Entry["level"] {
 }
 
 export function toFolderEntry(row: EntryRow): FolderEntry {
-	const { id, name, updatedAt, builtIn } = row
+	const { id, name, updatedAt, modifiedAt, builtIn } = row
 
-	return { kind: "folder", id, name, level: levelIn(row), updatedAt, keepsOldRights: row.rightsFromId !== null, builtIn }
+	return { kind: "folder", id, name, level: levelIn(row), updatedAt, modifiedAt, keepsOldRights: row.rightsFromId !== null, builtIn }
 }
 
 export function toFileEntry(row: EntryRow): FileEntry {
@@ -97,6 +104,7 @@ export function toFileEntry(row: EntryRow): FileEntry {
 		name: row.name,
 		level: levelIn(row),
 		updatedAt: row.updatedAt,
+		modifiedAt: row.modifiedAt,
 		keepsOldRights: row.rightsFromId !== null,
 		size: row.size,
 		mime: row.mime ?? "",

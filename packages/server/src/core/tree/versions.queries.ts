@@ -33,6 +33,7 @@ export function toVersion(row: VersionRow): Version {
 		mime,
 		sha256,
 		createdAt,
+		modifiedAt: row.modifiedAt ?? createdAt,
 		restoredFrom,
 		createdBy: { id: row.createdBy, displayName: row.authorName }
 	}
@@ -49,6 +50,7 @@ const selectFileVersion = readerLookUp(
 				"version.id as versionId",
 				"version.size as versionSize",
 				"version.mime as versionMime",
+				"version.modifiedAt as versionModifiedAt",
 				"version.number",
 				"version.sha256"
 			])
@@ -63,6 +65,7 @@ function demandVersion(reader: Reader, found: Awaited<ReturnType<typeof selectFi
 		versionId: id,
 		versionSize: size,
 		versionMime: mime,
+		versionModifiedAt: modifiedAt,
 		number,
 		sha256,
 		objectKey,
@@ -75,7 +78,21 @@ function demandVersion(reader: Reader, found: Awaited<ReturnType<typeof selectFi
 
 	return {
 		file,
-		version: { id, orgId, fileId: file.id, number, objectKey, size, mime, sha256, restoredFrom, createdBy, createdAt, authorName }
+		version: {
+			id,
+			orgId,
+			fileId: file.id,
+			number,
+			objectKey,
+			size,
+			mime,
+			sha256,
+			restoredFrom,
+			createdBy,
+			createdAt,
+			modifiedAt,
+			authorName
+		}
 	}
 }
 

@@ -5,6 +5,7 @@ import { visibleItems } from "@/core/access/access"
 import { recordAudit } from "@/core/audit/recordAudit"
 import { passGate } from "@/core/gate/passGate"
 import { forEachItem } from "@/core/tree/candidates"
+import { itemModifiedAt } from "@/core/tree/items.queries"
 import { createSpool, type Spool } from "@/platform/spool"
 import { mapAhead } from "@/platform/workAhead"
 import type { ZipEntry } from "@/platform/zip"
@@ -59,7 +60,7 @@ async function admit(request: FastifyRequest, batch: Listed[], archive: string):
 		only =>
 			visibleItems(context, { only })
 				.leftJoin("fileVersions as version", "version.id", "item.currentVersionId")
-				.select(["item.id", "item.name", "item.size", "item.updatedAt as savedAt", "version.number", "version.objectKey"])
+				.select(["item.id", "item.name", "item.size", itemModifiedAt.as("savedAt"), "version.number", "version.objectKey"])
 	).execute(context.db)
 
 	const visible = keyBy(rows, row => row.id)

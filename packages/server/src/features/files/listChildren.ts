@@ -1,17 +1,18 @@
 import { id, instant, type Page } from "@bcs/shared/api/common"
 import { itemKind, type ChildrenQuery, type Entry, type ItemKind } from "@bcs/shared/api/files"
-import { sql } from "kysely"
+import { sql, type RawBuilder } from "kysely"
 import { z } from "zod"
 import { isLive, itemsOf, visibleItems, type Reader } from "@/core/access/access"
 import { folderRow, holds, ownGrantsOf } from "@/core/access/accessRule"
 import { readerQuery } from "@/core/access/readerQuery"
-import { requireItem, selectEntries, toEntry, type EntryRow } from "@/core/tree/items.queries"
+import { itemModifiedAt, requireItem, selectEntries, toEntry, type EntryRow } from "@/core/tree/items.queries"
 import { beyond, cursorText, mapPage, readCursor, toPage } from "@/platform/database/paging"
 
 const ORDERS = {
-	name: { column: "item.sortName", key: cursorText },
-	updatedAt: { column: "item.updatedAt", key: instant },
-	size: { column: "item.size", key: z.int() }
+	name: { column: sql.ref<string>("item.sortName"), key: cursorText },
+	updatedAt: { column: sql.ref<string>("item.updatedAt"), key: instant },
+	modifiedAt: { column: itemModifiedAt, key: instant },
+	size: { column: sql.ref<number>("item.size"), key: z.int() }
 } as const
 
 /** Folders that the member may view although their parent is hidden from them. They are listed in the root. */
@@ -29,7 +30,7 @@ type Shape = Pick<ChildrenQuery, "sort" | "direction"> & { kinds: ItemKind[]; cu
 
 /** One statement checks the folder and reads an index range for each kind. A folder that the caller cannot view gives no rows. */
 const selectChildren = readerQuery((reader, { folderId, adopted, afterKey, afterId, limit }: Place, shape: Shape) => {
-	const { column } = ORDERS[shape.sort]
+	const column: RawBuilder<string | number> = ORDERS[shape.sort].column
 	const inFolder = sql<boolean>`item.parent_id = ${folderId}`
 	const folder = visibleItems(reader, { only: folderId }).select("item.id")
 
@@ -38,7 +39,7 @@ const selectChildren = readerQuery((reader, { folderId, adopted, afterKey, after
 		selectEntries(visibleItems(reader, { inTrash: true }), reader.caller)
 			.where("item.deletedAt", "is", null)
 			.where(shape.adopts && kind === "folder" ? sql<boolean>`(${inFolder} or item.id = any(${adopted}))` : inFolder)
-			.select(`${column} as sortKey`)
+			.select(column.as("sortKey"))
 			.where("item.kind", "=", sql.lit(kind))
 			.where(beyond([column, "item.id"], kind === shape.cursorKind ? [afterKey, afterId] : undefined, shape.direction))
 			.orderBy(column, shape.direction)

@@ -10,7 +10,8 @@ import type { RequestContext } from "@/platform/context"
 export function restoreVersion(context: RequestContext, versionId: string, reason: string | undefined): Promise<StoredFile> {
 	return changeTree(context, "shared", async change => {
 		const { version, file } = await requireVersion(change, versionId, "edit")
-		const number = await addVersion(change, file, { ...version, restoredFrom: version.number }, reason)
+		const content = { ...version, modifiedAt: version.modifiedAt ?? version.createdAt, restoredFrom: version.number }
+		const number = await addVersion(change, file, content, reason)
 		const detail = { name: file.name, version: number, restoredFrom: version.number, reason }
 
 		await recordAudit(change, "version_restore", { type: "file", id: file.id }, detail)

@@ -1,17 +1,15 @@
 import { hash } from "node:crypto"
-import { ApiError, invalidField, invalidInput } from "@bcs/shared/errors"
-import type { MultipartFile } from "@fastify/multipart"
+import { withModificationTime } from "@bcs/shared/api/uploads"
+import { ApiError, invalidField } from "@bcs/shared/errors"
 import type { FastifyRequest } from "fastify"
-import mimeTypes from "mime"
 import type { z } from "zod"
-import { passGate } from "@/core/gate/passGate"
 import type { Content } from "@/core/tree/addVersion"
-import { changeTree, type TreeChange } from "@/core/tree/changeTree"
+import type { TreeChange } from "@/core/tree/changeTree"
 import { release } from "@/platform/blobs/memory"
-import { begunAt, LONGEST_UPLOAD_MS } from "@/platform/blobs/objectKeys"
-import type { RequestContext } from "@/platform/context"
 import { piecesOf } from "@/platform/piecesOf"
+import { commitUpload, removeObjects } from "./commitUpload"
 import { onceForKey } from "./idempotency"
+import { mimeOf, parseOrRefuse, wellFormed } from "./multipart"
 
 export type ReceivedFile = Content & { filename: string }
 export type Received<Fields> = { fields: Fields; files: [ReceivedFile, ...ReceivedFile[]] }
@@ -29,36 +27,6 @@ type Upload<Fields> = {
 }
 
 const MULTIPART_OVERHEAD = 2 ** 20
-
-// Clients send these when they do not know. Windows gives the last one for CSV.
-const VAGUE_TYPES = new Set(["application/octet-stream", "application/vnd.ms-excel"])
-
-export function parseOrRefuse<Value>(schema: z.ZodType<Value>, input: unknown): Value {
-	const result = schema.safeParse(input)
-
-	if (!result.success) {
-		throw invalidInput(result.error.issues)
-	}
-
-	return result.data
-}
-
-function mimeOf(part: MultipartFile, name: string): string {
-	const isUsable = /^[\w.+-]{1,60}\/[\w.+-]{1,100}$/.test(part.mimetype) && !VAGUE_TYPES.has(part.mimetype)
-
-	return isUsable ? part.mimetype : (mimeTypes.getType(name) ?? "application/octet-stream")
-}
-
-/** A parser error, such as a body that ends early, is reported as bad input. */
-async function* wellFormed<Chunk>(source: AsyncIterable<Chunk>): AsyncGenerator<Chunk> {
-	try {
-		yield* source
-	} catch (error) {
-		throw error instanceof Error && "statusCode" in error && error.statusCode === 413
-			? new ApiError("too_large")
-			: invalidField("file", "malformed")
-	}
-}
 
 async function storeParts<Fields>(request: FastifyRequest, upload: Upload<Fields>, stored: ReceivedFile[]): Promise<Received<Fields>> {
 	const { contents, caller, config } = request.context
@@ -106,6 +74,8 @@ async function storeParts<Fields>(request: FastifyRequest, upload: Upload<Fields
 		throw invalidField("file", "required")
 	}
 
+	first.modifiedAt = parseOrRefuse(withModificationTime, typed).modifiedAt
+
 	return { fields: parseOrRefuse(upload.fields, typed), files: [first, ...others] }
 }
 
@@ -122,19 +92,14 @@ export async function receiveFiles<Fields>(request: FastifyRequest, upload: Uplo
 		const fingerprint = hash("sha256", `${request.url} ${stored.map(file => file.sha256).join()}`)
 
 		if (upload.merge) {
-			received.files = [await upload.merge(received.files)]
+			received.files = [Object.assign(await upload.merge(received.files), { modifiedAt: received.files[0].modifiedAt })]
 			stored.push(...received.files.filter(file => !stored.includes(file)))
 		}
 
-		const context: RequestContext = await passGate(request.context, request.context.caller.tokenHash, request.address, request)
 		const key = request.headers["idempotency-key"]?.toString()
 
-		return await changeTree(context, "shared", change =>
+		return await commitUpload(request, received.files, change =>
 			onceForKey(change, { key, fingerprint }, async () => {
-				if (received.files.some(file => Date.now() - begunAt(file.objectKey).getTime() > LONGEST_UPLOAD_MS)) {
-					throw new ApiError("unavailable", {}, "The upload took more than a day. Send it again.")
-				}
-
 				const id = await upload.commit(change, received)
 
 				// From here the commit may succeed even if we get an error, so only the orphan sweep may remove these objects.
@@ -144,8 +109,9 @@ export async function receiveFiles<Fields>(request: FastifyRequest, upload: Uplo
 			})
 		)
 	} finally {
-		for (const file of stored.filter(file => !kept.includes(file))) {
-			await request.context.contents.remove(request.context.caller.orgId, file.objectKey)
-		}
+		await removeObjects(
+			request.context,
+			stored.filter(file => !kept.includes(file))
+		)
 	}
 }

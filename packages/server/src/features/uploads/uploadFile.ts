@@ -6,7 +6,8 @@ import { z } from "zod"
 import { addFileOrVersion, replaceFile } from "@/core/tree/addFile"
 import { describeFile } from "@/core/tree/describeItem"
 import { requireItem } from "@/core/tree/items.queries"
-import { parseOrRefuse, receiveFiles } from "./receiveFiles"
+import { parseOrRefuse } from "./multipart"
+import { receiveFiles } from "./receiveFiles"
 
 const named = z.object({ name: itemName })
 

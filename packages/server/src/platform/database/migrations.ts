@@ -10,6 +10,7 @@ import timeline from "./migrations/0009_timeline"
 import scale from "./migrations/0010_scale"
 import transfers from "./migrations/0011_transfers"
 import safeDefaults from "./migrations/0012_safe_defaults"
+import modifiedAt from "./migrations/0013_modified_at"
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, string> = {
@@ -24,5 +25,6 @@ export const migrations: Record<string, string> = {
 	"0009_timeline": timeline,
 	"0010_scale": scale,
 	"0011_transfers": transfers,
-	"0012_safe_defaults": safeDefaults
+	"0012_safe_defaults": safeDefaults,
+	"0013_modified_at": modifiedAt
 }

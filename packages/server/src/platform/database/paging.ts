@@ -21,12 +21,18 @@ export function readCursor<Position>(cursor: string | undefined, shape: z.ZodTyp
 }
 
 /** The rows that follow a position in the order of these columns. With no position, all of them. */
-export function beyond(columns: string[], position: readonly unknown[] | undefined, direction: "asc" | "desc"): RawBuilder<SqlBool> {
+export function beyond(
+	columns: (string | RawBuilder<unknown>)[],
+	position: readonly unknown[] | undefined,
+	direction: "asc" | "desc"
+): RawBuilder<SqlBool> {
 	if (!position) {
 		return sql`true`
 	}
 
-	return sql`(${sql.join(columns.map(column => sql.ref(column)))}) ${sql.raw(direction === "asc" ? ">" : "<")} (${sql.join(position)})`
+	const keys = columns.map(column => (typeof column === "string" ? sql.ref(column) : column))
+
+	return sql`(${sql.join(keys)}) ${sql.raw(direction === "asc" ? ">" : "<")} (${sql.join(position)})`
 }
 
 /** Takes the rows of a query limited to `limit + 1`: the extra row tells that there is another page. */

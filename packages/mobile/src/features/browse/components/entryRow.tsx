@@ -14,6 +14,11 @@ type Props = {
 	onMenu?: (entry: Entry) => void
 }
 
+/** A list cached by an earlier release has only the time of the upload. */
+export function dateOf({ modifiedAt, updatedAt }: Pick<Entry, "updatedAt"> & { modifiedAt?: string }): string {
+	return modifiedAt ?? updatedAt
+}
+
 export function EntryRow({ entry, selected, onPress, onLongPress, onMenu }: Props): ReactNode {
 	const file = entry.kind === "file" && entry
 
@@ -22,7 +27,7 @@ export function EntryRow({ entry, selected, onPress, onLongPress, onMenu }: Prop
 			isFileName
 			title={entry.name}
 			subtitle={joinFacts(
-				formatDate(entry.updatedAt),
+				formatDate(dateOf(entry)),
 				file && formatSize(file.size),
 				file && file.owner.displayName,
 				entry.keepsOldRights && t("files.keepsOldRightsShort")

@@ -20,6 +20,7 @@ export type FileTables = {
 		mime: string | null
 		voucherId: string | null
 		updatedAt: Instant
+		modifiedAt: OptionalInstant
 		deletedAt: OptionalInstant
 		deletedBy: string | null
 		purgeAt: OptionalInstant
@@ -46,6 +47,7 @@ export type FileTables = {
 		restoredFrom: number | null
 		createdBy: string
 		createdAt: Instant
+		modifiedAt: OptionalInstant
 	}
 	changes: {
 		id: GeneratedAlways<number>
