@@ -1,4 +1,5 @@
 import { z } from "zod"
+import { expectedValues } from "../rules/conflicts"
 import { MIN_PASSWORD_LENGTH } from "../rules/limits"
 import { lengthOf, lineOfText } from "../rules/text"
 import { id, instant } from "./common"
@@ -48,7 +49,8 @@ export const user = z.object({ id, email: z.string(), displayName: z.string(), r
 export const organisation = z.object({ id, name: z.string(), ipEnforced: z.boolean(), trashDays: z.number(), createdAt: instant })
 export const updateOrganisationBody = z.object({
 	name: organisationName.optional(),
-	trashDays: z.number().int().min(1).max(3650).optional()
+	trashDays: z.number().int().min(1).max(3650).optional(),
+	expected: expectedValues(["name", "trashDays"])
 })
 
 export const me = z.object({

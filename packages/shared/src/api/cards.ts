@@ -1,4 +1,5 @@
 import { z } from "zod"
+import { expectedValues } from "../rules/conflicts"
 import { lineOfText, linesOfText } from "../rules/text"
 import { id, idParams, instant, pageOf, pageQuery, person } from "./common"
 import { fileEntry } from "./files"
@@ -23,7 +24,7 @@ const optionalFields = {
 }
 
 export const createCardBody = cardFields.extend({ ...optionalFields, company: cardFields.shape.company.default("") })
-export const updateCardBody = cardFields.partial().extend(optionalFields)
+export const updateCardBody = cardFields.partial().extend({ ...optionalFields, expected: expectedValues(cardFields.keyof().options) })
 export const cardsQuery = pageQuery.extend({ q: lineOfText(200).optional() })
 
 export const card = z.object({

@@ -1,4 +1,5 @@
 import { z } from "zod"
+import { expectedValues } from "../rules/conflicts"
 import { itemName } from "../rules/names"
 import { id, idParams, instant, level, pageOf, pageQuery, person, withReason } from "./common"
 import type { RouteTable } from "./route"
@@ -59,8 +60,8 @@ export const childrenQuery = pageQuery.extend({
 })
 
 export const createFolderBody = z.object({ parentId: id, name: itemName })
-export const updateFolderBody = z.object({ parentId: id.optional(), name: itemName.optional() })
-export const updateFileBody = z.object({ folderId: id.optional(), name: itemName.optional() })
+export const updateFolderBody = z.object({ parentId: id.optional(), name: itemName.optional(), expected: expectedValues(["name"]) })
+export const updateFileBody = z.object({ folderId: id.optional(), name: itemName.optional(), expected: expectedValues(["name"]) })
 
 /** With `requireReason`, deleting a voucher or a folder that holds one is refused unless a reason is given. */
 export const deleteQuery = withReason.extend({ requireReason: z.stringbool().optional() })

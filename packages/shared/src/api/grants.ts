@@ -1,4 +1,5 @@
 import { z } from "zod"
+import { expectedValues } from "../rules/conflicts"
 import { id, idParams, level, pageOf, pageQuery, person, principalType } from "./common"
 import type { RouteTable } from "./route"
 
@@ -14,7 +15,9 @@ export const setGrantBody = z.object({
 	principalId: id,
 	level,
 	/** A folder's first grant ends its inheritance. This keeps the inherited grants as its own. */
-	copyInherited: z.boolean().default(false)
+	copyInherited: z.boolean().default(false),
+	/** The level that decides for the principal now, inherited or not, or null for none. */
+	expected: expectedValues(["level"])
 })
 export const grantParams = z.object({ id, principalId: id })
 

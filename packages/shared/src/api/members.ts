@@ -1,4 +1,5 @@
 import { z } from "zod"
+import { expectedValues } from "../rules/conflicts"
 import { lineOfText } from "../rules/text"
 import { displayName, email, role, user } from "./accounts"
 import { id, idParams, pageOf, pageQuery, person } from "./common"
@@ -22,8 +23,17 @@ export const passwordReset = z.object({ mailed: z.boolean(), resetUrl: z.string(
 
 export const groupName = lineOfText(100).min(1, "required")
 export const group = z.object({ id, name: z.string(), builtIn: z.enum(["everyone", "accounting"]).nullable(), memberIds: z.array(id) })
-export const createGroupBody = z.object({ name: groupName, memberIds: z.array(id).max(10_000).default([]) })
-export const updateGroupBody = z.object({ name: groupName.optional(), memberIds: z.array(id).max(10_000).optional() })
+const memberIds = z.array(id).max(10_000)
+
+export const createGroupBody = z.object({ name: groupName, memberIds: memberIds.default([]) })
+export const updateGroupBody = z.object({
+	name: groupName.optional(),
+	/** Replaces the whole list. The next two leave alone whoever they do not name. */
+	memberIds: memberIds.optional(),
+	addMemberIds: memberIds.optional(),
+	removeMemberIds: memberIds.optional(),
+	expected: expectedValues(["name"])
+})
 
 /** What a new organisation has done so far of what keeps it safe and useful. */
 export const firstSteps = z.object({ secondWayIn: z.boolean(), membersInvited: z.boolean(), accountingFilled: z.boolean() })

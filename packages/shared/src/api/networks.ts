@@ -1,5 +1,6 @@
 import { z } from "zod"
 import { firstAddress, toCidr } from "../rules/addresses"
+import { expectedValues } from "../rules/conflicts"
 import { LOCK_OUT_REASONS } from "../rules/lockOut"
 import { ANY_NETWORK, MAX_RULES_AT_ONCE, ruleLabel } from "../rules/networks"
 import { foldWidth, parseRange } from "../rules/typedRange"
@@ -50,7 +51,7 @@ export const ipRule = z.object({
 	lastAdmittedAt: instant.nullable()
 })
 
-export const updateIpRuleBody = z
+const ipRuleFields = z
 	.object({
 		cidr: typedCidr,
 		label: ruleLabel,
@@ -60,7 +61,9 @@ export const updateIpRuleBody = z
 		principalId: id.nullable()
 	})
 	.partial()
-export const createIpRuleBody = updateIpRuleBody.extend({ cidr: typedCidr })
+
+export const updateIpRuleBody = ipRuleFields.extend({ expected: expectedValues(ipRuleFields.keyof().options) })
+export const createIpRuleBody = ipRuleFields.extend({ cidr: typedCidr })
 export const createIpRulesBody = z.object({
 	rules: z.array(z.unknown()).min(1, "required").max(MAX_RULES_AT_ONCE, "too_many_lines").pipe(z.array(createIpRuleBody))
 })

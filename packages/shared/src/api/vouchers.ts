@@ -1,4 +1,5 @@
 import { z } from "zod"
+import { expectedValues } from "../rules/conflicts"
 import { itemName } from "../rules/names"
 import { lineOfText, linesOfText } from "../rules/text"
 import { typedAmount, typedDate, typedRegistrationNumber } from "../rules/typedValues"
@@ -94,7 +95,9 @@ export const voucherEdit = z.object({
 export const fileAsVoucherBody = z.object({ docType: docType.optional(), source: voucherSource.optional() })
 export const voucherUploadFields = fileAsVoucherBody.extend({ name: itemName.optional(), folderId: id.optional() })
 
-export const saveVoucherBody = voucherAttributes.partial().extend({ ...withReason.shape, revision: z.int32("required") })
+export const saveVoucherBody = voucherAttributes
+	.partial()
+	.extend({ ...withReason.shape, revision: z.int32("required"), expected: expectedValues(voucherField.options) })
 
 export const emptyField = voucherField.exclude(["docType", "source"])
 

@@ -1,12 +1,15 @@
+import { pick } from "es-toolkit/object/pick"
 import {
 	voucherAttributes,
 	voucherField,
+	type SaveVoucherBody,
 	type Voucher,
 	type VoucherAttributes,
 	type VoucherField,
 	type VoucherSource
 } from "../api/vouchers"
 import { ApiError, invalidField, invalidInput, type Problem } from "../errors"
+import { requireNoConflict } from "./conflicts"
 
 export const EARLIEST_VOUCHER_DATE = "2000-01-01"
 
@@ -36,7 +39,7 @@ export function changesBetween(current: VoucherAttributes, wanted: Partial<Vouch
 /** The changes that a member's save makes, or the refusal that it gets. */
 export function changesTo(
 	current: VoucherAttributes & Pick<Voucher, "revision" | "confirmed">,
-	save: Partial<VoucherAttributes> & { revision: number; reason?: string },
+	save: SaveVoucherBody,
 	today: string
 ): AttributeChange[] {
 	const issues = voucherField.options.flatMap(field => {
@@ -49,8 +52,13 @@ export function changesTo(
 		throw invalidInput(issues)
 	}
 
-	if (save.revision !== current.revision) {
+	// The first save confirms every value and the file, so it must have seen them all. A later one answers only for the fields it changes.
+	if (save.revision !== current.revision && !(current.confirmed && save.expected)) {
 		throw new ApiError("stale")
+	}
+
+	if (current.confirmed) {
+		requireNoConflict(pick(current, voucherField.options), save)
 	}
 
 	const changes = changesBetween(current, save)

@@ -10,6 +10,7 @@ import { refreshQueries } from "@/lib/api/queryClient"
 import { showToast } from "@/lib/device/toast"
 import { t } from "@/lib/i18n/i18n"
 import { hideSnackbar, showSnackbar } from "@/ui/feedback/snackbar.store"
+import { saveName } from "@/ui/form/saveChanges"
 import { askForText } from "@/ui/overlay/askForText"
 import { confirm, endsAccess, inform } from "@/ui/overlay/dialogs"
 
@@ -60,7 +61,7 @@ export async function renameItem(item: Entry): Promise<void> {
 		label: t("files.name"),
 		initial: item.name,
 		schema: itemName,
-		save: name => renameEntry(item, { name })
+		save: name => saveName(item, name, t("files.name"), body => renameEntry(item, body))
 	})
 }
 

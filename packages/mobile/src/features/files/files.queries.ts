@@ -1,6 +1,6 @@
 import type { Entry, FileDetail, Version } from "@bcs/shared/api/files"
 import type { UseQueryResult } from "@tanstack/react-query"
-import { api } from "@/lib/api/client"
+import { api, type RequestOf } from "@/lib/api/client"
 import { useApiQuery } from "@/lib/api/queries"
 
 export function useFile(id: string): UseQueryResult<FileDetail> {
@@ -11,7 +11,7 @@ export async function fetchLatestVersion(id: string): Promise<Version | undefine
 	return (await api.listVersions({ params: { id }, query: { limit: 1 } })).items[0]
 }
 
-export function renameEntry({ kind, id }: Entry, body: { name: string }): Promise<unknown> {
+export function renameEntry({ kind, id }: Entry, body: Omit<RequestOf<"updateFile">["body"], "folderId">): Promise<unknown> {
 	return api[kind === "folder" ? "updateFolder" : "updateFile"]({ params: { id }, body })
 }
 

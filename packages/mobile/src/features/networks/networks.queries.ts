@@ -45,6 +45,7 @@ export function fetchImpact(change: ImpactBody): Promise<Impact> {
 	return api.previewImpact({ body: change })
 }
 
+/** Never from the cache, since the form is filled once. */
 export function useRule(id: string): UseQueryResult<IpRule> {
 	return useApiQuery("getIpRule", { params: { id } }, { gcTime: 0, meta: { inMemoryOnly: true } })
 }

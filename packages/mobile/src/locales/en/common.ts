@@ -47,6 +47,14 @@ export const common = {
 	discardMessage: "What you entered has not been saved.",
 	discard: "Discard",
 	keepEditing: "Keep editing",
+	conflict: {
+		title: "Changed while you were editing",
+		message: "Another value was saved in the meantime. Choose which to keep.",
+		theirs: "Saved in the meantime",
+		mine: "What you entered",
+		save: "Save my choice",
+		notSaved: "Not saved yet. Save again to choose which value to keep."
+	},
 	preview: {
 		of: "Preview of %{name}, page %{page}",
 		page: "%{page} / %{total}",

@@ -50,6 +50,14 @@ export const common: Translation<typeof english> = {
 	discardMessage: "入力した内容は保存されていません。",
 	discard: "破棄",
 	keepEditing: "入力を続ける",
+	conflict: {
+		title: "編集中に更新されました",
+		message: "同じ項目に別の内容が先に保存されています。残す内容を選択してください。",
+		theirs: "先に保存された内容",
+		mine: "今回入力した内容",
+		save: "この内容で保存",
+		notSaved: "まだ保存されていません。もう一度保存して、残す内容を選択してください。"
+	},
 	preview: {
 		of: "%{name} のプレビュー（%{page}ページ目）",
 		page: "%{page} / %{total}",

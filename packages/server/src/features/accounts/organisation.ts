@@ -1,9 +1,9 @@
 import type { Me, Organisation, UpdateOrganisationBody } from "@bcs/shared/api/accounts"
 import { ApiError } from "@bcs/shared/errors"
+import { requireNoConflict } from "@bcs/shared/rules/conflicts"
 import { pick } from "es-toolkit"
 import { sql } from "kysely"
 import { recordAudit } from "@/core/audit/recordAudit"
-import { organisationOf } from "@/core/organisation"
 import { inTransaction, type RequestContext } from "@/platform/context"
 import { lookUp } from "@/platform/database/batched"
 
@@ -43,7 +43,17 @@ export async function describeCaller({ db, caller }: RequestContext): Promise<Me
 
 export function updateOrganisation(context: RequestContext, wanted: UpdateOrganisationBody): Promise<Organisation> {
 	return inTransaction(context, async change => {
-		const current = toOrganisation(await organisationOf(change))
+		const current = toOrganisation(
+			await change.db
+				.selectFrom("organisations")
+				.selectAll()
+				.where("id", "=", change.caller.orgId)
+				.forNoKeyUpdate()
+				.executeTakeFirstOrThrow()
+		)
+
+		requireNoConflict(current, wanted)
+
 		const keys = (["name", "trashDays"] as const).filter(key => wanted[key] !== undefined && wanted[key] !== current[key])
 		const after = pick(wanted, keys)
 

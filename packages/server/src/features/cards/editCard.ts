@@ -1,5 +1,6 @@
 import { cardFields, type Card, type CardFields, type CreateCardBody, type UpdateCardBody } from "@bcs/shared/api/cards"
 import { ApiError } from "@bcs/shared/errors"
+import { requireNoConflict } from "@bcs/shared/rules/conflicts"
 import { pick } from "es-toolkit"
 import { recordAudit } from "@/core/audit/recordAudit"
 import { deletionColumns } from "@/core/tree/deleteItem"
@@ -63,7 +64,13 @@ export async function writeCard(change: Context, before: Card, wanted: UpdateCar
 }
 
 export function updateCard(context: RequestContext, id: string, wanted: UpdateCardBody): Promise<Card> {
-	return inTransaction(context, async change => writeCard(change, await requireCard(change, id, { lock: true }), wanted))
+	return inTransaction(context, async change => {
+		const card = await requireCard(change, id, { lock: true })
+
+		requireNoConflict(card, wanted)
+
+		return writeCard(change, card, wanted)
+	})
 }
 
 export function deleteCard(context: RequestContext, id: string): Promise<void> {

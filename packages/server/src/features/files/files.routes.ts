@@ -14,7 +14,7 @@ export const fileHandlers: Handlers<typeof fileRoutes> = {
 	getFolder: ({ context, params }) => describeFolder(context, params.id),
 	updateFolder: ({ context, params, body }) =>
 		changeTree(context, "exclusive", async change => {
-			await updateItem(change, "folder", params.id, { name: body.name, folderId: body.parentId })
+			await updateItem(change, "folder", params.id, { ...body, folderId: body.parentId })
 
 			return describeFolder(change, params.id)
 		}),

@@ -1,5 +1,6 @@
 import type { ItemKind } from "@bcs/shared/api/files"
 import { ApiError } from "@bcs/shared/errors"
+import { type FieldValues, requireNoConflict } from "@bcs/shared/rules/conflicts"
 import { MAX_FOLDER_DEPTH } from "@bcs/shared/rules/limits"
 import { sql } from "kysely"
 import { demand } from "@/core/access/access"
@@ -74,9 +75,12 @@ export async function updateItem(
 	change: TreeChange,
 	kind: ItemKind,
 	id: string,
-	wanted: { name?: string; folderId?: string }
+	wanted: { name?: string; folderId?: string; expected?: FieldValues<"name"> }
 ): Promise<void> {
 	const item = await requireItem(change, kind, id, "edit")
+
+	requireNoConflict({ name: item.name }, wanted)
+
 	const { name = item.name, folderId = item.parentId } = wanted
 	const destination = folderId && folderId !== item.parentId ? await requireDestination(change, item, folderId) : null
 

@@ -1,6 +1,8 @@
 import type { Page, PageQuery } from "@bcs/shared/api/common"
 import type { CreateGroupBody, Group, UpdateGroupBody } from "@bcs/shared/api/members"
 import { ApiError } from "@bcs/shared/errors"
+import { requireNoConflict } from "@bcs/shared/rules/conflicts"
+import { membersAfter } from "@bcs/shared/rules/groups"
 import { difference, uniq } from "es-toolkit"
 import { sql, type SelectQueryBuilder } from "kysely"
 import pg from "pg"
@@ -99,17 +101,22 @@ export async function createGroup(change: Context, { name, memberIds }: CreateGr
 
 export async function updateGroup(change: Context, id: string, wanted: UpdateGroupBody): Promise<Group> {
 	const group = await requireGroup(change, id)
-	const { name = group.name, memberIds = group.memberIds } = wanted
+	const { name = group.name } = wanted
 
 	if (group.builtIn === "everyone") {
 		throw new ApiError("built_in")
 	}
 
+	requireNoConflict({ name: group.name }, wanted)
+
 	await change.db.updateTable("groups").set({ name }).where("id", "=", id).execute().catch(refuseTakenName)
 
 	const renaming = name === group.name ? {} : { before: group.name, after: name }
+	const { added, removed } = await setMembers(change, group, membersAfter(group.memberIds, wanted))
 
-	await recordAudit(change, "group_change", { type: "group", id }, { name, ...renaming, ...(await setMembers(change, group, memberIds)) })
+	if (name !== group.name || added.length > 0 || removed.length > 0) {
+		await recordAudit(change, "group_change", { type: "group", id }, { name, ...renaming, added, removed })
+	}
 
 	return requireGroup(change, id)
 }

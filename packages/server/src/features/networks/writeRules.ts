@@ -1,5 +1,6 @@
 import type { CreateIpRuleBody, IpRule, UpdateIpRuleBody } from "@bcs/shared/api/networks"
 import { ApiError, invalidField } from "@bcs/shared/errors"
+import { requireNoConflict } from "@bcs/shared/rules/conflicts"
 import { ANY_NETWORK, MAX_RULES } from "@bcs/shared/rules/networks"
 import { isEqual, pick } from "es-toolkit"
 import { recordAudit } from "@/core/audit/recordAudit"
@@ -113,6 +114,8 @@ export async function addRules(
 
 export async function updateRule(change: Context, id: string, wanted: UpdateIpRuleBody): Promise<IpRule> {
 	const current = await requireRule(change, id)
+
+	requireNoConflict(current, wanted)
 
 	await change.db
 		.updateTable("ipRules")

@@ -1,5 +1,6 @@
 import type { Grant, GrantEffect, SetGrantBody } from "@bcs/shared/api/grants"
 import { ApiError } from "@bcs/shared/errors"
+import { requireNoConflict } from "@bcs/shared/rules/conflicts"
 import { allows } from "@bcs/shared/rules/rights"
 import { uniqBy } from "es-toolkit"
 import { writeGrants } from "@/core/access/writeGrants"
@@ -84,6 +85,8 @@ export function setGrant(context: RequestContext, folderId: string, wanted: SetG
 	return changeTree(context, "exclusive", async change => {
 		const { folder, grant, before, after } = await planGrant(change, folderId, wanted)
 		const own = new Map((folder.scopeId === folder.id ? before : []).map(each => [each.principalId, each.level]))
+
+		requireNoConflict({ level: before.find(each => each.principalId === wanted.principalId)?.level ?? null }, wanted)
 
 		for (const changed of after.filter(each => own.get(each.principalId) !== each.level)) {
 			await writeGrants(change, folderId, [changed])

@@ -1,7 +1,6 @@
 import { cardFields, type Card, type CardFields } from "@bcs/shared/api/cards"
 import { mapValues } from "es-toolkit/object/mapValues"
-import { useEffect, type ReactNode } from "react"
-import { useFormState } from "react-hook-form"
+import type { ReactNode } from "react"
 import { createCard, updateCard, useCard } from "@/features/cards/cards.queries"
 import { CardLayout } from "@/features/cards/components/cardLayout"
 import { showToast } from "@/lib/device/toast"
@@ -10,28 +9,21 @@ import { goBack, replaceScreen, type ScreenProps } from "@/lib/navigation"
 import { Loaded } from "@/ui/feedback/loaded"
 import { FormText } from "@/ui/form/fields"
 import { FormBody } from "@/ui/form/formScreen"
-import { useApiForm } from "@/ui/form/useApiForm"
+import { type ApiForm, useApiForm } from "@/ui/form/useApiForm"
+import { useEditForm } from "@/ui/form/useEditForm"
 import { ScrollScreen } from "@/ui/screen/scrollScreen"
 
+const FIELDS = cardFields.keyof().options
 const KINDS: Partial<Record<keyof CardFields, "email" | "phone">> = { email: "email", phone: "phone" }
 
-function fieldsOf(card: Card | undefined): CardFields {
+function fieldsOf(card?: Card): CardFields {
 	return mapValues(cardFields.shape, (_schema, field) => card?.[field] ?? "")
 }
 
-function CardForm({ card, save }: { card?: Card; save: (fields: CardFields) => Promise<unknown> }): ReactNode {
-	const form = useApiForm({ schema: cardFields, defaultValues: fieldsOf(card), save })
-	const { reset, control } = form
-
-	// The form tracks which fields were typed in only while something reads that.
-	void useFormState({ control }).dirtyFields
-
-	// Recognition's result fills the fields that the member has not touched.
-	useEffect(() => reset(fieldsOf(card), { keepDirtyValues: true, keepErrors: true }), [card, reset])
-
+function CardFieldList({ form }: { form: ApiForm<CardFields> }): ReactNode {
 	return (
 		<FormBody form={form}>
-			{cardFields.keyof().options.map(field => (
+			{FIELDS.map(field => (
 				<FormText
 					key={field}
 					form={form}
@@ -46,32 +38,41 @@ function CardForm({ card, save }: { card?: Card; save: (fields: CardFields) => P
 }
 
 export function NewCardScreen(): ReactNode {
+	const form = useApiForm({
+		schema: cardFields,
+		defaultValues: fieldsOf(),
+		save: async fields => replaceScreen("Card", { cardId: (await createCard(fields)).id })
+	})
+
 	return (
 		<ScrollScreen>
-			<CardForm save={async fields => replaceScreen("Card", { cardId: (await createCard(fields)).id })} />
+			<CardFieldList form={form} />
 		</ScrollScreen>
 	)
 }
 
-export function EditCardScreen({ route }: ScreenProps<"EditCard">): ReactNode {
-	const { cardId } = route.params
-
-	async function save(fields: CardFields): Promise<void> {
-		await updateCard(cardId, fields)
-		showToast(t("common.saved"))
-		goBack()
-	}
+function EditCard({ card }: { card: Card }): ReactNode {
+	const form = useEditForm({
+		schema: cardFields,
+		saved: card,
+		fields: FIELDS,
+		draftOf: fieldsOf,
+		labelOf: field => t(`cards.fields.${field}`),
+		isBeingRead: ({ ocrStatus }) => ocrStatus === "queued",
+		send: body => updateCard(card.id, body),
+		onSaved() {
+			showToast(t("common.saved"))
+			goBack()
+		}
+	})
 
 	return (
-		<Loaded query={useCard(cardId)}>
-			{card => (
-				<CardLayout card={card}>
-					<CardForm
-						card={card}
-						save={save}
-					/>
-				</CardLayout>
-			)}
-		</Loaded>
+		<CardLayout card={card}>
+			<CardFieldList form={form} />
+		</CardLayout>
 	)
+}
+
+export function EditCardScreen({ route }: ScreenProps<"EditCard">): ReactNode {
+	return <Loaded query={useCard(route.params.cardId)}>{card => <EditCard card={card} />}</Loaded>
 }

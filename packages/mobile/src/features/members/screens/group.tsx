@@ -1,5 +1,8 @@
 import { groupName, type Group } from "@bcs/shared/api/members"
+import { membersAfter } from "@bcs/shared/rules/groups"
+import { partition } from "es-toolkit/array/partition"
 import { xor } from "es-toolkit/array/xor"
+import { omit } from "es-toolkit/object/omit"
 import { useState, type ReactNode } from "react"
 import { deleteGroup, updateGroup, useGroup, useMembers } from "@/features/members/members.queries"
 import { refreshQueries } from "@/lib/api/queryClient"
@@ -10,6 +13,7 @@ import { SearchBar } from "@/ui/controls/searchBar"
 import { noResults } from "@/ui/feedback/emptyState"
 import { Loaded } from "@/ui/feedback/loaded"
 import { Notice } from "@/ui/feedback/notice"
+import { saveName } from "@/ui/form/saveChanges"
 import { useLeaveGuard } from "@/ui/form/useLeaveGuard"
 import { ItemRow } from "@/ui/lists/itemRow"
 import { PagedList } from "@/ui/lists/pagedList"
@@ -23,7 +27,7 @@ function renameGroup(group: Group): Promise<unknown> {
 		label: t("admin.groups.name"),
 		initial: group.name,
 		schema: groupName,
-		save: name => updateGroup(group.id, { name })
+		save: name => saveName(group, name, t("admin.groups.name"), body => updateGroup(group.id, body))
 	})
 }
 
@@ -43,16 +47,23 @@ function GroupMembers({ group }: { group: Group }): ReactNode {
 	const [q, setQ] = useState("")
 	const members = useMembers(q)
 
-	// Kept apart from the saved members, so that a refresh in between loses no tick.
+	// Only the ticks that the member changed, so that a refresh loses none and a save undoes no colleague's.
 	const [ticks, setTicks] = useState<Record<string, boolean>>({})
-	const chosen = new Set([...group.memberIds, ...Object.keys(ticks)].filter(id => ticks[id] ?? true))
+	const [addMemberIds, removeMemberIds] = partition(Object.keys(ticks), id => ticks[id] === true)
+	const chosen = new Set(membersAfter(group.memberIds, { addMemberIds, removeMemberIds }))
 	const isChanged = xor([...chosen], group.memberIds).length > 0
 	const isFixed = group.builtIn === "everyone"
 
 	useLeaveGuard(isChanged)
 
+	function toggle(id: string): void {
+		const wanted = !chosen.has(id)
+
+		setTicks(wanted === group.memberIds.includes(id) ? omit(ticks, [id]) : { ...ticks, [id]: wanted })
+	}
+
 	async function save(): Promise<void> {
-		if (await attempt(() => updateGroup(group.id, { memberIds: [...chosen] }), t("common.saved"))) {
+		if (await attempt(() => updateGroup(group.id, { addMemberIds, removeMemberIds }), t("common.saved"))) {
 			await refreshQueries()
 			setTicks({})
 		}
@@ -105,7 +116,7 @@ function GroupMembers({ group }: { group: Group }): ReactNode {
 						title={displayName}
 						subtitle={joinFacts(displayName !== email && email, status !== "active" && t(`audit.values.${status}`))}
 						selected={isFixed ? undefined : chosen.has(id)}
-						onPress={isFixed ? undefined : () => setTicks({ ...ticks, [id]: !chosen.has(id) })}
+						onPress={isFixed ? undefined : () => toggle(id)}
 					/>
 				)}
 			/>

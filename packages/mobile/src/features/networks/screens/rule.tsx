@@ -6,8 +6,8 @@ import { ADDRESS_INPUT } from "@/features/networks/components/addressInput"
 import { RangePreview } from "@/features/networks/components/rangePreview"
 import { RuleOptions } from "@/features/networks/components/ruleOptions"
 import { createIpRule, rangesOpenTo, useEnforcement, useRule, useRules } from "@/features/networks/networks.queries"
-import { updateRule } from "@/features/networks/ruleActions"
-import { fieldsOf, ruleForm } from "@/features/networks/ruleForm"
+import { fieldsOf, type RuleFields, ruleForm } from "@/features/networks/ruleForm"
+import { saveRuleEdit } from "@/features/networks/saveRuleEdit"
 import { ExplainedError } from "@/lib/api/errorText"
 import { showToast } from "@/lib/device/toast"
 import { t } from "@/lib/i18n/i18n"
@@ -16,21 +16,26 @@ import { Button } from "@/ui/controls/button"
 import { Loaded } from "@/ui/feedback/loaded"
 import { FormText, FormToggle } from "@/ui/form/fields"
 import { FormScreen } from "@/ui/form/formScreen"
-import { useApiForm } from "@/ui/form/useApiForm"
+import { type ApiForm, useApiForm } from "@/ui/form/useApiForm"
 
-async function saveRule(id: string | undefined, body: CreateIpRuleBody): Promise<void> {
-	if (!id) {
-		await createIpRule(body)
-		showToast(t("networks.added"))
-	} else if (!(await updateRule(id, body))) {
-		throw new ExplainedError(t("networks.form.notSaved"))
-	}
+function RuleForm({ existing, cidr: suggested }: { existing?: IpRule; cidr?: string }): ReactNode {
+	// A refresh does not refill the form, so a save compares with the rule as it was on opening.
+	const [before] = useState(existing)
+	const rule: Partial<IpRule> = before ?? { cidr: suggested }
+	const form: ApiForm<RuleFields, CreateIpRuleBody> = useApiForm({
+		schema: ruleForm,
+		defaultValues: fieldsOf(rule),
+		async save(body) {
+			if (!before) {
+				await createIpRule(body)
+				showToast(t("networks.added"))
+			} else if (!(await saveRuleEdit(before, body, form.getValues("principal")?.name ?? null))) {
+				throw new ExplainedError(t("networks.form.notSaved"))
+			}
 
-	goBack()
-}
-
-function RuleForm({ rule }: { rule: Partial<IpRule> }): ReactNode {
-	const form = useApiForm({ schema: ruleForm, defaultValues: fieldsOf(rule), save: body => saveRule(rule.id, body) })
+			goBack()
+		}
+	})
 	const [cidr, anyNetwork, principal] = useWatch({ control: form.control, name: ["cidr", "anyNetwork", "principal"] })
 	const [unfolded, setUnfolded] = useState(rule.id !== undefined)
 	const others = useRules().items?.filter(other => other.id !== rule.id) ?? []
@@ -95,12 +100,11 @@ function RuleForm({ rule }: { rule: Partial<IpRule> }): ReactNode {
 }
 
 export function NewRuleScreen({ route }: ScreenProps<"NewIpRule">): ReactNode {
-	return <RuleForm rule={{ cidr: route.params?.cidr }} />
+	return <RuleForm cidr={route.params?.cidr} />
 }
 
 export function EditRuleScreen({ route }: ScreenProps<"IpRule">): ReactNode {
-	// A form filled from a remembered copy would undo another administrator's change.
 	const query = useRule(route.params.ruleId)
 
-	return <Loaded query={query}>{rule => <RuleForm rule={rule} />}</Loaded>
+	return <Loaded query={query}>{rule => <RuleForm existing={rule} />}</Loaded>
 }

@@ -20,9 +20,9 @@ export function GrantList({ folderId, grants }: { folderId: string; grants: Fold
 	const shown = inherits ? grants.inherited : grants.items
 
 	function edit(principal: Omit<Grant, "level">): Promise<unknown> {
-		const level = shown.find(grant => grant.principalId === principal.principalId)?.level ?? "view"
+		const level = shown.find(grant => grant.principalId === principal.principalId)?.level ?? null
 
-		return editGrant({ folderId, grant: { ...principal, level }, endsInheritance: grants.inherited.length > 0 })
+		return editGrant({ folderId, principal, currentLevel: level, endsInheritance: grants.inherited.length > 0 })
 	}
 
 	async function addMember(): Promise<void> {

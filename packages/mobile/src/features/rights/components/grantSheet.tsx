@@ -9,12 +9,15 @@ import { t } from "@/lib/i18n/i18n"
 import { Notice } from "@/ui/feedback/notice"
 import { FormChoice, FormToggle } from "@/ui/form/fields"
 import { FormSheet } from "@/ui/form/formScreen"
+import { saveChanges } from "@/ui/form/saveChanges"
 import { useApiForm } from "@/ui/form/useApiForm"
 import { openOverlay } from "@/ui/overlay/overlay.store"
 
 type Props = {
 	folderId: string
-	grant: Grant
+	principal: Omit<Grant, "level">
+	/** What decides for them now, inherited or not. */
+	currentLevel: Grant["level"] | null
 	/** Whether the folder still takes grants from its parent, which this one will end. */
 	endsInheritance: boolean
 }
@@ -30,21 +33,27 @@ export function editGrant(props: Props): Promise<unknown> {
 	))
 }
 
-function GrantSheet({ folderId, grant, endsInheritance, onClose }: Props & { onClose: () => void }): ReactNode {
-	const { name, ...initial } = grant
+function GrantSheet({ folderId, principal, currentLevel, endsInheritance, onClose }: Props & { onClose: () => void }): ReactNode {
+	const { name, principalType, principalId } = principal
 
 	const form = useApiForm({
 		schema: setGrantBody,
-		defaultValues: { ...initial, copyInherited: false },
+		defaultValues: { principalType, principalId, level: currentLevel ?? "view", copyInherited: false },
 		async save(body) {
-			await setGrant(folderId, body)
+			await saveChanges({
+				before: { level: currentLevel },
+				changes: { level: body.level },
+				send: async ({ level, expected }) => level && setGrant(folderId, { ...body, level, expected }),
+				labelOf: () => t("admin.rights.level"),
+				textOf: (_field, { level }) => (level ? t(`common.levels.${level}`) : "")
+			})
 			showToast(t("common.saved"))
 			onClose()
 		}
 	})
 
 	const [level, copyInherited = false] = useWatch({ control: form.control, name: ["level", "copyInherited"] })
-	const { data: effect, error } = useGrantEffect(folderId, { ...initial, level, copyInherited })
+	const { data: effect, error } = useGrantEffect(folderId, { principalType, principalId, level, copyInherited })
 
 	const losing = effect?.losing.map(person => person.displayName) ?? []
 

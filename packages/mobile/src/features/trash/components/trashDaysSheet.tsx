@@ -6,6 +6,7 @@ import { showToast } from "@/lib/device/toast"
 import { t } from "@/lib/i18n/i18n"
 import { FormText } from "@/ui/form/fields"
 import { FormSheet } from "@/ui/form/formScreen"
+import { saveChanges } from "@/ui/form/saveChanges"
 import { useApiForm } from "@/ui/form/useApiForm"
 import { type Close, openOverlay } from "@/ui/overlay/overlay.store"
 
@@ -28,7 +29,14 @@ function TrashDaysSheet({ current, close }: { current: number; close: Close<unde
 		schema: z.object({ trashDays: typedDays }),
 		defaultValues: { trashDays: String(current) },
 		async save(values) {
-			await updateOrganisation(values)
+			if (values.trashDays !== current) {
+				await saveChanges({
+					before: { trashDays: current },
+					changes: values,
+					send: updateOrganisation,
+					labelOf: () => t("trash.days.label")
+				})
+			}
 
 			close()
 			showToast(t("common.saved"))

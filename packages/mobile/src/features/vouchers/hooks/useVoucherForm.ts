@@ -1,15 +1,15 @@
 import { withReason } from "@bcs/shared/api/common"
-import { voucherAttributes, type VoucherDetail, type VoucherField } from "@bcs/shared/api/vouchers"
+import { voucherAttributes, type VoucherDetail, voucherField, type VoucherField } from "@bcs/shared/api/vouchers"
 import { mapValues } from "es-toolkit/object/mapValues"
-import { pickBy } from "es-toolkit/object/pickBy"
-import { useEffect, useEffectEvent, useRef } from "react"
 import { z } from "zod"
 import { fetchVoucher, saveVoucher, showVoucher } from "@/features/vouchers/vouchers.queries"
+import { attributeText } from "@/features/vouchers/voucherText"
 import { ExplainedError } from "@/lib/api/errorText"
 import { isApiError } from "@/lib/api/http"
 import { formatNumber } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
-import { type ApiForm, useApiForm } from "@/ui/form/useApiForm"
+import type { ApiForm } from "@/ui/form/useApiForm"
+import { useEditForm } from "@/ui/form/useEditForm"
 
 const values = voucherAttributes.extend(withReason.shape)
 
@@ -30,60 +30,30 @@ function draftOf(voucher: VoucherDetail): VoucherDraft {
 	return { ...mapValues(voucherAttributes.shape, (_, field) => draftText(voucher[field])), reason: "" }
 }
 
-/** Follows the voucher as it changes on the server, and never overwrites what the member has typed. */
 export function useVoucherForm(voucher: VoucherDetail, onSaved: (saved: VoucherDetail) => Promise<void>): VoucherForm {
-	"use no memo"
+	const { id, revision } = voucher
 
-	// What the form was last filled from, and so what a save claims to have seen.
-	const basis = useRef(voucher)
+	async function explainRefusal(error: unknown): Promise<never> {
+		// A colleague may just have confirmed it, after which the form has to ask for a reason.
+		if (isApiError(error, "stale") || isApiError(error, "invalid")) {
+			showVoucher(await fetchVoucher(id))
+		}
 
-	const form: VoucherForm = useApiForm({
+		throw isApiError(error, "stale") && !error.details.conflicts ? new ExplainedError(t("vouchers.changedMeanwhile")) : error
+	}
+
+	return useEditForm({
 		schema,
-		defaultValues: draftOf(voucher),
-		async save(wanted) {
-			const saved = await saveVoucher(voucher.id, { ...wanted, revision: basis.current.revision }).catch(explainStale)
-
-			fill(saved, {})
+		saved: voucher,
+		fields: voucherField.options,
+		draftOf,
+		labelOf: field => t(`vouchers.fields.${field}`),
+		textOf: (field, values) => attributeText(values, field),
+		send: (body, { reason }) => saveVoucher(id, { ...body, reason, revision }).catch(explainRefusal),
+		onSaved(saved) {
 			showVoucher(saved)
-			await onSaved(saved)
+
+			return onSaved(saved)
 		}
 	})
-
-	function typedOver(): Partial<VoucherDraft> {
-		const before = draftOf(basis.current)
-
-		return pickBy(form.getValues(), (text, field) => text !== before[field])
-	}
-
-	function fill(latest: VoucherDetail, typed: Partial<VoucherDraft>): void {
-		basis.current = latest
-		form.reset(draftOf(latest), { keepErrors: true, keepIsSubmitted: true })
-		Object.entries(typed).forEach(([field, text]) => form.setValue(field as keyof VoucherDraft, text, { shouldDirty: true }))
-	}
-
-	async function explainStale(error: unknown): Promise<never> {
-		if (!isApiError(error, "stale")) {
-			throw error
-		}
-
-		const latest = await fetchVoucher(voucher.id)
-
-		fill(latest, typedOver())
-		showVoucher(latest)
-
-		throw new ExplainedError(t("vouchers.changedMeanwhile"))
-	}
-
-	// Proposals slip in beside what is being typed. A colleague's save does not: the member hears of it when their own is refused.
-	const follow = useEffectEvent(() => {
-		const typed = typedOver()
-
-		if (voucher.revision > basis.current.revision && (!voucher.confirmed || Object.keys(typed).length === 0)) {
-			fill(voucher, typed)
-		}
-	})
-
-	useEffect(() => follow(), [voucher.revision])
-
-	return form
 }
