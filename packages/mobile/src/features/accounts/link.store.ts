@@ -2,7 +2,7 @@ import { Linking, Platform } from "react-native"
 import { create } from "zustand"
 import { type OneTimeLink, readOneTimeLink } from "@/features/accounts/addresses"
 
-/** The one-time link being used. While there is one, its screen stands before all others. */
+/** The one-time link being used. While there is one, its screen replaces all others. */
 export const useLink = create<{ link: OneTimeLink | null }>(() => ({ link: Platform.OS === "web" ? readOneTimeLink(location.href) : null }))
 
 export function openLink(text: string | null): void {

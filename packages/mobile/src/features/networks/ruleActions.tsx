@@ -37,7 +37,7 @@ async function review(change: ImpactBody, confirmLabel: string, ask?: () => Prom
 	return answer === true
 }
 
-/** Returns false when the administrator thought better of it. */
+/** Returns false when the administrator cancelled. */
 export async function updateRule(id: string, rule: UpdateIpRuleBody): Promise<boolean> {
 	if (!(await review({ change: "update", id, rule }, t("common.save")))) {
 		return false

@@ -12,7 +12,7 @@ export function ruleName({ label, cidr }: IpRule): string {
 	return label || rangeText(cidr)
 }
 
-/** What the name leaves unsaid: the range, the end and the people. The people come last, as a long name is cut short. */
+/** A rule's subtitle: the range, the end and the people. The people come last, as a long name is cut short. */
 export function ruleFacts({ label, cidr, principalName, expiresAt }: IpRule): string {
 	return joinFacts(
 		label && rangeText(cidr),

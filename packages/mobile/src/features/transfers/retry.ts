@@ -7,7 +7,7 @@ import { type Sending, sizeOfForm, type Watch } from "@/lib/transport/transportT
 
 export type Control = { signal?: AbortSignal; onProgress?: (bytesDone: number) => void }
 
-const SILENT_SECONDS = 20
+const IDLE_TIMEOUT_SECONDS = 20
 const MAX_STALLED_ATTEMPTS = 3
 const PROBE_TIMEOUT_MS = 5000
 /** How fast a slow phone copies a form to disk, which it does before the first byte leaves. */
@@ -32,18 +32,18 @@ export async function withRetries<Result>(
 ): Promise<Result> {
 	const stop = new AbortController()
 	const abort = (): void => stop.abort()
-	let silence = -extraSeconds
+	let idleSeconds = -extraSeconds
 	let furthest = 0
 	let stalled = 0
 
-	// Ticks are counted, not the clock, so that time spent suspended in the background is no silence.
-	const ticker = setInterval(() => ++silence >= SILENT_SECONDS && abort(), 1000)
+	// Counts timer ticks rather than clock time, so that time spent suspended in the background does not cause a timeout.
+	const ticker = setInterval(() => ++idleSeconds >= IDLE_TIMEOUT_SECONDS && abort(), 1000)
 
 	const watch: Watch = {
 		signal: stop.signal,
 		isPaused: () => !signal?.aborted,
 		onProgress(bytesDone) {
-			silence = 0
+			idleSeconds = 0
 			furthest = Math.max(furthest, bytesDone)
 			onProgress?.(bytesDone)
 		}

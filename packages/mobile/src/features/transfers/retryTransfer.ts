@@ -4,7 +4,7 @@ import { askForText } from "@/ui/overlay/askForText"
 import { enqueue } from "./queue/queue"
 import { findTransfer, type Transfer } from "./queue/transfers.store"
 
-/** One question at a time, however many uploads meet a voucher. */
+/** Asks for one reason at a time, even if several uploads would each replace a voucher. */
 let asking = Promise.resolve()
 
 export function needsReason(transfer: Transfer | undefined): boolean {

@@ -35,7 +35,7 @@ function followUp({ id, kind }: Transfer, error?: unknown): void {
 		return refreshSoon()
 	}
 
-	// In a browser, to download is to find the file among the downloads.
+	// In a browser, a finished download is saved to the Downloads folder at once.
 	if (kind === "export" || Platform.OS === "web") {
 		void openDownload(id)
 	}

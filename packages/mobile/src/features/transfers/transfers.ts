@@ -7,7 +7,7 @@ import type { LocalFile } from "@/lib/device/localFile"
 import { TransferError } from "@/lib/transport/transferError"
 import { showError } from "@/ui/overlay/dialogs"
 import { failureOf } from "./failure"
-import { enqueue, whenTidy } from "./queue/queue"
+import { enqueue, whenCleanedUp } from "./queue/queue"
 import { changeTransfer, findTransfer, isActive, putTransfers, slotOf, type Transfer, type Upload } from "./queue/transfers.store"
 import { downloadUrl, type UploadTarget, uploadUrl } from "./transfers.queries"
 
@@ -39,7 +39,7 @@ export async function queueUploads(files: LocalFile[], target: UploadTarget): Pr
 	const place = { path: uploadUrl(target), reason: "reason" in target ? target.reason : undefined }
 	const accepted: Upload[] = []
 
-	await whenTidy()
+	await whenCleanedUp()
 
 	for (const file of files) {
 		const upload: Upload = { ...newTask(), ...place, kind: "upload", name: file.name, mime: file.mime, bytesTotal: file.size }

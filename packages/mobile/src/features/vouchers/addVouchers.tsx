@@ -68,7 +68,7 @@ export async function scanVouchers(): Promise<void> {
 		{ value: false, label: t("vouchers.add.apart", { count }) }
 	]
 
-	// There is no way to cancel, and the pages are kept even if the question is swept away, as at a sign-out.
+	// There is no way to cancel, and the pages are kept even if the dialog is closed for the member, as at a sign-out.
 	const together = count > 1 && (await choose(t("vouchers.add.howMany", { count }), t("vouchers.add.howManyHint"), answers, false))
 
 	await keep(together ? [pages] : pages.map(page => [page]), "scan")

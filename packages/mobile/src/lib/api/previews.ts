@@ -9,12 +9,12 @@ export type PreviewImage = { uri: string; pageCount: number }
 /** A version never changes, and its pictures stay in memory only. */
 const PREVIEW_CACHING = { staleTime: "static", gcTime: 2 * 60_000, meta: { inMemoryOnly: true } } as const
 
-const CHARACTERS_AT_ONCE = 8192
+const CHUNK_LENGTH = 8192
 
 // Through axios, not the image component: that would hide a refusal, and keep an unencrypted copy on disk.
 export async function fetchPreview(versionId: string, page: number, size: PreviewSize, signal?: AbortSignal): Promise<PreviewImage> {
 	const { data, headers } = await api.previewPage({ params: { id: versionId }, query: { page, size } }, { signal })
-	const binary = chunk(Array.from(new Uint8Array(data)), CHARACTERS_AT_ONCE).map(codes => String.fromCharCode(...codes))
+	const binary = chunk(Array.from(new Uint8Array(data)), CHUNK_LENGTH).map(codes => String.fromCharCode(...codes))
 
 	return { uri: `data:${headers["content-type"]};base64,${btoa(binary.join(""))}`, pageCount: Number(headers["x-page-count"] ?? 1) }
 }

@@ -87,13 +87,13 @@ function save(query: Query): void {
 	const { values, pageParams } = split(query.state.data)
 	const before = labels.read(key)
 	const last = lastSaved.get(query)
-	// What was saved last may since have made room, or been replaced from another tab.
+	// What was saved last may since have been evicted, or been replaced from another tab.
 	const stored = last && last.savedAt === before?.savedAt ? last.parts : []
 	const unchanged = new Map(stored.filter((part, index) => part.value === values[index]).map(part => [part.key, part]))
 	const parts = partKeysOf({ key, pageParams }).map(
 		(partKey, index) => unchanged.get(partKey) ?? { key: partKey, value: values[index], length: JSON.stringify(values[index]).length }
 	)
-	// A floor for small replies bounds their number, and with it the work of making room.
+	// Each reply counts as at least this size, which limits how many there are and so the cost of eviction.
 	const size = Math.max(
 		sumBy(parts, part => part.length + 3 * key.length),
 		MAX_CHARACTERS / 500

@@ -9,7 +9,7 @@ import { Button } from "@/ui/controls/button"
 import { Notice } from "@/ui/feedback/notice"
 import { endsAccess } from "@/ui/overlay/dialogs"
 
-/** The two ways on from a refusal. `unchanged` is said when the server still refuses. */
+/** The buttons of the pending and blocked screens. `unchanged` is shown when the server still refuses. */
 export function CheckAgain({ unchanged }: { unchanged: string }): ReactNode {
 	const signedIn = useSession(state => state.session !== null)
 	const { mutate, isPending, error } = useMutation({ mutationFn: retryAccess })

@@ -7,7 +7,7 @@ import { attempt } from "@/ui/overlay/dialogs"
 import { VersionPreview } from "@/ui/preview/versionPreview"
 import { PreviewScreen, ScrollScreen } from "@/ui/screen/scrollScreen"
 
-/** A card's picture if it has one, how its reading stands, and then the screen's own content. */
+/** A card's picture if it has one, the state of its recognition, and then the screen's own content. */
 export function CardLayout({ card, children }: { card: Card; children: ReactNode }): ReactNode {
 	if (!card.imageVersionId) {
 		return <ScrollScreen>{children}</ScrollScreen>

@@ -32,7 +32,7 @@ export function FolderScreen({ route }: { route: { params?: FolderParams } }): R
 	const wide = useWideLayout()
 	const folderId = route.params?.folderId ?? rootFolderId
 
-	/** Goes back where the folder was passed on the way here. Otherwise this screen shows it, so that the tree stays as it is. */
+	/** Goes back to the folder if it is already in the stack. Otherwise this screen shows it, so that the tree stays as it is. */
 	function jumpTo(targetId: string): void {
 		const passed = navigation.getState()?.routes.map(({ params }) => (params as FolderParams)?.folderId ?? rootFolderId) ?? []
 

@@ -10,7 +10,7 @@ import { t } from "@/lib/i18n/i18n"
 import { Text } from "@/ui/display/text"
 import { Notice } from "@/ui/feedback/notice"
 
-/** What the typed text will become. Its faults wait until the form is sent, as half-typed text is always faulty. */
+/** The range that the typed text will be saved as. Errors show only on saving, since half-typed text is never valid. */
 export function RangePreview({ typed, others }: { typed: string; others: NamedRange[] }): ReactNode {
 	const parsed = parseRange(typed)
 

@@ -11,7 +11,7 @@ import { Badge } from "@/ui/display/badge"
 import { Text } from "@/ui/display/text"
 import { attempt } from "@/ui/overlay/dialogs"
 
-/** The switch, and where the administrator stands. */
+/** The enforcement switch, and whether the administrator's own address is allowed. */
 export function StatusCard({ status: { enforced, ip, covered, coveredUntil } }: { status: Enforcement }): ReactNode {
 	const { mutate, isPending } = useMutation({ mutationFn: (wanted: boolean) => attempt(wanted ? turnOn : turnOff) })
 	const isSettled = covered && !coveredUntil

@@ -10,7 +10,7 @@ import { Icon } from "@/ui/display/icon"
 import { Text } from "@/ui/display/text"
 import { classes } from "@/ui/theme"
 
-/** One stop on the timeline. A large burst is bold, and has a warning too unless it only added things. */
+/** A run of changes on the timeline. A large burst is bold, and has a warning too unless it only added things. */
 export function BurstRow({ burst, onPress }: { burst: Burst; onPress: () => void }): ReactNode {
 	const isLarge = burst.itemCount >= NOTABLE_BURST_ITEMS
 	const standsOut = burst.itemCount - burst.counts.added >= NOTABLE_BURST_ITEMS && !burst.rewindId

@@ -5,7 +5,7 @@ const SPEED_OVER_MS = 3000
 
 export type Progress = { bytesDone: number; bytesPerSecond: number }
 
-/** Thins a transport's reports to what a screen can use, and measures the recent speed. */
+/** Throttles a transport's progress reports, and measures the recent speed. */
 export function progressMeter(bytesTotal: number | null, show: (progress: Progress) => void): (bytes: number) => void {
 	let samples: { at: number; bytes: number }[] = []
 

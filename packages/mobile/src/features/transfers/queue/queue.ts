@@ -17,7 +17,7 @@ import {
 	type Transfer
 } from "./transfers.store"
 
-const AT_ONCE = 3
+const MAX_RUNNING = 3
 
 type Listener = (transfer: Transfer, error?: unknown) => void
 
@@ -25,7 +25,7 @@ const running = new Map<string, { stop: AbortController; ended: Promise<void> }>
 const listeners = new Set<Listener>()
 
 /** Nothing starts while files are being deleted, or a new download could lose its file to an old one's removal. */
-let tidying = Promise.resolve()
+let pendingCleanup = Promise.resolve()
 
 /** Called when a run ends, with its error unless it succeeded. */
 export function onTransferEnd(listener: Listener): () => void {
@@ -34,8 +34,8 @@ export function onTransferEnd(listener: Listener): () => void {
 	return () => listeners.delete(listener)
 }
 
-export function whenTidy(): Promise<void> {
-	return tidying
+export function whenCleanedUp(): Promise<void> {
+	return pendingCleanup
 }
 
 export function mayTransfer(): boolean {
@@ -58,7 +58,7 @@ async function run(transfer: Transfer, signal: AbortSignal): Promise<void> {
 	changeTransfer(id, { status: "running", failure: undefined, checking: false, bytesPerSecond: 0 })
 
 	try {
-		await tidying
+		await pendingCleanup
 		await runTransfer(transfer, { signal, onProgress })
 
 		// An upload that the server took is done, even if it was cancelled too late.
@@ -92,7 +92,7 @@ export function advanceQueue(): void {
 
 	const waiting = allTransfers().filter(({ id, status }) => status === "queued" && !running.has(id))
 
-	for (const transfer of waiting.slice(0, AT_ONCE - running.size)) {
+	for (const transfer of waiting.slice(0, MAX_RUNNING - running.size)) {
 		const stop = new AbortController()
 		const ended = run(transfer, stop.signal).finally(() => {
 			running.delete(transfer.id)
@@ -109,7 +109,7 @@ function discard(slot: string, ids: string[] = []): void {
 
 	runs.forEach(({ stop }) => stop.abort())
 
-	tidying = Promise.all([tidying, ...runs.map(({ ended }) => ended)])
+	pendingCleanup = Promise.all([pendingCleanup, ...runs.map(({ ended }) => ended)])
 		.then(() => discardStored(slot))
 		.catch(noop)
 }
@@ -131,7 +131,7 @@ export function enqueue(transfers: Transfer[]): void {
 	advanceQueue()
 }
 
-/** Takes up what failed only for want of a connection or an allowed network. */
+/** Retries what failed only because the connection was lost or the network was blocked. */
 export function resumeQueue(): void {
 	enqueue(
 		allTransfers().filter(

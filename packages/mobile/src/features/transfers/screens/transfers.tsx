@@ -9,7 +9,7 @@ import { PagedList } from "@/ui/lists/pagedList"
 import { confirm } from "@/ui/overlay/dialogs"
 import { ScreenHeader } from "@/ui/screen/screenHeader"
 
-/** What needs the member comes first. */
+/** Transfers that need attention are listed first. */
 const PLACES = { failed: 0, running: 1, queued: 2, done: 3, cancelled: 3 }
 
 function isFinished({ status }: Transfer): boolean {

@@ -8,7 +8,7 @@ import { classes } from "@/ui/theme"
 
 type Props = { label: string; held: Level; onPress: () => unknown; className?: string }
 
-/** The word at the end of a row. `label` also names the row, for a screen reader. */
+/** The Restore button at the end of a row. `label` also names the row, for a screen reader. */
 export function RestoreButton({ label, held, onPress, className }: Props): ReactNode {
 	return (
 		<Touchable

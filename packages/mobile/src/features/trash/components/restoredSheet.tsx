@@ -28,7 +28,7 @@ function placeText({ folderName }: RestoredItem): string {
 
 const isSurprising = (item: RestoredItem): boolean => item.movedToRoot || item.renamed
 
-/** One item back in its place needs only a line. Anything else is listed, the surprises first. */
+/** One item back in its place gets a short message. Anything else is listed, with renamed or relocated items first. */
 export function showRestored(items: RestoredItem[]): void {
 	const [first] = items
 
