@@ -3,7 +3,7 @@ import { defineConfig, globalIgnores } from "eslint/config"
 import typescript from "typescript-eslint"
 import { noFeatureCircles } from "./scripts/noFeatureCircles.js"
 
-const TESTS = ["**/*.test.{ts,tsx}", "**/testing/**", "e2e/**"]
+const TESTS = ["**/*.{test,tour}.{ts,tsx}", "**/testing/**", "e2e/**"]
 
 /** Imports run one way, from the first layer to the last. */
 function oneWay(source, layers) {

@@ -11,7 +11,7 @@ const output = join(root, "dist/app")
 const draft = join(mobile, ".cache/web")
 const stamp = join(root, "dist/.app-sources")
 
-const NOT_A_SOURCE = /^(\..*|node_modules|dist|ios|android|testing|uniwind-types\.d\.ts|.*\.test\.tsx?|.*\.tsbuildinfo)$/
+const NOT_A_SOURCE = /^(\..*|node_modules|dist|ios|android|testing|uniwind-types\.d\.ts|.*\.(test|tour)\.tsx?|.*\.tsbuildinfo)$/
 
 function sourcesIn(folder: string): string[] {
 	return readdirSync(folder, { withFileTypes: true })

@@ -22,7 +22,7 @@ import { OverlayHost } from "@/shell/overlayHost"
 import { SecondTapShield } from "@/ui/controls/secondTap"
 import { useOverlays } from "@/ui/overlay/overlay.store"
 
-/** Decides what may be seen. The navigator exists only once the three checks have passed. */
+/** The navigator is mounted only for a signed-in member on an approved device and an allowed network. */
 function Gate(): ReactNode {
 	const { session, hold } = useSession()
 	const link = useLink(state => state.link)
@@ -64,7 +64,7 @@ export function App(): ReactNode {
 
 	useEffect(() => {
 		if (Platform.OS === "web") {
-			// It also makes the browser draw kanji in their Japanese forms.
+			// For screen readers, and so that the browser draws kanji in their Japanese forms.
 			document.documentElement.lang = language
 		}
 	}, [language])

@@ -1,10 +1,11 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- each start of the app loads its modules anew */
+import type { AxiosHeaders } from "axios"
 import type { Client } from "../../../server/src/testing/client"
 import type { Line } from "../../../server/src/testing/line"
 import { newPhone } from "./phone"
 
 const { setTimeout: realTimeout, setInterval: realInterval } = globalThis
-const secondHands = new Set<() => void>()
+const everySecond = new Set<() => void>()
 
 /** The phone's connection to the server, new for each test. */
 export let line: Line
@@ -16,6 +17,15 @@ for (const name of ["axios", "date-fns", "es-toolkit", "i18n-js", "zod"]) {
 	jest.doMock(name, () => library)
 }
 
+// A phone's XMLHttpRequest names no type for an empty body, where axios in Node would call it a form.
+require("axios").defaults.transformRequest.push((body: unknown, headers: AxiosHeaders) => {
+	if (body === undefined) {
+		headers.setContentType(false)
+	}
+
+	return body
+})
+
 function trackTimers() {
 	const { process } = phone
 
@@ -26,7 +36,7 @@ function trackTimers() {
 			process.onKill.push(() => clearTimeout(timer))
 
 			if (start === realInterval && ms === 1000) {
-				secondHands.add(() => (timer as unknown as { _destroyed: boolean })._destroyed || callback())
+				everySecond.add(() => (timer as unknown as { _destroyed: boolean })._destroyed || callback())
 			}
 
 			return timer
@@ -39,7 +49,7 @@ function trackTimers() {
 /** Runs the app's once-a-second timers as if this much time had passed. */
 export function letSecondsPass(seconds: number) {
 	for (let second = 0; second < seconds; second++) {
-		secondHands.forEach(tick => tick())
+		everySecond.forEach(tick => tick())
 	}
 }
 
@@ -113,7 +123,7 @@ export function launchAs({ token, id }: Client) {
 	return app
 }
 
-/** A first load compiles for long enough that connections opened before it would go stale. */
+/** The first load compiles the modules, and blocks for so long that requests made before it would time out. */
 export function compileFirst(module: string) {
 	beforeAll(() => {
 		globalThis.phone = newPhone()

@@ -1,6 +1,6 @@
 import type { DeviceFacts } from "@/lib/device/device"
 
-// In the order of their checking: each browser's description also names those after it.
+// expo-device does not name the browser. The order matters: each one's user agent also names those after it.
 const BROWSERS = { Edge: /Edg\w*\//, Firefox: /Firefox|FxiOS/, Chrome: /Chrome|CriOS/, Safari: /Safari/ }
 const SYSTEMS = { iOS: /iPhone|iPad/, Android: /Android/, Windows: /Windows/, macOS: /Mac OS/, ChromeOS: /CrOS/, Linux: /Linux/ }
 

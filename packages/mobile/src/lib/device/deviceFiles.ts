@@ -6,7 +6,7 @@ import { createHash } from "react-native-quick-crypto"
 import type { LocalFile } from "@/lib/device/localFile"
 import { TransferError } from "@/lib/transport/transferError"
 
-// A slot, such as "downloads/<version id>", is a folder that holds one file. No name of a user's is needed to find it.
+// A slot, such as "downloads/<version id>", is a folder that holds one file. So the file is found without knowing its name.
 
 const CHUNK_BYTES = 1024 * 1024
 const BUSY_MS = 8

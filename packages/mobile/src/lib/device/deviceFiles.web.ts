@@ -5,7 +5,7 @@ import { TransferError } from "@/lib/transport/transferError"
 
 const LINK_LIFE_MS = 60_000
 
-/** Chosen files are read from where they lie, which the page may do only until it is closed. */
+/** Chosen files are not copied, so they can be read only until the page is closed. */
 const held = new Map<string, LocalFile>()
 
 function hasStorage(): Promise<boolean> {
@@ -95,7 +95,7 @@ export async function handOver(slot: string, { name }: Pick<LocalFile, "name" | 
 		throw new TransferError("copyGone")
 	}
 
-	// With its own type, a stored page could run as this origin.
+	// Given its real type, a stored HTML file could run scripts as this origin.
 	const href = URL.createObjectURL(file.slice(0, file.size, UNKNOWN_MIME))
 
 	Object.assign(document.createElement("a"), { href, download: name }).click()

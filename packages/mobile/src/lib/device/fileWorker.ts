@@ -3,7 +3,7 @@ import { bytesToHex } from "@noble/hashes/utils.js"
 import { throttle } from "es-toolkit/function/throttle"
 import { isNamed, openSlot } from "@/lib/device/originFiles.web"
 
-// Runs as a browser's worker, one job each. Only there are a file's bytes on disk as they come, and hashing leaves the screen free.
+// A web worker, one per job. Only a worker can write bytes to disk as they arrive, and hashing here does not block the screen.
 
 export type FileJob = { job: "download"; slot: string; url: string; authorization: string } | { job: "hash"; slot: string }
 
@@ -43,7 +43,7 @@ async function download(file: OpenFile, url: string, authorization: string): Pro
 		return { outcome: "refused", status: reply.status, body: await reply.text() }
 	}
 
-	// Whatever ignored the range sends the file from its start.
+	// A server or proxy that ignores the Range header sends the file from its start.
 	if (reply.status !== 206) {
 		at = 0
 		file.truncate(0)
@@ -71,7 +71,7 @@ async function hash(file: OpenFile): Promise<FileOutcome> {
 	for (let at = 0; at < file.getSize(); at += CHUNK_BYTES) {
 		sum.update(chunk.subarray(0, file.read(chunk, { at })))
 
-		// Lets the page's request to stop come in.
+		// Yields, so that a message from the page to stop can be received.
 		await new Promise(resolve => setTimeout(resolve))
 
 		stop.signal.throwIfAborted()

@@ -10,7 +10,7 @@ export type Needs = {
 	held?: Level
 }
 
-/** A control whose needs are not met is greyed out, and says why when pressed. */
+/** A control whose `needs` are not met is greyed out, and says why when pressed. */
 export type Availability = { needs?: Needs; blockedBecause?: string | false }
 
 /** An entry of a menu, a header button, or the one action of an empty screen. */

@@ -79,7 +79,7 @@ export function PagedList<Item>({ list, renderItem, keyOf, empty, header, footer
 				overrideProps={FIRST_SCREENFUL}
 				refreshing={pulled}
 				onRefresh={refetch && refresh}
-				// Left on, a new first row would be inserted above the top of the screen, out of sight.
+				// With this enabled, a new first row would be inserted above the top of the screen, out of sight.
 				maintainVisibleContentPosition={{ disabled: true }}
 				keyboardShouldPersistTaps="handled"
 				// A browser reports any scroll as a drag, also the one that a shorter search result causes.

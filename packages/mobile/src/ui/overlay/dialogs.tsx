@@ -64,7 +64,7 @@ export async function inform(title: string, message?: string): Promise<void> {
 	))
 }
 
-/** These replace the whole screen with their own explanation. */
+/** These errors need no dialog: the sign-in, pending or blocked screen takes over and explains them. */
 export function endsAccess(error: unknown): boolean {
 	return isApiError(error) && ["unauthenticated", "user_disabled", "device_not_approved", "ip_blocked"].includes(error.code)
 }

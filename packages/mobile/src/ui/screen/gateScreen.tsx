@@ -8,7 +8,7 @@ import { classes } from "@/ui/theme"
 
 type Props = { icon?: IconName; title: string; message?: string; children: ReactNode }
 
-/** The frame of the screens that stand before the app: sign-in, a link, a pending device, a blocked network. It has no navigator. */
+/** The frame of the screens shown outside the navigator: sign-in, a link, a pending device, a blocked network. */
 export function GateScreen({ icon, title, message, children }: Props): ReactNode {
 	const { top, bottom } = useSafeAreaInsets()
 
