@@ -24,7 +24,8 @@ export function Tabs(): ReactNode {
 				tabBarPosition: wide ? "left" : "bottom",
 				tabBarVariant: wide ? "material" : "uikit",
 				tabBarLabelPosition: "below-icon",
-				tabBarLabelStyle: { fontSize: 11 }
+				// Japanese fonts are taller, and would be cut off at the bottom.
+				tabBarLabelStyle: { fontSize: 11, lineHeight: 13, flexShrink: 0 }
 			}}
 		>
 			{Object.entries(tabs).map(([name, { icon, activeIcon, home, inner }]) => (

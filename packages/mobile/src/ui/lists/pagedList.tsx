@@ -76,6 +76,8 @@ export function PagedList<Item>({ list, renderItem, keyOf, empty, header, footer
 				ListFooterComponent={hasMore && !error ? <LoadingState /> : footer}
 				onEndReached={loadMore}
 				onEndReachedThreshold={SCREENS_LOADED_AHEAD}
+				// A phone's default, which the library doubles in a browser.
+				drawDistance={250}
 				overrideProps={FIRST_SCREENFUL}
 				refreshing={pulled}
 				onRefresh={refetch && refresh}
