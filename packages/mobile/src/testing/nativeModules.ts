@@ -66,7 +66,13 @@ jest.doMock("uniwind", () => ({ useCSSVariable: () => "#000000" }))
 
 jest.doMock("@react-native-community/netinfo", () => ({
 	configure: () => {},
-	addEventListener: (listener: () => void) => phone.process.onNetwork.push(listener)
+	addEventListener(listener: () => void) {
+		const { process } = phone
+
+		process.onNetwork.push(listener)
+
+		return () => void (process.onNetwork = process.onNetwork.filter(other => other !== listener))
+	}
 }))
 
 jest.doMock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"))
