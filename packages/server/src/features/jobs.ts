@@ -8,6 +8,7 @@ import { readCardJob } from "./cards/photographCard"
 import { sweepObjectsJob } from "./files/sweepObjects"
 import { forgetRewindPreviewsJob } from "./rewind/forgetPreviews"
 import { purgeTrashJob } from "./trash/purgeTrash"
+import { sweepUploadsJob } from "./tus/discardUploads"
 import { recogniseVoucherJob } from "./vouchers/recogniseVoucher"
 
 export const jobs: Job[] = [
@@ -18,6 +19,7 @@ export const jobs: Job[] = [
 	readCardJob,
 	housekeepingJob,
 	sweepObjectsJob,
+	sweepUploadsJob,
 	closeTalliesJob,
 	forgetAddressesJob,
 	recogniseVoucherJob

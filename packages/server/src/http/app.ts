@@ -86,6 +86,7 @@ export function buildApp(services: Services): Api {
 			components: { securitySchemes: { session: { type: "http", scheme: "bearer" } } },
 			security: [{ session: [] }]
 		},
+		exposeHeadRoutes: true,
 		transform: jsonSchemaTransform
 	})
 	app.register(serveBrowserApp, { prefix: "/app" })

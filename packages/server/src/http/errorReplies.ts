@@ -58,5 +58,10 @@ export async function replyWithError(error: FastifyError, request: FastifyReques
 		reply.removeHeader(header)
 	}
 
+	// The reply to a HEAD has no body to carry the code.
+	if (request.method === "HEAD") {
+		reply.header("x-error-code", answer.code)
+	}
+
 	return reply.code(answer.status).type("application/json").send(answer.toJSON())
 }

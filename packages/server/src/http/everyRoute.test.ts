@@ -13,6 +13,7 @@ const OPEN = [
 	"HEAD /health",
 	"GET /ready",
 	"GET /openapi.json",
+	"OPTIONS /uploads",
 	"POST /auth/sign-in",
 	"POST /auth/sign-out",
 	"POST /auth/setup",
@@ -94,7 +95,7 @@ test("every route that takes an id answers 404 for another organisation's, even 
 	for (const { method, url } of routes) {
 		const path = url.replace(":kind", "file").replace(/([\w-]+)\/:\w+/g, (_, collection) => `${collection}/${theirs.idIn(collection)}`)
 		const isUpload = method === "POST" && /\/(files|upload)$/.test(url)
-		const body = method === "GET" ? undefined : isUpload ? multipart({}, { content: "text" }) : theirs.anyBody
+		const body = method === "GET" || method === "HEAD" ? undefined : isUpload ? multipart({}, { content: "text" }) : theirs.anyBody
 
 		found[`${method} ${url}`] = await admin.outcome(method, path, body)
 	}

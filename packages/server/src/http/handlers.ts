@@ -15,6 +15,7 @@ import { searchHandlers } from "@/features/search/search.routes"
 import { shareHandlers } from "@/features/shares/shares.routes"
 import { supportHandlers } from "@/features/support/support.routes"
 import { trashHandlers } from "@/features/trash/trash.routes"
+import { tusHandlers } from "@/features/tus/tus.routes"
 import { uploadHandlers } from "@/features/uploads/uploads.routes"
 import { voucherHandlers } from "@/features/vouchers/vouchers.routes"
 import type { Handlers } from "@/platform/routing"
@@ -38,6 +39,7 @@ export const handlers: Handlers<Routes> = {
 	...shareHandlers,
 	...supportHandlers,
 	...trashHandlers,
+	...tusHandlers,
 	...uploadHandlers,
 	...voucherHandlers
 }

@@ -1,7 +1,8 @@
 import { successStatusOf, type Route, type Scope } from "@bcs/shared/api/route"
 import { routes, type RouteName } from "@bcs/shared/api/routes"
+import { TUS_VERSION } from "@bcs/shared/api/tus"
 import { omitBy } from "es-toolkit"
-import type { FastifySchema, RouteShorthandOptions } from "fastify"
+import type { FastifySchema, RouteOptions, RouteShorthandOptions } from "fastify"
 import type { Api } from "@/platform/routing"
 import type { Services } from "@/platform/services"
 import { handlers } from "./handlers"
@@ -25,13 +26,24 @@ function schemaOf(route: Route): FastifySchema {
 	return omitBy(schema, value => value === undefined)
 }
 
+/** Leaves every body unread, and names the protocol's version in every reply, refusals too. */
+function speakTus(app: Api): Api {
+	app.removeAllContentTypeParsers()
+	app.addContentTypeParser("*", (_request, _body, done) => done(null))
+
+	return app.addHook(
+		"onSend",
+		async (_request, reply) => void reply.headers({ "tus-resumable": TUS_VERSION, "tus-version": TUS_VERSION })
+	)
+}
+
 /** Adds the table's routes of the given scopes. The hooks that `app` already has are what guards them. */
 export function mountRoutes(app: Api, services: Services, scopes: Scope[]): void {
 	for (const [name, route] of Object.entries<Route>(routes).filter(([, { scope }]) => scopes.includes(scope))) {
 		const handle = handlers[name as RouteName] as (call: object) => unknown
 		const status = successStatusOf(route)
 
-		app.route({
+		const options: RouteOptions = {
 			method: route.method,
 			url: route.path,
 			schema: schemaOf(route),
@@ -41,8 +53,18 @@ export function mountRoutes(app: Api, services: Services, scopes: Scope[]): void
 				const { context, params, query, body } = request
 				const result = await handle({ services, context, params, query, body, request, reply })
 
+				if (route.tus) {
+					reply.headers(result as Record<string, string>)
+				}
+
 				return route.sends ? reply : reply.code(status).send(route.reply && result)
 			}
-		})
+		}
+
+		if (route.tus) {
+			app.register(async (own: Api) => void speakTus(own).route(options))
+		} else {
+			app.route(options)
+		}
 	}
 }

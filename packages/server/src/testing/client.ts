@@ -73,7 +73,8 @@ export class Client {
 		})
 
 		const bytes = Buffer.from(await response.arrayBuffer())
-		const isParsed = response.headers.get("content-type")?.includes("json") && !response.headers.has("content-disposition")
+		const isParsed =
+			bytes.length > 0 && response.headers.get("content-type")?.includes("json") && !response.headers.has("content-disposition")
 
 		return { status: response.status, headers: response.headers, bytes, body: isParsed ? JSON.parse(bytes.toString()) : undefined }
 	}
@@ -82,7 +83,7 @@ export class Client {
 	async outcome(method: string, path: string, body?: unknown) {
 		const answer = await this.call(method, path, body)
 
-		return answer.status < 300 ? "ok" : `${answer.status} ${answer.body?.code}`
+		return answer.status < 300 ? "ok" : `${answer.status} ${answer.body?.code ?? answer.headers.get("x-error-code")}`
 	}
 
 	/** The body of an answer that has to succeed. */

@@ -1,5 +1,5 @@
 import { once } from "node:events"
-import { createServer, type IncomingMessage, request, type ServerResponse } from "node:http"
+import { type ClientRequest, createServer, type IncomingMessage, request, type ServerResponse } from "node:http"
 import type { AddressInfo } from "node:net"
 import { OFFICE } from "./client"
 
@@ -9,6 +9,9 @@ type Fault = {
 	/** The reply stops after so many bytes, and the connection stays open. */
 	stallAfter?: number
 	cutAfter?: number
+	/** The server gets this much of the request's body. Then the connection breaks, or stays open and silent. */
+	cutRequestAfter?: number
+	stallRequestAfter?: number
 	/** The server does the work, and its answer never arrives. */
 	holdReply?: boolean
 	flipByte?: boolean
@@ -40,10 +43,26 @@ async function passOn(reply: IncomingMessage, outgoing: ServerResponse, { stallA
 	outgoing.end()
 }
 
+async function passBodyOn(incoming: IncomingMessage, onward: ClientRequest, { cutRequestAfter, stallRequestAfter }: Partial<Fault>) {
+	let left = cutRequestAfter ?? stallRequestAfter ?? Infinity
+
+	for await (const chunk of incoming.iterator({ destroyOnReturn: false })) {
+		await new Promise(resolve => onward.write(chunk.subarray(0, left), resolve))
+
+		left -= chunk.length
+
+		if (left <= 0) {
+			return cutRequestAfter === undefined ? undefined : onward.socket?.end()
+		}
+	}
+
+	onward.end()
+}
+
 /** A proxy that simulates a weak mobile connection. The server trusts it, and sees the caller at `ip`. */
 export async function startLine(serverUrl: string) {
 	const faults: Fault[] = []
-	const seen: { call: string; range?: string; status?: number }[] = []
+	const seen: { call: string; range?: string; offset?: number; status?: number }[] = []
 	let isUp = true
 
 	const relay = createServer((incoming, outgoing) => {
@@ -51,7 +70,11 @@ export async function startLine(serverUrl: string) {
 			return incoming.socket.destroy()
 		}
 
-		const entry: (typeof seen)[number] = { call: `${incoming.method} ${incoming.url}`, range: incoming.headers.range }
+		const entry: (typeof seen)[number] = {
+			call: `${incoming.method} ${incoming.url}`,
+			range: incoming.headers.range,
+			offset: Number(incoming.headers["upload-offset"])
+		}
 		const place = faults.findIndex(({ on }) => on.test(entry.call))
 		const [fault] = place < 0 ? [] : faults.splice(place, 1)
 		const { range, ...headers } = incoming.headers
@@ -65,13 +88,22 @@ export async function startLine(serverUrl: string) {
 		outgoing.on("close", () => onward.destroy())
 		onward.on("error", () => outgoing.destroy())
 		onward.on("response", reply => {
+			if (fault?.cutRequestAfter) {
+				return outgoing.destroy()
+			}
+
 			entry.status = reply.statusCode
 
 			if (!fault?.holdReply) {
 				passOn(reply, outgoing, fault ?? {}).catch(() => outgoing.destroy())
 			}
 		})
-		incoming.pipe(onward)
+
+		if (fault?.cutRequestAfter ?? fault?.stallRequestAfter) {
+			passBodyOn(incoming, onward, fault).catch(() => onward.destroy())
+		} else {
+			incoming.pipe(onward)
+		}
 	})
 
 	await once(relay.listen(0, "127.0.0.1"), "listening")

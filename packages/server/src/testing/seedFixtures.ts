@@ -1,4 +1,5 @@
 import type { startCompany } from "./server"
+import { beginUpload } from "./tus"
 import { sendVoucher } from "./vouchers"
 
 /** Gives a company one of everything, so that another company can try the ids. */
@@ -21,6 +22,7 @@ export async function seedFixtures({ admin, member }: Awaited<ReturnType<typeof 
 	// By the path segment that comes before the id.
 	const ids: Record<string, string> = {
 		archives: (await admin.post("/archives", { items: [{ kind: "file", id: file.id }] })).id,
+		uploads: (await beginUpload(admin, 1, { fileId: file.id })).replace("/uploads/", ""),
 		folders: folder.id,
 		files: file.id,
 		vouchers: (await sendVoucher(admin, { folderId: folder.id })).id,

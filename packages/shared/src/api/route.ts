@@ -7,7 +7,7 @@ import type { z } from "zod"
 export type Scope = "open" | "token" | "member" | "admin"
 
 export type Route = {
-	method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE"
+	method: "GET" | "HEAD" | "OPTIONS" | "POST" | "PUT" | "PATCH" | "DELETE"
 	/** With `:name` for each of `params`. */
 	path: string
 	scope: Scope
@@ -16,6 +16,8 @@ export type Route = {
 	body?: z.ZodType
 	/** The body is `multipart/form-data`, which the handler reads as it arrives. */
 	multipart?: true
+	/** It speaks the tus protocol: the handler reads headers and the raw body, and returns the reply's headers. */
+	tus?: true
 	/** A JSON reply. A route with neither this nor `sends` answers 204. */
 	reply?: z.ZodType
 	/** The reply's status is 201. */
@@ -35,7 +37,9 @@ export type ReplyOf<Given extends Route, Bytes> = Given extends { reply: z.ZodTy
 	? z.output<Given["reply"]>
 	: Given extends { sends: string }
 		? Bytes
-		: unknown
+		: Given extends { tus: true }
+			? Record<string, string>
+			: unknown
 
 /** What differs between the server and the fake: what a handler is given outside and behind the gate, and how it answers with bytes. */
 export type Host = { outside: object; behind: object; bytes: unknown }
@@ -47,10 +51,10 @@ export type Handler<Given extends Route, On extends Host> = (
 /** A handler for every route of a table. */
 export type RouteHandlers<Table extends RouteTable, On extends Host> = { [Name in keyof Table]: Handler<Table[Name], On> }
 
-export function successStatusOf({ reply, sends, creates }: Route): number {
+export function successStatusOf({ method, reply, sends, creates }: Route): number {
 	if (creates) {
 		return 201
 	}
 
-	return reply || sends ? 200 : 204
+	return reply || sends || method === "HEAD" ? 200 : 204
 }

@@ -15,6 +15,7 @@ import { searchRoutes } from "./search"
 import { shareRoutes } from "./shares"
 import { supportRoutes } from "./support"
 import { trashRoutes } from "./trash"
+import { tusRoutes } from "./tus"
 import { uploadRoutes } from "./uploads"
 import { voucherRoutes } from "./vouchers"
 
@@ -37,6 +38,7 @@ export const routes = {
 	...shareRoutes,
 	...supportRoutes,
 	...trashRoutes,
+	...tusRoutes,
 	...uploadRoutes,
 	...voucherRoutes
 }

@@ -36,7 +36,9 @@ export type CallOptions = Pick<AxiosRequestConfig, "signal" | "timeout" | "baseU
 
 /** Uploads are left out, as they go through the transport. */
 type Client = {
-	[Name in Exclude<RouteName, RoutesWith<{ multipart: true }>>]: (...call: Arguments<Name, CallOptions>) => Promise<Reply<Name>>
+	[Name in Exclude<RouteName, RoutesWith<{ multipart: true } | { tus: true }>>]: (
+		...call: Arguments<Name, CallOptions>
+	) => Promise<Reply<Name>>
 }
 
 /** A route's path with its parameters filled in. */

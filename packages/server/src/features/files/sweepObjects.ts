@@ -12,6 +12,7 @@ async function unnamedAmong({ db }: Context, objectKeys: string[]): Promise<stri
 	const { rows } = await sql<{ key: string }>`
 		select key from unnest(${objectKeys}::text[]) key
 		where not exists (select from file_versions where object_key = key) and not exists (select from previews where object_key = key)
+			and not exists (select from upload_parts where object_key = key)
 	`.execute(db)
 
 	return rows.map(row => row.key)

@@ -16,7 +16,7 @@ export function parseOrRefuse<Value>(schema: z.ZodType<Value>, input: unknown): 
 	return result.data
 }
 
-export function mimeOf(part: MultipartFile, name: string): string {
+export function mimeOf(part: Pick<MultipartFile, "mimetype">, name: string): string {
 	const isUsable = /^[\w.+-]{1,60}\/[\w.+-]{1,100}$/.test(part.mimetype) && !VAGUE_TYPES.has(part.mimetype)
 
 	return isUsable ? part.mimetype : (mimeTypes.getType(name) ?? "application/octet-stream")
