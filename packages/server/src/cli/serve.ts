@@ -1,6 +1,7 @@
 import cluster from "node:cluster"
 import { Command, Option } from "commander"
 import { issueSetupLink } from "@/features/accounts/createOrganisation"
+import { watchForAlerts } from "@/features/alerts/detectAlerts"
 import { jobs } from "@/features/jobs"
 import { checkStore } from "@/platform/installation/checkStore"
 import { reasonToKeepBytes } from "@/platform/installation/deletionGuard"
@@ -51,7 +52,7 @@ async function serve(services: Services, { only }: Options, stopping: Promise<un
 	}
 
 	if (only !== "api") {
-		running.push(await startWorkers(services, jobs))
+		running.push(await startWorkers(services, jobs), watchForAlerts(services))
 	}
 
 	await (only === "workers" ? console.log("Business Cloud Storage is running its workers.") : announce(services))

@@ -23,7 +23,7 @@ const OPEN = [
 	"POST /auth/recover-network"
 ]
 
-const ADMINISTRATORS_ONLY = /^\/(members|devices|ip-rules|ip-enforcement|ip-refusals|recovery-codes|audit|organisation)/
+const ADMINISTRATORS_ONLY = /^\/(alerts|members|devices|ip-rules|ip-enforcement|ip-refusals|recovery-codes|audit|organisation)/
 
 let guarded
 

@@ -1,5 +1,6 @@
 import type { Routes } from "@bcs/shared/api/routes"
 import { accountHandlers } from "@/features/accounts/accounts.routes"
+import { alertHandlers } from "@/features/alerts/alerts.routes"
 import { archiveHandlers } from "@/features/archive/archive.routes"
 import { auditHandlers } from "@/features/audit/audit.routes"
 import { batchHandlers } from "@/features/batches/batches.routes"
@@ -23,6 +24,7 @@ import { healthHandlers } from "./health.routes"
 
 export const handlers: Handlers<Routes> = {
 	...accountHandlers,
+	...alertHandlers,
 	...archiveHandlers,
 	...auditHandlers,
 	...batchHandlers,

@@ -3,7 +3,7 @@ import { beginUpload } from "./tus"
 import { sendVoucher } from "./vouchers"
 
 /** Gives a company one of everything, so that another company can try the ids. */
-export async function seedFixtures({ admin, member }: Awaited<ReturnType<typeof startCompany>>) {
+export async function seedFixtures({ server, orgId, admin, member }: Awaited<ReturnType<typeof startCompany>>) {
 	const folder = await admin.createFolder("Theirs", admin.shared)
 	const file = await admin.upload(folder, "theirs.txt")
 
@@ -19,8 +19,24 @@ export async function seedFixtures({ admin, member }: Awaited<ReturnType<typeof 
 	await admin.delete(trashed)
 	await admin.send("DELETE", `/cards/${trashedCard.id}`)
 
+	const alert = await server.services.db
+		.insertInto("alerts")
+		.values({
+			orgId,
+			deviceId: member.deviceId,
+			kind: "mass_change",
+			fileCount: 100,
+			startedAt: at,
+			lastAt: at,
+			raisedAt: at,
+			holds: false
+		})
+		.returning("id")
+		.executeTakeFirstOrThrow()
+
 	// By the path segment that comes before the id.
 	const ids: Record<string, string> = {
+		alerts: alert.id,
 		archives: (await admin.post("/archives", { items: [{ kind: "file", id: file.id }] })).id,
 		uploads: (await beginUpload(admin, 1, { fileId: file.id })).replace("/uploads/", ""),
 		folders: folder.id,

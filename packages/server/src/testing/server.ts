@@ -3,6 +3,7 @@ import { join } from "node:path"
 import pg from "pg"
 import { afterAll, inject } from "vitest"
 import { createOrganisation } from "@/features/accounts/createOrganisation"
+import { watchForAlerts } from "@/features/alerts/detectAlerts"
 import { jobs } from "@/features/jobs"
 import { buildApp } from "@/http/app"
 import { readConfig } from "@/platform/config/config"
@@ -59,12 +60,14 @@ export async function startServer(settings: Partial<ReadyConfig> = {}) {
 
 	const url = await app.listen({ host: config.host, port: 0 })
 	let workers: ReturnType<typeof startWorkers> | undefined
+	let watcher: ReturnType<typeof watchForAlerts> | undefined
 	let closing: Promise<void> | undefined
 
 	async function stop() {
 		app.server.closeAllConnections()
 		await app.close()
 		await (await workers)?.stop()
+		await watcher?.stop()
 		await services.close()
 	}
 
@@ -74,8 +77,12 @@ export async function startServer(settings: Partial<ReadyConfig> = {}) {
 		routes,
 		services,
 		clock,
-		/** Jobs wait in the queue until this is called. */
-		startWorkers: () => (workers ??= startWorkers(services, jobs)),
+		/** Jobs wait in the queue, and no alert is raised, until this is called. */
+		startWorkers() {
+			watcher ??= watchForAlerts(services)
+
+			return (workers ??= startWorkers(services, jobs))
+		},
 		close: () => (closing ??= stop())
 	}
 

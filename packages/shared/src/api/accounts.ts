@@ -1,6 +1,7 @@
 import { z } from "zod"
 import { expectedValues } from "../rules/conflicts"
 import { MIN_PASSWORD_LENGTH } from "../rules/limits"
+import { MAX_TRASH_DAYS } from "../rules/restoration"
 import { lengthOf, lineOfText } from "../rules/text"
 import { id, instant } from "./common"
 import { deviceName, deviceStatus } from "./devices"
@@ -46,17 +47,26 @@ export const linkUsed = z.object({ email: z.string() })
 export const changePasswordBody = z.object({ currentPassword: typedPassword, newPassword })
 
 export const user = z.object({ id, email: z.string(), displayName: z.string(), role, status: userStatus })
-export const organisation = z.object({ id, name: z.string(), ipEnforced: z.boolean(), trashDays: z.number(), createdAt: instant })
+export const organisation = z.object({
+	id,
+	name: z.string(),
+	ipEnforced: z.boolean(),
+	trashDays: z.number(),
+	/** An alert about changes also holds the device's further changes. */
+	holdOnAlert: z.boolean(),
+	createdAt: instant
+})
 export const updateOrganisationBody = z.object({
 	name: organisationName.optional(),
-	trashDays: z.number().int().min(1).max(3650).optional(),
+	trashDays: z.number().int().min(1).max(MAX_TRASH_DAYS).optional(),
+	holdOnAlert: z.boolean().optional(),
 	expected: expectedValues(["name", "trashDays"])
 })
 
 export const me = z.object({
 	user,
 	organisation,
-	device: z.object({ id, name: z.string(), status: deviceStatus, requestedAt: instant }),
+	device: z.object({ id, name: z.string(), status: deviceStatus, requestedAt: instant, held: z.boolean() }),
 	ip: z.string().nullable(),
 	rootFolderId: id,
 	sharedFolderId: id,
@@ -64,8 +74,9 @@ export const me = z.object({
 	voucherFolderId: id,
 	everyoneGroupId: id,
 	accountingGroupId: id,
-	/** Always 0 for a member who is no administrator. */
-	pendingDevices: z.number()
+	/** These two are always 0 for a member who is no administrator. */
+	pendingDevices: z.number(),
+	openAlerts: z.number()
 })
 
 export const accountRoutes = {

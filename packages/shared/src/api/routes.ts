@@ -1,4 +1,5 @@
 import { accountRoutes } from "./accounts"
+import { alertRoutes } from "./alerts"
 import { archiveRoutes } from "./archive"
 import { auditRoutes } from "./audit"
 import { batchRoutes } from "./batches"
@@ -22,6 +23,7 @@ import { voucherRoutes } from "./vouchers"
 /** Every route, by name. The server mounts this table, the fake implements it, and the app calls through it. */
 export const routes = {
 	...accountRoutes,
+	...alertRoutes,
 	...archiveRoutes,
 	...auditRoutes,
 	...batchRoutes,

@@ -1,4 +1,5 @@
 export const restorationErrors = {
+	device_held: [403, "Changes from this device are on hold until an administrator has looked at an alert. You can still open files."],
 	being_purged: [409, "Its time in the trash has run out, and it is being purged. Vouchers in it can be restored in a few minutes."],
 	rewind_too_large: [413, "More than 50,000 items have changed since then. Rewind one subfolder or one member at a time."]
 } as const

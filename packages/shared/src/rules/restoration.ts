@@ -9,6 +9,11 @@ export const BURST_GAP_SECONDS = 60
 /** A burst that touches this many items stands out on the timeline. */
 export const NOTABLE_BURST_ITEMS = 20
 
+export const MAX_TRASH_DAYS = 3650
+
+/** A shorter trash period brings no purge nearer than this, so that a mistake or a stolen session can be put right. */
+export const SHORTENING_GRACE_DAYS = 7
+
 /** A day that has begun counts, so the last second still shows 1. */
 export function daysUntilPurge(purgeAt: Date | string, now: Date): number {
 	return Math.max(0, Math.ceil((new Date(purgeAt).getTime() - now.getTime()) / millisecondsInDay))

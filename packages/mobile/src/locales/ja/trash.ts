@@ -84,6 +84,7 @@ export const trash: Translation<typeof english> = {
 }
 
 export const restorationErrorTexts: Sentences<typeof restorationErrors> = {
+	device_held: "管理者がアラートを確認するまで、この端末からの変更は保留されています。ファイルの閲覧はできます。",
 	being_purged: "保管期間を過ぎたため、完全に削除しています。含まれる証憑は数分後に復元できます。",
 	rewind_too_large: "変更された項目が50,000件を超えています。サブフォルダまたはメンバーごとに巻き戻してください。"
 }

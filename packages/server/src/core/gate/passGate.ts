@@ -1,4 +1,5 @@
 import { ApiError } from "@bcs/shared/errors"
+import { isRead } from "@bcs/shared/rules/alerts"
 import { refusalFor } from "@bcs/shared/rules/gate"
 import type { FastifyRequest } from "fastify"
 import { sql } from "kysely"
@@ -9,14 +10,19 @@ import { withCaller, type RequestContext } from "@/platform/context"
 import { lookUp } from "@/platform/database/batched"
 import type { Services } from "@/platform/services"
 import { checkNetwork, ipBlocked, noteAdmission } from "./admission"
+import { hasHoldingAlert, mayBeHeld } from "./deviceHold"
 import { noteAddress } from "./memberAddresses"
 
 export const SESSION_IDLE_HOURS = 30 * 24
 
 type Attempt = Pick<FastifyRequest, "method" | "url">
 
-export function requestTarget({ method, url }: Attempt): AuditTarget {
-	return { type: "request", id: `${method} ${url.replace(/\?.*/s, "").slice(0, 200)}` }
+function pathOf({ url }: Attempt): string {
+	return url.replace(/\?.*/s, "")
+}
+
+export function requestTarget(attempt: Attempt): AuditTarget {
+	return { type: "request", id: `${attempt.method} ${pathOf(attempt).slice(0, 200)}` }
 }
 
 const findSession = lookUp({ tokenHash: "text" }, (db, { tokenHash }: { tokenHash: string }) =>
@@ -29,6 +35,7 @@ const findSession = lookUp({ tokenHash: "text" }, (db, { tokenHash }: { tokenHas
 		.select(["devices.userId", "devices.status as deviceStatus", "devices.name as deviceName", "devices.requestedAt"])
 		.select(["users.role", "users.status as userStatus", "organisations.rootFolderId"])
 		.select(["organisations.ipEnforced", "organisations.rulesRevision", principalIds.as("principalIds")])
+		.select(hasHoldingAlert.as("hasHoldingAlert"))
 		.where("sessions.tokenHash", "=", sql<Buffer>`decode(${tokenHash}, 'hex')`)
 )
 
@@ -40,7 +47,7 @@ async function noteActivity(context: RequestContext): Promise<void> {
 	await db.updateTable("devices").set({ lastIp: caller.ip }).where("id", "=", caller.deviceId).execute()
 }
 
-/** The three checks. They read fresh state in one query, so a revocation or a changed rule holds at once in every process. */
+/** The three checks, and an alert's hold. They read fresh state in one query, so a revocation or a changed rule holds at once in every process. */
 export async function passGate(services: Services, tokenHash: Buffer, ip: string | null, attempt: Attempt): Promise<RequestContext> {
 	const session = await findSession(services.db, { tokenHash: tokenHash.toString("hex") })
 	const idleSeconds = (services.now().getTime() - Date.parse(session?.lastUsedAt ?? "")) / 1000
@@ -71,6 +78,12 @@ export async function passGate(services: Services, tokenHash: Buffer, ip: string
 		const aboutDevice = refusal === "device_not_approved" && deviceStatus !== "approved"
 
 		throw new ApiError(refusal, aboutDevice ? { deviceStatus, deviceName, requestedAt } : {})
+	}
+
+	if (session.hasHoldingAlert && !isRead(attempt.method, pathOf(attempt)) && (await mayBeHeld(context, context.caller))) {
+		await recordRefusal(context, "refused", "device_held", requestTarget(attempt))
+
+		throw new ApiError("device_held")
 	}
 
 	if (session.lastIp !== ip || idleSeconds >= 60) {

@@ -3,13 +3,13 @@ import { invalidField } from "@bcs/shared/errors"
 import { sql, type RawBuilder } from "kysely"
 import { recordAudit } from "@/core/audit/recordAudit"
 import type { RequestContext } from "@/platform/context"
-import { changeTree } from "./changeTree"
+import { changeTree, type TreeChange } from "./changeTree"
 import { requireItem } from "./items.queries"
 import { requireDetachable } from "./requireDetachable"
 import { recordVoucherEvent } from "./voucherEvents"
 
-/** The columns that a deletion sets. The purge date is fixed now, and no later setting makes it earlier. */
-export function deletionColumns({ caller, now }: RequestContext): { deletedAt: Date; deletedBy: string; purgeAt: RawBuilder<string> } {
+/** The columns that a deletion sets. The tree's lock keeps the trash period from changing meanwhile. */
+export function deletionColumns({ caller, now }: TreeChange): { deletedAt: Date; deletedBy: string; purgeAt: RawBuilder<string> } {
 	return {
 		deletedAt: now(),
 		deletedBy: caller.userId,

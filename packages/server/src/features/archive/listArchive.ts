@@ -5,9 +5,9 @@ import { windowsName, windowsNamer } from "@bcs/shared/rules/windowsNames"
 import { uniqBy } from "es-toolkit"
 import { sql } from "kysely"
 import { visibleItems, type Reader } from "@/core/access/access"
+import { foldersUnderHiddenParents } from "@/core/access/hiddenParents"
 import { idRows } from "@/core/tree/candidates"
 import { requireItem } from "@/core/tree/items.queries"
-import { foldersUnderHiddenParents } from "@/features/files/listChildren"
 import type { RequestContext } from "@/platform/context"
 
 /** An item and its path in the ZIP. A folder's path ends in "/". */
@@ -40,9 +40,9 @@ async function childrenOf(reader: Reader, folders: Listed[], after: string): Pro
 
 /** The root also holds the folders that a member may view under a hidden parent, as it does in the app. */
 async function adoptedByRoot(reader: Reader): Promise<Named[]> {
-	const adopted = await foldersUnderHiddenParents(reader, {})
+	const adopted = await foldersUnderHiddenParents(reader, "live")
 
-	return Promise.all(adopted.map(({ id }) => requireItem(reader, "folder", id, "view")))
+	return Promise.all(adopted.map(id => requireItem(reader, "folder", id, "view")))
 }
 
 /** The page, then all that lies under its folders. Memory holds a page for each level, and the names of one folder. */

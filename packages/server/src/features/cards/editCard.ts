@@ -3,6 +3,7 @@ import { ApiError } from "@bcs/shared/errors"
 import { requireNoConflict } from "@bcs/shared/rules/conflicts"
 import { pick } from "es-toolkit"
 import { recordAudit } from "@/core/audit/recordAudit"
+import { changeTree } from "@/core/tree/changeTree"
 import { deletionColumns } from "@/core/tree/deleteItem"
 import { inTransaction, type Context, type RequestContext } from "@/platform/context"
 import { requireCard, searchTextOf } from "./cards.queries"
@@ -74,7 +75,7 @@ export function updateCard(context: RequestContext, id: string, wanted: UpdateCa
 }
 
 export function deleteCard(context: RequestContext, id: string): Promise<void> {
-	return inTransaction(context, async change => {
+	return changeTree(context, "shared", async change => {
 		const card = await requireCard(change, id, { lock: true })
 
 		if (change.caller.role !== "admin" && card.createdBy.id !== change.caller.userId) {

@@ -2,8 +2,8 @@ import { id, instant, type Page } from "@bcs/shared/api/common"
 import { itemKind, type ChildrenQuery, type Entry, type ItemKind } from "@bcs/shared/api/files"
 import { sql, type RawBuilder } from "kysely"
 import { z } from "zod"
-import { isLive, itemsOf, visibleItems, type Reader } from "@/core/access/access"
-import { folderRow, holds, ownGrantsOf } from "@/core/access/accessRule"
+import { visibleItems, type Reader } from "@/core/access/access"
+import { foldersUnderHiddenParents } from "@/core/access/hiddenParents"
 import { readerQuery } from "@/core/access/readerQuery"
 import { itemModifiedAt, requireItem, selectEntries, toEntry, type EntryRow } from "@/core/tree/items.queries"
 import { beyond, cursorText, mapPage, readCursor, toPage } from "@/platform/database/paging"
@@ -14,16 +14,6 @@ const ORDERS = {
 	modifiedAt: { column: itemModifiedAt, key: instant },
 	size: { column: sql.ref<number>("item.size"), key: z.int() }
 } as const
-
-/** Folders that the member may view although their parent is hidden from them. They are listed in the root. */
-export const foldersUnderHiddenParents = readerQuery(({ db, caller }) =>
-	itemsOf(db, caller.orgId)
-		.select("item.id")
-		.where(holds(caller, "view", ownGrantsOf("item.id")))
-		.where(sql<boolean>`not ${holds(caller, "view", folderRow("place"))}`)
-		.where("item.parentId", "is not", null)
-		.where(isLive)
-)
 
 type Place = { folderId: string; adopted: string[]; afterKey: string | number; afterId: string; limit: number }
 type Shape = Pick<ChildrenQuery, "sort" | "direction"> & { kinds: ItemKind[]; cursorKind: ItemKind | undefined; adopts: boolean }
@@ -55,8 +45,8 @@ export async function listChildren(reader: Reader, folderId: string, query: Chil
 	const { sort, direction, limit } = query
 	const [cursorKind, afterKey = "", afterId = ""] = readCursor(query.cursor, z.tuple([itemKind, ORDERS[sort].key, id])) ?? []
 	const kinds: ItemKind[] = query.kind ? [query.kind] : cursorKind === "file" ? ["file"] : ["folder", "file"]
-	const isMembersRoot = folderId === reader.caller.rootFolderId && reader.caller.role !== "admin"
-	const adopted = kinds.includes("folder") && isMembersRoot ? (await foldersUnderHiddenParents(reader, {})).map(row => row.id) : []
+	const isRoot = folderId === reader.caller.rootFolderId
+	const adopted = kinds.includes("folder") && isRoot ? await foldersUnderHiddenParents(reader, "live") : []
 	const shape = { sort, direction, kinds, cursorKind, adopts: adopted.length > 0 }
 	const rows = await selectChildren(reader, { folderId, adopted, afterKey, afterId, limit: limit + 1 }, shape)
 

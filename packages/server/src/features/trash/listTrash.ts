@@ -1,18 +1,20 @@
 import { id, instant, type Page, type PageQuery } from "@bcs/shared/api/common"
 import { itemKind } from "@bcs/shared/api/files"
-import type { TrashEntry, TrashFilter, TrashQuery, TrashRef } from "@bcs/shared/api/trash"
+import type { TrashedFolder, TrashEntry, TrashFilter, TrashQuery, TrashRef } from "@bcs/shared/api/trash"
 import { ApiError } from "@bcs/shared/errors"
 import { foldForSearch } from "@bcs/shared/rules/text"
 import { orderBy } from "es-toolkit"
 import { sql } from "kysely"
 import { z } from "zod"
 import { fewFolders } from "@/core/access/fewFolders"
+import { foldersUnderHiddenParents } from "@/core/access/hiddenParents"
 import { firstVisible } from "@/core/tree/candidates"
 import { findInOrganisation } from "@/core/tree/findByName"
 import type { RequestContext } from "@/platform/context"
 import { beyond, cursorText, readCursor, toPage } from "@/platform/database/paging"
 import { containsText } from "@/platform/database/textSearch"
 import { deletedAsAsked, findDeleted, findDeletedAmong, findInsideDeleted, isAfter, type Position, type TrashRange } from "./findDeletions"
+import { purgedInside } from "./purgedInside"
 import { trashedCards } from "./trashedCards"
 import { toTrashEntries, trashedItems, type TrashedRow, type DeletedAs } from "./trashedItems"
 
@@ -50,7 +52,15 @@ async function firstItems(
 
 	const folders = await fewFolders(context)
 	const alone = await firstDeletedAs("alone", range => findDeleted(context, folders, range))
-	const inside = q ? await firstDeletedAs("inside", range => findInsideDeleted(context, q, range)) : []
+	const adopted = q ? [] : await foldersUnderHiddenParents(context, "deletedWithParent")
+
+	const inside = await firstDeletedAs("inside", async range => {
+		if (q) {
+			return findInsideDeleted(context, q, range)
+		}
+
+		return adopted.length > 0 ? findDeletedAmong(context, adopted, range) : []
+	})
 
 	return latestFirst([...alone, ...inside]).slice(0, wanted)
 }
@@ -81,6 +91,10 @@ export async function describeTrashed(context: RequestContext, { kind, id }: Tra
 	}
 
 	return entry
+}
+
+export async function describeTrashedFolder(context: RequestContext, id: string): Promise<TrashedFolder> {
+	return { ...(await describeTrashed(context, { kind: "folder", id })), purgedFiles: await purgedInside(context, id) }
 }
 
 /** What comes back with a deleted folder, subfolders first. What was deleted from it earlier has its own row in the trash. */

@@ -3,6 +3,7 @@ import { recordAudit } from "@/core/audit/recordAudit"
 import type { TreeChange } from "@/core/tree/changeTree"
 import type { Actor } from "@/platform/context"
 import { plannerFence } from "@/platform/database/plannerFence"
+import { isCoveredByAlert } from "./coveredByAlert"
 import { holdsVoucher, isBeingPurged, nearestDeletedFolder } from "./trash.queries"
 import { cardName } from "./trashedCards"
 
@@ -12,12 +13,12 @@ export const PURGE_BATCH = 500
 type Purge = TreeChange<Actor>
 type DueItem = { id: string; deletedBy: string }
 
-/** The deletions whose time has run out, and retained folders whose last voucher was taken out. */
+/** The deletions whose time has run out, and retained folders whose last voucher was taken out. An open alert keeps what it covers. */
 export function dueDeletions(now: Date): ReturnType<typeof sql> {
 	return sql`(
 		select id, org_id from items item
 		where deleted_at is not null and purged_at is null and voucher_id is null
-			and (purge_at <= ${now} or (purge_at is null and not ${holdsVoucher(sql`item.id`)}))
+			and (purge_at <= ${now} or (purge_at is null and not ${holdsVoucher(sql`item.id`)})) and not ${isCoveredByAlert}
 	)`
 }
 

@@ -10,10 +10,11 @@ import { requireItem, type FoundItem } from "@/core/tree/items.queries"
 import { recordVoucherEvent } from "@/core/tree/voucherEvents"
 import type { RequestContext } from "@/platform/context"
 import { prepared } from "@/platform/database/prepared"
+import { purgedInside } from "./purgedInside"
 import { decidingDeletion, isBeingPurged } from "./trash.queries"
 import { restoreCard } from "./trashedCards"
 
-type Outcome = Pick<RestoredItem, "name" | "movedToRoot" | "renamed">
+type Outcome = Pick<RestoredItem, "name" | "movedToRoot" | "renamed" | "purgedFiles">
 
 async function restoreItem(change: TreeChange, item: FoundItem, reason: string | undefined): Promise<Outcome> {
 	const { db, caller } = change
@@ -35,6 +36,7 @@ async function restoreItem(change: TreeChange, item: FoundItem, reason: string |
 	const place = folderGone ? { parentId: caller.rootFolderId, rightsFromId: item.parentId } : { parentId: item.parentId }
 	const name = await freeName(db, place.parentId, item.name, item.kind)
 	const outcome = { name, movedToRoot: Boolean(folderGone), renamed: name !== item.name }
+	const purged = item.kind === "folder" ? await purgedInside(change, item.id) : undefined
 
 	await db
 		.updateTable("items")
@@ -49,7 +51,7 @@ async function restoreItem(change: TreeChange, item: FoundItem, reason: string |
 
 	await recordAudit(change, "restore", { type: item.kind, id: item.id }, { ...outcome, folderId: place.parentId, reason })
 
-	return outcome
+	return purged?.count ? { ...outcome, purgedFiles: purged } : outcome
 }
 
 /** The folder in which the caller will find the item: the root, where its own is hidden from them. */

@@ -14,6 +14,16 @@ export function isBeingPurged(deletionId: RawBuilder<unknown>): RawBuilder<SqlBo
 	return sql`exists (select from purges where purges.item_id = ${deletionId})`
 }
 
+/** Whether a folder in the trash has an ordinary file that would be purged with the deletion that put it there. */
+export function holdsOrdinaryFile(folderId: RawBuilder<unknown>, deletionId: RawBuilder<unknown>): RawBuilder<SqlBool> {
+	return sql`exists (
+		select from folders place
+		where place.lineage @> array[${folderId}] and ${nearestDeletedFolder} = ${deletionId} and exists (
+			select from items file where file.parent_id = place.id and file.kind = 'file' and file.deleted_at is null and file.voucher_id is null ${plannerFence}
+		) ${plannerFence}
+	)`
+}
+
 /** Whether any voucher, deleted or not, lies below a folder. */
 export function holdsVoucher(folderId: RawBuilder<unknown>): RawBuilder<SqlBool> {
 	return sql`exists (

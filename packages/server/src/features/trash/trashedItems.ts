@@ -10,30 +10,39 @@ import { forEachItem } from "@/core/tree/candidates"
 import { selectEntries, type EntryRow } from "@/core/tree/items.queries"
 import type { RequestContext } from "@/platform/context"
 import { plannerFence } from "@/platform/database/plannerFence"
-import { decidingDeletion, holdsVoucher, isBeingPurged } from "./trash.queries"
+import { decidingDeletion, holdsOrdinaryFile, holdsVoucher, isBeingPurged } from "./trash.queries"
 
 type Deletion = { id: string; deletedAt: string; deletedBy: string; purgeAt: string | null }
 
 export type TrashedRow = EntryRow & Omit<Deletion, "id"> & { sortName: string; lineage: string[]; deleterName: string; retained: SqlBool }
 
-type TrashedQuery = SelectQueryBuilder<ItemTables & { deletion: Deletion }, "item" | "rights" | "place" | "deletion", TrashedRow>
+type TrashedQuery = SelectQueryBuilder<
+	ItemTables & { deletion: Deletion; retention: object },
+	"item" | "rights" | "place" | "deletion" | "retention",
+	TrashedRow
+>
 
 type FolderAbove = { id: string; name: string; rank: number; deleted: boolean; gone: boolean }
+
+const isRetained = sql`case item.kind when 'file' then item.voucher_id is not null else ${holdsVoucher(sql`item.id`)} end`
+const hasFilesToPurge = sql`(item.kind = 'folder' and ${holdsOrdinaryFile(sql`item.id`, sql`deletion.id`)})`
 
 /** An item that the caller may view in the trash, with the deletion that put it there: its own, or a folder's above it. */
 function trashedItem(reader: Reader, only: ItemId): TrashedQuery {
 	const deletion = sql<Deletion>`(select id, deleted_at, deleted_by, purge_at from items where id = ${decidingDeletion} ${plannerFence})`
+	const retention = sql<object>`(select ${isRetained} as retained ${plannerFence})`
 
 	return selectEntries(visibleItems(reader, { inTrash: true, only }), reader.caller)
 		.crossJoinLateral(deletion.as("deletion"))
+		.crossJoinLateral(retention.as("retention"))
 		.select([
 			"item.sortName",
 			"place.lineage",
 			"deletion.deletedAt",
 			"deletion.deletedBy",
-			"deletion.purgeAt",
+			sql<string | null>`case when not retention.retained or ${hasFilesToPurge} then deletion.purge_at end`.as("purgeAt"),
 			sql<string>`(select display_name from users where users.id = deletion.deleted_by)`.as("deleterName"),
-			sql<SqlBool>`case item.kind when 'file' then item.voucher_id is not null else ${holdsVoucher(sql`item.id`)} end`.as("retained")
+			sql<SqlBool>`retention.retained`.as("retained")
 		])
 		.where("deletion.deletedAt", "is not", null)
 		.where(sql<SqlBool>`not ${isBeingPurged(sql`deletion.id`)}`)
@@ -95,7 +104,7 @@ export async function toTrashEntries(context: RequestContext, rows: TrashedRow[]
 		deletedAt: row.deletedAt,
 		deletedBy: { id: row.deletedBy, displayName: row.deleterName },
 		daysLeft: row.retained || !row.purgeAt ? null : daysUntilPurge(row.purgeAt, context.now()),
-		purgeAt: row.voucherId ? null : row.purgeAt,
+		purgeAt: row.purgeAt,
 		...whereItWas(row.lineage.flatMap(id => folders.get(id) ?? [])),
 		content: row.currentVersionId ? { versionId: row.currentVersionId, size: row.size, mime: row.mime ?? "" } : null,
 		voucherId: row.voucherId

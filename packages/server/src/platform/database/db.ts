@@ -1,5 +1,6 @@
 import type { Kysely } from "kysely"
 import type { AccountTables } from "./tables/accounts"
+import type { AlertTables } from "./tables/alerts"
 import type { CardTables } from "./tables/cards"
 import type { FileTables } from "./tables/files"
 import type { NetworkTables } from "./tables/networks"
@@ -10,6 +11,7 @@ import type { TransferTables } from "./tables/transfers"
 import type { VoucherTables } from "./tables/vouchers"
 
 export type Tables = AccountTables &
+	AlertTables &
 	FileTables &
 	NetworkTables &
 	VoucherTables &

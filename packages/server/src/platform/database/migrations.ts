@@ -11,6 +11,7 @@ import scale from "./migrations/0010_scale"
 import transfers from "./migrations/0011_transfers"
 import safeDefaults from "./migrations/0012_safe_defaults"
 import modifiedAt from "./migrations/0013_modified_at"
+import alerts from "./migrations/0014_alerts"
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, string> = {
@@ -26,5 +27,6 @@ export const migrations: Record<string, string> = {
 	"0010_scale": scale,
 	"0011_transfers": transfers,
 	"0012_safe_defaults": safeDefaults,
-	"0013_modified_at": modifiedAt
+	"0013_modified_at": modifiedAt,
+	"0014_alerts": alerts
 }

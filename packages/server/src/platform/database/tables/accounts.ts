@@ -11,6 +11,7 @@ export type AccountTables = {
 		language: Language
 		ipEnforced: Generated<boolean>
 		trashDays: Generated<number>
+		holdOnAlert: Generated<boolean>
 		wrappedKey: Buffer
 		firstDeviceApproved: Generated<boolean>
 		rootFolderId: string
