@@ -1,3 +1,5 @@
+import { range } from "es-toolkit"
+import { multipart } from "../packages/server/src/testing/client"
 import { actOn, button, dialogButton, expectAccessible, field, fromMenu, menuItem, openAs, row, text } from "./support/app"
 import { expect, test } from "./support/fixtures"
 
@@ -104,6 +106,64 @@ test("many are restored at once, the result links to a renamed one, and an admin
 	await expect(text(page, "Old b.txt")).toBeVisible()
 
 	expect((await admin.get("/me")).organisation.trashDays).toBe(90)
+})
+
+test("Select all takes in the pages not yet shown, in a folder and in the trash", async ({ page, admin, member }) => {
+	const folder = await member.createFolder("Scans", member.shared)
+
+	await Promise.all(range(250).map(number => member.upload(folder, `${number}.txt`)))
+	await openAs(page, member, `folder/${folder.id}`)
+	await fromMenu(page, "Select")
+	await fromMenu(page, "Select all")
+
+	await expect(text(page, "250 selected")).toBeVisible()
+
+	await Promise.all((await admin.list(`/folders/${folder.id}/children`)).map(file => member.delete(file)))
+	await openAs(page, member, "trash")
+	await button(page, "Select").click()
+	await button(page, "Select all").click()
+	await button(page, "Restore 250 items").click()
+
+	await expect(text(page, "Restored 250 items")).toBeVisible()
+
+	expect(await member.namesIn(folder)).toHaveLength(250)
+})
+
+test("a shorter period is confirmed, a retained folder shows its files' date, and a restore leaves no dead screens", async ({
+	page,
+	admin
+}) => {
+	const year = await admin.createFolder("2026", admin.shared)
+
+	await admin.post("/vouchers", multipart({ folderId: year.id }, { content: "%PDF-1.4\n", name: "receipt.pdf", type: "application/pdf" }))
+	await admin.upload(await admin.createFolder("Sent", year), "drawings.zip", "PK", { type: "application/zip" })
+	await admin.delete(year)
+	await openAs(page, admin, "trash")
+
+	await expect(row(page, "2026")).toContainText(/Retained.*Files other than vouchers: 30 days left/)
+
+	await fromMenu(page, "Time in the trash 30 days")
+	await field(page, "Days before a deleted item is purged").fill("1")
+	await dialogButton(page, "Save").click()
+
+	await expect(text(page, "1 item in the trash will be purged sooner")).toBeVisible()
+
+	await dialogButton(page, "Shorten").click()
+
+	await expect(row(page, "2026")).toContainText("7 days left")
+
+	for (const name of ["2026", "Sent", "drawings.zip"]) {
+		await row(page, name).click()
+	}
+
+	await expect(text(page, "This file has no preview. Restore it to open it.")).toBeVisible()
+
+	await button(page, "Restore").click()
+	await button(page, /Restore the folder too/).click()
+	await dialogButton(page, "Close").click()
+
+	await expect(text(page, "The trash is empty")).toBeVisible()
+	await expect(page).toHaveURL(/\/app\/trash$/)
 })
 
 test("acceptance check 9: an older version is previewed, downloaded and restored as a third, but not by a member with view", async ({

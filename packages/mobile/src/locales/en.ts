@@ -2,6 +2,7 @@ import { errors, problems } from "@bcs/shared/errors"
 import { mapValues } from "es-toolkit/object/mapValues"
 import { accounts } from "@/locales/en/accounts"
 import { admin } from "@/locales/en/admin"
+import { alerts } from "@/locales/en/alerts"
 import { audit } from "@/locales/en/audit"
 import { cards } from "@/locales/en/cards"
 import { common } from "@/locales/en/common"
@@ -15,6 +16,7 @@ import { vouchers } from "@/locales/en/vouchers"
 export const en = {
 	accounts,
 	admin,
+	alerts,
 	audit,
 	cards,
 	common,

@@ -1,6 +1,7 @@
 import type { en } from "@/locales/en"
 import { accounts } from "@/locales/ja/accounts"
 import { admin } from "@/locales/ja/admin"
+import { alerts } from "@/locales/ja/alerts"
 import { audit } from "@/locales/ja/audit"
 import { cards } from "@/locales/ja/cards"
 import { common } from "@/locales/ja/common"
@@ -17,6 +18,7 @@ import type { Translation } from "@/locales/types"
 export const ja: Translation<typeof en> = {
 	accounts,
 	admin,
+	alerts,
 	audit,
 	cards,
 	common,

@@ -1,4 +1,5 @@
 import type { FunctionComponent } from "react"
+import { type AlertsParams, alertsRoutes } from "@/features/alerts/alerts.routes"
 import { type AuditParams, auditRoutes } from "@/features/audit/audit.routes"
 import { type CardsParams, cardsRoutes } from "@/features/cards/cards.routes"
 import { CardsScreen } from "@/features/cards/screens/cards"
@@ -17,7 +18,8 @@ import { type VouchersParams, vouchersRoutes } from "@/features/vouchers/voucher
 import type { TextKey } from "@/lib/i18n/i18n"
 import type { IconName } from "@/ui/display/icon"
 
-type AllParams = AuditParams &
+type AllParams = AlertsParams &
+	AuditParams &
 	CardsParams &
 	DevicesParams &
 	FilesParams &
@@ -42,6 +44,7 @@ export type Tab = { icon: IconName; activeIcon: IconName; home: Route; inner?: R
 
 /** These open above the tabs. */
 export const routes: Record<string, Route> = {
+	...alertsRoutes,
 	...auditRoutes,
 	...cardsRoutes,
 	...devicesRoutes,

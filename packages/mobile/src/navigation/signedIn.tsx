@@ -16,7 +16,8 @@ import { LoadingState } from "@/ui/display/spinner"
 import { GateScreen } from "@/ui/screen/gateScreen"
 import { useColor } from "@/ui/theme"
 
-const CHECK_EVERY = 60_000
+// An administrator must learn of an alert within a minute.
+const CHECK_EVERY_MS = { admin: 15_000, member: 60_000 }
 
 function useNavigationTheme(): Theme {
 	const base = useColorScheme() === "dark" ? DarkTheme : DefaultTheme
@@ -62,7 +63,11 @@ function Screens(): ReactNode {
 }
 
 export function SignedIn(): ReactNode {
-	const { data: me, error, refetch } = useQuery({ ...meQuery, refetchInterval: CHECK_EVERY })
+	const {
+		data: me,
+		error,
+		refetch
+	} = useQuery({ ...meQuery, refetchInterval: ({ state }) => CHECK_EVERY_MS[state.data?.user.role ?? "member"] })
 
 	if (me) {
 		return (

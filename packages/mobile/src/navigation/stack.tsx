@@ -1,6 +1,7 @@
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from "@react-navigation/native-stack"
 import type { ComponentType, ReactElement, ReactNode } from "react"
 import { View } from "react-native"
+import { AlertStrip } from "@/features/alerts/components/alertStrip"
 import { t } from "@/lib/i18n/i18n"
 import type { Route } from "@/navigation/routes"
 import { OfflineStrip } from "@/shell/offlineStrip"
@@ -9,13 +10,14 @@ import { useColor } from "@/ui/theme"
 
 const Native = createNativeStackNavigator()
 
-function withOfflineStrip({ children }: { children: ReactElement }): ReactElement {
+function withStrips({ children }: { children: ReactElement }): ReactElement {
 	return (
 		<View
 			role="main"
 			className="flex-1"
 		>
 			<OfflineStrip />
+			<AlertStrip />
 			{children}
 		</View>
 	)
@@ -47,7 +49,7 @@ export function Stack({ routes, tabs }: { routes: Record<string, Route>; tabs?: 
 					key={name}
 					name={name}
 					component={screen as ComponentType}
-					layout={withOfflineStrip}
+					layout={withStrips}
 					options={{ title: t(title) }}
 				/>
 			))}

@@ -12,7 +12,7 @@ import { useColor, useWideLayout } from "@/ui/theme"
 const Bottom = createBottomTabNavigator()
 
 export function Tabs(): ReactNode {
-	const { pendingDevices } = useMe()
+	const { pendingDevices, openAlerts } = useMe()
 	const wide = useWideLayout()
 
 	return (
@@ -34,7 +34,7 @@ export function Tabs(): ReactNode {
 					name={`${name}Tab`}
 					options={{
 						title: t(home.title),
-						tabBarBadge: (name === "More" && pendingDevices) || undefined,
+						tabBarBadge: (name === "More" && pendingDevices + openAlerts) || undefined,
 						tabBarIcon: ({ focused }) => (
 							<Icon
 								name={focused ? activeIcon : icon}

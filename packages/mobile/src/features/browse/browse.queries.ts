@@ -24,9 +24,7 @@ export function useEntries(folderId: string, search = "", kind?: ItemKind): Page
 }
 
 export function useSubfolders(folderId: string): PagedItems<FolderEntry> {
-	const { items, ...list } = usePagedItems("listChildren", { params: { id: folderId }, query: { kind: "folder" } })
-
-	return { ...list, items: items?.filter(item => item.kind === "folder") }
+	return usePagedItems("listChildren", { params: { id: folderId }, query: { kind: "folder" } }) as PagedItems<FolderEntry>
 }
 
 /** The way down to a folder, starting at the root, which the app calls "Files". */

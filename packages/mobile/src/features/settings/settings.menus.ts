@@ -7,6 +7,7 @@ import type { GroupRow } from "@/ui/lists/rowGroup"
 
 export function adminMoreRows(me: Me): Entries<GroupRow> {
 	return [
+		{ label: t("alerts.title"), icon: "warning-outline", count: me.openAlerts, onPress: () => openScreen("Alerts") },
 		{ label: t("admin.devices.title"), icon: "phone-portrait-outline", count: me.pendingDevices, onPress: () => openScreen("Devices") },
 		{ label: t("admin.members.title"), icon: "person-outline", onPress: () => openScreen("Members") },
 		{ label: t("admin.groups.title"), icon: "people-outline", onPress: () => openScreen("Groups") },

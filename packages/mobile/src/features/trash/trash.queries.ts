@@ -1,10 +1,12 @@
 import type { Organisation, UpdateOrganisationBody } from "@bcs/shared/api/accounts"
 import type { Person } from "@bcs/shared/api/common"
 import type { StoredFile, Version } from "@bcs/shared/api/files"
-import type { RestoreReply, TrashEntry, TrashFilter, TrashRef } from "@bcs/shared/api/trash"
+import type { PurgedFiles, RestoreReply, Shortening, TrashEntry, TrashFilter, TrashRef } from "@bcs/shared/api/trash"
 import type { UseQueryResult } from "@tanstack/react-query"
 import { api } from "@/lib/api/client"
 import { type PagedItems, useApiQuery, usePagedItems } from "@/lib/api/queries"
+
+export type TrashedItem = TrashEntry & { purgedFiles?: PurgedFiles }
 
 const TRASHED_ITEM_ROUTES = { folder: "getTrashedFolder", file: "getTrashedFile", card: "getTrashedCard" } as const
 
@@ -17,7 +19,7 @@ export function useDeleters(): PagedItems<Person> {
 }
 
 /** `kind` comes from the address, so it may be none of the three. */
-export function useTrashedItem({ kind, id }: TrashRef): UseQueryResult<TrashEntry> {
+export function useTrashedItem({ kind, id }: TrashRef): UseQueryResult<TrashedItem> {
 	return useApiQuery(TRASHED_ITEM_ROUTES[kind] ?? "getTrashedFile", { params: { id } })
 }
 
@@ -35,6 +37,10 @@ export function useVersions(id: string): PagedItems<Version> {
 
 export function makeVersionCurrent(id: string, reason: string | undefined): Promise<StoredFile> {
 	return api.restoreVersion({ params: { id }, body: { reason } })
+}
+
+export function previewTrashPeriod(trashDays: number): Promise<Shortening> {
+	return api.previewTrashPeriod({ query: { trashDays } })
 }
 
 export function updateOrganisation(body: UpdateOrganisationBody): Promise<Organisation> {

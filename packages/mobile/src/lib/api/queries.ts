@@ -26,6 +26,8 @@ export type PagedItems<Item> = {
 	error: Error | null
 	hasMore: boolean
 	loadMore: () => void
+	/** Loads the remaining pages, and gives all the items. */
+	loadAll: (signal: AbortSignal) => Promise<Item[]>
 	refetch: () => Promise<unknown>
 }
 
@@ -133,13 +135,23 @@ export function usePagedItems<Name extends ListRoute>(
 		}
 	}
 
+	async function loadAll(signal: AbortSignal): Promise<ItemOf<Name>[]> {
+		let loaded = { data, hasNextPage }
+
+		while (loaded.hasNextPage && !signal.aborted) {
+			loaded = await fetchNextPage({ cancelRefetch: false, throwOnError: true })
+		}
+
+		return loaded.data?.pages.flatMap(page => page.items) ?? []
+	}
+
 	useEffect(() => {
 		if (everyPage && hasNextPage && !error) {
 			void loadMore()
 		}
 	})
 
-	return { items: pages?.flatMap(page => page.items), error, hasMore: hasNextPage, loadMore, refetch }
+	return { items: pages?.flatMap(page => page.items), error, hasMore: hasNextPage, loadMore, loadAll, refetch }
 }
 
 /** A list's items, fetched a page at a time for as long as the caller asks for more. */

@@ -32,7 +32,8 @@ export const files = {
 	working: "Working… %{done} of %{total} done",
 	notChanged: { one: "1 item was not changed", other: "%{count} items were not changed" },
 	select: "Select",
-	selectAll: "Select all shown",
+	selectAll: "Select all",
+	selectingAll: "Selecting all…",
 	sort: "Sort",
 	orders: {
 		name: { asc: "Name, A to Z", desc: "Name, Z to A" },

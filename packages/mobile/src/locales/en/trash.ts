@@ -16,13 +16,18 @@ export const trash = {
 	retained: "Retained",
 	retainedHint: "Vouchers are never purged, so this can be restored at any time.",
 	retainedFolder: "The vouchers in this folder are never purged. Its other files are kept until %{date}.",
+	ordinaryFilesLeft: { one: "Files other than vouchers: 1 day left", other: "Files other than vouchers: %{count} days left" },
+	purgedFiles: {
+		one: "1 file in it was purged and cannot come back: %{names}",
+		other: "%{count} files in it were purged and cannot come back: %{names}"
+	},
+	noPreview: "This file has no preview. Restore it to open it.",
 	originalPlace: "Original place",
 	deletedBy: "Deleted by",
 	deletedAt: "Deleted on",
 	keptUntil: "Kept until",
 	size: "Size",
 	select: "Select",
-	selectAll: "Select all",
 	selectFirst: "Select what you want back.",
 	restore: "Restore",
 	restoreNamed: "Restore %{name}",
@@ -65,7 +70,10 @@ export const trash = {
 		title: "Time in the trash",
 		current: { one: "1 day", other: "%{count} days" },
 		label: "Days before a deleted item is purged",
-		hint: "Applies to future deletions. What is in the trash keeps its date, and vouchers are never purged."
+		hint: "Also applies to what is in the trash, but brings no purge nearer than %{grace} days from now. Vouchers are never purged.",
+		shortenTitle: { one: "1 item in the trash will be purged sooner", other: "%{count} items in the trash will be purged sooner" },
+		shortenMessage: "The first goes on %{date}. What is purged cannot come back.",
+		shorten: "Shorten"
 	},
 	versions: {
 		title: "Versions",

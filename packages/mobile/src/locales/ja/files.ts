@@ -35,7 +35,8 @@ export const files: Translation<typeof english> = {
 	working: "処理中…（%{done} / %{total}件）",
 	notChanged: "%{count}件を処理できませんでした",
 	select: "選択",
-	selectAll: "表示中の項目をすべて選択",
+	selectAll: "すべて選択",
+	selectingAll: "すべて選択しています…",
 	sort: "並べ替え",
 	orders: {
 		name: { asc: "名前（昇順）", desc: "名前（降順）" },

@@ -16,13 +16,15 @@ export const trash: Translation<typeof english> = {
 	retained: "期限なし",
 	retainedHint: "証憑は完全には削除されないため、いつでも復元できます。",
 	retainedFolder: "このフォルダ内の証憑は期限なく保存されます。その他のファイルの保管期限は %{date} です。",
+	ordinaryFilesLeft: "証憑以外のファイルは残り%{count}日",
+	purgedFiles: "次の%{count}件は保管期間を過ぎて完全に削除されたため、復元できません：%{names}",
+	noPreview: "このファイルはプレビューできません。復元してからご確認ください。",
 	originalPlace: "元の場所",
 	deletedBy: "削除した人",
 	deletedAt: "削除日時",
 	keptUntil: "保管期限",
 	size: "サイズ",
 	select: "選択",
-	selectAll: "すべて選択",
 	selectFirst: "復元する項目を選択してください。",
 	restore: "復元",
 	restoreNamed: "%{name} を復元",
@@ -65,7 +67,10 @@ export const trash: Translation<typeof english> = {
 		title: "ゴミ箱の保管期間",
 		current: "%{count}日間",
 		label: "完全に削除するまでの日数",
-		hint: "今後の削除に適用されます。すでにゴミ箱にある項目の期限は変わらず、証憑は期限なく保存されます。"
+		hint: "すでにゴミ箱にある項目にも適用されます。短縮しても、期限が今日から%{grace}日後より前に早まることはありません。証憑は期限なく保存されます。",
+		shortenTitle: "ゴミ箱の%{count}件の期限が早まります",
+		shortenMessage: "最も早いものは %{date} に完全に削除され、復元できなくなります。",
+		shorten: "短縮する"
 	},
 	versions: {
 		title: "バージョン履歴",

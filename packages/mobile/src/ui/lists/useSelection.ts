@@ -1,6 +1,8 @@
 import { useFocusEffect } from "@react-navigation/native"
-import { useCallback, useState } from "react"
+import { useCallback, useEffect, useState } from "react"
 import { BackHandler, Platform } from "react-native"
+import type { PagedItems } from "@/lib/api/queries"
+import { showError } from "@/ui/overlay/dialogs"
 
 type Entry = { id: string }
 
@@ -8,13 +10,25 @@ export type Selection = {
 	/** Null while not selecting. */
 	ids: ReadonlySet<string> | null
 	select: (entries: Entry[]) => void
+	/** Selects all that the list matches, which loads the pages not yet shown. */
+	selectAll: (list: Pick<PagedItems<Entry>, "loadAll">) => Promise<void>
+	/** True while it does. The selection is then not yet what was asked for, so nothing should be done with it. */
+	loading: boolean
 	toggle: (entry: Entry) => void
 	stop: () => void
 }
 
 export function useSelection(): Selection {
 	const [ids, setIds] = useState<ReadonlySet<string> | null>(null)
+	const [loading, setLoading] = useState<AbortController | null>(null)
 	const selecting = ids !== null
+
+	const stop = useCallback(() => {
+		setIds(null)
+		setLoading(null)
+	}, [])
+
+	useEffect(() => () => loading?.abort(), [loading])
 
 	// Android's back button ends the selection before it leaves the folder.
 	useFocusEffect(
@@ -24,13 +38,13 @@ export function useSelection(): Selection {
 			}
 
 			const listener = BackHandler.addEventListener("hardwareBackPress", () => {
-				setIds(null)
+				stop()
 
 				return true
 			})
 
 			return () => listener.remove()
-		}, [selecting])
+		}, [selecting, stop])
 	)
 
 	function toggle({ id }: Entry): void {
@@ -41,5 +55,25 @@ export function useSelection(): Selection {
 		})
 	}
 
-	return { ids, select: entries => setIds(new Set(entries.map(({ id }) => id))), toggle, stop: () => setIds(null) }
+	function select(entries: Entry[]): void {
+		setIds(new Set(entries.map(({ id }) => id)))
+	}
+
+	async function selectAll({ loadAll }: Pick<PagedItems<Entry>, "loadAll">): Promise<void> {
+		const run = new AbortController()
+
+		setLoading(run)
+
+		const all = await loadAll(run.signal).catch((error: unknown) => void (run.signal.aborted || showError(error)))
+
+		if (!run.signal.aborted) {
+			setLoading(null)
+
+			if (all) {
+				select(all)
+			}
+		}
+	}
+
+	return { ids, select, selectAll, loading: loading !== null, toggle, stop }
 }

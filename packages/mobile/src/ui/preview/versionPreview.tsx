@@ -11,7 +11,13 @@ import { LoadingState } from "@/ui/display/spinner"
 import { Text } from "@/ui/display/text"
 import { ZoomableImage } from "@/ui/preview/zoomableImage"
 
-type Props = { versionId: string; mime: string; name: string }
+type Props = {
+	versionId: string
+	mime: string
+	name: string
+	/** For a screen with no download: said in place of the advice to download a file that has no preview. */
+	withoutDownload?: string
+}
 
 /** Fills its parent, which must have a height. */
 export function VersionPreview(props: Props): ReactNode {
@@ -27,14 +33,15 @@ export function VersionPreview(props: Props): ReactNode {
 			{kind === null && (
 				<NoPreview
 					name={props.name}
-					reason={t("errors.no_preview")}
+					reason={props.withoutDownload ?? t("errors.no_preview")}
 				/>
 			)}
 		</View>
 	)
 }
 
-function Pages({ versionId, name }: Props): ReactNode {
+function Pages(props: Props): ReactNode {
+	const { versionId, name } = props
 	const [page, setPage] = useState(1)
 	const total = usePreviewImage(versionId).data?.pageCount ?? 1
 	const { data, error, refetch } = usePreviewImage(versionId, page)
@@ -49,7 +56,7 @@ function Pages({ versionId, name }: Props): ReactNode {
 				/>
 			) : (
 				<Pending
-					name={name}
+					{...props}
 					error={error}
 					onRetry={refetch}
 				/>
@@ -77,13 +84,14 @@ function Pages({ versionId, name }: Props): ReactNode {
 	)
 }
 
-function PlainText({ versionId, name }: Props): ReactNode {
+function PlainText(props: Props): ReactNode {
+	const { versionId, name } = props
 	const { data, error, refetch } = usePreviewText(versionId)
 
 	if (!data) {
 		return (
 			<Pending
-				name={name}
+				{...props}
 				error={error}
 				onRetry={refetch}
 			/>
@@ -123,13 +131,14 @@ function PlainText({ versionId, name }: Props): ReactNode {
 	)
 }
 
-function Pending({ name, error, onRetry }: { name: string; error: Error | null; onRetry: () => unknown }): ReactNode {
+function Pending({ name, withoutDownload, error, onRetry }: Props & { error: Error | null; onRetry: () => unknown }): ReactNode {
 	const isFinal = isApiError(error) && error.status < 429
+	const advisesDownload = isApiError(error, "no_preview") || isApiError(error, "preview_too_large")
 
 	return error ? (
 		<NoPreview
 			name={name}
-			reason={errorText(error)}
+			reason={(advisesDownload && withoutDownload) || errorText(error)}
 			onRetry={isFinal ? undefined : onRetry}
 		/>
 	) : (

@@ -4,20 +4,28 @@ import { askForNewFolder } from "@/features/browse/createFolder"
 import { chooseSort } from "@/features/browse/sort.store"
 import { downloadEntry, featureEntries, moveAndDeleteEntries } from "@/features/files/files.menus"
 import { offerUpload } from "@/features/files/upload"
+import type { PagedItems } from "@/lib/api/queries"
 import { t } from "@/lib/i18n/i18n"
 import { openScreen } from "@/lib/navigation"
 import { type Action, needsEdit } from "@/ui/controls/actions"
 import type { Selection } from "@/ui/lists/useSelection"
 import { ScreenHeader } from "@/ui/screen/screenHeader"
 
-type Props = { folderId: string; folder: Folder | undefined; entries: Entry[]; selection: Selection; onSearch: (text: string) => void }
+type Props = {
+	folderId: string
+	folder: Folder | undefined
+	list: PagedItems<Entry>
+	selection: Selection
+	onSearch: (text: string) => void
+}
 
 export function uploadAction(folderId: string, folder: Folder | undefined): Action {
 	return { label: t("files.upload"), icon: "cloud-upload-outline", needs: needsEdit(folder?.level), onPress: () => offerUpload(folderId) }
 }
 
-export function FolderHeader({ folderId, folder, entries, selection, onSearch }: Props): ReactNode {
-	const { ids, select, stop } = selection
+export function FolderHeader({ folderId, folder, list, selection, onSearch }: Props): ReactNode {
+	const { ids, select, selectAll, loading, stop } = selection
+	const entries = list.items ?? []
 	const search = { label: t("files.searchAll"), onSearch }
 
 	if (ids) {
@@ -26,12 +34,12 @@ export function FolderHeader({ folderId, folder, entries, selection, onSearch }:
 
 		return (
 			<ScreenHeader
-				title={t("common.selected", { count: chosen.length })}
+				title={loading ? t("files.selectingAll") : t("common.selected", { count: chosen.length })}
 				search={search}
 				onCancel={stop}
 				menu={[
-					{ label: t("files.selectAll"), icon: "checkmark-done-outline", onPress: () => select(entries) },
-					...(chosen.length > 0 ? changes : [])
+					{ label: t("files.selectAll"), icon: "checkmark-done-outline", onPress: () => selectAll(list) },
+					...(chosen.length > 0 && !loading ? changes : [])
 				]}
 			/>
 		)

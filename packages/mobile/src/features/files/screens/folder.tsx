@@ -109,7 +109,7 @@ function Contents({ folderId, jumpTo }: ContentsProps): ReactNode {
 			<FolderHeader
 				folderId={folderId}
 				folder={folder}
-				entries={entries.items ?? []}
+				list={entries}
 				selection={selection}
 				onSearch={setSearch}
 			/>

@@ -71,7 +71,9 @@ function isLasting(error: unknown): boolean {
 		return error.problem !== "interrupted"
 	}
 
-	return isApiError(error) && !endsAccess(error) && error.status !== 429 && (error.status < 500 || error.code === "storage_full")
+	const passes = endsAccess(error) || isApiError(error, "device_held")
+
+	return !passes && isApiError(error) && error.status !== 429 && (error.status < 500 || error.code === "storage_full")
 }
 
 export async function removeScan(id: string): Promise<void> {

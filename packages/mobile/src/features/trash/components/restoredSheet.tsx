@@ -2,6 +2,7 @@ import type { RestoredItem } from "@bcs/shared/api/trash"
 import { sortBy } from "es-toolkit/array/sortBy"
 import type { ReactElement } from "react"
 import { TrashIcon } from "@/features/trash/components/trashIcon"
+import { purgedText } from "@/features/trash/trashText"
 import { t } from "@/lib/i18n/i18n"
 import { openFolder, openScreen } from "@/lib/navigation"
 import { Icon } from "@/ui/display/icon"
@@ -26,7 +27,7 @@ function placeText({ folderName }: RestoredItem): string {
 	return t("trash.restored.to", { folder: folderName ?? t("cards.title") })
 }
 
-const isSurprising = (item: RestoredItem): boolean => item.movedToRoot || item.renamed
+const isSurprising = (item: RestoredItem): boolean => item.movedToRoot || item.renamed || Boolean(item.purgedFiles)
 
 /** One item back in its place gets a short message. Anything else is listed, with renamed or relocated items first. */
 export function showRestored(items: RestoredItem[]): void {
@@ -73,7 +74,11 @@ export function showRestored(items: RestoredItem[]): void {
 }
 
 function RestoredRow({ item, onPress }: { item: RestoredItem; onPress: () => void }): ReactElement {
-	const notes = [item.movedToRoot && t("trash.restored.movedToRoot"), item.renamed && t("trash.restored.renamed")].filter(Boolean)
+	const notes = [
+		item.movedToRoot && t("trash.restored.movedToRoot"),
+		item.renamed && t("trash.restored.renamed"),
+		item.purgedFiles && purgedText(item.purgedFiles)
+	].filter(Boolean)
 
 	return (
 		<ItemRow

@@ -1,5 +1,4 @@
 import type { TrashEntry } from "@bcs/shared/api/trash"
-import { MAX_PAGE_SIZE } from "@bcs/shared/rules/limits"
 import { allows } from "@bcs/shared/rules/rights"
 import { type ComponentProps, type ReactElement, type ReactNode, useState } from "react"
 import { TrashRow } from "@/features/trash/components/trashRow"
@@ -25,7 +24,7 @@ type Props = Pick<ComponentProps<typeof ScreenHeader>, "search" | "menu"> & {
 
 /** Rows of the trash under the screen's header, with selection for restoring many at once. */
 export function TrashList({ title, list, empty, inside = false, search, menu, header, children }: Props): ReactNode {
-	const { ids: selectedIds, select, toggle, stop } = useSelection()
+	const { ids: selectedIds, select, selectAll, loading, toggle, stop } = useSelection()
 	const [busy, setBusy] = useState(false)
 	const restorable = (list.items ?? []).filter(entry => allows(entry.level, "edit"))
 	const selected = restorable.filter(entry => selectedIds?.has(entry.id))
@@ -43,15 +42,15 @@ export function TrashList({ title, list, empty, inside = false, search, menu, he
 	return (
 		<>
 			<ScreenHeader
-				title={selectedIds ? t("common.selected", { count: selected.length }) : title}
+				title={loading ? t("files.selectingAll") : selectedIds ? t("common.selected", { count: selected.length }) : title}
 				search={search}
 				menu={selectedIds ? undefined : menu}
 				onCancel={selectedIds ? stop : undefined}
 				actions={[
 					selectedIds
 						? {
-								label: t("trash.selectAll"),
-								onPress: () => select(restorable.slice(0, MAX_PAGE_SIZE))
+								label: t("files.selectAll"),
+								onPress: () => selectAll(list)
 							}
 						: restorable.length > 0 && {
 								label: t("trash.select"),
@@ -81,7 +80,7 @@ export function TrashList({ title, list, empty, inside = false, search, menu, he
 						label={t("trash.restoreSelected", { count: selected.length })}
 						needs={{ online: true }}
 						blockedBecause={selected.length === 0 && t("trash.selectFirst")}
-						busy={busy}
+						busy={busy || loading}
 						onPress={restoreSelected}
 					/>
 				</BottomBar>

@@ -4,7 +4,7 @@ import { View } from "react-native"
 import { RestoreButton } from "@/features/trash/components/restoreButton"
 import { TrashIcon } from "@/features/trash/components/trashIcon"
 import { restoreEntries } from "@/features/trash/restoreItems"
-import { placeOf, timeLeftOf } from "@/features/trash/trashText"
+import { ordinaryFilesLeftOf, placeOf, timeLeftOf } from "@/features/trash/trashText"
 import { formatDateTime, formatSize, joinFacts } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
 import { openScreen } from "@/lib/navigation"
@@ -25,6 +25,7 @@ type Props = {
 export function TrashRow({ entry, inside, selected, onToggle }: Props): ReactNode {
 	const { kind, id, name, level, content, daysLeft } = entry
 	const selecting = selected !== undefined
+	const ordinaryFilesLeft = ordinaryFilesLeftOf(entry)
 
 	return (
 		<ItemRow
@@ -70,6 +71,14 @@ export function TrashRow({ entry, inside, selected, onToggle }: Props): ReactNod
 					numberOfLines={1}
 				>
 					{joinFacts(formatDateTime(entry.deletedAt), entry.deletedBy.displayName)}
+				</Text>
+			)}
+			{ordinaryFilesLeft && (
+				<Text
+					variant="caption"
+					tone="warning"
+				>
+					{ordinaryFilesLeft}
 				</Text>
 			)}
 		</ItemRow>

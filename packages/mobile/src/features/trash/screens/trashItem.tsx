@@ -1,11 +1,9 @@
-import type { TrashEntry } from "@bcs/shared/api/trash"
-import { useNavigation } from "@react-navigation/native"
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 import { TrashList } from "@/features/trash/components/trashList"
 import { restoreEntries } from "@/features/trash/restoreItems"
-import { useInsideTrashed, useTrashedItem } from "@/features/trash/trash.queries"
-import { placeOf, timeLeftOf } from "@/features/trash/trashText"
+import { type TrashedItem, useInsideTrashed, useTrashedItem } from "@/features/trash/trash.queries"
+import { placeOf, purgedText, timeLeftOf } from "@/features/trash/trashText"
 import { isApiError } from "@/lib/api/http"
 import { formatDateTime, formatSize, joinFacts } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
@@ -41,7 +39,7 @@ export function TrashItemScreen({ route: { params } }: ScreenProps<"TrashItem">)
 	)
 }
 
-function DeletedFolder({ entry }: { entry: TrashEntry }): ReactNode {
+function DeletedFolder({ entry }: { entry: TrashedItem }): ReactNode {
 	const list = useInsideTrashed(entry.id)
 
 	return (
@@ -59,7 +57,7 @@ function DeletedFolder({ entry }: { entry: TrashEntry }): ReactNode {
 	)
 }
 
-function DeletedFile({ entry }: { entry: TrashEntry }): ReactNode {
+function DeletedFile({ entry }: { entry: TrashedItem }): ReactNode {
 	const { content, name } = entry
 
 	const details = (
@@ -85,6 +83,7 @@ function DeletedFile({ entry }: { entry: TrashEntry }): ReactNode {
 					versionId={content.versionId}
 					mime={content.mime}
 					name={name}
+					withoutDownload={t("trash.noPreview")}
 				/>
 			}
 		>
@@ -93,19 +92,14 @@ function DeletedFile({ entry }: { entry: TrashEntry }): ReactNode {
 	)
 }
 
-function Details({ entry }: { entry: TrashEntry }): ReactNode {
-	const navigation = useNavigation()
+function Details({ entry }: { entry: TrashedItem }): ReactNode {
 	const [busy, setBusy] = useState(false)
-	const { kind, level, daysLeft, purgeAt, content } = entry
+	const { kind, level, daysLeft, purgeAt, content, purgedFiles } = entry
 	const purgeDate = purgeAt && formatDateTime(purgeAt)
 
 	async function restore(): Promise<void> {
 		setBusy(true)
-
-		if ((await restoreEntries([entry])) && navigation.isFocused()) {
-			goBack()
-		}
-
+		await restoreEntries([entry])
 		setBusy(false)
 	}
 
@@ -123,6 +117,12 @@ function Details({ entry }: { entry: TrashEntry }): ReactNode {
 			{daysLeft === null && (
 				<Notice
 					message={kind === "folder" && purgeDate ? t("trash.retainedFolder", { date: purgeDate }) : t("trash.retainedHint")}
+				/>
+			)}
+			{purgedFiles && purgedFiles.count > 0 && (
+				<Notice
+					kind="warning"
+					message={purgedText(purgedFiles)}
 				/>
 			)}
 			<Button

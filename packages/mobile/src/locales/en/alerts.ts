@@ -1,0 +1,40 @@
+export const alerts = {
+	title: "Alerts",
+	detailTitle: "Alert",
+	views: { open: "Open", closed: "Closed" },
+	none: { open: "No open alerts", closed: "No closed alerts" },
+	rule: "An alert is raised when one device changes or deletes %{changes} existing files, or downloads %{downloads}, within %{minutes} minutes.",
+	hold: "Hold the device's changes",
+	holdHint: "After an alert it can only read, until an administrator decides. Honest bulk work is stopped too.",
+	held: "Held",
+	heldHere: "Changes from this device are on hold. Ask an administrator.",
+	waiting: { one: "1 alert needs a decision", other: "%{count} alerts need a decision" },
+	kinds: { mass_change: "%{number} files changed", mass_download: "%{number} files downloaded" },
+	outcomes: { undone: "Changes undone", revoked: "Device revoked", intended: "Intended" },
+	standing: {
+		running: "The device has not been stopped. If you do not recognise this work, revoke it now.",
+		held: "The device's changes are on hold until you decide. It can still read.",
+		revoked: "The device is revoked and can do no more."
+	},
+	member: "Member",
+	from: "Began",
+	to: "Latest",
+	where: "Where",
+	files: { one: "1 file", other: "%{number} files" },
+	otherFolders: "Other folders",
+	revoke: { mass_change: "Revoke this device and undo its changes", mass_download: "Revoke this device" },
+	revokeMessage: {
+		mass_change: "%{member} loses access on it at once. You then see what would be put back, before anything is.",
+		mass_download: "%{member} loses access on it at once. Copies that have left the app cannot be taken back."
+	},
+	undo: "Undo its changes",
+	undoTitle: "Undo the changes",
+	undoIntro: "Takes back what %{member} did on “%{name}” since %{time}, in the whole company. Colleagues' work stays.",
+	apply: "Undo the changes",
+	intended: "This was intended",
+	close: "Close the alert",
+	closeTitle: "Close this alert?",
+	closeMessage: "Nothing is undone. You can still take changes back with Rewind.",
+	closeHeldMessage: "Nothing is undone, and the device can make changes again.",
+	closed: "Alert closed"
+}
