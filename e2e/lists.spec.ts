@@ -1,6 +1,6 @@
 import type { Route } from "@playwright/test"
 import { chunk, range } from "es-toolkit"
-import { button, openAs, row } from "./support/app"
+import { boxOf, button, openAs, row } from "./support/app"
 import { expect, test } from "./support/fixtures"
 
 test("a long list loads its pages as it scrolls, keeps its place behind other screens, and selects on a long press", async ({
@@ -83,7 +83,7 @@ test("the header and the tabs stay clear of a phone's notch and home bar", async
 
 	await expect.poll(async () => (await button(page, "More actions").boundingBox())?.y).toBeGreaterThanOrEqual(59)
 
-	const tab = (await page.getByRole("tab", { name: "Files" }).boundingBox())!
+	const tab = await boxOf(page.getByRole("tab", { name: "Files" }))
 
 	expect(tab.y + tab.height).toBeLessThanOrEqual(844 - 34)
 })

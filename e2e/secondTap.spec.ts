@@ -1,6 +1,6 @@
 import type { Locator } from "@playwright/test"
 import { sendVoucher } from "../packages/server/src/testing/vouchers"
-import { button, field, menuItem, openAs, row, text } from "./support/app"
+import { boxOf, button, field, menuItem, openAs, row, text } from "./support/app"
 import { test } from "./support/device"
 import { expect } from "./support/fixtures"
 
@@ -14,7 +14,7 @@ async function tapTwice(target: Locator, gapMs: number) {
 
 	await target.tap({ trial: true })
 
-	const { x, y, width, height } = (await target.boundingBox())!
+	const { x, y, width, height } = await boxOf(target)
 
 	await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000)
 	await page.touchscreen.tap(x + width / 2, y + height / 2)

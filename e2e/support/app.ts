@@ -1,5 +1,5 @@
 import AxeBuilder from "@axe-core/playwright"
-import { expect, type Page } from "@playwright/test"
+import { expect, type Locator, type Page } from "@playwright/test"
 import type { Client } from "../../packages/server/src/testing/client"
 
 // The benchmarks type-check this file without the browser's globals.
@@ -52,6 +52,16 @@ export const row = (page: Page, title: string) =>
 		.getByRole("button")
 		.or(page.getByRole("checkbox"))
 		.filter({ has: page.getByTitle(title, { exact: true }).or(page.getByText(title, { exact: true })) })
+
+export async function boxOf(target: Locator) {
+	const box = await target.boundingBox()
+
+	if (!box) {
+		throw new Error(`${target} is not on the screen`)
+	}
+
+	return box
+}
 
 /** Picks an entry from a row's ellipsis. */
 export async function actOn(page: Page, title: string, entry: string) {
