@@ -1,8 +1,10 @@
 import { createHash, randomBytes } from "node:crypto"
 import { createReadStream } from "node:fs"
+import { readFile, writeFile } from "node:fs/promises"
 import { pipeline } from "node:stream/promises"
+import { unzipSync } from "fflate"
 import { sendVoucher } from "../packages/server/src/testing/vouchers"
-import { button, dialogButton, expectAccessible, field, menuItem, openAs, row, text } from "./support/app"
+import { actOn, button, dialogButton, expectAccessible, field, menuItem, openAs, row, text } from "./support/app"
 import { choose, keptFiles, setHidden, test } from "./support/device"
 import { expect } from "./support/fixtures"
 
@@ -99,4 +101,55 @@ test("uploads join the list, and one that would replace a voucher asks why", asy
 	await expect
 		.poll(() => member.list(`/vouchers/${voucher.id}/edits`))
 		.toContainEqual(expect.objectContaining({ field: "file", reason: "Reissued" }))
+})
+
+test("a large upload goes on from its bytes after a cut, and after a reload once it is chosen again", async ({ page, line, member }) => {
+	const [path, bytes] = [test.info().outputPath("図面.bin"), Buffer.alloc(60 * MB, randomBytes(65_537))]
+
+	async function chooseIt() {
+		await button(page, "Upload").first().click()
+
+		const [chooser] = await Promise.all([page.waitForEvent("filechooser"), menuItem(page, "Choose files").click()])
+
+		await chooser.setFiles(path)
+	}
+
+	await writeFile(path, bytes)
+	line.fail({ on: /^PATCH/, cutRequestAfter: 17 * MB })
+	line.fail({ on: /^PATCH/, holdReply: true })
+
+	await openAs(page, member.from(member.ip, line.url), `folder/${member.shared}`)
+	await chooseIt()
+	await expect.poll(() => line.calls(/^PATCH/)[1]?.status, { timeout: 30_000 }).toBeDefined()
+
+	await page.goto(`${line.url}/app/transfers`)
+	await expect(text(page, "Choose the same file again")).toBeVisible()
+	await page.goto(`${line.url}/app/folder/${member.shared}`)
+	await chooseIt()
+	await expect(row(page, "図面.bin")).toBeVisible({ timeout: 30_000 })
+
+	const [file] = await member.list(`/folders/${member.shared}/children`)
+
+	expect((await member.download(file.currentVersionId)).equals(bytes)).toBe(true)
+	expect(line.calls(/^POST \/uploads/)).toHaveLength(1)
+	expect(line.calls(/^PATCH/).at(-1)?.offset).toBeGreaterThanOrEqual(16 * MB)
+})
+
+test("a folder, and for an administrator the whole company, is saved as a ZIP", async ({ page, admin }) => {
+	async function namesSaved(press: () => Promise<void>) {
+		const [saved] = await Promise.all([page.waitForEvent("download"), press()])
+
+		return [saved.suggestedFilename(), ...Object.keys(unzipSync(await readFile(await saved.path())))]
+	}
+
+	await admin.upload(await admin.createFolder("契約", admin.shared), "覚書.txt")
+	await openAs(page, admin, `folder/${admin.shared}`)
+
+	expect(await namesSaved(() => actOn(page, "契約", "Download as ZIP"))).toEqual(["契約.zip", "契約/", "契約/覚書.txt"])
+
+	await page.goto(`${admin.url}/app/more`)
+	await button(page, "Download all files").click()
+	await expect(text(page, /^1 file, /)).toBeVisible()
+
+	expect(await namesSaved(() => dialogButton(page, "Download").click())).toContainEqual(expect.stringMatching(/Shared\/契約\/覚書\.txt$/))
 })

@@ -2,7 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer, type NavigationState, typ
 import { useQuery } from "@tanstack/react-query"
 import { type ReactNode, useRef } from "react"
 import { useColorScheme } from "react-native"
-import { signOut } from "@/features/accounts/signOut"
+import { signOutUnlessUploading } from "@/features/accounts/signOut"
 import { errorText } from "@/lib/api/errorText"
 import { t, useLanguage } from "@/lib/i18n/i18n"
 import { navigationRef } from "@/lib/navigation"
@@ -94,7 +94,7 @@ export function SignedIn(): ReactNode {
 			<Button
 				variant="plain"
 				label={t("accounts.signOut")}
-				onPress={signOut}
+				onPress={signOutUnlessUploading}
 			/>
 		</GateScreen>
 	)

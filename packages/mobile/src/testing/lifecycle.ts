@@ -74,6 +74,11 @@ export function setConnected(isConnected: boolean) {
 	phone.process.onNetwork.forEach(listener => listener({ isConnected }))
 }
 
+export function setLocked(isLocked: boolean) {
+	phone.isLocked = isLocked
+	require("react-native").AppState.currentState = isLocked ? "background" : "active"
+}
+
 export async function until<Result>(check: () => Result): Promise<Awaited<Result>> {
 	for (let tries = 400; ; tries--) {
 		try {

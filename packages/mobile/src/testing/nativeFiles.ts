@@ -6,6 +6,12 @@ import { fileURLToPath, pathToFileURL } from "node:url"
 
 type Creating = { intermediates?: boolean; idempotent?: boolean }
 
+export function requireFreeBytes(size: number) {
+	if (size > phone.freeBytes) {
+		throw new Error("十分な空き領域がありません。")
+	}
+}
+
 class Place {
 	constructor(public uri: string) {}
 
@@ -64,6 +70,7 @@ export class FileSystemFile extends Place {
 	}
 
 	async copy(to: FileSystemFile) {
+		requireFreeBytes(this.size)
 		fs.copyFileSync(this.path, to.path, fs.constants.COPYFILE_EXCL)
 	}
 
@@ -80,14 +87,21 @@ export class FileSystemFile extends Place {
 		const descriptor = fs.openSync(this.path, mode === "r" ? "r" : "r+")
 
 		return {
+			offset: 0,
 			readBytes(length: number) {
-				const bytes = new Uint8Array(length)
+				const room = new Uint8Array(length)
+				const bytes = room.slice(0, fs.readSync(descriptor, room, { position: this.offset }))
 
+				this.offset += bytes.length
 				phone.largestRead = Math.max(phone.largestRead, length)
+				phone.nativeBuffers.add(bytes.buffer)
 
-				return bytes.subarray(0, fs.readSync(descriptor, bytes))
+				return bytes
 			},
-			writeBytes: (bytes: Uint8Array) => void fs.writeSync(descriptor, bytes),
+			writeBytes(bytes: Uint8Array) {
+				requireFreeBytes(this.offset + bytes.length)
+				this.offset += fs.writeSync(descriptor, bytes, 0, bytes.length, this.offset)
+			},
 			close: () => fs.closeSync(descriptor)
 		}
 	}

@@ -6,7 +6,9 @@ jest.doMock("../../../../node_modules/expo-file-system/src/ExpoFileSystem", () =
 	const folders = { documentDirectory: `file://${phone.root}/documents/`, cacheDirectory: `file://${phone.root}/cache/` }
 	const module = { ...require("./nativeFiles"), ...require("./nativeTasks"), ...folders }
 
-	return Object.defineProperty(module, "availableDiskSpace", { get: () => phone.freeBytes })
+	const isIos = require("react-native").Platform.OS === "ios"
+
+	return Object.defineProperty(module, "availableDiskSpace", { get: () => phone.freeBytes - (isIos ? phone.purgeableBytes : 0) })
 })
 
 jest.doMock("react-native-mmkv", () => ({

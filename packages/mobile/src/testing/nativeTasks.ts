@@ -4,12 +4,21 @@ import fs from "node:fs"
 import { type ClientRequest, type IncomingMessage, request } from "node:http"
 import { basename, join } from "node:path"
 import { Platform } from "react-native"
-import type { FileSystemFile } from "./nativeFiles"
+import { type FileSystemFile, requireFreeBytes } from "./nativeFiles"
 
 // expo-file-system's transfers, behaving as its Swift and Kotlin sources do, over real HTTP.
 
-type Options = { headers?: Record<string, string>; uploadType?: number; fieldName?: string; mimeType?: string; parameters?: object }
+type Options = {
+	httpMethod?: string
+	headers?: Record<string, string>
+	uploadType?: number
+	fieldName?: string
+	mimeType?: string
+	parameters?: object
+}
 
+const { setTimeout: systemTimeout } = globalThis
+const SENT_AT_ONCE = 256 * 1024
 const NEVER = new Promise<never>(() => {})
 
 class Task {
@@ -23,13 +32,34 @@ class Task {
 		return { remove: () => this.events.off(name, listener) }
 	}
 
-	ask(url: string, method: string, headers: Options["headers"], body?: Buffer) {
+	report(progress: object) {
+		if (!phone.isLocked && this.process.alive) {
+			this.events.emit("progress", progress)
+		}
+	}
+
+	ask(url: string, method: string, headers: Options["headers"], body = Buffer.of()) {
 		return new Promise<IncomingMessage>((resolve, reject) => {
 			if (this.process.alive) {
-				this.call = request(url, { method, headers, agent: false }, resolve).on("error", reject).end(body)
+				const sized = { ...headers, ...(method !== "GET" && { "Content-Length": body.length }) }
+
+				this.call = request(url, { method, headers: sized, agent: false }, resolve).on("error", reject)
 				this.process.onKill.push(() => this.call?.destroy())
+				void this.write(this.call, body)
 			}
 		})
+	}
+
+	async write(call: ClientRequest, body: Buffer) {
+		for (let sent = 0; sent < body.length && !call.destroyed; sent += SENT_AT_ONCE) {
+			const error = await new Promise(resolve => call.write(body.subarray(sent, sent + SENT_AT_ONCE), resolve))
+
+			if (!error) {
+				this.report({ bytesSent: Math.min(sent + SENT_AT_ONCE, body.length), totalBytes: body.length })
+			}
+		}
+
+		call.end()
 	}
 
 	cancel() {
@@ -81,12 +111,13 @@ export class FileSystemDownloadTask extends Task {
 				)
 			}
 
+			requireFreeBytes(Number(reply.headers["content-length"]))
 			fs.appendFileSync(partial, "")
 			fs.truncateSync(partial, bytesWritten)
 
 			for await (const chunk of reply) {
 				fs.appendFileSync(partial, chunk)
-				this.events.emit("progress", { bytesWritten: (bytesWritten += chunk.length) })
+				this.report({ bytesWritten: (bytesWritten += chunk.length) })
 			}
 
 			fs.renameSync(partial, to.path)
@@ -103,26 +134,44 @@ export class FileSystemDownloadTask extends Task {
 }
 
 export class FileSystemUploadTask extends Task {
-	async start(url: string, file: FileSystemFile, { headers, uploadType, fieldName, mimeType, parameters = {} }: Options) {
+	isCancelled = false
+
+	cancel() {
+		this.isCancelled = true
+		super.cancel()
+	}
+
+	async start(
+		url: string,
+		file: FileSystemFile,
+		{ httpMethod = "POST", headers, uploadType, fieldName, mimeType, parameters = {} }: Options
+	) {
 		const part = "--boundary\r\nContent-Disposition: form-data; name="
 		const fields = Object.entries(parameters).map(([name, value]) => `${part}"${name}"\r\n\r\n${value}\r\n`)
 		const opening = `${fields.join("")}${part}"${fieldName ?? basename(file.path)}"; filename="${basename(file.path)}"\r\nContent-Type: ${mimeType}\r\n\r\n`
 		const content = fs.readFileSync(file.path)
 		const body = uploadType ? Buffer.concat([Buffer.from(opening), content, Buffer.from("\r\n--boundary--\r\n")]) : content
 
-		try {
-			const reply = await this.ask(
-				url,
-				"POST",
-				{ ...(uploadType && { "Content-Type": "multipart/form-data; boundary=boundary" }), ...headers },
-				body
-			)
+		const allHeaders = { ...(uploadType && { "Content-Type": "multipart/form-data; boundary=boundary" }), ...headers }
 
-			this.events.emit("progress", { bytesSent: body.length })
+		// iOS writes a form to disk first.
+		requireFreeBytes(uploadType && Platform.OS === "ios" ? body.length : 0)
 
-			return { status: reply.statusCode, body: Buffer.concat(await reply.toArray()).toString() }
-		} catch (error) {
-			return this.process.alive ? Promise.reject(error) : NEVER
+		while (!this.isCancelled) {
+			try {
+				const reply = await this.ask(url, httpMethod, allHeaders, body)
+
+				return { status: reply.statusCode, body: Buffer.concat(await reply.toArray()).toString() }
+			} catch (error) {
+				if (!this.process.alive || Platform.OS === "android") {
+					return this.process.alive ? Promise.reject(error) : NEVER
+				}
+
+				// A background session reports no lost connection. It waits, and sends the request again from its start.
+				await new Promise(resolve => systemTimeout(resolve, 200))
+			}
 		}
+
+		throw new Error("Upload was cancelled")
 	}
 }

@@ -18,6 +18,12 @@ export function newPhone() {
 		stores: new Map<string, { encryptionKey?: string; values: Map<string, unknown> }>(),
 		keychain: new Map<string, string>(),
 		freeBytes: 2 ** 36,
+		/** The part of `freeBytes` that iOS clears on demand, and does not report as free. */
+		purgeableBytes: 0,
+		/** While it is, no progress reaches the app. */
+		isLocked: false,
+		/** The memory that `readBytes` gave out, which on iOS is not Hermes's own. */
+		nativeBuffers: new WeakSet<ArrayBufferLike>(),
 		largestRead: 0,
 		cameraAllowed: true,
 		/** Null where the phone has no scanner. */

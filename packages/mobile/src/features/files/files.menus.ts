@@ -1,6 +1,7 @@
 import type { Entry, FileEntry } from "@bcs/shared/api/files"
 import { rankOf } from "@bcs/shared/rules/rights"
 import { minBy } from "es-toolkit/array/minBy"
+import { archiveEntry } from "@/features/archive/archive.menus"
 import { deleteItems, moveItems, renameItem } from "@/features/files/changeItems"
 import { fetchLatestVersion } from "@/features/files/files.queries"
 import { uploadNewVersion } from "@/features/files/upload"
@@ -35,16 +36,15 @@ async function download(files: FileEntry[]): Promise<void> {
 	}
 }
 
-export function downloadEntry(items: Entry[]): MenuEntry {
+/** Files come one by one, and stay readable in the app. A folder comes only as a ZIP. */
+export function downloadEntries(items: Entry[]): Entries<MenuEntry> {
 	const files = items.filter(item => item.kind === "file")
+	const hasFolder = files.length < items.length
 
-	return {
-		label: t("files.download"),
-		icon: "download-outline",
-		needs: { online: true },
-		blockedBecause: files.length < items.length && t("files.onlyFilesDownload"),
-		onPress: () => download(files)
-	}
+	return [
+		!hasFolder && { label: t("files.download"), icon: "download-outline", needs: { online: true }, onPress: () => download(files) },
+		(hasFolder || files.length > 1) && archiveEntry(items)
+	]
 }
 
 /** Move and Delete, for one item or a selection. The lowest level among them decides. */

@@ -1,4 +1,5 @@
 import { delay } from "es-toolkit/promise/delay"
+import { AppState, Platform } from "react-native"
 import { fetchMe } from "@/features/transfers/transfers.queries"
 import { UnreachableError } from "@/lib/api/http"
 import { TransferError } from "@/lib/transport/transferError"
@@ -10,6 +11,8 @@ export type Control = { signal?: AbortSignal; onProgress?: (bytesDone: number) =
 const IDLE_TIMEOUT_SECONDS = 20
 const MAX_STALLED_ATTEMPTS = 3
 const PROBE_TIMEOUT_MS = 5000
+/** An upload's last report leaves out its form's fields, so progress may fall by this much without a restart. */
+const FORM_BYTES = 64 * 1024
 /** How fast a slow phone copies a form to disk, which it does before the first byte leaves. */
 const COPIED_BYTES_PER_SECOND = 20e6
 
@@ -24,45 +27,66 @@ async function serverAnswers(): Promise<boolean> {
 	}
 }
 
+/** A phone reports no progress while the app is out of sight, although iOS goes on transferring. */
+function isWatching(): boolean {
+	return Platform.OS === "web" || (AppState.currentState !== "background" && AppState.currentState !== "inactive")
+}
+
 /** Repeats an attempt whose connection broke, and gives up after 20 s without a byte. */
 export async function withRetries<Result>(
 	attempt: (watch: Watch) => Promise<Result>,
 	{ signal, onProgress }: Control,
 	extraSeconds = 0
 ): Promise<Result> {
-	const stop = new AbortController()
-	const abort = (): void => stop.abort()
+	let stop = new AbortController()
+	let isOver = signal?.aborted ?? false
 	let idleSeconds = -extraSeconds
 	let furthest = 0
 	let stalled = 0
 
-	// Counts timer ticks rather than clock time, so that time spent suspended in the background does not cause a timeout.
-	const ticker = setInterval(() => ++idleSeconds >= IDLE_TIMEOUT_SECONDS && abort(), 1000)
+	function end(): void {
+		isOver = true
+		stop.abort()
+	}
 
-	const watch: Watch = {
-		signal: stop.signal,
-		isPaused: () => !signal?.aborted,
-		onProgress(bytesDone) {
-			idleSeconds = 0
-			furthest = Math.max(furthest, bytesDone)
-			onProgress?.(bytesDone)
+	function newWatch(): Watch {
+		const own = (stop = new AbortController())
+		let latest = 0
+
+		return {
+			signal: own.signal,
+			isPaused: () => !signal?.aborted,
+			onProgress(bytesDone, quietSeconds = 0) {
+				// After a break iOS sends the request again from its start, for days and without a word. The next attempt does better.
+				if (bytesDone < latest - FORM_BYTES) {
+					return own.abort()
+				}
+
+				latest = bytesDone
+				idleSeconds = -quietSeconds
+				furthest = Math.max(furthest, bytesDone)
+				onProgress?.(bytesDone)
+			}
 		}
 	}
 
-	signal?.addEventListener("abort", abort)
+	// Counts timer ticks rather than clock time, so that time spent suspended does not cause a timeout.
+	const ticker = setInterval(() => isWatching() && ++idleSeconds >= IDLE_TIMEOUT_SECONDS && end(), 1000)
+
+	signal?.addEventListener("abort", end)
 
 	try {
-		while (!stop.signal.aborted && !signal?.aborted && stalled < MAX_STALLED_ATTEMPTS) {
+		while (!isOver && stalled < MAX_STALLED_ATTEMPTS) {
 			const before = furthest
 
 			try {
-				return await attempt(watch)
+				return await attempt(newWatch())
 			} catch (error) {
-				if (stop.signal.aborted) {
+				if (isOver) {
 					break
 				}
 
-				if (!(error instanceof UnreachableError)) {
+				if (!stop.signal.aborted && !(error instanceof UnreachableError)) {
 					throw error
 				}
 			}
@@ -73,7 +97,7 @@ export async function withRetries<Result>(
 		}
 	} finally {
 		clearInterval(ticker)
-		signal?.removeEventListener("abort", abort)
+		signal?.removeEventListener("abort", end)
 	}
 
 	throw signal?.aborted || (await serverAnswers()) ? new TransferError("interrupted") : new UnreachableError()

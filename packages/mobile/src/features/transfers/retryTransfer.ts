@@ -28,7 +28,8 @@ async function askAndResend(id: string): Promise<void> {
 	})
 
 	if (given && findTransfer(id)) {
-		enqueue([{ ...transfer, reason: given }])
+		// The reason is stated when an upload begins, so one that had begun starts again.
+		enqueue([{ ...transfer, reason: given, uploadPath: undefined }])
 	}
 }
 

@@ -4,10 +4,10 @@ import { findTransfer, useTransfers } from "./queue/transfers.store"
 import { newTask } from "./transfers"
 
 /** `path` comes from `urlOf`. */
-type ExportRequest = { path: string; name: string; mime: string }
+type ExportRequest = { path: string; name: string; mime: string; estimatedSize?: number }
 
 /** Streams an export to the device through the queue, which hands it over. Resolves when that ends or is cancelled. */
-export async function saveExport({ path, name, mime }: ExportRequest): Promise<void> {
+export async function saveExport({ path, name, mime, estimatedSize }: ExportRequest): Promise<void> {
 	if (!mayTransfer()) {
 		throw new UnreachableError()
 	}
@@ -21,6 +21,6 @@ export async function saveExport({ path, name, mime }: ExportRequest): Promise<v
 			useTransfers.subscribe(() => (findTransfer(task.id)?.status ?? "cancelled") === "cancelled" && resolve())
 		)
 
-		enqueue([{ ...task, kind: "export", path, name, mime, bytesTotal: null }])
+		enqueue([{ ...task, kind: "export", path, name, mime, bytesTotal: estimatedSize ?? null }])
 	}).finally(() => stops.forEach(stop => stop()))
 }

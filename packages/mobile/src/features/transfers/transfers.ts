@@ -1,6 +1,7 @@
 import { ApiError, invalidInput } from "@bcs/shared/errors"
 import { MAX_FILE_BYTES } from "@bcs/shared/rules/limits"
 import { itemName } from "@bcs/shared/rules/names"
+import { noop } from "es-toolkit/function/noop"
 import { randomUUID } from "expo-crypto"
 import { handOver, holdFile } from "@/lib/device/deviceFiles"
 import type { LocalFile } from "@/lib/device/localFile"
@@ -8,12 +9,24 @@ import { TransferError } from "@/lib/transport/transferError"
 import { showError } from "@/ui/overlay/dialogs"
 import { failureOf } from "./failure"
 import { enqueue, whenCleanedUp } from "./queue/queue"
-import { changeTransfer, findTransfer, isActive, putTransfers, slotOf, type Transfer, type Upload } from "./queue/transfers.store"
+import {
+	allTransfers,
+	changeTransfer,
+	dropTransfers,
+	findTransfer,
+	isActive,
+	putTransfers,
+	slotOf,
+	type Transfer,
+	type Upload
+} from "./queue/transfers.store"
+import { isSameFile, resumesByItself } from "./queue/uploadOrder"
 import { downloadUrl, type UploadTarget, uploadUrl } from "./transfers.queries"
 
 export type DownloadableFile = { versionId: string; name: string; size: number; sha256: string; mime: string }
 
 let lastOrder = 0
+let lastChoice = Promise.resolve()
 
 export function newTask(): Pick<Transfer, "id" | "status" | "bytesDone" | "order"> {
 	lastOrder = Math.max(Date.now(), lastOrder + 1)
@@ -34,27 +47,64 @@ export function requireSendable({ name, size }: Pick<LocalFile, "name" | "size">
 	}
 }
 
-/** Each file's failure shows on its own row, so one bad file stops no other. */
-export async function queueUploads(files: LocalFile[], target: UploadTarget): Promise<void> {
-	const place = { path: uploadUrl(target), reason: "reason" in target ? target.reason : undefined }
+/** A browser cannot reopen a file after a reload. Chosen again, the same file takes over the upload that it had begun. */
+function takeOverBegun(upload: Upload): Upload {
+	const begun = allTransfers().find(
+		(other): other is Upload =>
+			other.kind === "upload" &&
+			other.failure === "transfers.chooseAgain" &&
+			isSameFile(upload, other) &&
+			other.bytesTotal === upload.bytesTotal &&
+			other.modifiedAt === upload.modifiedAt
+	)
+
+	if (!begun) {
+		return upload
+	}
+
+	dropTransfers([begun.id])
+
+	return { ...upload, uploadPath: begun.uploadPath, bytesDone: begun.bytesDone }
+}
+
+async function holdAndQueue(files: LocalFile[], given: UploadTarget): Promise<void> {
+	const target = "fileId" in given ? { fileId: given.fileId } : given
+	const place = { target, path: uploadUrl(given), reason: "reason" in given ? given.reason : undefined }
 	const accepted: Upload[] = []
 
 	await whenCleanedUp()
 
 	for (const file of files) {
-		const upload: Upload = { ...newTask(), ...place, kind: "upload", name: file.name, mime: file.mime, bytesTotal: file.size }
+		const { name, mime, size: bytesTotal, blob } = file
+		const lastModified = (blob as File | undefined)?.lastModified
+		const modifiedAt = lastModified ? new Date(lastModified).toISOString() : undefined
+		const upload: Upload = { ...newTask(), ...place, kind: "upload", name, mime, bytesTotal, modifiedAt }
 
 		try {
 			requireSendable(file)
 			await holdFile(slotOf(upload), file)
 
-			accepted.push(upload)
+			accepted.push(takeOverBegun(upload))
 		} catch (error) {
 			putTransfers([{ ...upload, status: "failed", failure: error instanceof ApiError ? failureOf(error) : "transfers.sourceGone" }])
 		}
 	}
 
 	enqueue(accepted)
+}
+
+/** Each file's failure shows on its own row, so one bad file stops no other. Choices join the queue in turn, however long a file takes to hold. */
+export function queueUploads(files: LocalFile[], target: UploadTarget): Promise<void> {
+	const queued = lastChoice.then(() => holdAndQueue(files, target))
+
+	lastChoice = queued.catch(noop)
+
+	return queued
+}
+
+/** The uploads that signing out would drop. */
+export function countUnsentUploads(): number {
+	return allTransfers().filter(transfer => transfer.kind === "upload" && (isActive(transfer) || resumesByItself(transfer))).length
 }
 
 /** Continues from the bytes that an earlier try left. */

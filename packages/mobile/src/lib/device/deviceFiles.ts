@@ -2,6 +2,7 @@ import { splitExtension } from "@bcs/shared/rules/names"
 import { CryptoDigestAlgorithm, digest } from "expo-crypto"
 import { Directory, File, FileMode, Paths } from "expo-file-system"
 import { shareAsync } from "expo-sharing"
+import { Platform } from "react-native"
 import { createHash } from "react-native-quick-crypto"
 import type { LocalFile } from "@/lib/device/localFile"
 import { TransferError } from "@/lib/transport/transferError"
@@ -26,19 +27,47 @@ export function fileIn(slot: string): File {
 	return (folder.exists ? folder.list() : []).find(item => item instanceof File) ?? new File(folder, "content")
 }
 
+export function isShortOf(bytes: number): boolean {
+	// iOS gives null when it cannot tell.
+	return (Paths.availableDiskSpace ?? Infinity) < bytes + SPARE_BYTES
+}
+
+/** What iOS reports as free leaves out the caches and synced photos that it clears on demand, often many gigabytes. There only a try tells. */
 export function requireRoom(bytes: number): void {
-	if (Paths.availableDiskSpace < bytes + SPARE_BYTES) {
+	if (Platform.OS !== "ios" && isShortOf(bytes)) {
 		throw new TransferError("deviceFull")
 	}
 }
 
-/** Reading blocks the screen's thread, so it pauses for a frame every few milliseconds. */
-export async function readInChunks(file: File, take: (chunk: Uint8Array) => void, signal: AbortSignal): Promise<void> {
-	const handle = file.open(FileMode.ReadOnly)
-	let busySince = Date.now()
+/** Runs a write of this size. The system's errors come as text in the member's language, so the free space says why one failed. */
+export async function withRoom<Result>(bytes: number, write: () => Promise<Result>): Promise<Result> {
+	requireRoom(bytes)
 
 	try {
-		for (let chunk = handle.readBytes(CHUNK_BYTES); chunk.length > 0; chunk = handle.readBytes(CHUNK_BYTES)) {
+		return await write()
+	} catch (error) {
+		throw !(error instanceof TransferError) && isShortOf(bytes) ? new TransferError("deviceFull") : error
+	}
+}
+
+export type ByteSpan = { offset: number; length: number }
+
+/** Reading blocks the screen's thread, so it pauses for a frame every few milliseconds. */
+export async function readInChunks(file: File, take: (chunk: Uint8Array) => void, signal: AbortSignal, span?: ByteSpan): Promise<void> {
+	const handle = file.open(FileMode.ReadOnly)
+	let busySince = Date.now()
+	let left = span?.length ?? Infinity
+
+	// On iOS a chunk lies in native memory that Hermes does not count, so nothing would make it collect them. The copy does.
+	const next = (): Uint8Array => handle.readBytes(Math.min(CHUNK_BYTES, left)).slice()
+
+	try {
+		if (span) {
+			handle.offset = span.offset
+		}
+
+		for (let chunk = next(); chunk.length > 0; chunk = left > 0 ? next() : new Uint8Array()) {
+			left -= chunk.length
 			take(chunk)
 
 			if (Date.now() - busySince >= BUSY_MS) {
@@ -69,9 +98,7 @@ export async function holdFile(slot: string, file: LocalFile): Promise<void> {
 
 /** Keeps a copy that survives a restart. */
 export async function keepFile(slot: string, file: LocalFile): Promise<void> {
-	requireRoom(file.size)
-
-	await new File(file.uri).copy(emptySlot(slot))
+	await withRoom(file.size, () => new File(file.uri).copy(emptySlot(slot)))
 }
 
 export async function storedFile(slot: string, facts: Pick<LocalFile, "name" | "mime">): Promise<LocalFile | null> {

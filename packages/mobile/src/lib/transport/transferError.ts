@@ -1,7 +1,7 @@
 import { ExplainedError } from "@/lib/api/errorText"
 import { t } from "@/lib/i18n/i18n"
 
-export type TransferProblem = "checksumMismatch" | "copyGone" | "deviceFull" | "interrupted" | "noStorage" | "sourceGone"
+export type TransferProblem = "checksumMismatch" | "chooseAgain" | "copyGone" | "deviceFull" | "interrupted" | "noStorage" | "sourceGone"
 
 /** A transfer's failure that is neither the server's answer nor a lost connection. */
 export class TransferError extends ExplainedError {

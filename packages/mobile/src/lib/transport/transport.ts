@@ -3,12 +3,21 @@ import { Platform } from "react-native"
 import { api } from "@/lib/api/client"
 import { authorization, errorFromReply, UnreachableError } from "@/lib/api/http"
 import { serverAddress } from "@/lib/api/serverAddress"
-import { fileIn, folderOf, requireRoom } from "@/lib/device/deviceFiles"
+import { fileIn, folderOf, isShortOf, requireRoom } from "@/lib/device/deviceFiles"
+import type { LocalFile } from "@/lib/device/localFile"
 import { onSessionEnd } from "@/lib/session/session.store"
 import { openRecords } from "@/lib/storage/records"
-import { writeFormFile } from "@/lib/transport/formFile"
+import { writeFormFile, writePiece } from "@/lib/transport/formFile"
 import { TransferError } from "@/lib/transport/transferError"
-import { type Fetching, givenFields, type Sending, sizeOfForm, type Transport, type Watch } from "@/lib/transport/transportTypes"
+import {
+	type Appending,
+	type Fetching,
+	givenFields,
+	PIECE_BYTES,
+	type Sending,
+	type Transport,
+	type Watch
+} from "@/lib/transport/transportTypes"
 
 /** What iOS needs to resume a paused download. It holds the request's token, so it is encrypted and goes with the session. */
 const pausedOnIos = openRecords<string>("pausedDownloads")
@@ -29,13 +38,12 @@ function resumeDataFor(slot: string): string | undefined {
 }
 
 /** A failed download tells only its status, inside its message. */
-async function explainFailure(failure: unknown): Promise<Error> {
+async function explainFailure(failure: unknown, size: number | null): Promise<Error> {
 	const status = Number(/HTTP (\d{3})\b/.exec(String(failure))?.[1])
 
 	if (!status) {
-		requireRoom(0)
-
-		return new UnreachableError()
+		// iOS has deleted what it had fetched by now, and Android has kept it.
+		return isShortOf(Platform.OS === "ios" ? (size ?? 0) : 0) ? new TransferError("deviceFull") : new UnreachableError()
 	}
 
 	if (status === 401 || status === 403) {
@@ -51,8 +59,7 @@ async function download({ path, slot, size }: Fetching, { signal, isPaused, onPr
 	const resumeData = resumeDataFor(slot)
 	const file = fileIn(slot)
 
-	// iOS does not tell how much of a paused download it holds.
-	requireRoom(resumeData && Platform.OS === "ios" ? 0 : (size ?? 0) - (file.exists ? file.size : 0))
+	requireRoom((size ?? 0) - (file.exists ? file.size : 0))
 	folderOf(slot).create({ intermediates: true, idempotent: true })
 
 	const options = {
@@ -84,25 +91,53 @@ async function download({ path, slot, size }: Fetching, { signal, isPaused, onPr
 			void (resumeData ? task.resumeAsync() : task.downloadAsync()).then(done => done && resolve(done), reject)
 		})
 	} catch (failure) {
-		throw signal.aborted ? failure : await explainFailure(failure)
+		throw signal.aborted ? failure : await explainFailure(failure, size)
 	} finally {
 		signal.removeEventListener("abort", onAbort)
 	}
 }
 
-async function bodyOf(sending: Sending, signal: AbortSignal): Promise<{ file: File; options: UploadOptions; isCopy: boolean }> {
-	const [first, second] = sending.files
+type Body = { file: File; options: UploadOptions; isCopy: boolean }
 
-	if (!first || sending.files.some(({ uri }) => !new File(uri).exists)) {
+function requireSources(files: LocalFile[]): LocalFile {
+	if (!files[0] || files.some(({ uri }) => !new File(uri).exists)) {
 		throw new TransferError("sourceGone")
 	}
 
-	// iOS too writes a whole form to disk before it sends it.
-	if (second || Platform.OS === "ios") {
-		requireRoom(sizeOfForm(sending))
+	return files[0]
+}
+
+/** The system sends it, so on iOS it goes on while the screen is locked. Returns the reply's text. */
+async function upload(path: string, bodyOf: () => Promise<Body>, headers: Record<string, string>, watch: Watch): Promise<string> {
+	const token = authorization() ?? ""
+	const { file, options, isCopy } = await bodyOf()
+
+	// iOS writes a whole form to disk before it sends it.
+	const copiedBytes = Platform.OS === "ios" && options.uploadType === UploadType.MULTIPART ? file.size : null
+
+	const { status, body } = await file
+		.upload(serverAddress() + path, {
+			...options,
+			headers: { ...options.headers, ...headers, Authorization: token },
+			signal: watch.signal,
+			onProgress: ({ bytesSent }) => watch.onProgress(bytesSent)
+		})
+		.catch(() =>
+			Promise.reject(copiedBytes !== null && isShortOf(copiedBytes) ? new TransferError("deviceFull") : new UnreachableError())
+		)
+		.finally(() => isCopy && file.exists && file.delete())
+
+	if (status >= 300) {
+		throw errorFromReply(status, body, token)
 	}
 
-	if (second) {
+	return body
+}
+
+async function formBody(sending: Sending, signal: AbortSignal): Promise<Body> {
+	const first = requireSources(sending.files)
+
+	if (sending.files.length > 1) {
 		const { file, contentType } = await writeFormFile(sending, signal)
 
 		return { file, options: { headers: { "Content-Type": contentType } }, isCopy: true }
@@ -117,25 +152,29 @@ async function bodyOf(sending: Sending, signal: AbortSignal): Promise<{ file: Fi
 	}
 }
 
-async function send<Reply>(sending: Sending, { signal, onProgress }: Watch): Promise<Reply> {
-	const token = authorization() ?? ""
-	const { file, options, isCopy } = await bodyOf(sending, signal)
-
-	const { status, body } = await file
-		.upload(serverAddress() + sending.path, {
-			...options,
-			headers: { ...options.headers, Authorization: token, "Idempotency-Key": sending.idempotencyKey },
-			signal,
-			onProgress: ({ bytesSent }) => onProgress(bytesSent)
-		})
-		.catch(() => Promise.reject(new UnreachableError()))
-		.finally(() => isCopy && file.exists && file.delete())
-
-	if (status >= 300) {
-		throw errorFromReply(status, body, token)
-	}
-
-	return JSON.parse(body)
+async function send<Reply>(sending: Sending, watch: Watch): Promise<Reply> {
+	return JSON.parse(
+		await upload(sending.path, () => formBody(sending, watch.signal), { "Idempotency-Key": sending.idempotencyKey }, watch)
+	)
 }
 
-export const transport: Transport = { download, send }
+/** The native upload sends only whole files. From the start that is the file itself, and after a break a copy of its next piece. */
+async function append({ path, file, offset, headers }: Appending, watch: Watch): Promise<number> {
+	const source = new File(requireSources([file]).uri)
+	const isCopy = offset > 0
+	const length = isCopy ? Math.min(PIECE_BYTES, file.size - offset) : file.size
+
+	async function bodyOf(): Promise<Body> {
+		return {
+			file: isCopy ? await writePiece(source, { offset, length }, watch.signal) : source,
+			options: { httpMethod: "PATCH" },
+			isCopy
+		}
+	}
+
+	await upload(path, bodyOf, headers, watch)
+
+	return length
+}
+
+export const transport: Transport = { download, send, append }

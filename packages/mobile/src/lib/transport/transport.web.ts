@@ -3,7 +3,15 @@ import { serverAddress } from "@/lib/api/serverAddress"
 import { requireStorage, storedFile } from "@/lib/device/deviceFiles.web"
 import { runFileJob } from "@/lib/device/runFileJob.web"
 import { TransferError } from "@/lib/transport/transferError"
-import { type Fetching, givenFields, type Sending, type Transport, type Watch } from "@/lib/transport/transportTypes"
+import {
+	type Appending,
+	type Fetching,
+	givenFields,
+	PIECE_BYTES,
+	type Sending,
+	type Transport,
+	type Watch
+} from "@/lib/transport/transportTypes"
 
 async function download({ path, slot, size }: Fetching, { signal, onProgress }: Watch): Promise<void> {
 	const partial = await storedFile(slot, { name: "", mime: "" })
@@ -43,4 +51,17 @@ async function send<Reply>(sending: Sending, { signal, onProgress }: Watch): Pro
 	return data
 }
 
-export const transport: Transport = { download, send }
+/** In pieces, as a browser shows a refusal only once it has sent the whole body. */
+async function append({ path, file: { blob }, offset, headers }: Appending, { signal, onProgress }: Watch): Promise<number> {
+	const piece = blob?.slice(offset, offset + PIECE_BYTES)
+
+	if (!piece || !(await isReadable(piece))) {
+		throw new TransferError("sourceGone")
+	}
+
+	await http.patch(path, piece, { headers, timeout: 0, signal, onUploadProgress: ({ loaded }) => onProgress(loaded) })
+
+	return piece.size
+}
+
+export const transport: Transport = { download, send, append }

@@ -10,7 +10,6 @@ export const files = {
 	scan: "Scan a document",
 	newVersion: "Upload a new version",
 	download: "Download",
-	onlyFilesDownload: "Folders cannot be downloaded. Select only files.",
 	newFolder: "New folder",
 	folderName: "Folder name",
 	create: "Create",

@@ -13,7 +13,6 @@ export const files: Translation<typeof english> = {
 	scan: "書類をスキャン",
 	newVersion: "新しいバージョンをアップロード",
 	download: "ダウンロード",
-	onlyFilesDownload: "フォルダはダウンロードできません。ファイルのみを選択してください。",
 	newFolder: "新規フォルダ",
 	folderName: "フォルダ名",
 	create: "作成",

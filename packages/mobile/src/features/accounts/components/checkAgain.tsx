@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query"
 import type { ReactNode } from "react"
 import { retryAccess } from "@/features/accounts/signIn"
-import { signOut } from "@/features/accounts/signOut"
+import { signOutUnlessUploading } from "@/features/accounts/signOut"
 import { errorText } from "@/lib/api/errorText"
 import { t } from "@/lib/i18n/i18n"
 import { liftHold, useSession } from "@/lib/session/session.store"
@@ -30,7 +30,7 @@ export function CheckAgain({ unchanged }: { unchanged: string }): ReactNode {
 			<Button
 				variant="plain"
 				label={t(signedIn ? "accounts.signOut" : "accounts.backToSignIn")}
-				onPress={signedIn ? signOut : liftHold}
+				onPress={signedIn ? signOutUnlessUploading : liftHold}
 			/>
 		</>
 	)

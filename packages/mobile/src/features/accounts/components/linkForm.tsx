@@ -4,7 +4,7 @@ import type { z } from "zod"
 import { redeemLink } from "@/features/accounts/accounts.queries"
 import { closeLink } from "@/features/accounts/link.store"
 import { signIn } from "@/features/accounts/signIn"
-import { signOut } from "@/features/accounts/signOut"
+import { mayDropUploads, signOut } from "@/features/accounts/signOut"
 import { setServerAddress } from "@/lib/api/serverAddress"
 import { t, useLanguage } from "@/lib/i18n/i18n"
 import { useSession } from "@/lib/session/session.store"
@@ -29,6 +29,10 @@ export function LinkForm({ purpose, token, server }: Props): ReactNode {
 		schema: SCHEMAS[purpose],
 		defaultValues: { token, language, organisationName: "", displayName: "", email: "", password: "" },
 		save: async values => {
+			if (!(await mayDropUploads())) {
+				return
+			}
+
 			const { email } = await redeemLink(server, purpose, values)
 
 			if (useSession.getState().session) {

@@ -2,7 +2,7 @@ import type { Entry, Folder } from "@bcs/shared/api/files"
 import type { ReactNode } from "react"
 import { askForNewFolder } from "@/features/browse/createFolder"
 import { chooseSort } from "@/features/browse/sort.store"
-import { downloadEntry, featureEntries, moveAndDeleteEntries } from "@/features/files/files.menus"
+import { downloadEntries, featureEntries, moveAndDeleteEntries } from "@/features/files/files.menus"
 import { offerUpload } from "@/features/files/upload"
 import type { PagedItems } from "@/lib/api/queries"
 import { t } from "@/lib/i18n/i18n"
@@ -30,7 +30,7 @@ export function FolderHeader({ folderId, folder, list, selection, onSearch }: Pr
 
 	if (ids) {
 		const chosen = entries.filter(({ id }) => ids.has(id))
-		const changes = [downloadEntry(chosen), ...moveAndDeleteEntries(chosen, { folderId, onMoved: stop, onDeleted: stop })]
+		const changes = [...downloadEntries(chosen), ...moveAndDeleteEntries(chosen, { folderId, onMoved: stop, onDeleted: stop })]
 
 		return (
 			<ScreenHeader
@@ -64,7 +64,7 @@ export function FolderHeader({ folderId, folder, list, selection, onSearch }: Pr
 					icon: "people-outline",
 					onPress: () => openScreen("SharedWithMe")
 				},
-				...(folder ? featureEntries(folder) : [])
+				...(folder ? [...downloadEntries([folder]), ...featureEntries(folder)] : [])
 			]}
 		/>
 	)

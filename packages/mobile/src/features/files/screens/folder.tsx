@@ -7,7 +7,7 @@ import { Breadcrumbs } from "@/features/browse/components/breadcrumbs"
 import { EntryRow } from "@/features/browse/components/entryRow"
 import { FolderHeader, uploadAction } from "@/features/files/components/folderHeader"
 import { FolderTree, TreeButton } from "@/features/files/components/folderTree"
-import { downloadEntry, itemEntries } from "@/features/files/files.menus"
+import { downloadEntries, itemEntries } from "@/features/files/files.menus"
 import { AdminWelcome } from "@/features/members/components/adminWelcome"
 import { WaitingScans } from "@/features/transfers/components/waitingScans"
 import { isWithdrawn } from "@/lib/api/http"
@@ -101,7 +101,7 @@ function Contents({ folderId, jumpTo }: ContentsProps): ReactNode {
 	}
 
 	function showMenu(entry: Entry): void {
-		openMenu(entry.name, [entry.kind === "file" && downloadEntry([entry]), ...itemEntries(entry, { folderId })])
+		openMenu(entry.name, [...downloadEntries([entry]), ...itemEntries(entry, { folderId })])
 	}
 
 	return (

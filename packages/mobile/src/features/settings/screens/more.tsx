@@ -1,5 +1,6 @@
 import type { ReactNode } from "react"
 import { View } from "react-native"
+import { archiveMoreRows } from "@/features/archive/archive.menus"
 import { networksMoreRows } from "@/features/networks/networks.menus"
 import { adminMoreRows } from "@/features/settings/settings.menus"
 import { transfersMoreRows } from "@/features/transfers/transfers.menus"
@@ -67,7 +68,7 @@ export function MoreScreen(): ReactNode {
 			{role === "admin" && (
 				<RowGroup
 					title={t("settings.adminSection")}
-					rows={[...adminMoreRows(me), ...networksMoreRows(me)]}
+					rows={[...adminMoreRows(me), ...networksMoreRows(me), ...archiveMoreRows(me)]}
 				/>
 			)}
 			<RowGroup rows={[{ label: t("settings.title"), icon: "settings-outline", onPress: () => openScreen("Settings") }]} />

@@ -3,7 +3,7 @@ import { deviceName } from "@bcs/shared/api/devices"
 import Constants from "expo-constants"
 import type { ReactNode } from "react"
 import { View } from "react-native"
-import { signOut } from "@/features/accounts/signOut"
+import { signOutUnlessUploading } from "@/features/accounts/signOut"
 import { renameOwnDevice } from "@/features/devices/devices.queries"
 import { serverAddress } from "@/lib/api/serverAddress"
 import { LANGUAGE_NAMES, setLanguage, t, useLanguage } from "@/lib/i18n/i18n"
@@ -47,7 +47,7 @@ async function confirmSignOut(): Promise<void> {
 			destructive: true
 		})
 	) {
-		signOut()
+		await signOutUnlessUploading()
 	}
 }
 

@@ -8,7 +8,7 @@ import type { Action } from "@/ui/controls/actions"
 import type { IconName } from "@/ui/display/icon"
 
 /** An upload that failed for one of these has no file to send again. */
-const HOPELESS: (TextKey | undefined)[] = ["transfers.sourceGone", "errors.too_large"]
+const HOPELESS: (TextKey | undefined)[] = ["transfers.sourceGone", "transfers.chooseAgain", "transfers.superseded", "errors.too_large"]
 
 function canRetry({ kind, failure }: Transfer): boolean {
 	return kind !== "upload" || !(HOPELESS.includes(failure) || /^problems\.(?!reason_required)/.test(failure ?? ""))

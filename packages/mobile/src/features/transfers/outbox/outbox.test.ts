@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto"
 import { readFileSync } from "node:fs"
 import { join } from "node:path"
-import { launchAs, launchWithoutScreens, line, setConnected, until } from "@/testing/lifecycle"
+import { launchAs, launchWithoutScreens, letSecondsPass, line, setConnected, until } from "@/testing/lifecycle"
 
 const SEND = /^POST \/vouchers$/
 const PICTURE = readFileSync(join(__dirname, "../../../../assets/badge.png"))
@@ -38,7 +38,8 @@ test("two scans of one name made offline survive a restart and become two vouche
 
 	const restarted = launchWithoutScreens()
 
-	await until(() => expect(restarted.useConnection.getState().online).toBe(false))
+	// iOS does not report that an upload has no connection, so there it takes the timeout.
+	await until(() => (letSecondsPass(25), expect(restarted.useConnection.getState().online).toBe(false)))
 	expect(restarted.useOutbox.getState().scans).toHaveLength(2)
 
 	setConnected(true)

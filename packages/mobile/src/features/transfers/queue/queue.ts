@@ -4,6 +4,7 @@ import { useConnection } from "@/lib/api/connection.store"
 import { isApiError } from "@/lib/api/http"
 import { discardStored } from "@/lib/device/deviceFiles"
 import { useSession } from "@/lib/session/session.store"
+import { abandonResumable } from "@/lib/transport/resumable"
 import { progressMeter } from "./progressMeter"
 import { runTransfer } from "./runTransfer"
 import {
@@ -16,6 +17,7 @@ import {
 	slotOf,
 	type Transfer
 } from "./transfers.store"
+import { nextToRun, resumesByItself, supersededBy } from "./uploadOrder"
 
 const MAX_RUNNING = 3
 
@@ -67,8 +69,14 @@ async function run(transfer: Transfer, signal: AbortSignal): Promise<void> {
 			listeners.forEach(listener => listener(transfer))
 		}
 
-		if (kind === "upload") {
+		if (transfer.kind === "upload") {
 			discard(slotOf(transfer))
+
+			for (const earlier of supersededBy(transfer, allTransfers())) {
+				abandonParts(earlier)
+				changeTransfer(earlier.id, { status: "failed", failure: "transfers.superseded" })
+				discard(slotOf(earlier))
+			}
 		}
 	} catch (error) {
 		if (signal.aborted) {
@@ -90,9 +98,7 @@ export function advanceQueue(): void {
 		return
 	}
 
-	const waiting = allTransfers().filter(({ id, status }) => status === "queued" && !running.has(id))
-
-	for (const transfer of waiting.slice(0, MAX_RUNNING - running.size)) {
+	for (const transfer of nextToRun(allTransfers(), id => running.has(id), MAX_RUNNING - running.size)) {
 		const stop = new AbortController()
 		const ended = run(transfer, stop.signal).finally(() => {
 			running.delete(transfer.id)
@@ -114,7 +120,16 @@ function discard(slot: string, ids: string[] = []): void {
 		.catch(noop)
 }
 
+/** Frees the bytes that the server holds of an upload. */
+function abandonParts(transfer: Transfer): void {
+	if (transfer.kind === "upload" && transfer.uploadPath && transfer.status !== "done") {
+		abandonResumable(transfer.uploadPath)
+		changeTransfer(transfer.id, { uploadPath: undefined, bytesDone: 0 })
+	}
+}
+
 export function cancelTransfer(transfer: Transfer): void {
+	abandonParts(transfer)
 	changeTransfer(transfer.id, { status: "cancelled", bytesDone: 0 })
 
 	// An upload keeps its file, for a retry.
@@ -123,6 +138,8 @@ export function cancelTransfer(transfer: Transfer): void {
 	} else {
 		discard(slotOf(transfer), [transfer.id])
 	}
+
+	advanceQueue()
 }
 
 /** Adds transfers, or puts failed and cancelled ones back in the queue. */
@@ -131,18 +148,15 @@ export function enqueue(transfers: Transfer[]): void {
 	advanceQueue()
 }
 
-/** Retries what failed only because the connection was lost or the network was blocked. */
 export function resumeQueue(): void {
-	enqueue(
-		allTransfers().filter(
-			({ status, failure }) => status === "failed" && (failure === "transfers.connectionLost" || failure === "errors.ip_blocked")
-		)
-	)
+	enqueue(allTransfers().filter(resumesByItself))
 }
 
 export function removeTransfers(transfers: Transfer[]): void {
+	transfers.forEach(abandonParts)
 	dropTransfers(transfers.map(({ id }) => id))
 	transfers.forEach(transfer => discard(slotOf(transfer), [transfer.id]))
+	advanceQueue()
 }
 
 export function wipeQueue(): void {

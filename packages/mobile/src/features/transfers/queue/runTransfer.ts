@@ -1,10 +1,14 @@
 import { type Control, withRetries, sendOnce } from "@/features/transfers/retry"
 import { discardStored, sha256Of, storedFile } from "@/lib/device/deviceFiles"
+import { sendResumable } from "@/lib/transport/resumable"
 import { TransferError } from "@/lib/transport/transferError"
 import { transport } from "@/lib/transport/transport"
 import { changeTransfer, type Download, type Export, slotOf, type Transfer, type Upload } from "./transfers.store"
 
 type Running = Control & { signal: AbortSignal }
+
+/** A smaller upload goes in one request, and is sent again whole. */
+const RESUMABLE_BYTES = 4 * 2 ** 20
 
 async function download(transfer: Download, control: Running): Promise<void> {
 	const { id, path, bytesTotal: size } = transfer
@@ -36,21 +40,33 @@ async function fetchExport(transfer: Export, control: Running): Promise<void> {
 
 	await withRetries(async watch => {
 		await discardStored(slot)
-		await transport.download({ path: transfer.path, slot, size: null }, watch)
+		await transport.download({ path: transfer.path, slot, size: transfer.bytesTotal }, watch)
 	}, control)
 
 	changeTransfer(transfer.id, { bytesTotal: (await storedFile(slot, transfer))?.size })
 }
 
 async function upload(transfer: Upload, control: Running): Promise<void> {
-	const { id, path, name, reason } = transfer
+	const { id, path, name, reason, target, modifiedAt } = transfer
 	const file = await storedFile(slotOf(transfer), transfer)
+	let { uploadPath } = transfer
 
 	if (!file) {
-		throw new TransferError("sourceGone")
+		throw new TransferError(uploadPath && modifiedAt ? "chooseAgain" : "sourceGone")
 	}
 
-	await sendOnce({ path, fields: { name, reason }, files: [file], idempotencyKey: id }, control)
+	if (!target || file.size < RESUMABLE_BYTES) {
+		return sendOnce({ path, fields: { name, reason, modifiedAt }, files: [file], idempotencyKey: id }, control)
+	}
+
+	const metadata = { ...target, filename: name, filetype: file.mime, reason, modifiedAt }
+
+	function onBegun(begun: string): void {
+		uploadPath = begun
+		changeTransfer(id, { uploadPath })
+	}
+
+	await withRetries(watch => sendResumable({ file, metadata, uploadPath, onBegun }, watch), control)
 }
 
 export function runTransfer(transfer: Transfer, control: Running): Promise<void> {

@@ -15,7 +15,7 @@ type Task = {
 	mime: string
 	status: TransferStatus
 	bytesDone: number
-	/** Null while an export's size is unknown. */
+	/** For an export, null or an estimate until it is done. */
 	bytesTotal: number | null
 	bytesPerSecond?: number
 	failure?: TextKey
@@ -25,7 +25,16 @@ type Task = {
 
 export type Download = Task & { kind: "download"; sha256: string; checking?: boolean }
 export type Export = Task & { kind: "export" }
-export type Upload = Task & { kind: "upload"; reason?: string }
+export type Upload = Task & {
+	kind: "upload"
+	reason?: string
+	/** Where it goes. One that an earlier release queued has only its `path`. */
+	target?: { folderId: string } | { fileId: string }
+	/** Where the server holds its first bytes, for a large one that has begun. */
+	uploadPath?: string
+	/** When the chosen file last changed. A browser knows it again by this after a reload. */
+	modifiedAt?: string
+}
 export type Transfer = Download | Export | Upload
 
 type Change = Partial<Omit<Download, "kind"> & Omit<Upload, "kind">>
