@@ -19,6 +19,8 @@ export type ErrorDetails = {
 	deviceName?: string
 	requestedAt?: string
 	ip?: string | null
+	/** In seconds. */
+	retryAfter?: number
 	[extra: string]: unknown
 }
 

@@ -95,6 +95,12 @@ test("beside a running server, the operator lets an administrator back in, reads
 	expect(stranger).toEqual(failure(/^No active administrator has the address/))
 	expect((await newPhone.get("/me")).organisation.ipEnforced).toBe(false)
 
+	await bcs.succeed("org", "set", "--admin-email", admin.email, "--quota", "500GB")
+
+	expect(JSON.parse(await bcs.succeed("org", "list", "--json"))).toMatchObject([
+		{ id: orgId, members: 2, usedBytes: file.size, quotaBytes: 500 * 2 ** 30 }
+	])
+
 	const backup = scratchFolder()
 	const [object] = readdirSync(join(bcs.dataDir, "objects", orgId), { recursive: true, withFileTypes: true }).filter(entry =>
 		entry.isFile()

@@ -9,10 +9,12 @@ import { sweepObjectsJob } from "./files/sweepObjects"
 import { forgetRewindPreviewsJob } from "./rewind/forgetPreviews"
 import { purgeTrashJob } from "./trash/purgeTrash"
 import { sweepUploadsJob } from "./tus/discardUploads"
+import { countUsageJob } from "./usage/quotas"
 import { recogniseVoucherJob } from "./vouchers/recogniseVoucher"
 
 export const jobs: Job[] = [
 	confirmPairingJob,
+	countUsageJob,
 	forgetRewindPreviewsJob,
 	purgeTrashJob,
 	sendMailJob,

@@ -1,4 +1,5 @@
-import type { IncomingMessage, Server } from "node:http"
+import type { IncomingMessage, Server, ServerResponse } from "node:http"
+import { once } from "es-toolkit"
 import type { Api } from "@/platform/routing"
 
 const MOST_CONNECTIONS = 10_000
@@ -33,6 +34,14 @@ export function limitConnections(server: Server, patience = PATIENCE): void {
 		connectionsCheckingInterval: patience.headersMs / 4,
 		keepAliveTimeout: patience.idleMs,
 		timeout: patience.idleMs
+	})
+
+	// A client that sent "Expect: 100-continue" is asked for its body only once it is read, so a refusal comes before it.
+	server.on("checkContinue", (request: IncomingMessage, response: ServerResponse) => {
+		const askForBody = once(() => response.writeContinue())
+
+		request.on("newListener", event => (event === "data" || event === "readable") && askForBody())
+		server.emit("request", request, response)
 	})
 
 	server.on("request", (request: IncomingMessage) => {

@@ -4,7 +4,10 @@ import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod"
 import pg from "pg"
 import { recordRefusal } from "@/core/audit/recordRefusal"
 import { requestTarget } from "@/core/gate/passGate"
+import { DamagedObjectError } from "@/platform/blobs/damage"
 
+/** Raised by the trigger that counts stored bytes. */
+const OVER_QUOTA = "BQ507"
 const DISK_FULL = new Set(["53100", "ENOSPC"])
 const DATABASE_AWAY = /^(08|57P0|57014|53300|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)/
 
@@ -15,6 +18,14 @@ const CONNECTION_LOST =
 function toApiError(error: FastifyError): ApiError {
 	if (error instanceof ApiError) {
 		return error
+	}
+
+	if (error instanceof DamagedObjectError) {
+		return new ApiError("damaged")
+	}
+
+	if (error.code === OVER_QUOTA) {
+		return new ApiError("storage_full", { overQuota: true })
 	}
 
 	if (hasZodFastifySchemaValidationErrors(error)) {
@@ -42,12 +53,16 @@ function toApiError(error: FastifyError): ApiError {
 export async function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
 	const answer = toApiError(error)
 
-	if (answer.status >= 500) {
+	if (answer.status >= 500 && !answer.details.overQuota) {
 		request.log.error({ err: error }, "the request failed")
 	}
 
 	if (answer.code === "forbidden" && request.context) {
 		await recordRefusal(request.context, "refused", answer.code, requestTarget(request))
+	}
+
+	if (answer.details.retryAfter) {
+		reply.header("retry-after", answer.details.retryAfter)
 	}
 
 	// A browser shows an upload's answer only once it has sent the whole body.

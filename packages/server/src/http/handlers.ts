@@ -18,6 +18,7 @@ import { supportHandlers } from "@/features/support/support.routes"
 import { trashHandlers } from "@/features/trash/trash.routes"
 import { tusHandlers } from "@/features/tus/tus.routes"
 import { uploadHandlers } from "@/features/uploads/uploads.routes"
+import { usageHandlers } from "@/features/usage/usage.routes"
 import { voucherHandlers } from "@/features/vouchers/vouchers.routes"
 import type { Handlers } from "@/platform/routing"
 import { healthHandlers } from "./health.routes"
@@ -43,5 +44,6 @@ export const handlers: Handlers<Routes> = {
 	...trashHandlers,
 	...tusHandlers,
 	...uploadHandlers,
+	...usageHandlers,
 	...voucherHandlers
 }

@@ -3,9 +3,11 @@ import { routes, type RouteName } from "@bcs/shared/api/routes"
 import { TUS_VERSION } from "@bcs/shared/api/tus"
 import { omitBy } from "es-toolkit"
 import type { FastifySchema, RouteOptions, RouteShorthandOptions } from "fastify"
+import { requireRoom } from "@/features/usage/requireRoom"
 import type { Api } from "@/platform/routing"
 import type { Services } from "@/platform/services"
 import { handlers } from "./handlers"
+import { takingTurns } from "./takeTurns"
 
 const OPTIONS: Partial<Record<RouteName, RouteShorthandOptions>> = {
 	checkHealth: { exposeHeadRoute: true },
@@ -49,8 +51,14 @@ export function mountRoutes(app: Api, services: Services, scopes: Scope[]): void
 			schema: schemaOf(route),
 			...(route.sends && route.sends !== "text/csv" && { compress: false }),
 			...OPTIONS[name as RouteName],
-			async handler(request, reply) {
+			handler: takingTurns(services, name as RouteName, route, async (request, reply) => {
 				const { context, params, query, body } = request
+
+				// A small body is sent sooner than it could be refused.
+				if (route.multipart && Number(request.headers["content-length"]) > 2 ** 20) {
+					await requireRoom(context, Number(request.headers["content-length"]))
+				}
+
 				const result = await handle({ services, context, params, query, body, request, reply })
 
 				if (route.tus) {
@@ -58,7 +66,7 @@ export function mountRoutes(app: Api, services: Services, scopes: Scope[]): void
 				}
 
 				return route.sends ? reply : reply.code(status).send(route.reply && result)
-			}
+			})
 		}
 
 		if (route.tus) {

@@ -1,7 +1,9 @@
+import { join } from "node:path"
 import type pg from "pg"
 import type { Logger } from "pino"
 import { createContents, type Contents } from "./blobs/contents"
 import { openObjectStore, type ObjectStore } from "./blobs/objectStore"
+import { roomOnDisk, withReserve, type Room } from "./blobs/reserve"
 import type { Config } from "./config/config"
 import { BY_INDEX, openPool, queryBuilderOn } from "./database/connect"
 import type { Db } from "./database/db"
@@ -9,6 +11,7 @@ import { migrate } from "./database/migrate"
 import { prepareRequestRole } from "./database/requestRole"
 import { withLock } from "./database/sessionLock"
 import { createDecoder, type Decoder } from "./decoder/decoder"
+import { createQueues, type Queues } from "./fairness/queues"
 import { enterInstallation } from "./installation/installation"
 import { createLog } from "./log"
 
@@ -25,6 +28,9 @@ export type Services = {
 	store: ObjectStore
 	contents: Contents
 	decoder: Decoder
+	queues: Queues
+	/** Unlimited where the contents lie in a bucket. */
+	room: Room
 	/** The only clock. Queries are given its time and never ask the database for one. */
 	now: () => Date
 	close: () => Promise<void>
@@ -47,8 +53,10 @@ export async function openServices(config: ReadyConfig, now: () => Date = () => 
 
 	const decoder = createDecoder()
 
+	const room = config.s3 ? async () => Infinity : roomOnDisk(join(config.dataDir, "objects"), config.minFreeBytes)
+
 	const contents = createContents({
-		store,
+		store: withReserve(store, room),
 		masterKey: config.masterKey,
 		async wrappedKeyOf(orgId) {
 			return (await db.selectFrom("organisations").select("wrappedKey").where("id", "=", orgId).executeTakeFirstOrThrow()).wrappedKey
@@ -64,6 +72,8 @@ export async function openServices(config: ReadyConfig, now: () => Date = () => 
 		store,
 		contents,
 		decoder,
+		queues: createQueues(),
+		room,
 		now,
 		async close() {
 			await decoder.close()

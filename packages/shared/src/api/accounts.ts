@@ -76,7 +76,9 @@ export const me = z.object({
 	accountingGroupId: id,
 	/** These two are always 0 for a member who is no administrator. */
 	pendingDevices: z.number(),
-	openAlerts: z.number()
+	openAlerts: z.number(),
+	/** The company has used 90% of its quota. Only an administrator is told. */
+	storageNearlyFull: z.boolean()
 })
 
 export const accountRoutes = {

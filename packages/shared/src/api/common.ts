@@ -4,8 +4,16 @@ import { LEVELS } from "../rules/rights"
 import { linesOfText } from "../rules/text"
 
 export const id = z.guid("malformed").toLowerCase()
-export const instant = z.iso.datetime({ offset: true, error: "malformed" })
-export const plainDate = z.iso.date("malformed")
+
+/** ISO 8601 also has a year 0 and offsets of up to a day, which PostgreSQL refuses. The first day is left for time zones. */
+function isStorable(text: string): boolean {
+	const time = Date.parse(text)
+
+	return time >= Date.parse("0001-01-02") && time <= Date.parse("9999-12-31T23:59:59.999Z") && !/[+-](1[6-9]|2\d):\d\d$/.test(text)
+}
+
+export const instant = z.iso.datetime({ offset: true, error: "malformed" }).refine(isStorable, "malformed")
+export const plainDate = z.iso.date("malformed").refine(isStorable, "malformed")
 export const level = z.enum(LEVELS)
 export const principalType = z.enum(["user", "group"])
 export const idParams = z.object({ id })

@@ -18,6 +18,7 @@ import { supportRoutes } from "./support"
 import { trashRoutes } from "./trash"
 import { tusRoutes } from "./tus"
 import { uploadRoutes } from "./uploads"
+import { usageRoutes } from "./usage"
 import { voucherRoutes } from "./vouchers"
 
 /** Every route, by name. The server mounts this table, the fake implements it, and the app calls through it. */
@@ -42,6 +43,7 @@ export const routes = {
 	...trashRoutes,
 	...tusRoutes,
 	...uploadRoutes,
+	...usageRoutes,
 	...voucherRoutes
 }
 

@@ -23,9 +23,11 @@ export const coreErrors = {
 	unsupported_media_type: [415, "An upload's bytes must be sent as application/offset+octet-stream."],
 	range_not_satisfiable: [416, "The requested range lies outside the file."],
 	rate_limited: [429, "Too many attempts. Wait a few minutes and try again."],
+	busy: [429, "The server is busy with your company's other requests. Try again in a moment."],
+	damaged: [500, "The stored file is damaged. Trying again will not help: ask your administrator to contact support."],
 	internal: [500, "Something went wrong on the server. Try again."],
 	unavailable: [503, "The server cannot be used just now. Try again shortly."],
-	storage_full: [507, "The server's storage is full. Contact support."]
+	storage_full: [507, "There is no room for more files. Ask your administrator to contact support."]
 } as const
 
 export const coreProblems = {

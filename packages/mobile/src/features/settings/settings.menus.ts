@@ -12,6 +12,7 @@ export function adminMoreRows(me: Me): Entries<GroupRow> {
 		{ label: t("admin.members.title"), icon: "person-outline", onPress: () => openScreen("Members") },
 		{ label: t("admin.groups.title"), icon: "people-outline", onPress: () => openScreen("Groups") },
 		{ label: t("admin.rights.title"), icon: "key-outline", onPress: openRightsOfPickedFolder },
-		{ label: t("audit.title"), icon: "reader-outline", onPress: () => openScreen("Audit") }
+		{ label: t("audit.title"), icon: "reader-outline", onPress: () => openScreen("Audit") },
+		{ label: t("settings.usage.title"), icon: "server-outline", onPress: () => openScreen("Usage") }
 	]
 }

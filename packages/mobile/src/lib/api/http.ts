@@ -1,5 +1,6 @@
 import { ApiError, type ErrorBody, type ErrorCode, errors } from "@bcs/shared/errors"
 import axios, { type AxiosError, type AxiosResponse, isAxiosError, isCancel } from "axios"
+import { delay } from "es-toolkit/promise/delay"
 import { setOnline } from "@/lib/api/connection.store"
 import { serverAddress } from "@/lib/api/serverAddress"
 import { endSession, holdSession, useSession } from "@/lib/session/session.store"
@@ -72,7 +73,12 @@ function answered(response: AxiosResponse): AxiosResponse {
 	return response
 }
 
-function failed(failure: unknown): never {
+/** How long the server asked us to wait, if it refused only because it is busy. It did nothing, so the request can be sent again. */
+export function busyForMs(error: unknown): number | undefined {
+	return isApiError(error, "busy") ? 1000 * (error.details.retryAfter ?? 1) : undefined
+}
+
+async function failed(failure: unknown): Promise<AxiosResponse> {
 	if (!isAxiosError(failure) || isCancel(failure)) {
 		throw failure
 	}
@@ -80,7 +86,16 @@ function failed(failure: unknown): never {
 	const { response, config } = failure as AxiosError
 	const error = response ? errorFromReply(response.status, response.data, config?.headers.Authorization ?? null) : new UnreachableError()
 
+	const waitMs = busyForMs(error)
+
 	setOnline(error instanceof ApiError)
+
+	// The waits come out of the call's timeout.
+	if (waitMs && config?.timeout && config.timeout > 2 * waitMs) {
+		await delay(waitMs)
+
+		return http.request({ ...config, timeout: config.timeout - waitMs })
+	}
 
 	throw error
 }

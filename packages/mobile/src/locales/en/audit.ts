@@ -98,6 +98,7 @@ export const audit = {
 		dateTo: "To",
 		holdOnAlert: "Hold changes on an alert",
 		held: "Changes held",
+		quotaBytes: "Storage quota in bytes",
 		trashDays: "Days in trash",
 		cidr: "Range",
 		label: "Label",

@@ -14,6 +14,18 @@ export const settings = {
 	signOutMessage: "Saved lists and downloads are removed from the app. Scans not yet sent are kept until you sign in again.",
 	ip: "Your IP address",
 	version: "App version",
+	usage: {
+		title: "Storage",
+		used: "%{used} used",
+		usedOf: "%{used} of %{quota} used",
+		nearlyFull: "Your company has used over 90% of its storage. Uploads stop when it is full. Contact support for more.",
+		see: "See what uses it",
+		files: "Files",
+		vouchers: "Vouchers",
+		cards: "Business cards",
+		earlierVersions: "Earlier versions",
+		trash: "Trash"
+	},
 	support: {
 		title: "Contact support",
 		intro: "Support will reply to %{email}.",

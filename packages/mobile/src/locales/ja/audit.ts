@@ -101,6 +101,7 @@ export const audit: Translation<typeof english> = {
 		dateTo: "終了日",
 		holdOnAlert: "アラート時に変更を保留",
 		held: "変更を保留",
+		quotaBytes: "契約容量（バイト）",
 		trashDays: "ゴミ箱の保管日数",
 		cidr: "IPアドレス範囲",
 		label: "ラベル",

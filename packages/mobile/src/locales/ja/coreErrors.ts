@@ -26,9 +26,11 @@ export const coreErrorTexts: Sentences<typeof coreErrors> = {
 	too_large: "サイズが上限を超えています。1ファイルあたり2GBまでです。",
 	range_not_satisfiable: "指定された範囲がファイルのサイズを超えています。",
 	rate_limited: "試行回数が上限に達しました。数分待ってから、もう一度お試しください。",
+	busy: "サーバーが混み合っています。少し待ってから、もう一度お試しください。",
+	damaged: "保存されているファイルが破損しています。再試行では解決しません。管理者を通じてサポートへお問い合わせください。",
 	internal: "サーバーでエラーが発生しました。もう一度お試しください。",
 	unavailable: "現在サーバーを利用できません。しばらくしてから、もう一度お試しください。",
-	storage_full: "サーバーの空き容量が不足しています。サポートへお問い合わせください。"
+	storage_full: "ストレージの空き容量が不足しています。管理者を通じてサポートへお問い合わせください。"
 }
 
 export const coreProblemTexts: Sentences<typeof coreProblems> = {

@@ -18,6 +18,19 @@ export const settings: Translation<typeof english> = {
 		"アプリ内に保存された一覧とダウンロード済みのファイルは消去されます。未送信のスキャンは、次回のログインまで保持されます。",
 	ip: "接続元IPアドレス",
 	version: "アプリのバージョン",
+	usage: {
+		title: "ストレージ",
+		used: "%{used}を使用中",
+		usedOf: "%{quota}のうち%{used}を使用中",
+		nearlyFull:
+			"使用量が契約容量の90%を超えています。容量を超えるとアップロードできません。容量の追加はサポートへお問い合わせください。",
+		see: "内訳を見る",
+		files: "ファイル",
+		vouchers: "証憑",
+		cards: "名刺",
+		earlierVersions: "過去のバージョン",
+		trash: "ゴミ箱"
+	},
 	support: {
 		title: "お問い合わせ",
 		intro: "サポートより %{email} 宛にご連絡します。",

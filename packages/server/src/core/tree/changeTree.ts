@@ -26,12 +26,17 @@ export function changeTree<Who extends Context["caller"], Result>(
 	lock: Lock,
 	work: (change: TreeChange<Who>) => Promise<Result>
 ): Promise<Result> {
-	return inTransaction(context, async transaction => {
-		const { orgId, userId, deviceId } = context.caller
-		const at = context.now()
+	const { orgId, userId, deviceId } = context.caller
 
-		await takeLock(transaction.db, { orgId, userId: userId ?? "", deviceId: deviceId ?? "", at: at.toISOString() }, lock)
+	const run = (): Promise<Result> =>
+		inTransaction(context, async transaction => {
+			const at = context.now()
 
-		return work({ ...transaction, now: () => at } as TreeChange<Who>)
-	})
+			await takeLock(transaction.db, { orgId, userId: userId ?? "", deviceId: deviceId ?? "", at: at.toISOString() }, lock)
+
+			return work({ ...transaction, now: () => at } as TreeChange<Who>)
+		})
+
+	// Changes that wait for one company's lock must not take the connections that other companies need.
+	return context.db.isTransaction ? run() : context.queues.treeChanges({ company: orgId }, run)
 }

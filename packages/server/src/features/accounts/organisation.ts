@@ -22,7 +22,7 @@ const findCaller = lookUp({ deviceId: "uuid" }, (db, { deviceId }: { deviceId: s
 		.innerJoin("organisations", "organisations.id", "users.orgId")
 		.select(["email", "displayName", "role", "users.status", "voucherFolderId", "devices.name as deviceName", "requestedAt"])
 		.select(["organisations.id", "organisations.name", "ipEnforced", "trashDays", "holdOnAlert", "organisations.createdAt"])
-		.select(["rootFolderId", "sharedFolderId", "vouchersFolderId", "everyoneGroupId", "accountingGroupId"])
+		.select(["rootFolderId", "sharedFolderId", "vouchersFolderId", "everyoneGroupId", "accountingGroupId", "storageNearlyFull"])
 		.select(sql<number>`(select count(*) from devices where org_id = organisations.id and status = 'pending')`.as("pendingDevices"))
 		.select(sql<number>`(select count(*) from alerts where org_id = organisations.id and closed_at is null)`.as("openAlerts"))
 		.select(hasHoldingAlert.as("hasHoldingAlert"))
@@ -47,6 +47,7 @@ export async function describeCaller(context: RequestContext): Promise<Me> {
 		...pick(row, ["rootFolderId", "sharedFolderId", "everyoneGroupId", "accountingGroupId"]),
 		voucherFolderId: row.voucherFolderId ?? row.vouchersFolderId,
 		pendingDevices: caller.role === "admin" ? row.pendingDevices : 0,
+		storageNearlyFull: caller.role === "admin" && row.storageNearlyFull,
 		openAlerts: caller.role === "admin" ? row.openAlerts : 0
 	}
 }

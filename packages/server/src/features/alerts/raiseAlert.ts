@@ -2,9 +2,9 @@ import { ALERT_THRESHOLDS } from "@bcs/shared/rules/alerts"
 import { sql } from "kysely"
 import { recordAudit } from "@/core/audit/recordAudit"
 import { mayBeHeld } from "@/core/gate/deviceHold"
+import { mailAdministrators } from "@/core/mailAdministrators"
 import { organisationOf } from "@/core/organisation"
 import type { Context } from "@/platform/context"
-import { queueMail } from "@/platform/mail/sendMail"
 import { alertMail } from "./alertMail"
 import { requireAlert } from "./alerts.queries"
 import { alertWindow, isFrom, isOwnChange, type Source } from "./readActivity"
@@ -53,15 +53,7 @@ async function announce(change: Context, alertId: string): Promise<void> {
 
 	await recordAudit(change, `alert_${kind}`, { type: "alert", id: alertId }, { name: device.name, member: user.displayName, count, held })
 
-	const admins = await db
-		.selectFrom("users")
-		.select("email")
-		.where(eb => eb.and({ orgId: caller.orgId, role: "admin", status: "active" }))
-		.execute()
-
-	for (const { email } of admins) {
-		await queueMail(change, { to: email, ...alertMail(organisation, alert, `${config.publicUrl}/app/alerts/${alertId}`) })
-	}
+	await mailAdministrators(change, alertMail(organisation, alert, `${config.publicUrl}/app/alerts/${alertId}`))
 }
 
 export async function raiseIfDue(change: Context, source: Source): Promise<void> {

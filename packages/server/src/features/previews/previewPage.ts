@@ -2,7 +2,6 @@ import type { PreviewQuery } from "@bcs/shared/api/previews"
 import type { VersionRow } from "@/core/tree/versions.queries"
 import type { RequestContext } from "@/platform/context"
 import type { RenderedPage } from "@/platform/decoder/results"
-import { queueDecoding } from "./decodeQueue"
 import { findCachedPage, cachePage } from "./pageCache"
 import { decodeVersion, requirePreviewSource } from "./previewSource"
 
@@ -19,9 +18,10 @@ export async function previewPage(context: RequestContext, versionId: string, qu
 	const { version, recordView } = await requirePreviewSource(context, versionId, "image")
 	const kept = (): Promise<RenderedPage | undefined> => findCachedPage(context, version, query)
 
-	const page =
-		(await kept()) ??
-		(await queueDecoding(`${context.caller.userId} ${query.size}`, async () => (await kept()) ?? drawPage(context, version, query)))
+	// An open page has a line of its own, so that it does not wait behind its folder's thumbnails.
+	const asker = { company: context.caller.orgId, member: `${context.caller.userId} ${query.size}` }
+
+	const page = (await kept()) ?? (await context.queues.decoders(asker, async () => (await kept()) ?? drawPage(context, version, query)))
 
 	// Thumbnails are not audited: they are too small to read, and come with every list.
 	if (query.size === "page") {

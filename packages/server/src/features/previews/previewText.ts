@@ -1,7 +1,6 @@
 import { EXCEL_MIME, WORD_MIME, type TextPreview } from "@bcs/shared/api/previews"
 import type { RequestContext } from "@/platform/context"
 import { MAX_TEXT_LENGTH } from "@/platform/decoder/limits"
-import { queueDecoding } from "./decodeQueue"
 import { decodeVersion, requirePreviewSource } from "./previewSource"
 
 // More characters than are shown, in any encoding, so a log of any size can be previewed.
@@ -19,7 +18,7 @@ export async function previewText(context: RequestContext, versionId: string): P
 	const length = [WORD_MIME, EXCEL_MIME].includes(version.mime) ? version.size : Math.min(version.size, PLAIN_TEXT_BYTES)
 	const isCut = length < version.size
 
-	const { text, truncated } = await queueDecoding(`${context.caller.userId} text`, () =>
+	const { text, truncated } = await context.queues.decoders({ company: context.caller.orgId, member: context.caller.userId }, () =>
 		decodeVersion(context, version, bytes => context.decoder.extractText(isCut ? upToLastBreak(bytes) : bytes, version.mime), length)
 	)
 

@@ -4,6 +4,7 @@ import { rankOf } from "@bcs/shared/rules/rights"
 import type { FastifyRequest } from "fastify"
 import { visibleItems } from "@/core/access/access"
 import { selectEntries } from "@/core/tree/items.queries"
+import { requireRoom } from "@/features/usage/requireRoom"
 import type { RequestContext } from "@/platform/context"
 import { finishUpload } from "./finishUpload"
 import { metadataOf, nextExpiry, requireTarget, type Upload } from "./tus.queries"
@@ -37,6 +38,7 @@ export async function createUpload(request: FastifyRequest, size: number, metada
 	}
 
 	await checkTarget(context, metadataOf(metadata))
+	await requireRoom(context, size)
 
 	const upload = await context.db
 		.insertInto("uploads")

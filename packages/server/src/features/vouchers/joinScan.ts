@@ -34,10 +34,17 @@ async function* numbered({ contents, caller, now }: RequestContext, pages: Recei
 
 /** One file of a scan's pages, with no page recompressed. Pages that a PDF cannot hold are kept whole in a ZIP rather than refused. */
 export async function joinScan(context: RequestContext, pages: Received<unknown>["files"]): Promise<ReceivedFile> {
-	const pdf = await asPdf(context, pages)
-	const object = await context.contents.write(context.caller.orgId, pdf ? [pdf] : zipStream(numbered(context, pages)))
+	const { contents, caller, queues } = context
 
-	return { ...object, filename: pages[0].filename, mime: pdf ? "application/pdf" : "application/zip" }
+	const joined = await queues.decoders({ company: caller.orgId, member: caller.userId }, async () => {
+		const pdf = await asPdf(context, pages)
+
+		return pdf && contents.write(caller.orgId, [pdf])
+	})
+
+	const object = joined ?? (await contents.write(caller.orgId, zipStream(numbered(context, pages))))
+
+	return { ...object, filename: pages[0].filename, mime: joined ? "application/pdf" : "application/zip" }
 }
 
 export function nameOfJoined(name: string, mime: string): string {

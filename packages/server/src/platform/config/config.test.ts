@@ -24,6 +24,10 @@ test("settings are taken as people write them", () => {
 	})
 })
 
+test.each(["1610612736", "1,610,612,736", "1.5GB", "１．５ ＧＢ", "1536 MiB", "1.5g"])("%s is a size", size => {
+	expect(readConfig({ MIN_FREE_BYTES: size }).minFreeBytes).toBe(1.5 * 2 ** 30)
+})
+
 test.each(["0.0.0.0/0", "::/0", "0.0.0.0/1,128.0.0.0/1", "::ffff:0:0/96", "::/8", "2000::/3"])("trusting %s is refused", ranges => {
 	expect(() => readConfig({ TRUSTED_PROXIES: ranges })).toThrow(/TRUSTED_PROXIES.*any caller choose its own address/)
 })
@@ -31,6 +35,7 @@ test.each(["0.0.0.0/0", "::/0", "0.0.0.0/1,128.0.0.0/1", "::ffff:0:0/96", "::/8"
 test.each([
 	[{ TRUSTED_PROXIES: "*" }, /TRUSTED_PROXIES has "\*"/],
 	[{ TRUSTED_PROXIES: "10.0.0.0/33" }, /not an address or a range/],
+	[{ MIN_FREE_BYTES: "lots" }, /MIN_FREE_BYTES must be a number of bytes/],
 	[{ PORT: "http" }, /PORT must be a whole number/],
 	[{ HOST: "localhost:80" }, /HOST must be/],
 	[{ PUBLIC_URL: "files.example.jp" }, /PUBLIC_URL must be an address/],

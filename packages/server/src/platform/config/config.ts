@@ -23,6 +23,8 @@ export type Config = {
 	mailFrom: string | undefined
 	supportEmail: string | null
 	maxFileBytes: number
+	/** Null for the default, which depends on the size of the disk. */
+	minFreeBytes: number | null
 	logLevel: string
 }
 
@@ -59,6 +61,7 @@ export function readConfig(env: NodeJS.ProcessEnv): Config {
 		mailFrom: settings.MAIL_FROM ?? settings.SUPPORT_EMAIL,
 		supportEmail: settings.SUPPORT_EMAIL ?? null,
 		maxFileBytes: settings.MAX_FILE_BYTES,
+		minFreeBytes: settings.MIN_FREE_BYTES ?? null,
 		logLevel: settings.LOG_LEVEL
 	}
 }

@@ -26,6 +26,16 @@ function address(protocol: RegExp, example: string) {
 	return z.url({ protocol, hostname: /./, abort: true, error: `must be an address such as ${example}` })
 }
 
+const BYTE_SIZE = /^(\d+(?:\.\d+)?)(?:([KMGT])I?)?B?$/
+
+/** Bytes, or a size such as "500GB". Units step by 1,024, as the app shows them. */
+export const byteSize = z
+	.string()
+	.transform(typed => typed.normalize("NFKC").replace(/[\s,]/g, "").toUpperCase())
+	.transform(text => BYTE_SIZE.exec(text) ?? [])
+	.transform(([, number, unit]) => Math.round(Number(number) * 1024 ** (unit ? "KMGT".indexOf(unit) + 1 : 0)))
+	.pipe(z.int("must be a number of bytes, or a size such as 500GB"))
+
 export const masterKeySchema = z
 	.string()
 	.regex(/^[0-9a-f]{64}$/i, "must be 64 hex digits (openssl rand -hex 32)")
@@ -58,6 +68,7 @@ export const settingsSchema = z
 		MAIL_FROM: z.string().includes("@", "must hold an email address").optional(),
 		SUPPORT_EMAIL: z.email("must be an email address").optional(),
 		MAX_FILE_BYTES: wholeNumber(1, MAX_FILE_BYTES).default(MAX_FILE_BYTES),
+		MIN_FREE_BYTES: byteSize.optional(),
 		LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(", ")}`).default("info")
 	})
 	.superRefine((settings, context) => {

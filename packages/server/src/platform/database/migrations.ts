@@ -12,6 +12,7 @@ import transfers from "./migrations/0011_transfers"
 import safeDefaults from "./migrations/0012_safe_defaults"
 import modifiedAt from "./migrations/0013_modified_at"
 import alerts from "./migrations/0014_alerts"
+import quotas from "./migrations/0015_quotas"
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, string> = {
@@ -28,5 +29,6 @@ export const migrations: Record<string, string> = {
 	"0011_transfers": transfers,
 	"0012_safe_defaults": safeDefaults,
 	"0013_modified_at": modifiedAt,
-	"0014_alerts": alerts
+	"0014_alerts": alerts,
+	"0015_quotas": quotas
 }

@@ -12,6 +12,8 @@ export type AccountTables = {
 		ipEnforced: Generated<boolean>
 		trashDays: Generated<number>
 		holdOnAlert: Generated<boolean>
+		quotaBytes: number | null
+		storageNearlyFull: Generated<boolean>
 		wrappedKey: Buffer
 		firstDeviceApproved: Generated<boolean>
 		rootFolderId: string
