@@ -2,7 +2,7 @@ import { execFileSync } from "node:child_process"
 import { createHash } from "node:crypto"
 import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from "node:fs"
 import { join, relative } from "node:path"
-import { addBrotliTwins, trimIconFont } from "./trimBrowserBuild"
+import { precompress } from "./precompress"
 import { writeServiceWorker } from "./writeServiceWorker"
 
 const root = join(import.meta.dirname, "..")
@@ -39,9 +39,8 @@ if (!existsSync(output) || !existsSync(stamp) || readFileSync(stamp, "utf8") !==
 		stdio: ["ignore", 2, 2]
 	})
 
-	await trimIconFont(draft, sourcesIn(join(mobile, "src")))
 	writeServiceWorker(draft, join(mobile, "scripts/serviceWorker.js"))
-	addBrotliTwins(draft)
+	precompress(draft)
 	rmSync(output, { recursive: true, force: true })
 	mkdirSync(join(root, "dist"), { recursive: true })
 	renameSync(draft, output)
