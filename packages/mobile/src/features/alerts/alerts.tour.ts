@@ -21,7 +21,7 @@ test("alerts: an administrator turns the hold on, releases intended work, and un
 	await until(async () => expect((await admin.get("/me")).organisation.holdOnAlert).toBe(true))
 
 	await deleteFolderAs(tidier)
-	await app.press(/100 files changed.*Jiro/)
+	await app.press(/^Jiro/)
 	await app.see(/changes are on hold until you decide/)
 	await app.press("This was intended")
 	await app.press("Close the alert")

@@ -39,7 +39,7 @@ async function changeEach(items: Entry[], change: (item: Entry) => Promise<"canc
 
 			failures.push(`${item.name}: ${errorText(error)}`)
 
-			if (error instanceof UnreachableError) {
+			if (error instanceof UnreachableError || isApiError(error, "device_held")) {
 				break
 			}
 		}
