@@ -1,6 +1,6 @@
 import { execFile } from "node:child_process"
 import { randomBytes } from "node:crypto"
-import { readdirSync } from "node:fs"
+import { readdirSync, readFileSync } from "node:fs"
 import { join } from "node:path"
 import { promisify } from "node:util"
 import { expect, test } from "vitest"
@@ -24,10 +24,21 @@ const env = {
 
 const npm = (cwd, ...args) => promisify(execFile)("npm", args, { cwd, env, maxBuffer: 2 ** 26 })
 
+const versionsIn = lockFile =>
+	Object.entries(JSON.parse(readFileSync(lockFile, "utf8")).packages).map(([path, { version }]) => `${path.split("node_modules/").at(-1)}@${version}`)
+
 async function expectCoreJobFrom(source) {
 	const prefix = scratchFolder()
 
 	await npm(prefix, "install", "--prefix", prefix, "--prefer-offline", "--no-audit", "--no-fund", source)
+
+	// sharp picks its binary for the machine, so it cannot be bundled, and nor can pdf.js. Their small helpers follow their ranges.
+	const unbundled = /^(business-cloud-storage|@img\/colour|detect-libc|semver|node-readable-to-web-readable-stream)@/
+	const tested = new Set(versionsIn(join(CHECKOUT, "package-lock.json")))
+	const installed = versionsIn(join(prefix, "node_modules/.package-lock.json"))
+
+	expect(installed.length).toBeGreaterThan(100)
+	expect(installed.filter(name => !tested.has(name) && !unbundled.test(name))).toEqual([])
 
 	const installation = await newInstallation({}, join(prefix, "node_modules/.bin/bcs"))
 

@@ -14,6 +14,8 @@ type Fault = {
 	stallRequestAfter?: number
 	/** The server does the work, and its answer never arrives. */
 	holdReply?: boolean
+	/** Answered in the server's place with 429, as when its queue is full. */
+	busy?: boolean
 	flipByte?: boolean
 	ignoreRange?: boolean
 }
@@ -77,6 +79,13 @@ export async function startLine(serverUrl: string) {
 		}
 		const place = faults.findIndex(({ on }) => on.test(entry.call))
 		const [fault] = place < 0 ? [] : faults.splice(place, 1)
+
+		if (fault?.busy) {
+			seen.push({ ...entry, status: 429 })
+
+			return outgoing.writeHead(429, { "content-type": "application/json" }).end(JSON.stringify({ code: "busy", retryAfter: 1 }))
+		}
+
 		const { range, ...headers } = incoming.headers
 
 		const onward = request(serverUrl + incoming.url, {

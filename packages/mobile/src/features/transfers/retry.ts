@@ -1,7 +1,7 @@
 import { delay } from "es-toolkit/promise/delay"
 import { AppState, Platform } from "react-native"
 import { fetchMe } from "@/features/transfers/transfers.queries"
-import { UnreachableError } from "@/lib/api/http"
+import { busyForMs, UnreachableError } from "@/lib/api/http"
 import { TransferError } from "@/lib/transport/transferError"
 import { transport } from "@/lib/transport/transport"
 import { type Sending, sizeOfForm, type Watch } from "@/lib/transport/transportTypes"
@@ -84,6 +84,16 @@ export async function withRetries<Result>(
 			} catch (error) {
 				if (isOver) {
 					break
+				}
+
+				const waitMs = busyForMs(error)
+
+				// The server answered, so waiting for a turn is neither silence nor a stall.
+				if (waitMs) {
+					idleSeconds = -extraSeconds
+
+					await delay(waitMs)
+					continue
 				}
 
 				if (!stop.signal.aborted && !(error instanceof UnreachableError)) {

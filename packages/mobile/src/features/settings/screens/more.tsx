@@ -5,6 +5,7 @@ import { networksMoreRows } from "@/features/networks/networks.menus"
 import { adminMoreRows } from "@/features/settings/settings.menus"
 import { transfersMoreRows } from "@/features/transfers/transfers.menus"
 import { trashMoreRows } from "@/features/trash/trash.menus"
+import { StorageWarning } from "@/features/usage/components/storageWarning"
 import { t } from "@/lib/i18n/i18n"
 import { openScreen } from "@/lib/navigation"
 import { useMe } from "@/lib/session/me"
@@ -58,6 +59,7 @@ export function MoreScreen(): ReactNode {
 					</Text>
 				</View>
 			</View>
+			<StorageWarning withLink />
 			<RowGroup
 				rows={[
 					{ label: t("files.share.withMe"), icon: "people-outline", onPress: () => openScreen("SharedWithMe") },

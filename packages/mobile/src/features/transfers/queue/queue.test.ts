@@ -55,6 +55,23 @@ test("a download is verified in small pieces, and handed over under its real nam
 	expect(phone.largestRead).toBe(MB)
 })
 
+test("a transfer and a call that the server is too busy for are sent again after the time it names", async () => {
+	const app = launchAs(admin)
+	const file = await stored(Buffer.from("busy"))
+	const started = Date.now()
+
+	line.fail({ on: CONTENT, busy: true })
+	line.fail({ on: /GET \/shares/, busy: true })
+	app.startDownload(file.download)
+
+	expect((await app.http.get("/shares")).data.items).toEqual([])
+
+	await expectOpens(app, file)
+
+	expect(line.calls(CONTENT).map(call => call.status)).toEqual([429, 200])
+	expect(Date.now() - started).toBeGreaterThanOrEqual(1000)
+})
+
 test("one changed byte fails the download and deletes it, and the retry starts from zero", async () => {
 	const app = launchAs(admin)
 	const file = await stored()
