@@ -82,7 +82,7 @@ export function apiOf(options: CreateAxiosDefaults, token?: string): Api {
 			expect(reply.data).toEqual(route.reply.parse(reply.data))
 		}
 
-		return route.sends ? { headers: reply.headers, bytes: Buffer.from(reply.data) } : reply.data
+		return route.sends || route.tus ? { headers: reply.headers, bytes: Buffer.from(reply.data ?? "") } : reply.data
 	})
 }
 

@@ -167,6 +167,20 @@ async function cutShort(store, key) {
 	await store.put(key, pieces)
 }
 
+test("a download that its reader cancels is no error", async () => {
+	const { admin, server } = await startCompany(await startServer())
+	const logged = vi.spyOn(Object.getPrototypeOf(server.app.log), "error")
+	const folder = await admin.createFolder("Top", admin.shared)
+
+	await Promise.all(range(2).map(number => admin.upload(folder, `large ${number}`, Buffer.alloc(17 * 2 ** 20))))
+	await (await begin(admin, folder)).body.cancel()
+	await server.close()
+
+	expect(logged).not.toHaveBeenCalled()
+
+	logged.mockRestore()
+})
+
 test("a saved selection tells its size, and is downloaded with GET by its own device for a week", async () => {
 	const { admin, member, server } = await startCompany(await startServer())
 	const folder = await admin.createFolder("Plans", admin.shared)
