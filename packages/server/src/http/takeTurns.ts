@@ -23,6 +23,7 @@ const QUEUE_OF_ROUTE: Partial<Record<RouteName, keyof Queues>> = {
 	previewImpact: "reports",
 	previewRewind: "reports",
 	previewUndo: "reports",
+	previewAlertRewind: "reports",
 	getUsage: "reports"
 }
 

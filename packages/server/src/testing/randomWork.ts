@@ -34,12 +34,12 @@ export async function startWorld(server: TestServer) {
 		top,
 		now: () => server.services.now().getTime(),
 		/** The live tree before each step, with who took the step and which things it changed. */
-		history: [] as { at: string; tree: LiveTree; actor?: Client; touched: string[] }[]
+		history: [] as { name: string; at: string; tree: LiveTree; actor?: Client; touched: string[] }[]
 	}
 }
 
 /** Rights and clashes refuse much of what is tried at random. The model follows only what the server accepts. */
-function unlessRefused<Answer>(attempt: Promise<Answer>) {
+export function unlessRefused<Answer>(attempt: Promise<Answer>) {
 	return attempt.catch(error => (/ answered 4\d\d/.test(error.message) ? null : Promise.reject(error)))
 }
 

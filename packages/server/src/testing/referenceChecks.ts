@@ -29,14 +29,15 @@ export async function expectServerToMatch({ admin, members, model }) {
 	}
 }
 
-/** Runs a restoration, and asserts that nobody's level on anything rose and no voucher left the live tree. */
-export async function exposingNothing(world, restoration) {
+/** Runs a restoration, and asserts that no voucher left the live tree, and that levels rose only on what the `widened` items decide for. */
+export async function exposingNothing(world, restoration, widened = []) {
 	const { model, members } = world
-	const ranks = () => model.all().flatMap(thing => members.map(person => model.rank(person.id, thing.id)))
+	const ranks = () => model.all().flatMap(({ id }) => members.map(person => ({ id, rank: model.rank(person.id, id) })))
 	const [before, vouchers] = [ranks(), model.live().filter(thing => thing.voucher)]
 	const result = await restoration()
+	const isWidened = id => model.things.has(id) && (widened.includes(id) || isWidened(model.get(id).rightsFrom ?? model.get(id).parent))
 
-	expect(ranks().filter((rank, index) => rank > before[index])).toEqual([])
+	expect(ranks().filter(({ id, rank }, index) => rank > before[index].rank && !isWidened(id))).toEqual([])
 	expect(vouchers.filter(thing => model.deletionOf(thing.id))).toEqual([])
 
 	await expectServerToMatch(world)
@@ -51,32 +52,40 @@ export function applyAsPreviewed(world, actor, preview) {
 	expect([...preview.changes, ...preview.left].filter(({ id }) => rankOf(world, actor, id) < 1)).toEqual([])
 	expect(preview.changes.filter(({ id }) => rankOf(world, actor, id) < 2)).toEqual([])
 
-	return exposingNothing(world, async () => {
-		const done = await applyRewind(actor, preview)
+	const widened = preview.changes.flatMap(({ id, widens }) => (widens ? id : []))
 
-		for (const { id, toName, toFolder, toVersion, trash } of preview.changes) {
-			const thing = model.get(id)
-			const rightsFrom = toFolder?.id === model.root ? await rightsSourceOf(world, id) : undefined
+	expect(widened.filter(id => rankOf(world, actor, id) < 3)).toEqual([])
 
-			Object.assign(
-				thing,
-				toName && { name: toName },
-				toFolder && { parent: toFolder.id, rightsFrom },
-				trash === "outOf" && { expires: undefined }
-			)
-			thing.contents.push(...(toVersion ? [thing.contents[toVersion - 1]] : []))
-		}
+	return exposingNothing(
+		world,
+		async () => {
+			const done = await applyRewind(actor, preview)
 
-		const trashed = preview.changes.filter(change => change.trash === "into").map(({ id }) => model.get(id))
+			for (const { id, toName, toFolder, toVersion, trash } of preview.changes) {
+				const thing = model.get(id)
+				const rightsFrom = toFolder?.id === model.root ? await rightsSourceOf(world, id) : undefined
 
-		for (const thing of sortBy(trashed, [({ id }) => model.chain(id).length])) {
-			if (!model.deletionOf(thing.id)) {
-				model.delete(thing, world.now())
+				Object.assign(
+					thing,
+					toName && { name: toName },
+					toFolder && { parent: toFolder.id, rightsFrom },
+					trash === "outOf" && { expires: undefined }
+				)
+				thing.contents.push(...(toVersion ? [thing.contents[toVersion - 1]] : []))
 			}
-		}
 
-		return done
-	})
+			const trashed = preview.changes.filter(change => change.trash === "into").map(({ id }) => model.get(id))
+
+			for (const thing of sortBy(trashed, [({ id }) => model.chain(id).length])) {
+				if (!model.deletionOf(thing.id)) {
+					model.delete(thing, world.now())
+				}
+			}
+
+			return done
+		},
+		widened
+	)
 }
 
 /** A preview does not say whose rights an item in the root keeps. The levels that follow from it are checked all the same. */

@@ -5,7 +5,7 @@ import { startCompany, type TestServer } from "./server"
 export const DAY = 86_400_000
 
 type Item = { kind: string; id: string }
-export type Narrowing = { userId?: string; deviceId?: string }
+export type Narrowing = { userId?: string; deviceId?: string; except?: string[]; limit?: number }
 
 /** A company on a frozen clock. Tests that purge pass a server of their own, since the purge visits every company. */
 export async function startFrozenCompany(given?: TestServer) {

@@ -1,8 +1,8 @@
 import type pg from "pg"
 import type { Client } from "./client"
 
-const journalAs = (user: string) =>
-	`select set_config('bcs.user_id', ${user}, true), set_config('bcs.device_id', '', true), set_config('bcs.at', now()::text, true)`
+const journalAs = (user: string, device = "''") =>
+	`select set_config('bcs.user_id', ${user}, true), set_config('bcs.device_id', ${device}, true), set_config('bcs.at', now()::text, true)`
 
 /**
  * Fills a folder far faster than uploads could, with copies of one uploaded file that share its bytes.
@@ -64,7 +64,7 @@ export async function fileAllAsVouchers(pool: pg.Pool, owner: Client, folder: { 
 /** Overwrites and renames every file in a folder, as ransomware on the owner's device would. */
 export async function spoilAll(pool: pg.Pool, owner: Client, folder: { id: string }) {
 	await pool.query(
-		`with journal as (${journalAs("$2")}), spoilt as (
+		`with journal as (${journalAs("$2", "$3")}), spoilt as (
 			insert into file_versions (id, org_id, file_id, number, object_key, size, mime, sha256, created_by, created_at)
 			select gen_random_uuid(), items.org_id, items.id, number + 1, object_key, items.size, items.mime, md5(name), created_by, now()
 			from journal, items, lateral (select * from file_versions where id = current_version_id offset 0) version where parent_id = $1
@@ -72,6 +72,6 @@ export async function spoilAll(pool: pg.Pool, owner: Client, folder: { id: strin
 		)
 		update items set current_version_id = spoilt.id, name = name || '.locked', search_name = search_name || '.locked', sort_name = sort_name || '.locked'
 		from spoilt where items.id = spoilt.file_id`,
-		[folder.id, owner.id]
+		[folder.id, owner.id, owner.deviceId]
 	)
 }

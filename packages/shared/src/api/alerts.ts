@@ -1,7 +1,7 @@
 import { z } from "zod"
 import { id, idParams, instant, pageOf, pageQuery, person } from "./common"
 import { device } from "./devices"
-import { rewindPreview } from "./rewind"
+import { planOptions, rewindPreview } from "./rewind"
 import type { RouteTable } from "./route"
 
 export const alertKind = z.enum(["mass_change", "mass_download"])
@@ -42,7 +42,14 @@ export const alertRoutes = {
 	listAlerts: { method: "GET", path: "/alerts", scope: "admin", query: alertsQuery, reply: pageOf(alert) },
 	getAlert: { method: "GET", path: "/alerts/:id", scope: "admin", params: idParams, reply: alertDetail },
 	dismissAlert: { method: "POST", path: "/alerts/:id/dismiss", scope: "admin", params: idParams, reply: alert },
-	previewAlertRewind: { method: "POST", path: "/alerts/:id/rewind/preview", scope: "admin", params: idParams, reply: rewindPreview }
+	previewAlertRewind: {
+		method: "POST",
+		path: "/alerts/:id/rewind/preview",
+		scope: "admin",
+		params: idParams,
+		body: planOptions.nullish(),
+		reply: rewindPreview
+	}
 } as const satisfies RouteTable
 
 export type AlertKind = z.infer<typeof alertKind>

@@ -1,7 +1,11 @@
 import { millisecondsInDay } from "date-fns/constants"
 import { z } from "zod"
 
-export const MAX_REWIND_ITEMS = 50_000
+export const MAX_REWIND_ITEMS = 200_000
+export const MAX_EXCEPTED_ITEMS = 10_000
+
+/** What a voucher's history says when a rewind was given no reason. */
+export const DEFAULT_REWIND_REASON = "巻き戻し (Rewind)"
 
 /** A pause longer than this ends a burst. */
 export const BURST_GAP_SECONDS = 60

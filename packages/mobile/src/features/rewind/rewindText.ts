@@ -14,12 +14,21 @@ export function counted(count: number): { count: number; number: string } {
 	return { count, number: formatNumber(count) }
 }
 
-export function burstTitle({ rewindId, itemCount, sampleName }: Burst): string {
+export function burstTitle({ rewindId, isUndo, itemCount, sampleName }: Burst): string {
 	if (rewindId) {
-		return t("trash.rewind.burstRewound", counted(itemCount))
+		return t(isUndo ? "trash.rewind.burstUndo" : "trash.rewind.burstRewound", counted(itemCount))
 	}
 
 	return itemCount === 1 ? sampleName : t("trash.rewind.burstChanged", counted(itemCount))
+}
+
+/** What has become of a burst since. */
+export function burstState({ undone, rewoundCount, itemCount }: Burst): string | undefined {
+	if (rewoundCount > 0) {
+		return rewoundCount < itemCount ? t("trash.rewind.state.partlyRewound", counted(rewoundCount)) : t("trash.rewind.state.rewound")
+	}
+
+	return undone ? t("trash.rewind.state.undone") : undefined
 }
 
 export function burstTimes({ startedAt, endedAt }: Burst): string {

@@ -11,9 +11,13 @@ export const rewind = {
 	date: "Date",
 	time: "Time (Japan)",
 	whose: "Whose changes",
+	whichDevice: "Which device",
+	anyDevice: "Any device",
 	showChanges: "Show what would change",
 	burstChanged: { one: "1 item changed", other: "%{number} items changed" },
 	burstRewound: { one: "1 item rewound", other: "%{number} items rewound" },
+	burstUndo: { one: "A rewind undone for 1 item", other: "A rewind undone for %{number} items" },
+	state: { rewound: "Rewound", partlyRewound: "%{number} rewound", undone: "Undone" },
 	activity: {
 		added: "%{number} added",
 		overwritten: "%{number} overwritten",
@@ -36,27 +40,42 @@ export const rewind = {
 		outOf: "Comes back from the trash",
 		toVersion: "Gets the contents of version %{number}",
 		toName: "Is renamed to “%{name}”",
-		toFolder: "Moves back to “%{name}”"
+		toFolder: "Moves back to “%{name}”",
+		widens: "More people will have access there."
 	},
 	left: {
-		changed_afterwards: "Changed again afterwards, so it is left as it is.",
+		changed_afterwards: "Someone else changed it afterwards, and their change stays.",
 		holds_other_work: "Holds other work, so it does not go to the trash.",
-		voucher: "A rewind never trashes a voucher or changes its image.",
-		wider_audience: "Not moved back: more people would have access there.",
+		voucher: "A rewind never puts a voucher in the trash.",
+		wider_audience: "Not moved back: more people would have access there. Ask a manager of its folder.",
 		no_right: "You do not have the rights to put it back. Ask an administrator.",
 		folder_gone: "Its folder is in the trash or purged. Restore the folder first, or take the item from the trash.",
 		cannot_nest: "Not moved back: it would be inside itself, or nested too deep.",
 		name_taken: "Its old name is in use, so a number is added.",
 		built_in: "Built in, so it cannot go to the trash.",
+		excepted: "Unticked, so it is left as it is.",
 		purged: "Its time in the trash ran out. It cannot come back."
 	},
 	nothing: "Nothing to put back",
 	nothingHint: "These items already stand as they did then. Try an earlier moment, or more people's changes.",
 	reassurance: "Nothing is destroyed, and you can undo this.",
+	search: "Search these items",
+	include: "Rewind %{name}",
+	openVersion: "Open the version that %{name} gets back",
+	versionOf: "%{name}, version %{number}",
+	unticked: { one: "1 item is unticked.", other: "%{number} items are unticked." },
+	updatePreview: "Update the preview",
+	reasonTitle: "Reason for the rewind",
+	reasonMessage: {
+		one: "1 voucher gets an earlier image. The reason goes into its history.",
+		other: "%{number} vouchers get an earlier image. The reason goes into their history."
+	},
+	applying: "A large rewind can take a minute. It goes on if you leave.",
 	stale: "Some of these items have just changed, so nothing was done. The list is now up to date: check it and try again.",
 	apply: "Rewind",
 	done: { one: "1 item was put back", other: "%{number} items were put back" },
 	doneLeft: { one: "1 item did not go back, or not fully.", other: "%{number} items did not go back, or not fully." },
 	openFolder: "Open the folder",
-	undo: "Undo this rewind"
+	undo: "Undo this rewind",
+	redo: "Rewind again"
 }

@@ -91,12 +91,13 @@ export const trash: Translation<typeof english> = {
 export const restorationErrorTexts: Sentences<typeof restorationErrors> = {
 	device_held: "管理者がアラートを確認するまで、この端末からの変更は保留されています。ファイルの閲覧はできます。",
 	being_purged: "保管期間を過ぎたため、完全に削除しています。含まれる証憑は数分後に復元できます。",
-	rewind_too_large: "変更された項目が50,000件を超えています。サブフォルダまたはメンバーごとに巻き戻してください。"
+	rewind_too_large: "変更された項目が200,000件を超えています。サブフォルダまたはメンバーごとに巻き戻してください。"
 }
 
 export const restorationProblemTexts: Sentences<typeof restorationProblems> = {
 	too_many_items: "一度に復元できるのは1,000件までです。",
 	trash_days_range: "1から3,650までの日数を入力してください。",
+	too_many_excepted: "巻き戻しの対象から外せるのは10,000件までです。",
 	time_malformed: "14:05 のように入力してください。",
 	moment_in_future: "現在より前の日時を指定してください。"
 }

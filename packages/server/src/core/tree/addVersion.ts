@@ -5,7 +5,7 @@ import type { StoredObject } from "@/platform/blobs/contents"
 import { precompiled } from "@/platform/database/prepared"
 import type { Tables } from "@/platform/database/db"
 import type { TreeChange } from "./changeTree"
-import { recordVoucherEvent } from "./voucherEvents"
+import { recordReplacements } from "./voucherEvents"
 
 export type Content = StoredObject & { mime: string; modifiedAt?: string; restoredFrom?: number }
 
@@ -64,12 +64,8 @@ export async function addVersion(
 
 	const number = await insertVersion(change, id, file.id, content)
 
-	if (file.voucherId) {
-		await recordVoucherEvent(
-			change,
-			{ kind: "file", id: file.id },
-			{ field: "file", oldValue: String(number - 1), newValue: String(number), reason }
-		)
+	if (file.voucherId && reason) {
+		await recordReplacements(change, [file.id], reason)
 	}
 
 	return number

@@ -11,15 +11,18 @@ export const recogniseVoucher: JobType<VoucherToRead> = { name: "recognise_vouch
 const MAX_BACKLOG = 10_000
 
 /** An organisation's priority is its backlog, so that one company's thousand scans do not hold up another's first. */
-export async function queueRecognition({ db, caller }: Context, voucherId: string): Promise<void> {
+export async function queueRecognition({ db, caller }: Context, vouchers: string | string[]): Promise<void> {
 	const { orgId } = caller
+	const ids = [vouchers].flat()
 
-	await db.updateTable("vouchers").set({ ocrStatus: "queued" }).where("id", "=", voucherId).execute()
+	await sql`update vouchers set ocr_status = 'queued' where id = any(${ids})`.execute(db)
 
 	const { rows } = await sql<{ backlog: number }>`
 		select count(*) as backlog from (select from vouchers where org_id = ${orgId} and ocr_status = 'queued' limit ${MAX_BACKLOG}) queued`.execute(
 		db
 	)
 
-	await enqueue(db, recogniseVoucher, { orgId, voucherId }, { priority: rows[0]?.backlog, key: `voucher:${voucherId}` })
+	for (const voucherId of ids) {
+		await enqueue(db, recogniseVoucher, { orgId, voucherId }, { priority: rows[0]?.backlog, key: `voucher:${voucherId}` })
+	}
 }

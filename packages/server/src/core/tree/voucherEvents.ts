@@ -9,7 +9,7 @@ import { queueRecognition } from "./queueRecognition"
 
 /** A file or folder, or several files. */
 type Items = { kind: ItemKind; id: string } | { kind: "file"; id: string[] }
-type VoucherEvent = { field: "file" | "deleted"; oldValue: string | null; newValue: string | null; reason: string | undefined }
+type VoucherEvent = { field: "deleted"; oldValue: string | null; newValue: string | null; reason: string | undefined }
 
 /** The live vouchers that the items are or hold, as rows of `voucher_id` and `parent_id`. */
 export function liveVouchersIn({ kind, id }: Items): RawBuilder<unknown> {
@@ -26,16 +26,26 @@ export function liveVouchersIn({ kind, id }: Items): RawBuilder<unknown> {
 		)`
 }
 
-/** New contents are read and inspected afresh, and a form that still shows the old ones is stale. */
-async function followReplacement(change: TreeChange, fileId: string): Promise<void> {
-	const { rows } = await sql<{ id: string }>`
-		update vouchers set sha256 = version.sha256, revision = revision + 1
-		from items join file_versions version on version.id = items.current_version_id
-		where items.id = ${fileId} and vouchers.file_id = ${fileId} returning vouchers.id`.execute(change.db)
+/** Follows new versions of these vouchers' files. Their contents are read afresh, and a form that still shows the old ones is stale. */
+export async function recordReplacements(change: TreeChange, fileIds: string[], reason: string): Promise<void> {
+	const { db, caller, now } = change
 
-	for (const { id } of rows) {
-		await queueRecognition(change, id)
-	}
+	const { rows } = await sql<{ voucherId: string }>`
+		with replaced as (
+			update vouchers set sha256 = version.sha256, revision = revision + 1
+			from ${idRows(fileIds)} file, lateral (
+				select sha256, number from file_versions where id = (select current_version_id from items where id = file) ${plannerFence}
+			) version
+			where vouchers.file_id = file returning vouchers.id, version.number
+		)
+		insert into voucher_edits (org_id, voucher_id, field, old_value, new_value, reason, user_id, at)
+		select ${caller.orgId}, id, 'file', number - 1, number, ${reason}, ${caller.userId}, ${now()} from replaced
+		returning voucher_id`.execute(db)
+
+	await queueRecognition(
+		change,
+		rows.map(row => row.voucherId)
+	)
 }
 
 /** Adds a line to the history of every live voucher that the items are or hold, and returns how many those are. */
@@ -46,10 +56,6 @@ export async function recordVoucherEvent(change: TreeChange, item: Items, event:
 		insert into voucher_edits (org_id, voucher_id, field, old_value, new_value, reason, user_id, at)
 		select ${caller.orgId}, voucher_id, ${event.field}, ${event.oldValue}, ${event.newValue}, ${event.reason || null}, ${caller.userId}, ${now()}
 		from ${liveVouchersIn(item)} affected ${prepared}`.execute(db)
-
-	for (const fileId of event.field === "file" ? [item.id].flat() : []) {
-		await followReplacement(change, fileId)
-	}
 
 	return Number(numAffectedRows)
 }

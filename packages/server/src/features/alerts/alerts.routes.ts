@@ -8,5 +8,5 @@ export const alertHandlers: Handlers<typeof alertRoutes> = {
 	listAlerts: ({ context, query }) => listAlerts(context, query),
 	getAlert: ({ context, params }) => describeAlert(context, params.id),
 	dismissAlert: ({ context, params }) => dismissAlert(context, params.id),
-	previewAlertRewind: ({ context, params }) => previewAlertRewind(context, params.id)
+	previewAlertRewind: ({ context, params, body }) => previewAlertRewind(context, params.id, body ?? {})
 }

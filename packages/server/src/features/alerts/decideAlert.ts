@@ -1,5 +1,5 @@
 import type { Alert } from "@bcs/shared/api/alerts"
-import type { RewindPreview } from "@bcs/shared/api/rewind"
+import type { PlanOptions, RewindPreview } from "@bcs/shared/api/rewind"
 import { ApiError } from "@bcs/shared/errors"
 import { subMilliseconds } from "date-fns"
 import { recordAudit } from "@/core/audit/recordAudit"
@@ -35,12 +35,16 @@ export function dismissAlert(context: RequestContext, id: string): Promise<Alert
 }
 
 /** Plans to take back all that the device has changed since the alert began. Applying the plan closes the alert, by a trigger. */
-export async function previewAlertRewind(context: RequestContext, id: string): Promise<RewindPreview> {
+export async function previewAlertRewind(context: RequestContext, id: string, options: PlanOptions): Promise<RewindPreview> {
 	const { kind, device, from } = await requireAlert(context, id)
 
 	if (kind === "mass_download") {
 		throw new ApiError("wrong_state", {}, "Downloads cannot be undone.")
 	}
 
-	return previewRewind(context, context.caller.rootFolderId, { at: subMilliseconds(from, 1).toISOString(), deviceId: device.id })
+	return previewRewind(context, context.caller.rootFolderId, {
+		...options,
+		at: subMilliseconds(from, 1).toISOString(),
+		deviceId: device.id
+	})
 }

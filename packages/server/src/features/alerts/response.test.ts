@@ -26,7 +26,12 @@ test("an alert's plan takes back all that the device did across the company, kee
 	const [alert] = await alerts()
 
 	await admin.post(`/devices/${member.deviceId}/revoke`)
-	await applyRewind(admin, await admin.post(`/alerts/${alert.id}/rewind/preview`))
+	const preview = await admin.post(`/alerts/${alert.id}/rewind/preview`, { limit: 1 })
+	const narrower = await admin.post(`/alerts/${alert.id}/rewind/preview`, { except: [preview.changes[0].id] })
+
+	expect([preview.changes.length, narrower.changeCount]).toEqual([1, preview.changeCount - 1])
+
+	await applyRewind(admin, preview)
 
 	expect(await treeOf(admin, own)).toEqual({ "fresh.txt": "typed a moment ago" })
 	expect(await treeOf(admin, { id: admin.shared })).toEqual({

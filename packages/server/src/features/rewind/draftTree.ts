@@ -1,6 +1,7 @@
 import type { LeftReason } from "@bcs/shared/api/rewind"
-import { chainFrom, type PlannedChange } from "./findPlannedChanges"
-import type { Place, RewindNode, RewindNodes } from "./rewindNodes"
+import type { PlannedChange } from "./findPlannedChanges"
+import type { Place } from "./judgeHistory"
+import { chainFrom, type RewindNode, type RewindNodes } from "./rewindNodes"
 
 /** The tree as it would be after the planned changes. It can have cycles until they are validated. */
 export type DraftTree = {
@@ -14,15 +15,15 @@ export type DraftTree = {
 	rightsChain: (node: RewindNode) => { chain: RewindNode[]; loops: boolean }
 	isDeleted: (node: RewindNode) => boolean
 	isInLiveFolder: (node: RewindNode) => boolean
+	/** What goes to the trash inside a folder is not marked itself, so that restoring the folder brings it back. */
+	isMarkedDeleted: (node: RewindNode) => boolean
 }
 
 export function draftTree(nodes: RewindNodes, plannedChanges: PlannedChange[]): DraftTree {
 	const byNode = new Map(plannedChanges.map(planned => [planned.node, planned]))
 
 	function placeOf(node: RewindNode): Place {
-		const planned = byNode.get(node)
-
-		return planned?.move ? planned.earlier : node
+		return byNode.get(node)?.move ? node.history.target : node
 	}
 
 	function isDeleted(node: RewindNode): boolean {
@@ -34,6 +35,8 @@ export function draftTree(nodes: RewindNodes, plannedChanges: PlannedChange[]): 
 	const foldersAbove = (node: RewindNode): RewindNode[] =>
 		chainFrom(nodes, placeOf(node).parentId, folder => placeOf(folder).parentId).chain
 
+	const isInLiveFolder = (node: RewindNode): boolean => !foldersAbove(node).some(isDeleted)
+
 	return {
 		nodes,
 		plannedChanges,
@@ -42,7 +45,8 @@ export function draftTree(nodes: RewindNodes, plannedChanges: PlannedChange[]): 
 		foldersAbove,
 		rightsChain: node => chainFrom(nodes, node.id, link => placeOf(link).rightsFromId ?? placeOf(link).parentId),
 		isDeleted,
-		isInLiveFolder: node => !foldersAbove(node).some(isDeleted)
+		isInLiveFolder,
+		isMarkedDeleted: node => isDeleted(node) && (node.deleted || isInLiveFolder(node))
 	}
 }
 
@@ -59,7 +63,6 @@ export function leaveAlone(planned: PlannedChange, reason: LeftReason): void {
 	Object.assign(planned, { trash: false, restore: false, move: false, content: false, name: planned.node.name, left: reason })
 }
 
-/** The name stays too: the old one was shown only to those who could open the old folder. */
 export function leaveInPlace(planned: PlannedChange, reason: LeftReason): void {
-	Object.assign(planned, { move: false, name: planned.node.name, left: reason })
+	Object.assign(planned, { move: false, left: reason })
 }

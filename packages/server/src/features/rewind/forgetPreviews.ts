@@ -8,6 +8,8 @@ export const forgetRewindPreviewsJob: Job = {
 	maxAttempts: 3,
 	schedule: "41 18 * * *",
 	async run({ db, now }) {
-		await sql`delete from rewinds where applied_at is null and previewed_at < ${subDays(now(), 1)}`.execute(db)
+		await sql`
+			with forgotten as (delete from rewinds where applied_at is null and previewed_at < ${subDays(now(), 1)} returning id)
+			delete from rewind_items where rewind_id in (select id from forgotten)`.execute(db)
 	}
 }

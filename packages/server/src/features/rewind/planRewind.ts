@@ -1,42 +1,46 @@
 import { createHash } from "node:crypto"
-import type { LeftItem, RewindChange, RewindPreview } from "@bcs/shared/api/rewind"
+import type { RewindPreview } from "@bcs/shared/api/rewind"
 import { rankOf } from "@bcs/shared/rules/rights"
-import { sortBy } from "es-toolkit"
+import { sumBy } from "es-toolkit"
 import type { Reader } from "@/core/access/access"
-import { draftTree, foldersAboveToday, hasEffect, type DraftTree } from "./draftTree"
-import { findPlannedChanges, type RewindRequest, type PlannedChange } from "./findPlannedChanges"
+import { draftTree, hasEffect, type DraftTree } from "./draftTree"
+import { findPlannedChanges, type PlannedChange } from "./findPlannedChanges"
+import { inBatches } from "./inBatches"
+import type { RewindRequest } from "./reach"
 import { resolveNameClashes } from "./resolveNameClashes"
-import type { RewindNode } from "./rewindNodes"
 import { validateChanges } from "./validateChanges"
 
-export type RewindPlan = Pick<RewindPreview, "counts" | "changes" | "left"> & {
+export type RewindPlan = {
 	tree: DraftTree
 	steps: PlannedChange[]
+	totals: Pick<RewindPreview, "counts" | "changeCount" | "voucherCount">
 	/** Equal for two plans exactly when they would do the same to the same items. */
 	fingerprint: string
 }
 
-function listed({ nodes }: DraftTree, { kind, id, name, parentId }: RewindNode): Omit<LeftItem, "reason"> {
-	const folder = nodes.get(parentId ?? "")
-
-	return { kind, id, name, folderName: folder && (folder.rank >= rankOf("view") || folder.parentId === null) ? folder.name : null }
+/** Whether the preview names the item. It names nothing that the caller cannot view. */
+export function isListed(planned: PlannedChange): boolean {
+	return planned.node.rank >= rankOf("view") && (hasEffect(planned) || planned.left !== undefined)
 }
 
-function toChange(tree: DraftTree, { node, earlier, ...planned }: PlannedChange): RewindChange {
-	const destination = planned.move ? tree.nodes.get(earlier.parentId ?? "") : undefined
+async function fingerprintOf(steps: PlannedChange[]): Promise<string> {
+	const hash = createHash("sha256")
 
-	return {
-		...listed(tree, node),
-		toVersion: planned.content ? (earlier.versionNumber ?? undefined) : undefined,
-		toName: planned.name === node.name ? undefined : planned.name,
-		toFolder: destination && { id: destination.id, name: destination.name },
-		trash: planned.trash ? "into" : planned.restore ? "outOf" : undefined
-	}
-}
+	await inBatches(steps, batch => {
+		const effects = batch.map(({ node: { id, history }, trash, restore, move, widens, name, content }) => [
+			id,
+			history.lastChangeId,
+			trash,
+			restore,
+			move && [history.target.parentId, widens],
+			name,
+			content && history.target.version?.id
+		])
 
-/** Whether the item was absent then, lies in a deleted folder today, and will stay there. */
-function staysAbsent(tree: DraftTree, { wasAbsent, node }: PlannedChange): boolean {
-	return wasAbsent && !tree.isInLiveFolder(node) && foldersAboveToday(tree.nodes, node).some(folder => folder.deleted)
+		hash.update(JSON.stringify(effects))
+	})
+
+	return hash.digest("hex")
 }
 
 /** Works out what a rewind would do today. It reads and never writes. */
@@ -44,41 +48,29 @@ export async function planRewind(reader: Reader, request: RewindRequest): Promis
 	const { nodes, plannedChanges } = await findPlannedChanges(reader, request)
 	const tree = draftTree(nodes, plannedChanges)
 
-	await validateChanges(reader.db, tree, request.folderId)
+	await validateChanges(reader.db, tree, request)
 	await resolveNameClashes(reader.db, tree)
 
-	const shown = plannedChanges.filter(planned => planned.node.rank >= rankOf("view") && !staysAbsent(tree, planned))
-	const steps = shown.filter(hasEffect)
-	const changes = steps.map(step => toChange(tree, step))
-	const left = shown.flatMap(({ node, left: reason }) => (reason ? { ...listed(tree, node), reason } : []))
-	const purged = left.filter(item => item.reason === "purged").length
-	const count = (test: (change: RewindChange) => unknown): number => changes.filter(test).length
-
-	const effects = steps.map(({ node, earlier, trash, restore, move, name, content }) => [
-		node.id,
-		node.lastChangeId,
-		earlier.changeId,
-		trash,
-		restore,
-		move,
-		name,
-		content
-	])
+	const listed = plannedChanges.filter(isListed)
+	const steps = listed.filter(hasEffect)
+	const count = (test: (planned: PlannedChange) => boolean): number => sumBy(listed, planned => Number(test(planned)))
 
 	return {
 		tree,
 		steps,
-		fingerprint: createHash("sha256").update(JSON.stringify(effects)).digest("hex"),
-		changes: sortBy(changes, [change => change.kind !== "folder"]),
-		left,
-		counts: {
-			contents: count(change => change.toVersion),
-			names: count(change => change.toName),
-			places: count(change => change.toFolder),
-			restored: count(change => change.trash === "outOf"),
-			trashed: count(change => change.trash === "into"),
-			left: left.length - purged,
-			purged
+		fingerprint: await fingerprintOf(steps),
+		totals: {
+			changeCount: steps.length,
+			voucherCount: count(({ node, content }) => content && node.voucher),
+			counts: {
+				contents: count(({ content }) => content),
+				names: count(({ node, name }) => name !== node.name),
+				places: count(({ move }) => move),
+				restored: count(({ restore }) => restore),
+				trashed: count(({ trash }) => trash),
+				left: count(({ left }) => left !== undefined && left !== "purged"),
+				purged: count(({ left }) => left === "purged")
+			}
 		}
 	}
 }

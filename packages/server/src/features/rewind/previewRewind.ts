@@ -1,20 +1,14 @@
-import type { RewindPreview, RewindPreviewBody } from "@bcs/shared/api/rewind"
+import type { PlanOptions, RewindPreview, RewindPreviewBody } from "@bcs/shared/api/rewind"
 import { ApiError } from "@bcs/shared/errors"
 import { rankOf } from "@bcs/shared/rules/rights"
 import { sql } from "kysely"
 import { requireItem } from "@/core/tree/items.queries"
 import type { RequestContext } from "@/platform/context"
-import type { Db } from "@/platform/database/db"
-import type { RewindRequest } from "./findPlannedChanges"
+import { storePlanLines } from "./planLines"
 import { planRewind } from "./planRewind"
+import { markJournal, type RewindRequest } from "./reach"
 
-type Wanted = Omit<RewindRequest, "horizon">
-
-export async function lastChangeId(db: Db): Promise<number> {
-	const { id } = await db.selectNoFrom(sql<number>`(select coalesce(max(id), 0) from changes)`.as("id")).executeTakeFirstOrThrow()
-
-	return id
-}
+type Wanted = Omit<RewindRequest, "horizon" | "exceptIds">
 
 async function isOwnWork({ db, caller }: RequestContext, { onlyUserId, onlyDeviceId, undoesId }: Wanted): Promise<boolean> {
 	const { rows } = await sql`
@@ -37,17 +31,18 @@ export async function requireRewindRight(context: RequestContext, wanted: Wanted
 }
 
 /** Reads one snapshot and takes no lock, so colleagues keep working meanwhile. */
-function preview(context: RequestContext, wanted: Wanted): Promise<RewindPreview> {
+function preview(context: RequestContext, wanted: Wanted, { except = [], limit = Infinity }: PlanOptions): Promise<RewindPreview> {
 	const { caller, now } = context
 
 	return context.db
 		.transaction()
 		.setIsolationLevel("repeatable read")
 		.execute(async db => {
+			const request = { ...wanted, exceptIds: except, horizon: await markJournal({ db, caller }) }
+
 			await requireRewindRight({ ...context, db }, wanted)
 
-			const request = { ...wanted, horizon: await lastChangeId(db) }
-			const { counts, changes, left, fingerprint } = await planRewind({ db, caller }, request)
+			const { tree, totals, fingerprint } = await planRewind({ db, caller }, request)
 
 			const { id } = await db
 				.insertInto("rewinds")
@@ -55,19 +50,24 @@ function preview(context: RequestContext, wanted: Wanted): Promise<RewindPreview
 				.returning("id")
 				.executeTakeFirstOrThrow()
 
-			return { planId: id, folderId: wanted.folderId, counts, changes, left }
+			return {
+				planId: id,
+				folderId: wanted.folderId,
+				...totals,
+				...(await storePlanLines(db, id, tree, { exceptIds: except, limit }))
+			}
 		})
 }
 
 export function previewRewind(
 	context: RequestContext,
 	folderId: string,
-	{ at, userId, deviceId }: RewindPreviewBody
+	{ at, userId, deviceId, ...options }: RewindPreviewBody
 ): Promise<RewindPreview> {
-	return preview(context, { folderId, moment: at, onlyUserId: userId ?? null, onlyDeviceId: deviceId ?? null, undoesId: null })
+	return preview(context, { folderId, moment: at, onlyUserId: userId ?? null, onlyDeviceId: deviceId ?? null, undoesId: null }, options)
 }
 
-export async function previewUndo(context: RequestContext, rewindId: string): Promise<RewindPreview> {
+export async function previewUndo(context: RequestContext, rewindId: string, options: PlanOptions): Promise<RewindPreview> {
 	const { folderId } = await context.db
 		.selectFrom("rewinds")
 		.select("folderId")
@@ -75,5 +75,5 @@ export async function previewUndo(context: RequestContext, rewindId: string): Pr
 		.where("appliedAt", "is not", null)
 		.executeTakeFirstOrThrow(() => new ApiError("not_found"))
 
-	return preview(context, { folderId, moment: null, onlyUserId: null, onlyDeviceId: null, undoesId: rewindId })
+	return preview(context, { folderId, moment: null, onlyUserId: null, onlyDeviceId: null, undoesId: rewindId }, options)
 }

@@ -62,10 +62,15 @@ const restorationSteps = {
 		if (actor === admin) {
 			expectAsItStood(world, since[0].tree, editable, preview)
 		} else {
-			const lastToTouch = id => since.findLast(step => step.touched.includes(id))?.actor
-			const colleagues = Object.keys(before).filter(id => lastToTouch(id) && lastToTouch(id) !== actor)
+			const lastTouch = (id, byActor) => since.findLastIndex(step => (step.actor === actor) === byActor && step.touched.includes(id))
+			const isOwn = id => lastTouch(id, true) >= 0
 
-			expect(preview.changes.filter(({ id }) => lastToTouch(id) !== actor && !model.deletionOf(id))).toEqual([])
+			// Work in a folder that was deleted afterwards, and that the member restored, goes back to the trash with it.
+			const isLatest = id => model.chain(id).every(above => lastTouch(above.id, true) < lastTouch(id, false))
+			const colleagues = Object.keys(before).filter(id => !isOwn(id) && isLatest(id) && since[lastTouch(id, false)].name !== "rewind")
+
+			// What becomes of the items that both have changed is the subject of incident.property.test.ts.
+			expect(preview.changes.filter(({ id }) => !isOwn(id) && !model.deletionOf(id))).toEqual([])
 			expectAsItStood(world, before, colleagues, { left: [] })
 		}
 
@@ -123,7 +128,7 @@ test("random work, restorations, purges and rewinds agree with the reference", {
 		for (const { name, ...dice } of steps) {
 			const actor = pick([world.admin, world.admin, ...world.members], dice.actor)
 			const things = structuredClone(model.things)
-			const entry = { at: await world.moment(), tree: model.liveTree(), actor, touched: [] }
+			const entry = { name, at: await world.moment(), tree: model.liveTree(), actor, touched: [] }
 
 			history.push(entry)
 
@@ -138,7 +143,8 @@ test("random work, restorations, purges and rewinds agree with the reference", {
 
 	await fc.assert(property, {
 		seed: Number(process.env.SEED ?? 4),
-		numRuns: Number(process.env.RUNS ?? 5)
+		numRuns: Number(process.env.RUNS ?? 5),
+		endOnFailure: true
 	})
 
 	expect(Math.min(...Object.values(tally)), JSON.stringify(tally)).toBeGreaterThan(0)

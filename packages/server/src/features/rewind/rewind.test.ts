@@ -31,7 +31,15 @@ test("a rewind brings back contents, names, places and deletions, destroys nothi
 	const preview = await previewRewind(admin, project, at)
 
 	expect(preview.counts).toEqual({ contents: 1, names: 1, places: 1, restored: 1, trashed: 2, left: 0, purged: 0 })
-	expect(preview.changes).toContainEqual({ kind: "file", id: a.id, name: "a.locked", folderName: "Docs", toName: "a.txt", toVersion: 1 })
+	expect(preview.changes).toContainEqual({
+		kind: "file",
+		id: a.id,
+		name: "a.locked",
+		folderName: "Docs",
+		toName: "a.txt",
+		toVersion: 1,
+		toVersionId: a.currentVersionId
+	})
 	expect(await treeOf(admin, project)).toEqual(before)
 
 	const done = await applyRewind(admin, preview)
@@ -40,6 +48,7 @@ test("a rewind brings back contents, names, places and deletions, destroys nothi
 
 	expect(await treeOf(admin, project)).toEqual(then)
 	expect(await namesInTrash(admin)).toEqual(["New"])
+	expect((await admin.get(`/files/${a.id}`)).modifiedAt).toBe(a.modifiedAt)
 	expect((await admin.list(`/files/${a.id}/versions`)).map(version => version.restoredFrom)).toEqual([1, null, null])
 	expect(await admin.list("/audit?action=rewind")).toMatchObject([{ targetId: project.id, detail: { counts: preview.counts } }])
 

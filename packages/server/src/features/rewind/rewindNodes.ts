@@ -1,14 +1,13 @@
 import type { ItemKind } from "@bcs/shared/api/files"
-import { ApiError } from "@bcs/shared/errors"
-import { MAX_REWIND_ITEMS } from "@bcs/shared/rules/restoration"
+import { compact, groupBy } from "es-toolkit"
 import { sql, type RawBuilder, type SqlBool } from "kysely"
 import type { Reader } from "@/core/access/access"
 import { rankIn } from "@/core/access/accessRule"
 import { isBeingPurged } from "@/features/trash/trash.queries"
 import { plannerFence } from "@/platform/database/plannerFence"
-
-/** Which rows of the journal, named `change`, a rewind looks at, and of those, which it takes back and which it must keep. */
-export type JournalRange = Record<"seen" | "takenBack" | "kept", RawBuilder<SqlBool>>
+import { inBatches } from "./inBatches"
+import { judgeHistory, type Change, type ItemState, type Judgement } from "./judgeHistory"
+import { withinReach, type AppliedRewind, type Reach } from "./reach"
 
 /** The id of the rewind that wrote a `change`, or null. A rewind holds the exclusive lock, so its changes are an unbroken run. */
 export const rewindOfChange = sql<string | null>`(
@@ -20,134 +19,118 @@ export function touchesFolders(ids: string[]): RawBuilder<SqlBool> {
 	return sql`(after_parent_id = any(${ids}) or (before_parent_id <> after_parent_id and before_parent_id = any(${ids})))`
 }
 
-export type Place = { parentId: string | null; rightsFromId: string | null }
-
-/** An item before the first change that is taken back. One that did not exist yet counts as deleted. */
-export type Earlier = Place & { changeId: number; name: string; deleted: boolean; versionId: string | null; versionNumber: number | null }
-
 /** An item as it is today, with what the journal says about it. */
-export type RewindNode = Place & {
+export type RewindNode = ItemState & {
 	id: string
 	kind: ItemKind
-	name: string
 	builtIn: boolean
 	voucher: boolean
-	deleted: boolean
 	purged: boolean
 	rank: number
 	scopeId: string
 	/** A folder's ancestors, so that one query can fetch them all. */
 	lineage: string[] | null
-	earlier: Earlier | null
-	contentDiffers: boolean
-	/** Its folder when the range begins, whoever moved it since. */
-	firstParentId: string | null
-	/** Each 0 where the range has none. */
-	lastChangeId: number
-	lastKeptChangeId: number
+	history: Judgement
 }
 
 export type RewindNodes = Map<string, RewindNode>
 
+/** The journal as one rewind reads it. */
+export type Journal = { reader: Reader; reach: Reach; rewinds: AppliedRewind[] }
+
+const versionWithId = (id: RawBuilder<unknown>): RawBuilder<unknown> =>
+	sql`(select json_build_object('id', id, 'number', number, 'sha256', sha256) from file_versions where id = ${id})`
+
 // The planner fences keep these as lookups by key: statistics are most stale just after the burst that is to be rewound.
-async function selectNodes({ db, caller }: Reader, range: JournalRange, ids: string[]): Promise<RewindNode[]> {
-	const { rows } = await sql<RewindNode>`
-		select item.id, item.kind, item.name, item.parent_id, item.rights_from_id, rights.scope_id, ${rankIn(caller)} as rank,
-			case item.kind when 'folder' then rights.lineage end as lineage,
+async function selectItems(
+	{ reader, rewinds }: Journal,
+	ids: string[]
+): Promise<(Omit<RewindNode, "history"> & { rewindIds: string[] })[]> {
+	const { rows } = await sql<Omit<RewindNode, "history"> & { rewindIds: string[] }>`
+		select item.id, item.kind, item.name, item.parent_id, item.rights_from_id, rights.scope_id, ${rankIn(reader.caller)} as rank,
+			case item.kind when 'folder' then rights.lineage end as lineage, ${versionWithId(sql`item.current_version_id`)} as version,
 			item.built_in is not null as built_in, item.voucher_id is not null as voucher, item.deleted_at is not null as deleted,
 			item.purged_at is not null or ${isBeingPurged(sql`item.id`)} as purged,
-			coalesce(history.first_parent_id, item.parent_id) as first_parent_id,
-			coalesce(history.last_id, 0) as last_change_id, coalesce(history.last_kept_id, 0) as last_kept_change_id,
-			coalesce(old.sha256 <> (select sha256 from file_versions where id = item.current_version_id), false) as content_differs,
-			case when first.id is not null then json_build_object(
-				'changeId', first.id, 'name', coalesce(first.before_name, item.name), 'deleted', coalesce(first.before_deleted, true),
-				'parentId', first.before_parent_id, 'rightsFromId', first.before_rights_from_id, 'versionId', old.id, 'versionNumber', old.number
-			) end as earlier
+			array(
+				select rewind_id from (select * from rewind_items where item_id = item.id ${plannerFence}) judged
+				where taken_back and rewind_id = any(${rewinds.map(rewind => rewind.id)})
+			) as rewind_ids
 		from unnest(${ids}::uuid[]) wanted(id)
 		cross join lateral (select * from items where id = wanted.id ${plannerFence}) item
-		cross join lateral (select id, scope_id, lineage from folders where id = item.rights_folder_id ${plannerFence}) rights
-		cross join lateral (
-			select min(id) filter (where ${range.takenBack}) as first_id, max(id) filter (where ${range.kept}) as last_kept_id,
-				max(id) as last_id, (array_agg(before_parent_id order by id))[1] as first_parent_id
-			from (select * from changes where item_id = item.id ${plannerFence}) change where ${range.seen}
-		) history
-		left join lateral (select * from changes where id = history.first_id ${plannerFence}) first on true
-		left join lateral (select id, number, sha256 from file_versions where id = first.before_version_id ${plannerFence}) old on true`.execute(db)
+		cross join lateral (select id, scope_id, lineage from folders where id = item.rights_folder_id ${plannerFence}) rights`.execute(reader.db)
 
 	return rows
 }
 
+/** The latest first. An item that was rewound before has all of its changes read, since that rewind may have reached further back. */
+async function selectChanges(
+	{ reader, reach }: Journal,
+	items: { id: string; rewindIds: string[] }[]
+): Promise<(Change & { itemId: string })[]> {
+	const { rows } = await sql<Change & { itemId: string }>`
+		select item_id, change.id, at, user_id, device_id, before_deleted is null as made,
+			before_name as name, before_parent_id as parent_id, before_rights_from_id as rights_from_id, before_deleted as deleted,
+			case when before_version_id <> after_version_id then ${versionWithId(sql`before_version_id`)} end as version,
+			(before_version_id <> after_version_id) is true as content_changed, (before_name <> after_name) is true as name_changed,
+			(before_parent_id <> after_parent_id) is true as place_changed, (before_deleted <> after_deleted) is true as deletion_changed
+		from unnest(${items.map(item => item.id)}::uuid[], ${items.map(item => item.rewindIds.length > 0)}::boolean[]) wanted(id, rewound)
+		cross join lateral (select * from changes where item_id = wanted.id ${plannerFence}) change
+		where wanted.rewound or ${withinReach(reach)}
+		order by change.id desc`.execute(reader.db)
+
+	return rows
+}
+
+async function selectNodes(journal: Journal, ids: string[]): Promise<RewindNode[]> {
+	const items = await selectItems(journal, ids)
+	const changes = groupBy(await selectChanges(journal, items), change => change.itemId)
+
+	return items.map(item => {
+		const rewinds = item.rewindIds.length > 0 ? journal.rewinds.filter(({ id }) => item.rewindIds.includes(id)) : []
+
+		return Object.assign(item, { history: judgeHistory(journal.reach, item, changes[item.id] ?? [], rewinds) })
+	})
+}
+
 /** Adds these items to the map, with every folder that they lie in or take rights from, now or earlier. */
-export async function loadNodes(
-	reader: Reader,
-	range: JournalRange,
+export async function loadNodes(journal: Journal, nodes: RewindNodes, ids: string[]): Promise<void> {
+	const above = new Set<string | null | undefined>()
+
+	await inBatches(ids, async batch => {
+		const missing = batch.filter(id => !nodes.has(id))
+
+		for (const node of missing.length > 0 ? await selectNodes(journal, missing) : []) {
+			const { target, firstOwn, renaming, firstParentId } = node.history
+			const places = [node, target, firstOwn, renaming].flatMap(place => [place?.parentId, place?.rightsFromId])
+
+			nodes.set(node.id, node)
+
+			for (const id of [...(node.lineage ?? []), firstParentId, ...places]) {
+				above.add(id)
+			}
+		}
+	})
+
+	if (above.size > 0) {
+		await loadNodes(journal, nodes, compact([...above]))
+	}
+}
+
+/** A node and those above it, by whichever link is given. It ends early, with `loops`, where the links run in a circle. */
+export function chainFrom(
 	nodes: RewindNodes,
-	ids: (string | null | undefined)[]
-): Promise<void> {
-	const missing = [...new Set(ids)].filter((id): id is string => typeof id === "string" && !nodes.has(id))
+	id: string | null,
+	next: (node: RewindNode) => string | null
+): { chain: RewindNode[]; loops: boolean } {
+	const chain: RewindNode[] = []
 
-	if (missing.length === 0) {
-		return
+	for (let node = nodes.get(id ?? ""); node; node = nodes.get(next(node) ?? "")) {
+		if (chain.includes(node)) {
+			return { chain, loops: true }
+		}
+
+		chain.push(node)
 	}
 
-	const found = await selectNodes(reader, range, missing)
-
-	for (const node of found) {
-		nodes.set(node.id, node)
-	}
-
-	const above = found.flatMap(node => [
-		...(node.lineage ?? []),
-		node.parentId,
-		node.rightsFromId,
-		node.firstParentId,
-		node.earlier?.parentId,
-		node.earlier?.rightsFromId
-	])
-
-	await loadNodes(reader, range, nodes, above)
-}
-
-/** The ids that a query gives, which must be few enough for one transaction. */
-export async function boundedIds({ db }: Reader, query: RawBuilder<unknown>): Promise<string[]> {
-	const { rows } = await sql<{ id: string }>`select id from (${query}) found limit ${MAX_REWIND_ITEMS + 1}`.execute(db)
-
-	if (rows.length > MAX_REWIND_ITEMS) {
-		throw new ApiError("rewind_too_large")
-	}
-
-	return rows.map(row => row.id)
-}
-
-/** The folders that have been inside a folder at any time in the range, itself included. */
-export async function foldersEverInside({ db, caller }: Reader, folderId: string, seen: RawBuilder<SqlBool>): Promise<string[]> {
-	const { rows } = await sql<{ id: string }>`
-		with recursive moved as materialized (
-			select change.item_id, (select lineage from folders where id = change.before_parent_id) from changes change
-			where change.org_id = ${caller.orgId} and ${seen} and change.after_version_id is null and change.before_parent_id <> change.after_parent_id
-		), tops as (
-			select ${folderId}::uuid as id
-			union
-			select moved.item_id from tops join moved on tops.id = any(moved.lineage)
-		)
-		select id from folders where lineage && array(select id from tops)`.execute(db)
-
-	return rows.map(row => row.id)
-}
-
-/** Below these folders, whatever could keep one of them from being moved or trashed: folders, vouchers and colleagues' work. */
-export function obstaclesBelow(reader: Reader, range: JournalRange, folderIds: string[]): Promise<string[]> {
-	const below = sql`select id from folders where lineage && ${folderIds}::uuid[]`
-
-	return boundedIds(
-		reader,
-		sql`
-			${below}
-			union
-			select voucher.id from (${below}) below, lateral (select id from items where parent_id = below.id and voucher_id is not null ${plannerFence}) voucher
-			union
-			select item_id from (${below}) below, lateral (
-				select item_id from changes change where after_parent_id = below.id and ${range.seen} and ${range.kept} ${plannerFence}
-			) kept`
-	)
+	return { chain, loops: false }
 }

@@ -1,12 +1,15 @@
 import type { LeftReason } from "@bcs/shared/api/rewind"
 import { MAX_FOLDER_DEPTH } from "@bcs/shared/rules/limits"
 import { rankOf } from "@bcs/shared/rules/rights"
-import { memoize, sortBy, sumBy } from "es-toolkit"
+import { memoize, sumBy } from "es-toolkit"
 import { sql } from "kysely"
 import { accountingSees, anyoneGains } from "@/core/access/exposure"
 import type { Db } from "@/platform/database/db"
 import { foldersAboveToday, leaveAlone, leaveInPlace, hasEffect, type DraftTree } from "./draftTree"
 import type { PlannedChange } from "./findPlannedChanges"
+import { forEachInBatches, inBatches } from "./inBatches"
+import type { Place } from "./judgeHistory"
+import type { RewindRequest } from "./reach"
 import type { RewindNode } from "./rewindNodes"
 
 type Audience = { widens: boolean; losesAccounting: boolean }
@@ -15,25 +18,37 @@ type CompareScopes = (scopes: [from: string, to: string]) => Promise<Audience | 
 const mayEdit = (node: RewindNode | undefined): boolean => node !== undefined && node.rank >= rankOf("edit")
 const hasOwnGrants = (node: RewindNode): boolean => node.scopeId === node.id
 
+export function mayRewind(node: RewindNode): boolean {
+	return node.rank >= rankOf(node.builtIn ? "manage" : "edit")
+}
+
 /** The rules that look at one item alone. */
-function validateItem({ nodes }: DraftTree, planned: PlannedChange): void {
-	const { node, earlier } = planned
-	const destination = nodes.get(earlier.rightsFromId ?? earlier.parentId ?? "")
+function validateItem({ nodes }: DraftTree, planned: PlannedChange, excepted: Set<string>): void {
+	const { node } = planned
+	const { target, renaming } = node.history
+	const rightsFolderOf = ({ rightsFromId, parentId }: Place): RewindNode | undefined => nodes.get(rightsFromId ?? parentId ?? "")
 
 	if (node.purged) {
 		leaveAlone(planned, "purged")
-	} else if (node.lastKeptChangeId > earlier.changeId) {
-		leaveAlone(planned, "changed_afterwards")
 	} else if (node.builtIn && planned.trash) {
 		leaveAlone(planned, "built_in")
-	} else if (node.rank < rankOf(node.builtIn ? "manage" : "edit")) {
+	} else if (!mayRewind(node)) {
 		leaveAlone(planned, "no_right")
-	} else if (node.voucher && (planned.trash || planned.content)) {
-		Object.assign(planned, { trash: false, content: false, left: "voucher" })
+	} else if (excepted.has(node.id)) {
+		leaveAlone(planned, "excepted")
+	} else if (node.voucher && planned.trash) {
+		Object.assign(planned, { trash: false, left: "voucher" })
 	}
 
-	if (planned.move && !mayEdit(destination)) {
+	if (planned.move && !mayEdit(rightsFolderOf(target))) {
 		leaveInPlace(planned, "no_right")
+	}
+
+	// The old name was shown only to those who could open the folder in which the item had it.
+	const namedIn = renaming && planned.name !== node.name ? rightsFolderOf(renaming) : undefined
+
+	if (namedIn && namedIn !== rightsFolderOf(node) && namedIn.rank < rankOf("view")) {
+		Object.assign(planned, { name: node.name, left: "no_right" })
 	}
 }
 
@@ -69,33 +84,45 @@ function cancelInvalidNesting(tree: DraftTree): void {
 	}
 }
 
-async function cancelExposingMoves(tree: DraftTree, topDown: PlannedChange[], compare: CompareScopes): Promise<void> {
+/** As with any move, it takes manage to give anyone more access, or to take a voucher out of Accounting's sight. */
+async function cancelExposingMoves(tree: DraftTree, moves: PlannedChange[], compare: CompareScopes): Promise<void> {
 	const vouchers = [...tree.nodes.values()].filter(node => node.voucher && !node.deleted)
 	const withVouchers = new Set(
 		vouchers.flatMap(node => [node, ...tree.foldersAbove(node).filter(above => above.scopeId === node.scopeId)])
 	)
 
-	for (const planned of topDown.filter(({ move }) => move)) {
-		const { node } = planned
-		const scope = tree.rightsChain(node).chain.find(hasOwnGrants)
-		const audience = scope && scope.id !== node.scopeId ? await compare([node.scopeId, scope.id]) : undefined
+	await inBatches(moves, async batch => {
+		for (const planned of batch.filter(({ move }) => move)) {
+			const { node } = planned
+			const scope = tree.rightsChain(node).chain.find(hasOwnGrants)
+			const audience = scope && scope.id !== node.scopeId ? await compare([node.scopeId, scope.id]) : undefined
+			const manages = node.rank >= rankOf("manage")
 
-		if (audience?.widens) {
-			leaveInPlace(planned, "wider_audience")
-		} else if (audience?.losesAccounting && withVouchers.has(node) && node.rank < rankOf("manage")) {
-			leaveInPlace(planned, "no_right")
+			planned.widens = audience?.widens ?? false
+
+			if (!manages && planned.widens) {
+				leaveInPlace(planned, "wider_audience")
+			} else if (!manages && audience?.losesAccounting && withVouchers.has(node)) {
+				leaveInPlace(planned, "no_right")
+			}
 		}
-	}
+	})
 }
 
-function whyItStays(tree: DraftTree, node: RewindNode, folderId: string): LeftReason | undefined {
-	const planned = tree.plannedFor(node)
+function whyItStays(tree: DraftTree, node: RewindNode, folder: RewindNode, folderId: string): LeftReason | undefined {
+	const { arrival, departure } = folder.history
 
 	if (node.voucher) {
 		return "voucher"
 	}
 
-	if (node.lastKeptChangeId > 0 || node.id === folderId || (planned && !planned.trash)) {
+	// Whatever is still in a folder that did not exist then was put there by a change that stands.
+	if (
+		arrival?.made ||
+		node.id === folderId ||
+		tree.plannedFor(node)?.left ||
+		node.history.lastKeptId > ((arrival ?? departure)?.id ?? 0)
+	) {
 		return "holds_other_work"
 	}
 
@@ -103,40 +130,49 @@ function whyItStays(tree: DraftTree, node: RewindNode, folderId: string): LeftRe
 }
 
 /** A folder goes to the trash only if everything in it may. */
-function keepNeededFolders(tree: DraftTree, folderId: string): void {
-	for (const node of tree.nodes.values()) {
-		const reason = tree.isDeleted(node) ? undefined : whyItStays(tree, node, folderId)
+function keepNeededFolders(tree: DraftTree, node: RewindNode, folderId: string): void {
+	for (const folder of tree.isDeleted(node) ? [] : tree.foldersAbove(node)) {
+		const planned = tree.plannedFor(folder)
+		const reason = planned?.trash && whyItStays(tree, node, folder, folderId)
 
-		if (!reason) {
-			continue
-		}
-
-		for (const folder of tree.foldersAbove(node)) {
-			const planned = tree.plannedFor(folder)
-
-			if (planned?.trash) {
-				leaveAlone(planned, node.rank < rankOf("view") ? "no_right" : reason)
-			} else if (tree.isDeleted(folder)) {
-				break
-			}
+		if (reason) {
+			Object.assign(planned, { trash: false, left: node.rank < rankOf("view") ? "no_right" : reason })
+		} else if (!planned?.trash && tree.isDeleted(folder)) {
+			break
 		}
 	}
 }
 
-function requireLiveFolders(tree: DraftTree, topDown: PlannedChange[]): void {
-	for (const planned of topDown.filter(({ wasAbsent }) => !wasAbsent)) {
-		if (planned.move && !tree.isInLiveFolder(planned.node)) {
-			leaveInPlace(planned, "folder_gone")
-		}
-
-		if (hasEffect(planned) && !tree.isInLiveFolder(planned.node)) {
-			leaveAlone(planned, planned.left ?? "folder_gone")
-		}
+/** Names and contents go back in the trash too, so that a later restore gives a sound file. */
+function requireLiveFolder(tree: DraftTree, planned: PlannedChange): void {
+	if (planned.move && !tree.isInLiveFolder(planned.node)) {
+		leaveInPlace(planned, "folder_gone")
 	}
+
+	if (planned.restore && !tree.isInLiveFolder(planned.node)) {
+		Object.assign(planned, { restore: false, left: planned.left ?? "folder_gone" })
+	}
+}
+
+/** An item that lies in a deleted folder, and will stay there, is in the trash already. */
+function dropNeedlessTrashing(tree: DraftTree, planned: PlannedChange): void {
+	const { node, trash, left } = planned
+
+	if ((trash || left === "voucher") && !tree.isInLiveFolder(node) && foldersAboveToday(tree.nodes, node).some(folder => folder.deleted)) {
+		Object.assign(planned, { trash: false, left: undefined })
+	}
+}
+
+async function topDown(tree: DraftTree, plannedChanges: PlannedChange[]): Promise<PlannedChange[]> {
+	const levels: PlannedChange[][] = []
+
+	await forEachInBatches(plannedChanges, planned => (levels[tree.foldersAbove(planned.node).length] ??= []).push(planned))
+
+	return levels.flat()
 }
 
 /** Cancels every planned change that breaks a rule. Cancelling one can invalidate others, so it repeats until nothing changes. */
-export async function validateChanges(db: Db, tree: DraftTree, folderId: string): Promise<void> {
+export async function validateChanges(db: Db, tree: DraftTree, { folderId, exceptIds }: RewindRequest): Promise<void> {
 	const compare: CompareScopes = memoize(
 		async (scopes: [string, string]) => {
 			const [from, to] = [sql`${scopes[0]}::uuid`, sql`${scopes[1]}::uuid`]
@@ -149,12 +185,11 @@ export async function validateChanges(db: Db, tree: DraftTree, folderId: string)
 		{ getCacheKey: String }
 	)
 
-	const standing = (): number =>
-		sumBy(tree.plannedChanges, planned => Number(planned.trash) + Number(planned.restore) + Number(planned.move))
+	const excepted = new Set(exceptIds)
+	const steps = tree.plannedChanges.filter(hasEffect)
+	const standing = (): number => sumBy(steps, planned => Number(planned.trash) + Number(planned.restore) + Number(planned.move))
 
-	for (const planned of tree.plannedChanges.filter(hasEffect)) {
-		validateItem(tree, planned)
-	}
+	await forEachInBatches(steps, planned => validateItem(tree, planned, excepted))
 
 	cancelForbiddenMoves(tree)
 
@@ -162,11 +197,15 @@ export async function validateChanges(db: Db, tree: DraftTree, folderId: string)
 		before = standing()
 		cancelInvalidNesting(tree)
 
-		const depths = new Map(tree.plannedChanges.map(planned => [planned, tree.foldersAbove(planned.node).length]))
-		const topDown = sortBy(tree.plannedChanges, [planned => depths.get(planned)])
+		const placed = await topDown(
+			tree,
+			steps.filter(({ move, restore }) => move || restore)
+		)
 
-		await cancelExposingMoves(tree, topDown, compare)
-		keepNeededFolders(tree, folderId)
-		requireLiveFolders(tree, topDown)
+		await cancelExposingMoves(tree, placed, compare)
+		await forEachInBatches(tree.nodes.values(), node => keepNeededFolders(tree, node, folderId))
+		await forEachInBatches(placed, planned => requireLiveFolder(tree, planned))
 	}
+
+	await forEachInBatches(steps, planned => dropNeedlessTrashing(tree, planned))
 }

@@ -13,6 +13,7 @@ import safeDefaults from "./migrations/0012_safe_defaults"
 import modifiedAt from "./migrations/0013_modified_at"
 import alerts from "./migrations/0014_alerts"
 import quotas from "./migrations/0015_quotas"
+import rewindItems from "./migrations/0016_rewind_items"
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, string> = {
@@ -30,5 +31,6 @@ export const migrations: Record<string, string> = {
 	"0012_safe_defaults": safeDefaults,
 	"0013_modified_at": modifiedAt,
 	"0014_alerts": alerts,
-	"0015_quotas": quotas
+	"0015_quotas": quotas,
+	"0016_rewind_items": rewindItems
 }

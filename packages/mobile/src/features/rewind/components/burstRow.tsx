@@ -2,18 +2,20 @@ import type { Burst } from "@bcs/shared/api/rewind"
 import { NOTABLE_BURST_ITEMS } from "@bcs/shared/rules/restoration"
 import type { ReactNode } from "react"
 import { View } from "react-native"
-import { burstActivities, burstTimes, burstTitle } from "@/features/rewind/rewindText"
+import { burstActivities, burstState, burstTimes, burstTitle } from "@/features/rewind/rewindText"
 import { joinFacts } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
 import { Touchable } from "@/ui/controls/touchable"
+import { Badge } from "@/ui/display/badge"
 import { Icon } from "@/ui/display/icon"
 import { Text } from "@/ui/display/text"
 import { classes } from "@/ui/theme"
 
-/** A run of changes on the timeline. A large burst is bold, and has a warning too unless it only added things. */
+/** A run of changes on the timeline. A large burst is bold, and has a warning too unless it only added things or has been rewound. */
 export function BurstRow({ burst, onPress }: { burst: Burst; onPress: () => void }): ReactNode {
 	const isLarge = burst.itemCount >= NOTABLE_BURST_ITEMS
-	const standsOut = burst.itemCount - burst.counts.added >= NOTABLE_BURST_ITEMS && !burst.rewindId
+	const standsOut = burst.itemCount - burst.counts.added >= NOTABLE_BURST_ITEMS && !burst.rewindId && burst.rewoundCount < burst.itemCount
+	const state = burstState(burst)
 
 	return (
 		<View className="flex-row px-4">
@@ -45,12 +47,21 @@ export function BurstRow({ burst, onPress }: { burst: Burst; onPress: () => void
 					>
 						{joinFacts(burstTimes(burst), burst.user.displayName, burst.device?.name)}
 					</Text>
-					<Text
-						variant="caption"
-						tone={burst.rewindId ? "action" : "muted"}
-					>
-						{burst.rewindId ? t("trash.rewind.undo") : burstActivities(burst)}
-					</Text>
+					{!burst.undone && (
+						<Text
+							variant="caption"
+							tone={burst.rewindId ? "action" : "muted"}
+						>
+							{burst.rewindId ? t(burst.isUndo ? "trash.rewind.redo" : "trash.rewind.undo") : burstActivities(burst)}
+						</Text>
+					)}
+					{state && (
+						<Badge
+							label={state}
+							tone={burst.undone ? "muted" : "success"}
+							className="mt-0.5 self-start"
+						/>
+					)}
 				</View>
 				<Icon
 					name="chevron-forward"

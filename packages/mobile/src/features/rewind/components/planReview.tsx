@@ -1,15 +1,18 @@
-import { useMutation } from "@tanstack/react-query"
-import type { ReactNode } from "react"
+import { reason as reasonText } from "@bcs/shared/api/common"
+import type { RewindPreview } from "@bcs/shared/api/rewind"
+import { xor } from "es-toolkit/array/xor"
+import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 import { PlanLines } from "@/features/rewind/components/planLines"
 import { RewindDone } from "@/features/rewind/components/rewindDone"
-import { applyRewind, type PlanSource, useRewindPlan } from "@/features/rewind/rewind.queries"
+import { type PlanSource, useApplyRewind, useRewindPlan } from "@/features/rewind/rewind.queries"
+import { counted } from "@/features/rewind/rewindText"
 import { isApiError } from "@/lib/api/http"
-import { refreshQueries } from "@/lib/api/queryClient"
 import { t } from "@/lib/i18n/i18n"
 import { Button } from "@/ui/controls/button"
 import { Text } from "@/ui/display/text"
 import { Notice } from "@/ui/feedback/notice"
+import { askForText } from "@/ui/overlay/askForText"
 import { showError } from "@/ui/overlay/dialogs"
 import { BottomBar } from "@/ui/screen/bottomBar"
 
@@ -20,22 +23,39 @@ type Props = {
 	children: ReactNode
 }
 
+function askForReason({ voucherCount }: RewindPreview, confirmLabel: string): Promise<string | undefined> {
+	return askForText({
+		title: t("trash.rewind.reasonTitle"),
+		message: t("trash.rewind.reasonMessage", counted(voucherCount)),
+		label: t("files.reason"),
+		initial: t("trash.rewind.title"),
+		confirmLabel,
+		schema: reasonText.min(1, "reason_required")
+	})
+}
+
 /** Shows a plan, applies it, and then shows what was done. */
 export function PlanReview({ source, applyLabel, children }: Props): ReactNode {
-	const preview = useRewindPlan(source)
-
-	const apply = useMutation({
-		mutationFn: applyRewind,
-		onSuccess: () => void refreshQueries(),
-		onError: error => (isApiError(error, "stale") ? preview.refetch() : showError(error))
-	})
-
+	// Leaving one item can change what happens to others, so new ticks are previewed before they are applied.
+	const [unticked, setUnticked] = useState<string[]>([])
+	const [previewedWithout, setPreviewedWithout] = useState(unticked)
+	const ticksChanged = xor(unticked, previewedWithout).length > 0
+	const preview = useRewindPlan(source, previewedWithout)
+	const apply = useApplyRewind(error => (isApiError(error, "stale") ? preview.refetch() : showError(error)))
 	const plan = preview.error ? undefined : preview.data
+
+	async function confirm(shown: RewindPreview): Promise<void> {
+		const reason = shown.voucherCount > 0 ? await askForReason(shown, applyLabel) : undefined
+
+		if (reason || shown.voucherCount === 0) {
+			apply.mutate({ plan: shown, reason })
+		}
+	}
 
 	if (apply.isSuccess) {
 		return (
 			<RewindDone
-				plan={apply.variables}
+				plan={apply.variables.plan}
 				rewindId={apply.data.id}
 			/>
 		)
@@ -47,6 +67,7 @@ export function PlanReview({ source, applyLabel, children }: Props): ReactNode {
 				plan={plan}
 				error={preview.error}
 				onRetry={preview.refetch}
+				ticks={{ unticked, toggle: id => apply.isPending || setUnticked(ids => xor(ids, [id])) }}
 			>
 				<View
 					pointerEvents={apply.isPending ? "none" : "auto"}
@@ -55,7 +76,17 @@ export function PlanReview({ source, applyLabel, children }: Props): ReactNode {
 					{children}
 				</View>
 			</PlanLines>
-			{plan && plan.changes.length > 0 && (
+			{plan && ticksChanged && (
+				<BottomBar>
+					<Caption text={t("trash.rewind.unticked", counted(unticked.length))} />
+					<Button
+						label={t("trash.rewind.updatePreview")}
+						needs={{ online: true }}
+						onPress={() => setPreviewedWithout(unticked)}
+					/>
+				</BottomBar>
+			)}
+			{plan && !ticksChanged && plan.changeCount > 0 && (
 				<BottomBar>
 					{isApiError(apply.error, "stale") ? (
 						<Notice
@@ -63,22 +94,28 @@ export function PlanReview({ source, applyLabel, children }: Props): ReactNode {
 							message={t("trash.rewind.stale")}
 						/>
 					) : (
-						<Text
-							variant="caption"
-							tone="muted"
-							className="text-center"
-						>
-							{t("trash.rewind.reassurance")}
-						</Text>
+						<Caption text={apply.isPending ? t("trash.rewind.applying") : t("trash.rewind.reassurance")} />
 					)}
 					<Button
 						label={applyLabel}
 						needs={{ online: true }}
 						busy={apply.isPending || preview.isFetching}
-						onPress={() => apply.mutate(plan)}
+						onPress={() => confirm(plan)}
 					/>
 				</BottomBar>
 			)}
 		</>
+	)
+}
+
+function Caption({ text }: { text: string }): ReactNode {
+	return (
+		<Text
+			variant="caption"
+			tone="muted"
+			className="text-center"
+		>
+			{text}
+		</Text>
 	)
 }

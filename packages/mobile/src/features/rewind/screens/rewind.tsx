@@ -1,6 +1,5 @@
 import type { Folder } from "@bcs/shared/api/files"
 import type { Burst } from "@bcs/shared/api/rewind"
-import { uniqBy } from "es-toolkit/array/uniqBy"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { useFolder } from "@/features/browse/browse.queries"
@@ -10,7 +9,6 @@ import { useActivity } from "@/features/rewind/rewind.queries"
 import { formatDate } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
 import { openScreen, type ScreenProps } from "@/lib/navigation"
-import { useMe } from "@/lib/session/me"
 import { Button } from "@/ui/controls/button"
 import { Text } from "@/ui/display/text"
 import { Loaded } from "@/ui/feedback/loaded"
@@ -23,7 +21,6 @@ export function RewindScreen({ route }: ScreenProps<"Rewind">): ReactNode {
 }
 
 function Timeline({ folder }: { folder: Folder }): ReactNode {
-	const { user } = useMe()
 	const list = useActivity(folder.id)
 	const bursts = list.items ?? []
 	const manages = folder.level === "manage"
@@ -37,8 +34,7 @@ function Timeline({ folder }: { folder: Folder }): ReactNode {
 	}
 
 	async function chooseMoment(): Promise<void> {
-		const people = uniqBy([user, ...bursts.map(burst => burst.user)], person => person.id)
-		const moment = await askForMoment({ people, everyone: manages })
+		const moment = await askForMoment({ folderId: folder.id, everyone: manages })
 
 		if (moment) {
 			openScreen("RewindPreview", { folderId: folder.id, ...moment })

@@ -3,7 +3,7 @@ import { compact } from "es-toolkit/array/compact"
 import { type ReactNode, useState } from "react"
 import { useFolder } from "@/features/browse/browse.queries"
 import { PlanReview } from "@/features/rewind/components/planReview"
-import { useActivity } from "@/features/rewind/rewind.queries"
+import { useRewindableDevices } from "@/features/rewind/rewind.queries"
 import { formatDate } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
 import type { ScreenProps } from "@/lib/navigation"
@@ -18,14 +18,14 @@ export function RewindPreviewScreen({ route }: ScreenProps<"RewindPreview">): Re
 	const { folderId, at, userId, deviceId } = route.params
 	const { user } = useMe()
 	const folder = useFolder(folderId).data
-	const bursts = useActivity(folderId).items ?? []
+	const devices = useRewindableDevices(folderId).data?.items ?? []
 	const scopes = compact([deviceId && "device", userId && "member", folder?.level === "manage" && "everyone"] as const)
 	const [scope, setScope] = useState<Scope>(scopes[0] ?? "everyone")
 	const moment = new Date(at)
 
 	const names = {
-		member: [user, ...bursts.map(burst => burst.user)].find(person => person.id === userId)?.displayName,
-		device: bursts.find(burst => burst.device?.id === deviceId)?.device?.name,
+		member: [user, ...devices.map(device => device.user)].find(person => person.id === userId)?.displayName ?? "…",
+		device: devices.find(device => device.id === deviceId)?.name ?? "…",
 		moment: Number.isNaN(moment.getTime()) ? "" : `${formatDate(moment)} ${formatInJapan(moment, "HH:mm:ss")}`
 	}
 

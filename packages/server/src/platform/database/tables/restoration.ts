@@ -1,3 +1,4 @@
+import type { LeftReason, PlanLine } from "@bcs/shared/api/rewind"
 import type { Generated } from "kysely"
 import type { Instant, OptionalInstant } from "./columns"
 
@@ -19,5 +20,16 @@ export type RestorationTables = {
 		appliedAt: OptionalInstant
 		firstChangeId: number | null
 		lastChangeId: number | null
+		exceptIds: string[]
+	}
+	rewindItems: {
+		itemId: string
+		rewindId: string
+		takenBack: boolean
+		position: number | null
+		changes: boolean | null
+		leftReason: LeftReason | null
+		searchText: string | null
+		line: PlanLine | null
 	}
 }
