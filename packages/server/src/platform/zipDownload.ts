@@ -1,37 +1,45 @@
 import type { FastifyReply } from "fastify"
 import { attachmentHeaders } from "./attachment"
 import type { ObjectRef } from "./blobs/contents"
+import { GROUPS_AHEAD, inGroups, SMALL_BYTES } from "./blobs/smallObjects"
 import type { Context } from "./context"
 import { mapAhead } from "./workAhead"
 import { zipStream, type ZipEntry } from "./zip"
 
-/** A stored file, or with no object a folder. */
-export type StoredEntry = Omit<ZipEntry, "body"> & { object: (ObjectRef & { fileId: string }) | null }
+type FileObject = ObjectRef & { fileId: string }
 
-const FILES_AHEAD = 32
-const SMALL_BYTES = 2 ** 20
+/** A stored file, or with no object a folder. */
+export type StoredEntry = Omit<ZipEntry, "body"> & { object: FileObject | null }
 
 /** Small files are read ahead of their turn. A large one is not opened before it. A failure names the file, for the log. */
-export function withBytes({ contents, caller }: Context, entries: AsyncIterable<StoredEntry> | StoredEntry[]): AsyncGenerator<ZipEntry> {
-	function failed({ fileId }: { fileId: string }, cause: unknown): never {
-		throw Object.assign(cause as Error, { fileId })
-	}
-
-	async function* streamed(object: ObjectRef & { fileId: string }): AsyncGenerator<Buffer> {
+export async function* withBytes(
+	{ contents, caller }: Context,
+	entries: AsyncIterable<StoredEntry> | StoredEntry[]
+): AsyncGenerator<ZipEntry> {
+	async function* streamed(object: FileObject): AsyncGenerator<Buffer> {
 		try {
 			yield* await contents.read(caller.orgId, object)
 		} catch (error) {
-			failed(object, error)
+			throw Object.assign(error as Error, { fileId: object.fileId })
 		}
 	}
 
-	return mapAhead(entries, FILES_AHEAD, async ({ name, savedAt, object }) => {
-		if (!object || object.size > SMALL_BYTES) {
-			return { name, savedAt, body: object ? streamed(object) : Buffer.of() }
-		}
+	async function withBodies(group: StoredEntry[]): Promise<ZipEntry[]> {
+		const objects = group.flatMap(({ object }) => object ?? [])
+		const isSmall = objects.every(({ size }) => size <= SMALL_BYTES)
+		// A group that fails is read again one by one, so that the failure comes in its file's turn and names it.
+		const bodies = (isSmall && (await contents.readSmall(caller.orgId, objects).catch(() => null))) || objects.map(streamed)
 
-		return { name, savedAt, body: await contents.readAll(caller.orgId, object).catch((error: unknown) => failed(object, error)) }
-	})
+		return group.map(({ name, savedAt, object }) => ({ name, savedAt, body: (object && bodies.shift()) || Buffer.of() }))
+	}
+
+	for await (const group of mapAhead(
+		inGroups(entries, ({ object }) => object?.size ?? 0),
+		GROUPS_AHEAD,
+		withBodies
+	)) {
+		yield* group
+	}
 }
 
 /** A failure half way breaks the connection before the ZIP's directory, so no program opens what arrived. */

@@ -7,7 +7,9 @@ import { attempt } from "es-toolkit"
 import type { FastifyRequest } from "fastify"
 import type { Content } from "@/core/tree/addVersion"
 import { mimeOf, parseOrRefuse, wellFormed } from "@/features/uploads/multipart"
+import type { StoredObject } from "@/platform/blobs/contents"
 import { release } from "@/platform/blobs/memory"
+import { GROUPS_AHEAD, inGroups, SMALL_BYTES } from "@/platform/blobs/smallObjects"
 import type { RequestContext } from "@/platform/context"
 import { piecesOf } from "@/platform/piecesOf"
 import { awaitedLater } from "@/platform/workAhead"
@@ -19,8 +21,9 @@ export type ReceivedBatch = { manifest: BatchManifest; entries: (ReceivedEntry |
 
 const MAX_MANIFEST_BYTES = 4 * 2 ** 20
 
-// A disk completes many syncs in the time of one. Each write holds at most a few megabytes.
-const WRITES_AT_ONCE = 32
+/** A file as far as it has been read. One that is not small has a `rest`, which has to be read before the next file comes. */
+type Incoming = { index: number; entry: CheckedEntry; mime: string; pieces: Buffer[]; size: number; rest?: Rest }
+type Rest = { pieces: AsyncGenerator<Buffer>; drain: () => void }
 
 async function readManifest(part: MultipartFile | undefined): Promise<BatchManifest> {
 	const pieces: Buffer[] = []
@@ -47,58 +50,101 @@ async function readManifest(part: MultipartFile | undefined): Promise<BatchManif
 	return parseOrRefuse(batchManifest, manifest)
 }
 
-async function storeFile(
-	{ contents, caller, config }: RequestContext,
-	part: MultipartFile,
-	entry: CheckedEntry,
-	stored: Content[]
-): Promise<ReceivedEntry | ApiError> {
-	const object = await contents.write(caller.orgId, wellFormed(piecesOf(part.file)), release)
-	const content = Object.assign(object, { mime: mimeOf(part, entry.name), modifiedAt: entry.modifiedAt })
+async function readStart(part: MultipartFile): Promise<Pick<Incoming, "pieces" | "size" | "rest">> {
+	const source = wellFormed(piecesOf(part.file))
+	const pieces: Buffer[] = []
+	let size = 0
 
-	stored.push(content)
+	for (let next = await source.next(); !next.done; next = await source.next()) {
+		pieces.push(next.value)
 
-	return content.size > config.maxFileBytes ? new ApiError("too_large") : Object.assign(entry, { content })
+		if ((size += next.value.length) > SMALL_BYTES) {
+			return { pieces, size, rest: { pieces: source, drain: () => void source.return(undefined).finally(() => part.file.resume()) } }
+		}
+	}
+
+	return { pieces, size }
+}
+
+async function* filesOf(parts: AsyncGenerator<MultipartFile>, { manifest, entries }: ReceivedBatch): AsyncGenerator<Incoming> {
+	for (const [index, entry] of entries.entries()) {
+		if (manifest.entries[index]?.kind === "folder") {
+			continue
+		}
+
+		const part: MultipartFile | undefined = (await parts.next()).value
+
+		if (part?.fieldname !== "file") {
+			throw invalidField("file", "required")
+		}
+
+		if (entry instanceof ApiError) {
+			part.file.resume()
+		} else {
+			yield Object.assign(await readStart(part), { index, entry, mime: mimeOf(part, entry.name) })
+		}
+	}
+
+	if (!(await parts.next()).done) {
+		throw invalidField("file", "too_many_files")
+	}
+}
+
+async function writeGroup({ contents, caller }: RequestContext, group: Incoming[]): Promise<StoredObject[]> {
+	const { pieces = [], rest } = group[0] ?? {}
+
+	if (!rest) {
+		return contents.writeSmall(
+			caller.orgId,
+			group.map(file => file.pieces)
+		)
+	}
+
+	async function* whole({ pieces: later }: Rest): AsyncGenerator<Buffer> {
+		yield* pieces
+		yield* later
+	}
+
+	return [await contents.write(caller.orgId, whole(rest), release).finally(rest.drain)]
 }
 
 /** Streams a batch's files into new objects, several at a time. Each is added to `stored` once it is durable, also if the batch then fails. */
 export async function receiveBatch(request: FastifyRequest, stored: Content[]): Promise<ReceivedBatch> {
+	const { maxFileBytes } = request.context.config
+
 	if (!request.isMultipart()) {
 		throw invalidField("manifest", "required")
 	}
 
 	// Every part is read as bytes, whether or not it has a file name. The parser drops what lies past `fileSize`, and goes on to the next.
-	const limits = { fileSize: Math.max(request.context.config.maxFileBytes, MAX_MANIFEST_BYTES) + 1, parts: MAX_BATCH_ENTRIES + 2 }
+	const limits = { fileSize: Math.max(maxFileBytes, MAX_MANIFEST_BYTES) + 1, parts: MAX_BATCH_ENTRIES + 2 }
 	const parts = wellFormed(request.files({ isPartAFile: () => true, throwFileSizeLimit: false, limits }))
 	const manifest = await readManifest((await parts.next()).value)
-	const entries: (Promise<ReceivedEntry | ApiError> | ReceivedEntry | ApiError)[] = []
+	const batch: ReceivedBatch = { manifest, entries: manifest.entries.map(checkEntry) }
+	const writes: Promise<void>[] = []
+
+	async function store(group: Incoming[]): Promise<void> {
+		const objects = await writeGroup(request.context, group)
+
+		group.forEach(({ index, entry, mime }, place) => {
+			const content = Object.assign(objects[place] as StoredObject, { mime, modifiedAt: entry.modifiedAt })
+
+			stored.push(content)
+			batch.entries[index] = content.size > maxFileBytes ? new ApiError("too_large") : Object.assign(entry, { content })
+		})
+	}
 
 	try {
-		for (const given of manifest.entries) {
-			const entry = checkEntry(given)
-			const part: MultipartFile | undefined = given.kind === "file" ? (await parts.next()).value : undefined
+		for await (const group of inGroups(filesOf(parts, batch), file => file.size)) {
+			writes.push(awaitedLater(store(group)))
 
-			if (given.kind === "file" && part?.fieldname !== "file") {
-				throw invalidField("file", "required")
-			}
-
-			// The next part arrives only once this one has been read, so one that is not stored is drained.
-			if (part && !(entry instanceof ApiError)) {
-				entries.push(awaitedLater(storeFile(request.context, part, entry, stored).finally(() => part.file.resume())))
-			} else {
-				part?.file.resume()
-				entries.push(entry)
-			}
-
-			await entries.at(-WRITES_AT_ONCE)
+			await writes.at(-GROUPS_AHEAD)
 		}
 
-		if (!(await parts.next()).done) {
-			throw invalidField("file", "too_many_files")
-		}
+		await Promise.all(writes)
 
-		return { manifest, entries: await Promise.all(entries) }
+		return batch
 	} finally {
-		await Promise.allSettled(entries)
+		await Promise.allSettled(writes)
 	}
 }

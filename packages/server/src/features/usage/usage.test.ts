@@ -89,7 +89,7 @@ test("a quota warns once at 90%, stops only uploads, and only that company's", a
 })
 
 test("under the reserve uploads are refused, and everything else goes on", async () => {
-	const { admin, member, server } = await startCompany(await startServer())
+	const { admin, member, server, orgId } = await startCompany(await startServer())
 	const file = await admin.upload(admin.shared, "kept.txt")
 	const { bsize, blocks } = statfsSync(tmpdir())
 	const full = await startServer({ ...server.services.config, minFreeBytes: bsize * blocks })
@@ -97,6 +97,7 @@ test("under the reserve uploads are refused, and everything else goes on", async
 
 	expect(await tryUpload(there, 10)).toBe("507 storage_full")
 	expect(await announce(there, 5_000_000)).toBe(507)
+	await expect(full.services.contents.writeSmall(orgId, [[Buffer.from("small")]])).rejects.toMatchObject({ code: "storage_full" })
 	expect(String(await there.download(file.currentVersion))).toBe("kept.txt")
 	expect(await there.outcome("POST", `/devices/${member.deviceId}/revoke`)).toBe("ok")
 	expect(await there.namesIn(admin.shared)).toEqual(["kept.txt"])

@@ -4,16 +4,17 @@ import type { CipherReply } from "./cipherThreads"
 import { DamagedObjectError } from "./damage"
 import { transferable } from "./memory"
 
-parentPort?.on("message", (task: CipherTask) => {
+parentPort?.on("message", async ({ id, task }: { id: number; task: CipherTask }) => {
 	try {
-		const bytes = runTask(task)
+		const bytes = await runTask(task)
 
-		parentPort?.postMessage({ bytes } satisfies CipherReply, transferable(bytes))
+		parentPort?.postMessage({ id, bytes } satisfies CipherReply, transferable(bytes))
 	} catch (error) {
-		if (!(error instanceof DamagedObjectError)) {
-			throw error
-		}
+		const { code, message } = error as NodeJS.ErrnoException
 
-		parentPort?.postMessage({ damage: error.what } satisfies CipherReply)
+		// An error loses its class and its code between threads.
+		parentPort?.postMessage(
+			(error instanceof DamagedObjectError ? { id, damage: error.what } : { id, code, message }) satisfies CipherReply
+		)
 	}
 })

@@ -4,9 +4,9 @@ import { runTask, type CipherTask } from "./cipherTasks"
 import { DamagedObjectError } from "./damage"
 import { transferable } from "./memory"
 
-export type CipherReply = { bytes: Uint8Array } | { damage: string }
+export type CipherReply = { id: number } & ({ bytes: Uint8Array } | { damage: string } | { code?: string; message: string })
 
-/** Runs tasks in the order given. A task's bytes are moved to it, and are no longer the caller's. */
+/** Starts tasks in the order given. A task's bytes are moved to it, and are no longer the caller's. */
 export type CipherRunner = (task: CipherTask) => Promise<Buffer>
 
 export type CipherThreads = { leastBusy: () => CipherRunner; close: () => Promise<void> }
@@ -22,21 +22,30 @@ function asBuffer({ buffer, byteOffset, length }: Uint8Array): Buffer {
 }
 
 /** For an object of one block, where the work takes less time than passing it to a thread. */
-export const runHere: CipherRunner = async task => asBuffer(runTask(task))
+export const runHere: CipherRunner = async task => asBuffer(await runTask(task))
 
 function startThread(onExit: () => void): Thread {
 	const worker = new Worker(distPath("cipherThread.js"), { execArgv: [], resourceLimits: { maxYoungGenerationSizeMb: 3 } })
-	const waiting: { resolve: (bytes: Buffer) => void; reject: (error: Error) => void }[] = []
+	const waiting = new Map<number, { resolve: (bytes: Buffer) => void; reject: (error: Error) => void }>()
+	let lastId = 0
 	let failure: Error | undefined
 
 	worker.on("message", (reply: CipherReply) => {
-		const caller = waiting.shift()
+		const caller = waiting.get(reply.id)
 
-		if (waiting.length === 0) {
+		waiting.delete(reply.id)
+
+		if (waiting.size === 0) {
 			worker.unref()
 		}
 
-		return "bytes" in reply ? caller?.resolve(asBuffer(reply.bytes)) : caller?.reject(new DamagedObjectError(reply.damage))
+		if ("bytes" in reply) {
+			return caller?.resolve(asBuffer(reply.bytes))
+		}
+
+		caller?.reject(
+			"damage" in reply ? new DamagedObjectError(reply.damage) : Object.assign(new Error(reply.message), { code: reply.code })
+		)
 	})
 
 	worker.on("error", error => (failure = error))
@@ -44,7 +53,7 @@ function startThread(onExit: () => void): Thread {
 	worker.on("exit", () => {
 		failure ??= new Error("A cipher thread has stopped.")
 
-		for (const caller of waiting.splice(0)) {
+		for (const caller of waiting.values()) {
 			caller.reject(failure)
 		}
 
@@ -58,11 +67,11 @@ function startThread(onExit: () => void): Thread {
 					throw failure
 				}
 
-				worker.postMessage(task, "bytes" in task ? transferable(task.bytes) : [])
+				worker.postMessage({ id: ++lastId, task }, "bytes" in task ? transferable(task.bytes) : [])
 				worker.ref()
-				waiting.push({ resolve, reject })
+				waiting.set(lastId, { resolve, reject })
 			}),
-		backlog: () => waiting.length,
+		backlog: () => waiting.size,
 		stop: () => worker.terminate()
 	}
 }

@@ -14,6 +14,7 @@ import { CHUNK_BYTES, HEADER_BYTES, SEALED_CHUNK_BYTES } from "./format"
 import { newOrganisationKey } from "./keys"
 import { storeKeyOf } from "./objectKeys"
 import { openObjectStore } from "./objectStore"
+import { inGroups } from "./smallObjects"
 
 const MIB = 2 ** 20
 const dataDir = await mkdtemp(join(tmpdir(), "bcs-contents-"))
@@ -72,6 +73,37 @@ describe.each([
 
 		expect(objects.map(object => object.sha256)).toEqual(originals.map(bytes => createHash("sha256").update(bytes).digest("hex")))
 		expect(Buffer.concat(copies).equals(Buffer.concat(originals))).toBe(true)
+	})
+
+	test("small objects written and read in groups are the same as any other", async () => {
+		const originals = [0, 1, CHUNK_BYTES, CHUNK_BYTES + 1, MIB, 0, MIB - 1, 2, ...Array(40).fill(100)].map(size => randomBytes(size))
+
+		for await (const group of inGroups(originals, bytes => bytes.length)) {
+			const objects = await contents.writeSmall(
+				orgId,
+				group.map(bytes => [...inPieces(Buffer.from(bytes), 50_001)])
+			)
+			const alone = await Promise.all(objects.map(object => contents.readAll(orgId, object)))
+
+			expect(objects.map(object => object.sha256)).toEqual(group.map(bytes => createHash("sha256").update(bytes).digest("hex")))
+
+			for (const copies of [alone, await contents.readSmall(orgId, objects)]) {
+				expect(copies.map((copy, index) => copy.equals(group[index]))).toEqual(group.map(() => true))
+			}
+		}
+	})
+
+	test("a group with a damaged or missing object is not read", async () => {
+		const objects = await contents.writeSmall(orgId, [[randomBytes(100)], [randomBytes(100)], [randomBytes(100)]])
+		const [flipped, cut, missing] = objects.map(object => storeKeyOf(orgId, object.objectKey))
+
+		await store.put(flipped, [flip(await rawOf(objects[0]), -1)])
+		await store.put(cut, [(await rawOf(objects[1])).subarray(0, -1)])
+		await store.remove(missing)
+
+		await expect(contents.readSmall(orgId, [objects[0]])).rejects.toThrow("changed")
+		await expect(contents.readSmall(orgId, [objects[1]])).rejects.toThrow("cut short")
+		await expect(contents.readSmall(orgId, [objects[2]])).rejects.toThrow(/missing|ENOENT/)
 	})
 
 	test("any range gives exactly its bytes", async () => {

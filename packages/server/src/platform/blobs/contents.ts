@@ -5,8 +5,9 @@ import { storeKeyOf } from "./objectKeys"
 import type { ByteRange, ByteSource, ObjectStore } from "./objectStore"
 import { collect, readObject } from "./readObject"
 import { sendBlocks } from "./sendBlocks"
-import { writeObject } from "./writeObject"
+import { readSmall, writeSmall } from "./smallObjects"
 import type { Vault } from "./vault"
+import { writeObject } from "./writeObject"
 
 export type ObjectRef = { objectKey: string; size: number }
 
@@ -17,6 +18,10 @@ export type StoredObject = ObjectRef & { sha256: string }
 export type Contents = {
 	/** Durable once it resolves. If it or the source throws, no bytes are left. `onCopied` is given each piece that it has done with. */
 	write(orgId: string, source: ByteSource, onCopied?: (piece: Buffer) => void): Promise<StoredObject>
+	/** Writes a group from `inGroups`, each given as its pieces, which it uses up. All are durable once it resolves, and none is left if it throws. */
+	writeSmall(orgId: string, sources: Buffer[][]): Promise<StoredObject[]>
+	/** Reads a group from `inGroups`. */
+	readSmall(orgId: string, objects: ObjectRef[]): Promise<Buffer[]>
 	/** Rejects if the first bytes cannot be read. Damage further on ends the stream with a DamagedObjectError. */
 	read(orgId: string, object: ObjectRef, range?: ByteRange): Promise<Readable>
 	/** Like `read`, but reuses its buffers, so the target must be done with each piece when it calls back. The caller must start it. */
@@ -43,6 +48,8 @@ export function createContents({ store, masterKey, wrappedKeyOf }: Options): Con
 
 	return {
 		write: async (orgId, source, onCopied) => writeObject(await vaultOf(orgId), source, onCopied),
+		writeSmall: async (orgId, sources) => writeSmall(await vaultOf(orgId), sources),
+		readSmall: async (orgId, objects) => readSmall(await vaultOf(orgId), objects),
 
 		async read(orgId, object, range) {
 			const bytes = readObject(await vaultOf(orgId), object, range)

@@ -49,36 +49,45 @@ export async function openDiskStore(location: string): Promise<ObjectStore> {
 		}
 	}
 
+	function pathOf(key: string): string {
+		return join(root, key)
+	}
+
+	async function putWith<Result>(keys: string[], write: () => Promise<Result>): Promise<Result> {
+		const paths = keys.map(pathOf)
+		const folders = [...new Set(paths.map(path => dirname(path)))]
+
+		try {
+			const syncs = await Promise.all(folders.map(folder => folderSyncs.get(folder) ?? prepareFolder(folder)))
+			const result = await write()
+
+			await Promise.all(syncs.map(sync => sync(null)))
+
+			return result
+		} catch (error) {
+			folders.forEach(folder => folderSyncs.delete(folder))
+
+			await Promise.all(paths.map(path => rm(path, { force: true })))
+
+			throw hasCode(error, "ENOSPC", "EDQUOT") ? Object.assign(new ApiError("storage_full"), { cause: error }) : error
+		}
+	}
+
 	await prepareFolder(root)
 
 	return {
-		async put(key, source) {
-			const path = join(root, key)
-			const folder = dirname(path)
-
-			try {
-				const sync = folderSyncs.get(folder) ?? (await prepareFolder(folder))
-
-				await writeDurably(path, source)
-				await sync(null)
-			} catch (error) {
-				folderSyncs.delete(folder)
-
-				await rm(path, { force: true })
-
-				throw hasCode(error, "ENOSPC", "EDQUOT") ? Object.assign(new ApiError("storage_full"), { cause: error }) : error
-			}
-		},
+		put: (key, source) => putWith([key], () => writeDurably(pathOf(key), source)),
+		local: { pathOf, putWith },
 
 		async *get(key, range) {
 			try {
-				yield* readPieces(join(root, key), range)
+				yield* readPieces(pathOf(key), range)
 			} catch (error) {
 				throw hasCode(error, "ENOENT") ? new DamagedObjectError("it is missing", { cause: error }) : error
 			}
 		},
 
-		remove: key => rm(join(root, key), { force: true }),
+		remove: key => rm(pathOf(key), { force: true }),
 		list,
 
 		// An unfinished file is listed like any other.

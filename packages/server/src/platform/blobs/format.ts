@@ -28,14 +28,14 @@ export function sealedSize(size: number): number {
 	return size + chunkCount(size) * TAG_BYTES
 }
 
-export function newHeader(organisationKey: Buffer, objectKey: string): { header: Buffer; key: Buffer } {
+export function newHeader(organisationKey: Uint8Array, objectKey: string): { header: Buffer; key: Buffer } {
 	const key = randomBytes(KEY_BYTES)
 	const header = Buffer.concat([Buffer.from(MAGIC), Buffer.of(VERSION), wrapKey(organisationKey, key, keyOwner(objectKey))])
 
 	return { header, key }
 }
 
-export function openHeader(organisationKey: Buffer, objectKey: string, header: Buffer): Buffer {
+export function openHeader(organisationKey: Uint8Array, objectKey: string, header: Buffer): Buffer {
 	if (header.toString("latin1", 0, MAGIC.length) !== MAGIC || header[MAGIC.length] !== VERSION) {
 		throw new DamagedObjectError(`it does not begin as format version ${VERSION} does`)
 	}
@@ -49,11 +49,13 @@ export function openHeader(organisationKey: Buffer, objectKey: string, header: B
 	return key
 }
 
-/** Encrypts in place, if the plain bytes have a block to themselves. */
-export function sealRun(run: Run, plain: Uint8Array): Uint8Array {
+/** The plain bytes' own block, if they have one to themselves. */
+function roomToSeal(plain: Uint8Array): Uint8Array {
+	return plain.buffer.byteLength === SEALED_BLOCK_BYTES ? new Uint8Array(plain.buffer) : Buffer.allocUnsafe(sealedSize(plain.length))
+}
+
+export function sealRun(run: Run, plain: Uint8Array, sealed: Uint8Array = roomToSeal(plain)): Uint8Array {
 	const count = chunkCount(plain.length)
-	const size = sealedSize(plain.length)
-	const sealed = plain.buffer.byteLength === SEALED_BLOCK_BYTES ? new Uint8Array(plain.buffer, 0, size) : Buffer.allocUnsafe(size)
 
 	// Last chunk first, since each moves forward to make room for the tags before it.
 	for (let index = count - 1; index >= 0; index--) {
@@ -65,11 +67,11 @@ export function sealRun(run: Run, plain: Uint8Array): Uint8Array {
 		release(ciphertext)
 	}
 
-	return sealed
+	return sealed.subarray(0, sealedSize(plain.length))
 }
 
-/** Decrypts in place. */
-export function openRun(run: Run, sealed: Uint8Array): Uint8Array {
+/** Decrypts in place, unless it is given a target. */
+export function openRun(run: Run, sealed: Uint8Array, target: Uint8Array = sealed): Uint8Array {
 	const count = Math.ceil(sealed.length / SEALED_CHUNK_BYTES)
 
 	for (let index = 0; index < count; index++) {
@@ -80,11 +82,11 @@ export function openRun(run: Run, sealed: Uint8Array): Uint8Array {
 			throw new DamagedObjectError(`chunk ${run.firstChunk + index} was changed or moved`)
 		}
 
-		sealed.set(plain, index * CHUNK_BYTES)
+		target.set(plain, index * CHUNK_BYTES)
 		release(plain)
 	}
 
-	return sealed.subarray(0, sealed.length - count * TAG_BYTES)
+	return target.subarray(0, sealed.length - count * TAG_BYTES)
 }
 
 function keyOwner(objectKey: string): string {

@@ -4,13 +4,13 @@ import { decrypt, encrypt, KEY_BYTES, NONCE_BYTES, TAG_BYTES } from "./aead"
 export const WRAPPED_KEY_BYTES = NONCE_BYTES + KEY_BYTES + TAG_BYTES
 
 /** `owner` is authenticated, so a wrapped key copied to another organisation or object does not open there. */
-export function wrapKey(wrappingKey: Buffer, key: Buffer, owner: string): Buffer {
+export function wrapKey(wrappingKey: Uint8Array, key: Buffer, owner: string): Buffer {
 	const nonce = randomBytes(NONCE_BYTES)
 
 	return Buffer.concat([nonce, ...encrypt(wrappingKey, nonce, key, owner)])
 }
 
-export function unwrapKey(wrappingKey: Buffer, wrapped: Buffer, owner: string): Buffer | null {
+export function unwrapKey(wrappingKey: Uint8Array, wrapped: Buffer, owner: string): Buffer | null {
 	return decrypt(wrappingKey, wrapped.subarray(0, NONCE_BYTES), wrapped.subarray(NONCE_BYTES), owner)
 }
 

@@ -23,6 +23,12 @@ export type ObjectStore = {
 	/** Removes the partial uploads begun before this time by processes that died. `list` does not show them. */
 	discardUnfinished(before: Date): Promise<void>
 	close(): Promise<void>
+	/** Only a store in a local folder has this, for threads that read and write its files themselves. */
+	local?: {
+		pathOf(key: string): string
+		/** Like `put`, where `write` makes and syncs files of about these sizes. */
+		putWith<Result>(keys: string[], write: () => Promise<Result>, sizes: number[]): Promise<Result>
+	}
 }
 
 export async function openObjectStore(config: Pick<Config, "dataDir" | "s3">): Promise<ObjectStore> {

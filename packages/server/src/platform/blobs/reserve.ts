@@ -1,6 +1,6 @@
 import { statfs } from "node:fs/promises"
 import { ApiError } from "@bcs/shared/errors"
-import { clamp } from "es-toolkit"
+import { clamp, sumBy } from "es-toolkit"
 import type { ByteSource, ObjectStore } from "./objectStore"
 
 /** How much a process writes before it looks at the disk again. Others write there too. */
@@ -16,6 +16,11 @@ export function roomOnDisk(folder: string, minFreeBytes: number | null): Room {
 
 		return bavail * bsize - (minFreeBytes ?? clamp((blocks * bsize) / 10, 128 * 2 ** 20, 2 * 2 ** 30))
 	}
+}
+
+/** The smallest file takes a block of the disk. */
+function onDisk(bytes: number): number {
+	return Math.max(bytes, 4096)
 }
 
 /** A store whose writes stop at the reserve. Each piece is claimed before it is written, so concurrent ones cannot pass it together. */
@@ -40,8 +45,7 @@ export function withReserve(store: ObjectStore, room: Room): ObjectStore {
 
 	async function* claimed(source: ByteSource): AsyncGenerator<Buffer> {
 		for await (const piece of source) {
-			// The smallest file takes a block of the disk.
-			const bytes = Math.max(piece.length, 4096)
+			const bytes = onDisk(piece.length)
 
 			await claim(bytes)
 
@@ -53,5 +57,20 @@ export function withReserve(store: ObjectStore, room: Room): ObjectStore {
 		}
 	}
 
-	return { ...store, put: (key, source) => store.put(key, claimed(source)) }
+	const { local } = store
+
+	return {
+		...store,
+		put: (key, source) => store.put(key, claimed(source)),
+		local: local && {
+			...local,
+			async putWith(keys, write, sizes) {
+				const bytes = sumBy(sizes, onDisk)
+
+				await claim(bytes)
+
+				return local.putWith(keys, write, sizes).finally(() => (unwritten -= bytes))
+			}
+		}
+	}
 }
