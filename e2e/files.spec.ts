@@ -5,7 +5,7 @@ import { pdfOf, receiptLines } from "../packages/server/src/testing/documents"
 import { actOn, button, dialogButton, expectAccessible, field, fromMenu, menuItem, openAs, row, text } from "./support/app"
 import { expect, test } from "./support/fixtures"
 
-async function upload(page: Page, source: string, files: Parameters<Page["setInputFiles"]>[1]) {
+async function upload(page: Page, source: string | RegExp, files: Parameters<Page["setInputFiles"]>[1]) {
 	const chooser = page.waitForEvent("filechooser")
 
 	await button(page, "Upload").first().click()
@@ -124,8 +124,10 @@ test("a whole folder is uploaded into the folders already there, and the tree st
 	await page.setViewportSize({ width: 1280, height: 800 })
 	await openAs(page, member, `folder/${member.shared}`)
 	await expect(row(page, "Project").first()).toBeVisible()
-	await upload(page, "Choose a folder", info.outputPath("Project"))
-	await expect.poll(() => member.namesIn(top)).toEqual(["図面", "plan.txt"])
+	await upload(page, /^Choose a folder/, info.outputPath("Project"))
+	await dialogButton(page, "Done").click()
+
+	expect(await member.namesIn(top)).toEqual(["図面", "plan.txt"])
 
 	for (const name of ["Shared", "Project", "図面"]) {
 		await button(page, `Expand ${name}`).click()

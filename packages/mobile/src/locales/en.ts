@@ -7,6 +7,7 @@ import { audit } from "@/locales/en/audit"
 import { cards } from "@/locales/en/cards"
 import { common } from "@/locales/en/common"
 import { files } from "@/locales/en/files"
+import { moveIn } from "@/locales/en/moveIn"
 import { networks } from "@/locales/en/networks"
 import { settings } from "@/locales/en/settings"
 import { transfers } from "@/locales/en/transfers"
@@ -21,6 +22,7 @@ export const en = {
 	cards,
 	common,
 	files,
+	moveIn,
 	networks,
 	settings,
 	transfers,

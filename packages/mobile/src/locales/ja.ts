@@ -7,6 +7,7 @@ import { cards } from "@/locales/ja/cards"
 import { common } from "@/locales/ja/common"
 import { coreErrorTexts, coreProblemTexts } from "@/locales/ja/coreErrors"
 import { files } from "@/locales/ja/files"
+import { moveIn } from "@/locales/ja/moveIn"
 import { networkErrorTexts, networkProblemTexts, networks } from "@/locales/ja/networks"
 import { previewErrorTexts, previewProblemTexts } from "@/locales/ja/previews"
 import { settings } from "@/locales/ja/settings"
@@ -23,6 +24,7 @@ export const ja: Translation<typeof en> = {
 	cards,
 	common,
 	files,
+	moveIn,
 	networks,
 	settings,
 	transfers,

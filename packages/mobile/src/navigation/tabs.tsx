@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
 import type { ReactNode } from "react"
 import { View } from "react-native"
+import { MovePills } from "@/features/moveIn/components/movePills"
 import { TransfersPill } from "@/features/transfers/components/transfersPill"
 import { t } from "@/lib/i18n/i18n"
 import { useMe } from "@/lib/session/me"
@@ -49,8 +50,9 @@ export function Tabs(): ReactNode {
 							<Stack routes={{ [name]: home, ...inner }} />
 							<View
 								pointerEvents="box-none"
-								className="absolute inset-x-4 bottom-2 items-center"
+								className="absolute inset-x-4 bottom-2 items-center gap-2"
 							>
+								<MovePills />
 								<TransfersPill />
 							</View>
 						</View>

@@ -50,9 +50,19 @@ export class FileSystemDirectory extends Place {
 	}
 }
 
+export async function pickDirectoryAsync() {
+	return phone.pickedFolder
+		? { uri: pathToFileURL(phone.pickedFolder).href }
+		: Promise.reject(Object.assign(new Error("Cancelled"), { code: "ERR_PICKER_CANCELLED" }))
+}
+
 export class FileSystemFile extends Place {
 	get size() {
 		return this.exists ? fs.statSync(this.path).size : 0
+	}
+
+	get lastModified() {
+		return this.exists ? Math.floor(fs.statSync(this.path).mtimeMs) : null
 	}
 
 	create({ intermediates }: Creating = {}) {

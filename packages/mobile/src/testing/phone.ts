@@ -30,6 +30,7 @@ export function newPhone() {
 		scannerPages: [] as string[] | null,
 		photo: null as string | null,
 		picked: [] as { uri: string; name: string; mimeType: string }[],
+		pickedFolder: null as string | null,
 		handedOver: [] as string[],
 		settingsOpened: 0,
 		/** The app's present process. The native side ignores one that was killed. */

@@ -1,7 +1,7 @@
 import { MAX_BATCH_ENTRIES } from "./limits"
 
 // Large enough that a commit costs little, and small enough that a cut connection loses little.
-const BATCH_BYTES = 16 * 2 ** 20
+export const BATCH_BYTES = 16 * 2 ** 20
 const BATCH_FILES = MAX_BATCH_ENTRIES / 2
 
 /** Leaves two of a browser's six connections to a server for everything else. */

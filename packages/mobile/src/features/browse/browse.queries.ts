@@ -4,7 +4,7 @@ import { MAX_PAGE_SIZE } from "@bcs/shared/rules/limits"
 import type { UseQueryResult } from "@tanstack/react-query"
 import { useSort } from "@/features/browse/sort.store"
 import { api } from "@/lib/api/client"
-import { findItem, itemsOf, type PagedItems, useApiQuery, usePagedItems } from "@/lib/api/queries"
+import { type PagedItems, useApiQuery, usePagedItems } from "@/lib/api/queries"
 import { t } from "@/lib/i18n/i18n"
 
 export type Crumb = { id: string; name: string }
@@ -30,13 +30,6 @@ export function useSubfolders(folderId: string): PagedItems<FolderEntry> {
 /** The way down to a folder, starting at the root, which the app calls "Files". */
 export function crumbsOf(path: Crumb[], rootFolderId: string): Crumb[] {
 	return [{ id: rootFolderId, name: t("files.title") }, ...path.filter(({ id }) => id !== rootFolderId)]
-}
-
-export function findSubfolder(id: string, name: string): Promise<Entry | undefined> {
-	return findItem(
-		itemsOf("listChildren", { params: { id }, query: { kind: "folder", limit: MAX_PAGE_SIZE } }),
-		folder => folder.name === name
-	)
 }
 
 export function createFolder(parentId: string, name: string): Promise<Folder> {

@@ -1,38 +1,24 @@
 import type { FileEntry } from "@bcs/shared/api/files"
-import { ensureSubfolder } from "@/features/browse/createFolder"
+import { moveIn } from "@/features/moveIn/moveIn"
 import { sendScan } from "@/features/transfers/outbox/outbox"
 import { queueUploads } from "@/features/transfers/transfers"
 import { scanDocument, takePhoto } from "@/lib/device/camera"
-import { canChooseFolder, chooseFiles, chooseFolder } from "@/lib/device/filePicker"
+import { chooseFiles } from "@/lib/device/filePicker"
+import { chooseFolder, pickerSeesEmptyFolders } from "@/lib/device/folderPicker"
 import type { LocalFile } from "@/lib/device/localFile"
 import { t } from "@/lib/i18n/i18n"
 import { attempt } from "@/ui/overlay/dialogs"
 import { openMenu } from "@/ui/overlay/menu"
 
-/** Files of a chosen folder keep their places below `topId`. Folders already there are filled, not doubled. */
-async function uploadInto(topId: string, files: LocalFile[]): Promise<void> {
-	const byPath = new Map<string, LocalFile[]>()
-	const folderIds = new Map([["", topId]])
+async function uploadFiles(folderId: string): Promise<void> {
+	await queueUploads(await chooseFiles(), { folderId })
+}
 
-	async function folderAt(names: string[]): Promise<string> {
-		const path = names.join("/")
-		const id = folderIds.get(path) ?? (await ensureSubfolder(await folderAt(names.slice(0, -1)), names.at(-1) ?? ""))
+async function uploadFolder(folderId: string): Promise<void> {
+	const picked = await chooseFolder()
 
-		folderIds.set(path, id)
-
-		return id
-	}
-
-	for (const file of files) {
-		const path = file.relativePath?.split("/").slice(0, -1).join("/") ?? ""
-		const siblings = byPath.get(path) ?? []
-
-		siblings.push(file)
-		byPath.set(path, siblings)
-	}
-
-	for (const [path, siblings] of byPath) {
-		await queueUploads(siblings, { folderId: await folderAt(path.split("/")) })
+	if (picked) {
+		moveIn(folderId, picked)
 	}
 }
 
@@ -44,12 +30,16 @@ async function keepCaptures(folderId: string, captures: LocalFile[]): Promise<vo
 }
 
 export function offerUpload(folderId: string): void {
-	const from = (choose: () => Promise<LocalFile[]>) => () => attempt(async () => uploadInto(folderId, await choose()))
 	const captured = (capture: () => Promise<LocalFile[]>) => () => attempt(async () => keepCaptures(folderId, await capture()))
 
 	openMenu(t("files.upload"), [
-		{ label: t("files.chooseFiles"), icon: "document-outline", onPress: from(() => chooseFiles()) },
-		canChooseFolder && { label: t("files.chooseFolder"), icon: "folder-open-outline", onPress: from(chooseFolder) },
+		{ label: t("files.chooseFiles"), icon: "document-outline", onPress: () => attempt(() => uploadFiles(folderId)) },
+		{
+			label: t("files.chooseFolder"),
+			hint: pickerSeesEmptyFolders ? undefined : t("moveIn.dropForEmptyFolders"),
+			icon: "folder-open-outline",
+			onPress: () => attempt(() => uploadFolder(folderId))
+		},
 		{ label: t("files.takePhoto"), icon: "camera-outline", onPress: captured(() => takePhoto().then(photo => (photo ? [photo] : []))) },
 		{ label: t("files.scan"), icon: "scan-outline", onPress: captured(scanDocument) }
 	])

@@ -75,9 +75,7 @@ async function holdAndQueue(files: LocalFile[], given: UploadTarget): Promise<vo
 	await whenCleanedUp()
 
 	for (const file of files) {
-		const { name, mime, size: bytesTotal, blob } = file
-		const lastModified = (blob as File | undefined)?.lastModified
-		const modifiedAt = lastModified ? new Date(lastModified).toISOString() : undefined
+		const { name, mime, size: bytesTotal, modifiedAt } = file
 		const upload: Upload = { ...newTask(), ...place, kind: "upload", name, mime, bytesTotal, modifiedAt }
 
 		try {

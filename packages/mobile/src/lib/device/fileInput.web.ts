@@ -1,24 +1,20 @@
-import { type LocalFile, UNKNOWN_MIME } from "@/lib/device/localFile"
+import { type LocalFile, toModifiedAt, UNKNOWN_MIME } from "@/lib/device/localFile"
 
 type InputOptions = Partial<Pick<HTMLInputElement, "accept" | "multiple" | "webkitdirectory" | "capture">>
 
-function toLocalFile(file: File): LocalFile {
-	return {
-		uri: URL.createObjectURL(file),
-		name: file.name,
-		size: file.size,
-		mime: file.type || UNKNOWN_MIME,
-		relativePath: file.webkitRelativePath || undefined,
-		blob: file
-	}
+/** With no `uri`, which is slow to make and which only a picture on screen needs. */
+export function describeFile(file: File): LocalFile {
+	const { name, size, type, lastModified } = file
+
+	return { uri: "", name, size, mime: type || UNKNOWN_MIME, modifiedAt: toModifiedAt(lastModified), blob: file }
 }
 
-export function openFileInput(options: InputOptions): Promise<LocalFile[]> {
+export function askForFiles(options: InputOptions): Promise<File[]> {
 	const input = Object.assign(document.createElement("input"), { type: "file", hidden: true }, options)
 
 	return new Promise(resolve => {
 		function finish(): void {
-			resolve(Array.from(input.files ?? [], toLocalFile))
+			resolve(Array.from(input.files ?? []))
 			input.remove()
 		}
 
@@ -28,4 +24,8 @@ export function openFileInput(options: InputOptions): Promise<LocalFile[]> {
 		document.body.append(input)
 		input.click()
 	})
+}
+
+export async function openFileInput(options: InputOptions): Promise<LocalFile[]> {
+	return (await askForFiles(options)).map(file => ({ ...describeFile(file), uri: URL.createObjectURL(file) }))
 }

@@ -5,8 +5,7 @@ export type LocalFile = {
 	name: string
 	size: number
 	mime: string
-	/** "a/b/c.txt", when a whole folder was chosen. */
-	relativePath?: string
+	modifiedAt?: string
 	/** The contents, in a browser. */
 	blob?: Blob
 }
@@ -14,3 +13,8 @@ export type LocalFile = {
 export type FileChoice = { types?: string[]; multiple?: boolean }
 
 export const UNKNOWN_MIME = "application/octet-stream"
+
+/** Systems give milliseconds, and 0 or nothing when they do not know. */
+export function toModifiedAt(lastModified: number | null | undefined): string | undefined {
+	return lastModified ? new Date(lastModified).toISOString() : undefined
+}

@@ -99,12 +99,10 @@ async function download({ path, slot, size }: Fetching, { signal, isPaused, onPr
 
 type Body = { file: File; options: UploadOptions; isCopy: boolean }
 
-function requireSources(files: LocalFile[]): LocalFile {
-	if (!files[0] || files.some(({ uri }) => !new File(uri).exists)) {
+function requireSources(files: LocalFile[]): void {
+	if (files.some(({ uri }) => !new File(uri).exists)) {
 		throw new TransferError("sourceGone")
 	}
-
-	return files[0]
 }
 
 /** The system sends it, so on iOS it goes on while the screen is locked. Returns the reply's text. */
@@ -135,9 +133,11 @@ async function upload(path: string, bodyOf: () => Promise<Body>, headers: Record
 }
 
 async function formBody(sending: Sending, signal: AbortSignal): Promise<Body> {
-	const first = requireSources(sending.files)
+	const [first, second] = sending.files
 
-	if (sending.files.length > 1) {
+	requireSources(sending.files)
+
+	if (!first || second) {
 		const { file, contentType } = await writeFormFile(sending, signal)
 
 		return { file, options: { headers: { "Content-Type": contentType } }, isCopy: true }
@@ -160,7 +160,9 @@ async function send<Reply>(sending: Sending, watch: Watch): Promise<Reply> {
 
 /** The native upload sends only whole files. From the start that is the file itself, and after a break a copy of its next piece. */
 async function append({ path, file, offset, headers }: Appending, watch: Watch): Promise<number> {
-	const source = new File(requireSources([file]).uri)
+	requireSources([file])
+
+	const source = new File(file.uri)
 	const isCopy = offset > 0
 	const length = isCopy ? Math.min(PIECE_BYTES, file.size - offset) : file.size
 

@@ -1,4 +1,4 @@
-import { authorization, http } from "@/lib/api/http"
+import { authorization, http, UnreachableError } from "@/lib/api/http"
 import { serverAddress } from "@/lib/api/serverAddress"
 import { requireStorage, storedFile } from "@/lib/device/deviceFiles.web"
 import { runFileJob } from "@/lib/device/runFileJob.web"
@@ -20,12 +20,13 @@ async function download({ path, slot, size }: Fetching, { signal, onProgress }: 
 	await runFileJob({ job: "download", slot, url: serverAddress() + path, authorization: authorization() ?? "" }, signal, onProgress)
 }
 
-/** A file changed or moved since it was chosen would fail just as a lost connection does. */
-function isReadable(blob: Blob): Promise<boolean> {
-	return blob
-		.slice(0, 1)
-		.arrayBuffer()
-		.then(Boolean, () => false)
+/** A file changed or moved since it was chosen fails its request just as a lost connection does. */
+async function explainFailure(failure: unknown, blobs: (Blob | undefined)[]): Promise<never> {
+	if (failure instanceof UnreachableError) {
+		await Promise.all(blobs.map(blob => blob?.slice(0, 1).arrayBuffer())).catch(() => Promise.reject(new TransferError("sourceGone")))
+	}
+
+	throw failure
 }
 
 async function send<Reply>(sending: Sending, { signal, onProgress }: Watch): Promise<Reply> {
@@ -34,19 +35,26 @@ async function send<Reply>(sending: Sending, { signal, onProgress }: Watch): Pro
 	givenFields(sending).forEach(([name, value]) => form.append(name, value))
 
 	for (const { blob, name, mime } of sending.files) {
-		if (!blob || !(await isReadable(blob))) {
+		if (!blob) {
 			throw new TransferError("sourceGone")
 		}
 
-		form.append("file", blob.slice(0, blob.size, mime), name)
+		form.append("file", blob.type === mime ? blob : blob.slice(0, blob.size, mime), name)
 	}
 
-	const { data } = await http.post<Reply>(sending.path, form, {
-		headers: { "Idempotency-Key": sending.idempotencyKey },
-		timeout: 0,
-		signal,
-		onUploadProgress: ({ loaded }) => onProgress(loaded)
-	})
+	const { data } = await http
+		.post<Reply>(sending.path, form, {
+			headers: { "Idempotency-Key": sending.idempotencyKey },
+			timeout: 0,
+			signal,
+			onUploadProgress: ({ loaded }) => onProgress(loaded)
+		})
+		.catch((failure: unknown) =>
+			explainFailure(
+				failure,
+				sending.files.map(({ blob }) => blob)
+			)
+		)
 
 	return data
 }
@@ -55,11 +63,13 @@ async function send<Reply>(sending: Sending, { signal, onProgress }: Watch): Pro
 async function append({ path, file: { blob }, offset, headers }: Appending, { signal, onProgress }: Watch): Promise<number> {
 	const piece = blob?.slice(offset, offset + PIECE_BYTES)
 
-	if (!piece || !(await isReadable(piece))) {
+	if (!piece) {
 		throw new TransferError("sourceGone")
 	}
 
-	await http.patch(path, piece, { headers, timeout: 0, signal, onUploadProgress: ({ loaded }) => onProgress(loaded) })
+	await http
+		.patch(path, piece, { headers, timeout: 0, signal, onUploadProgress: ({ loaded }) => onProgress(loaded) })
+		.catch((failure: unknown) => explainFailure(failure, [piece]))
 
 	return piece.size
 }

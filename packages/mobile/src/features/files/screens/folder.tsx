@@ -9,6 +9,7 @@ import { FolderHeader, uploadAction } from "@/features/files/components/folderHe
 import { FolderTree, TreeButton } from "@/features/files/components/folderTree"
 import { downloadEntries, itemEntries } from "@/features/files/files.menus"
 import { AdminWelcome } from "@/features/members/components/adminWelcome"
+import { DropTarget } from "@/features/moveIn/components/dropTarget"
 import { WaitingScans } from "@/features/transfers/components/waitingScans"
 import { isWithdrawn } from "@/lib/api/http"
 import { t } from "@/lib/i18n/i18n"
@@ -155,6 +156,7 @@ function Contents({ folderId, jumpTo }: ContentsProps): ReactNode {
 							}
 				}
 			/>
+			{folder && <DropTarget folder={folder} />}
 		</View>
 	)
 }

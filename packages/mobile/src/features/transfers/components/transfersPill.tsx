@@ -1,15 +1,12 @@
 import { noop } from "es-toolkit/function/noop"
 import { sumBy } from "es-toolkit/math/sumBy"
 import { type ReactNode, useSyncExternalStore } from "react"
-import { View } from "react-native"
 import { isActive, useTransfers } from "@/features/transfers/queue/transfers.store"
 import { useInFront } from "@/lib/api/queries"
 import { formatSize } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
 import { openScreen } from "@/lib/navigation"
-import { Touchable } from "@/ui/controls/touchable"
-import { Icon } from "@/ui/display/icon"
-import { Text } from "@/ui/display/text"
+import { Pill } from "./pill"
 import { ProgressBar } from "./progressBar"
 
 const ignoreChanges = (): (() => void) => noop
@@ -31,36 +28,13 @@ export function TransfersPill(): ReactNode {
 	const speed = sumBy(active, ({ status, bytesPerSecond = 0 }) => (status === "running" ? bytesPerSecond : 0))
 
 	return (
-		<Touchable
-			aria-label={summary}
-			onPress={() => openScreen("Transfers")}
-			className="w-72 max-w-full justify-center gap-1 self-center rounded-full border border-separator bg-card px-5 py-1.5"
-		>
-			<View className="flex-row items-center gap-2">
-				<Icon
-					name={isBusy ? "swap-vertical" : "alert-circle-outline"}
-					size={18}
-					tone={isBusy ? "ink" : "danger"}
-				/>
-				<Text
-					variant="label"
-					numberOfLines={1}
-					className="flex-1"
-				>
-					{summary}
-				</Text>
-				{speed > 0 && (
-					<Text
-						variant="caption"
-						tone="muted"
-						className="tabular-nums"
-					>
-						{t("transfers.perSecond", { size: formatSize(Math.round(speed)) })}
-					</Text>
-				)}
-			</View>
-			{isBusy && (
-				<View aria-hidden>
+		<Pill
+			icon={isBusy ? "swap-vertical" : "alert-circle-outline"}
+			tone={isBusy ? "ink" : "danger"}
+			label={summary}
+			detail={speed > 0 && t("transfers.perSecond", { size: formatSize(Math.round(speed)) })}
+			bar={
+				isBusy && (
 					<ProgressBar
 						label={summary}
 						height={3}
@@ -69,8 +43,9 @@ export function TransfersPill(): ReactNode {
 							active.some(({ bytesTotal }) => bytesTotal === null) ? null : sumBy(active, ({ bytesTotal }) => bytesTotal ?? 0)
 						}
 					/>
-				</View>
-			)}
-		</Touchable>
+				)
+			}
+			onPress={() => openScreen("Transfers")}
+		/>
 	)
 }

@@ -1,3 +1,4 @@
+import { Platform } from "react-native"
 import { type Control, withRetries, sendOnce } from "@/features/transfers/retry"
 import { discardStored, sha256Of, storedFile } from "@/lib/device/deviceFiles"
 import { sendResumable } from "@/lib/transport/resumable"
@@ -52,7 +53,7 @@ async function upload(transfer: Upload, control: Running): Promise<void> {
 	let { uploadPath } = transfer
 
 	if (!file) {
-		throw new TransferError(uploadPath && modifiedAt ? "chooseAgain" : "sourceGone")
+		throw new TransferError(uploadPath && Platform.OS === "web" ? "chooseAgain" : "sourceGone")
 	}
 
 	if (!target || file.size < RESUMABLE_BYTES) {

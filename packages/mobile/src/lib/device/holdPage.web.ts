@@ -1,0 +1,8 @@
+/** Has the browser ask before the page is closed or reloaded, until the returned function is called. */
+export function holdPage(): () => void {
+	const ask = (event: Event): void => event.preventDefault()
+
+	window.addEventListener("beforeunload", ask)
+
+	return () => window.removeEventListener("beforeunload", ask)
+}
