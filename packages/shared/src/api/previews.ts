@@ -4,10 +4,12 @@ import type { RouteTable } from "./route"
 
 export const WORD_MIME = "application/vnd.openxmlformats-officedocument.wordprocessingml.document"
 export const EXCEL_MIME = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
+export const POWERPOINT_MIME = "application/vnd.openxmlformats-officedocument.presentationml.presentation"
+export const OFFICE_MIMES = [WORD_MIME, EXCEL_MIME, POWERPOINT_MIME]
 
 // SVG is left out on purpose: its parser is a large attack surface, and it can refer to other files.
 const DRAWN = /^(image\/(jpeg|png|apng|gif|webp|tiff|avif|hei[cf](-sequence)?)|application\/pdf)$/
-const WRITTEN = new Set([WORD_MIME, EXCEL_MIME, "application/json", "application/xml"])
+const WRITTEN = new Set([...OFFICE_MIMES, "application/json", "application/xml"])
 
 /** Whether a version is shown through `/preview`, through `/text`, or not at all. */
 export function previewKindOf(mime: string): "image" | "text" | null {
@@ -26,7 +28,15 @@ export const previewQuery = z.object({
 	size: previewSize.default("page")
 })
 
-export const textPreview = z.object({ text: z.string(), truncated: z.boolean() })
+/** Hidden and empty rows and columns are left out, so each keeps its number or letter. A row has a cell for each of `columns`. */
+const sheet = z.object({
+	name: z.string(),
+	columns: z.array(z.string()),
+	rows: z.array(z.object({ number: z.number(), cells: z.array(z.string()) }))
+})
+
+/** An Excel file also has `sheets`: the same values as a grid. */
+export const textPreview = z.object({ text: z.string(), truncated: z.boolean(), sheets: z.array(sheet).optional() })
 
 export const previewRoutes = {
 	previewPage: { method: "GET", path: "/versions/:id/preview", scope: "member", params: idParams, query: previewQuery, sends: "image/*" },
@@ -35,4 +45,5 @@ export const previewRoutes = {
 
 export type PreviewSize = z.infer<typeof previewSize>
 export type PreviewQuery = z.infer<typeof previewQuery>
+export type Sheet = z.infer<typeof sheet>
 export type TextPreview = z.infer<typeof textPreview>

@@ -9,12 +9,16 @@ export const withModificationTime = z.object({ modifiedAt: modificationTime.opti
 
 export const uploadFields = withReason.extend({ name: itemName.optional() })
 
+/** With `joinPages`, several `file` parts are the pages of one scan, and are stored as one PDF. */
+const uploadQuery = z.object({ joinPages: z.stringbool().optional() })
+
 export const uploadRoutes = {
 	uploadFile: {
 		method: "POST",
 		path: "/folders/:id/files",
 		scope: "member",
 		params: idParams,
+		query: uploadQuery,
 		multipart: true,
 		reply: storedFile,
 		creates: true
@@ -29,3 +33,5 @@ export const uploadRoutes = {
 		creates: true
 	}
 } as const satisfies RouteTable
+
+export type UploadQuery = z.infer<typeof uploadQuery>

@@ -1,4 +1,4 @@
-import { EXCEL_MIME, WORD_MIME, type TextPreview } from "@bcs/shared/api/previews"
+import { OFFICE_MIMES, type TextPreview } from "@bcs/shared/api/previews"
 import type { RequestContext } from "@/platform/context"
 import { MAX_TEXT_LENGTH } from "@/platform/decoder/limits"
 import { decodeVersion, requirePreviewSource } from "./previewSource"
@@ -15,14 +15,14 @@ function upToLastBreak(start: Buffer): Buffer {
 
 export async function previewText(context: RequestContext, versionId: string): Promise<TextPreview> {
 	const { version, recordView } = await requirePreviewSource(context, versionId, "text")
-	const length = [WORD_MIME, EXCEL_MIME].includes(version.mime) ? version.size : Math.min(version.size, PLAIN_TEXT_BYTES)
+	const length = OFFICE_MIMES.includes(version.mime) ? version.size : Math.min(version.size, PLAIN_TEXT_BYTES)
 	const isCut = length < version.size
 
-	const { text, truncated } = await context.queues.decoders({ company: context.caller.orgId, member: context.caller.userId }, () =>
+	const preview = await context.queues.decoders({ company: context.caller.orgId, member: context.caller.userId }, () =>
 		decodeVersion(context, version, bytes => context.decoder.extractText(isCut ? upToLastBreak(bytes) : bytes, version.mime), length)
 	)
 
 	await recordView()
 
-	return { text, truncated: truncated || isCut }
+	return { ...preview, truncated: preview.truncated || isCut }
 }

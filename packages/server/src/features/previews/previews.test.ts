@@ -5,7 +5,7 @@ import sharp from "sharp"
 import { expect, test } from "vitest"
 import { MAX_DECODE_BYTES, MAX_PAGES, MAX_TEXT_LENGTH } from "@/platform/decoder/limits"
 import { invoiceLines, pdfOf, pictureOf, receiptLines } from "@/testing/documents"
-import { excelFileOf, wordFileOf } from "@/testing/officeFiles"
+import { excelFileOf, slidesFileOf, wordFileOf } from "@/testing/officeFiles"
 import { startCompany } from "@/testing/server"
 
 const fixture = (name: string) => readFileSync(new URL(`../../testing/fixtures/${name}`, import.meta.url))
@@ -119,7 +119,7 @@ test("a file that cannot be drawn is refused with its cause and stays whole, and
 	}
 })
 
-test("text, Word and Excel files are shown as their text", async () => {
+test("text and Office files are shown as their text", async () => {
 	const { admin } = await startCompany()
 
 	const cases: [string, Buffer | string, string][] = [
@@ -129,20 +129,18 @@ test("text, Word and Excel files are shown as their text", async () => {
 		["unicode.txt", Buffer.from("\ufeff日付\t金額", "utf16le"), "日付\t金額"],
 		["page.html", "<script>alert(1)</script>", "<script>alert(1)</script>"],
 		["契約書.docx", wordFileOf("業務委託契約書", "第1条"), "業務委託契約書\n第1条\n"],
-		[
-			"見積.xlsx",
-			excelFileOf("見積", [
-				["品名", "金額"],
-				["机", 0.1 + 0.2]
-			]),
-			"[見積]\n品名\t金額\n机\t0.3"
-		]
+		["計画.pptx", slidesFileOf(["下期の計画"], ["目標", "20社"]), "[1]\n下期の計画\n\n[2]\n目標\n20社\n"]
 	]
 
 	for (const [name, content, text] of cases) {
 		expect(await admin.get(textOf(await admin.upload(admin.shared, name, content)))).toEqual({ text, truncated: false })
 	}
 
+	expect(await admin.get(textOf(await admin.upload(admin.shared, "見積.xlsx", excelFileOf("見積", [["机", 0.1 + 0.2]]))))).toEqual({
+		text: "[見積]\n机\t0.3",
+		truncated: false,
+		sheets: [{ name: "見積", columns: ["A", "B"], rows: [{ number: 1, cells: ["机", "0.3"] }] }]
+	})
 	expect(await admin.outcome("GET", textOf(await admin.upload(admin.shared, "broken.docx", "no zip")))).toBe("422 unreadable")
 })
 

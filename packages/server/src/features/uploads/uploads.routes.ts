@@ -3,6 +3,6 @@ import type { Handlers } from "@/platform/routing"
 import { uploadToFolder, uploadVersion } from "./uploadFile"
 
 export const uploadHandlers: Handlers<typeof uploadRoutes> = {
-	uploadFile: ({ request, params }) => uploadToFolder(request, params.id),
+	uploadFile: ({ request, params, query }) => uploadToFolder(request, params.id, query),
 	uploadVersion: ({ request, params }) => uploadVersion(request, params.id)
 }

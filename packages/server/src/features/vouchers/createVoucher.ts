@@ -9,11 +9,11 @@ import { changeTree, type TreeChange } from "@/core/tree/changeTree"
 import { requireItem, type FoundItem } from "@/core/tree/items.queries"
 import { queueRecognition } from "@/core/tree/queueRecognition"
 import { selectVersions } from "@/core/tree/versions.queries"
+import { joinScan, nameOfJoined } from "@/features/uploads/joinScan"
 import { receiveFiles } from "@/features/uploads/receiveFiles"
 import { uploadName } from "@/features/uploads/uploadFile"
 import type { RequestContext } from "@/platform/context"
 import { describeVoucher } from "./describeVoucher"
-import { joinScan, nameOfJoined } from "./joinScan"
 
 type VoucherFile = { id: string; name: string; scopeId: string; sha256: string; mime: string }
 

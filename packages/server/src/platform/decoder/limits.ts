@@ -8,6 +8,13 @@ export const MAX_PAGES = 2000
 
 export const MAX_TEXT_LENGTH = 200_000
 
+export const MAX_SHEET_ROWS = 10_000
+
+export const MAX_SHEET_COLUMNS = 100
+
+/** For one part of an Office file, unpacked. */
+export const MAX_OFFICE_PART_BYTES = 512 * 2 ** 20
+
 export const MAX_PROCESS_BYTES = 2 * 2 ** 30
 
 /** Less than the app's 20-second timeout, so that the app gets the real error. */

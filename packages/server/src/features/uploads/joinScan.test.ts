@@ -35,3 +35,16 @@ test("a scan with a corrupt page loses none", async () => {
 	expect(voucher.name).toBe("scan.zip")
 	expect(Object.values(unzipSync(stored)).map(bytes => Buffer.from(bytes))).toEqual(pages)
 })
+
+test("a folder takes a scan's pages as one ordinary PDF, and only when asked to join them", async () => {
+	const { member } = await startCompany()
+	const pages = [await page("red"), await page("green"), await page("blue")]
+	const form = () => multipart({}, ...pages.map(content => ({ content, name: "scan.jpg", type: "image/jpeg" })))
+	const file = await member.post(`/folders/${member.shared}/files?joinPages=true`, form())
+	const preview = await member.call("GET", `/versions/${file.currentVersionId}/preview`)
+
+	expect(file).toMatchObject({ name: "scan.pdf", mime: "application/pdf", voucherId: null })
+	expect(preview.headers.get("x-page-count")).toBe("3")
+	expect(await member.outcome("POST", `/folders/${member.shared}/files`, form())).toBe("400 invalid")
+	expect(await member.namesIn(member.shared)).toEqual(["scan.pdf"])
+})

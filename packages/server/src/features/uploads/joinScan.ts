@@ -2,11 +2,11 @@ import { MAX_NAME_LENGTH } from "@bcs/shared/rules/limits"
 import { splitExtension } from "@bcs/shared/rules/names"
 import { sumBy } from "es-toolkit"
 import mimeTypes from "mime"
-import type { Received, ReceivedFile } from "@/features/uploads/receiveFiles"
 import type { RequestContext } from "@/platform/context"
 import { MAX_DECODE_BYTES } from "@/platform/decoder/limits"
 import { UnreadableError } from "@/platform/decoder/unreadable"
 import { zipStream, type ZipEntry } from "@/platform/zip"
+import type { Received, ReceivedFile } from "./receiveFiles"
 
 async function asPdf({ contents, decoder, caller }: RequestContext, pages: ReceivedFile[]): Promise<Buffer | null> {
 	if (sumBy(pages, page => page.size) > MAX_DECODE_BYTES) {
