@@ -53,9 +53,7 @@ test("a new administrator is led to invite a member and fill Accounting, and can
 	await expect(text(page, /\/app\/link#token=/)).toBeVisible()
 	await dialogButton(page, "Close").click()
 
-	await actOn(page, email, "Disable")
-	await dialogButton(page, "Disable").click()
-	await expect(text(page, "Disabled")).toBeVisible()
+	await expect(text(page, /^Invited$/)).toBeVisible()
 	await expectAccessible(page)
 
 	await page.goBack()

@@ -1,5 +1,6 @@
 import "@/global.css"
 import { registerRootComponent } from "expo"
+import { watchEndedSessions } from "@/features/accounts/signOut"
 import { watchConnection } from "@/lib/api/watchConnection"
 import { cacheShell } from "@/lib/device/cacheShell"
 import { startOfflineCache } from "@/lib/storage/offlineCache"
@@ -13,5 +14,6 @@ if (__DEV__ && process.env.EXPO_PUBLIC_FAKE) {
 
 startOfflineCache()
 watchConnection()
+watchEndedSessions()
 cacheShell()
 registerRootComponent(App)

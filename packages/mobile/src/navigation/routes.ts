@@ -6,6 +6,7 @@ import { CardsScreen } from "@/features/cards/screens/cards"
 import { type DevicesParams, devicesRoutes } from "@/features/devices/devices.routes"
 import { type FilesParams, filesRoutes } from "@/features/files/files.routes"
 import { FolderScreen } from "@/features/files/screens/folder"
+import { type MemberPageParams, memberPageRoutes } from "@/features/memberPage/memberPage.routes"
 import { type MembersParams, membersRoutes } from "@/features/members/members.routes"
 import { type NetworksParams, networksRoutes } from "@/features/networks/networks.routes"
 import { type RightsParams, rightsRoutes } from "@/features/rights/rights.routes"
@@ -23,6 +24,7 @@ type AllParams = AlertsParams &
 	CardsParams &
 	DevicesParams &
 	FilesParams &
+	MemberPageParams &
 	MembersParams &
 	NetworksParams &
 	RightsParams &
@@ -49,6 +51,7 @@ export const routes: Record<string, Route> = {
 	...cardsRoutes,
 	...devicesRoutes,
 	...filesRoutes,
+	...memberPageRoutes,
 	...membersRoutes,
 	...networksRoutes,
 	...rightsRoutes,

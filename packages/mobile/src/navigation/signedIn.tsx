@@ -6,6 +6,7 @@ import { signOutUnlessUploading } from "@/features/accounts/signOut"
 import { errorText } from "@/lib/api/errorText"
 import { t, useLanguage } from "@/lib/i18n/i18n"
 import { navigationRef } from "@/lib/navigation"
+import { recheckRole, useFollowRole } from "@/lib/session/followRole"
 import { MeContext, meQuery } from "@/lib/session/me"
 import { linking } from "@/navigation/linking"
 import { routes } from "@/navigation/routes"
@@ -49,7 +50,10 @@ function Screens(): ReactNode {
 			ref={navigationRef}
 			// eslint-disable-next-line react-hooks/refs -- only read at a mount; as state it would render every navigator twice a tap
 			initialState={place.current}
-			onStateChange={state => (place.current = state)}
+			onStateChange={state => {
+				place.current = state
+				recheckRole()
+			}}
 			theme={theme}
 			linking={linking}
 			documentTitle={{ formatter: options => [options?.title, t("common.appName")].filter(Boolean).join(" – ") }}
@@ -68,6 +72,8 @@ export function SignedIn(): ReactNode {
 		error,
 		refetch
 	} = useQuery({ ...meQuery, refetchInterval: ({ state }) => CHECK_EVERY_MS[state.data?.user.role ?? "member"] })
+
+	useFollowRole(me?.user.role)
 
 	if (me) {
 		return (

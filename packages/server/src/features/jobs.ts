@@ -5,6 +5,7 @@ import type { Job } from "@/platform/jobs/job"
 import { sendMailJob } from "@/platform/mail/sendMail"
 import { housekeepingJob } from "./accounts/housekeeping"
 import { readCardJob } from "./cards/photographCard"
+import { announceDevicesJob } from "./devices/announceDevices"
 import { sweepObjectsJob } from "./files/sweepObjects"
 import { forgetRewindPreviewsJob } from "./rewind/forgetPreviews"
 import { purgeTrashJob } from "./trash/purgeTrash"
@@ -18,6 +19,7 @@ export const jobs: Job[] = [
 	forgetRewindPreviewsJob,
 	purgeTrashJob,
 	sendMailJob,
+	announceDevicesJob,
 	readCardJob,
 	housekeepingJob,
 	sweepObjectsJob,

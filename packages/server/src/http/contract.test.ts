@@ -77,6 +77,28 @@ describe.each(backends)("$name", ({ company }) => {
 		await refused(again.getMe(), "unauthenticated")
 	})
 
+	test("withdraws an invitation, finds devices, and approves several", async () => {
+		const { admin, jiro } = await company({ approved: false })
+		const group = await admin.createGroup({ body: { name: "Sales" } })
+		const invited = await admin.inviteMember({ body: { email: `new-${jiro.credentials.email}`, groupIds: [group.id] } })
+		const ids = [jiro.deviceId]
+
+		expect(await admin.getGroup(group)).toMatchObject({ memberIds: [invited.id] })
+
+		await admin.withdrawInvitation(invited)
+		await refused(admin.withdrawInvitation({ id: jiro.userId }), "wrong_state")
+
+		expect(await admin.getGroup(group)).toMatchObject({ memberIds: [] })
+		expect(await admin.approveDevices({ body: { ids } })).toEqual({ approvedIds: ids, skippedIds: [] })
+		expect(await admin.approveDevices({ body: { ids } })).toEqual({ approvedIds: [], skippedIds: ids })
+		expect((await admin.listDevices({ query: { q: "ＪＩＲＯ" } })).items).toMatchObject([{ id: jiro.deviceId, lastSeenAt: null }])
+
+		await admin.resetMemberPassword({ id: jiro.userId })
+		await refused(jiro.getMe(), "unauthenticated")
+		await refused(jiro.signIn({ body: jiro.credentials }), "unauthenticated")
+		await refused(admin.resetMemberPassword({ id: admin.userId }), "would_lock_out")
+	})
+
 	test("gives rights through a group, and says beforehand who would lose them", async () => {
 		const { admin, jiro, folder } = await company()
 		const group = await admin.createGroup({ body: { name: "HR" } })

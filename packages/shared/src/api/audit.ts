@@ -1,4 +1,6 @@
 import { z } from "zod"
+import { lineOfText } from "../rules/text"
+import { language } from "./accounts"
 import { id, instant, pageOf, pageQuery, person, plainDate } from "./common"
 import type { RouteTable } from "./route"
 
@@ -41,6 +43,7 @@ export const auditAction = z.enum([
 	"card_link",
 	"card_unlink",
 	"member_invite",
+	"invitation_withdraw",
 	"member_join",
 	"member_change",
 	"password_change",
@@ -56,8 +59,9 @@ export const auditAction = z.enum([
 export const auditEntry = z.object({
 	id: z.number(),
 	userId: id.nullable(),
-	/** Null for the operator's commands and for scheduled jobs. */
+	/** Null for the operator's commands and for scheduled jobs. The member and the device have the names that they had then. */
 	user: person.nullable(),
+	email: z.string().nullable(),
 	deviceId: id.nullable(),
 	deviceName: z.string().nullable(),
 	ip: z.string(),
@@ -71,18 +75,24 @@ export const auditEntry = z.object({
 
 export const auditFilter = z.object({
 	userId: id.optional(),
+	/** The device that acted. */
+	deviceId: id.optional(),
+	/** What was acted on. A file's id also finds the entries of its voucher. */
+	targetId: lineOfText(300).optional(),
 	action: auditAction.optional(),
 	dateFrom: plainDate.optional(),
 	dateTo: plainDate.optional()
 })
 export const auditQuery = pageQuery.extend(auditFilter.shape)
+export const auditExportQuery = auditFilter.extend({ language: language.default("ja") })
 
 export const auditRoutes = {
 	listAudit: { method: "GET", path: "/audit", scope: "admin", query: auditQuery, reply: pageOf(auditEntry) },
-	exportAudit: { method: "GET", path: "/audit/export.csv", scope: "admin", query: auditFilter, sends: "text/csv" }
+	exportAudit: { method: "GET", path: "/audit/export.csv", scope: "admin", query: auditExportQuery, sends: "text/csv" }
 } as const satisfies RouteTable
 
 export type AuditAction = z.infer<typeof auditAction>
 export type AuditEntry = z.infer<typeof auditEntry>
 export type AuditFilter = z.infer<typeof auditFilter>
+export type AuditExportQuery = z.infer<typeof auditExportQuery>
 export type AuditQuery = z.infer<typeof auditQuery>

@@ -5,12 +5,23 @@ import { displayName, email, role, user } from "./accounts"
 import { id, idParams, pageOf, pageQuery, person } from "./common"
 import type { RouteTable } from "./route"
 
-export const member = user.extend({ groupIds: z.array(id) })
+export const member = user.extend({
+	groupIds: z.array(id),
+	/** An administrator has reset the password, and the member has not yet set a new one. */
+	passwordEnded: z.boolean()
+})
 export const colleague = person.extend({ email: z.string() })
 export const membersQuery = pageQuery.extend({ q: lineOfText(200).optional() })
 
-export const inviteBody = z.object({ email, role: role.default("member") })
-export const invitation = user.extend({ invitationToken: z.string(), invitationUrl: z.string(), mailed: z.boolean() })
+/** What became of a link's mail. `mailFailure` is null when it was sent, and when the server sends no mail. */
+export const mailOutcome = z.object({
+	mailed: z.boolean(),
+	/** `answer` is the mail server's own refusal. It is null when that server could not be reached. */
+	mailFailure: z.object({ answer: z.string().nullable() }).nullable()
+})
+
+export const inviteBody = z.object({ email, role: role.default("member"), groupIds: z.array(id).max(100).default([]) })
+export const invitation = user.extend({ invitationToken: z.string(), invitationUrl: z.string(), ...mailOutcome.shape })
 
 export const updateMemberBody = z.object({
 	role: role.optional(),
@@ -19,7 +30,7 @@ export const updateMemberBody = z.object({
 })
 
 /** Where the link is mailed, the administrator does not get to see it. */
-export const passwordReset = z.object({ mailed: z.boolean(), resetUrl: z.string().nullable() })
+export const passwordReset = mailOutcome.extend({ resetUrl: z.string().nullable() })
 
 export const groupName = lineOfText(100).min(1, "required")
 export const group = z.object({ id, name: z.string(), builtIn: z.enum(["everyone", "accounting"]).nullable(), memberIds: z.array(id) })
@@ -47,6 +58,7 @@ export const memberRoutes = {
 	getMember: { method: "GET", path: "/members/:id", scope: "admin", params: idParams, reply: member },
 	updateMember: { method: "PATCH", path: "/members/:id", scope: "admin", params: idParams, body: updateMemberBody, reply: member },
 	resendInvitation: { method: "POST", path: "/members/:id/invitation", scope: "admin", params: idParams, reply: invitation },
+	withdrawInvitation: { method: "DELETE", path: "/members/:id/invitation", scope: "admin", params: idParams },
 	resetMemberPassword: { method: "POST", path: "/members/:id/password-reset", scope: "admin", params: idParams, reply: passwordReset },
 	createGroup: { method: "POST", path: "/groups", scope: "admin", body: createGroupBody, reply: group, creates: true },
 	getGroup: { method: "GET", path: "/groups/:id", scope: "admin", params: idParams, reply: group },
@@ -58,6 +70,7 @@ export const memberRoutes = {
 export type Member = z.infer<typeof member>
 export type Colleague = z.infer<typeof colleague>
 export type MembersQuery = z.infer<typeof membersQuery>
+export type MailOutcome = z.infer<typeof mailOutcome>
 export type InviteBody = z.infer<typeof inviteBody>
 export type Invitation = z.infer<typeof invitation>
 export type UpdateMemberBody = z.infer<typeof updateMemberBody>

@@ -8,8 +8,8 @@ export function createSession(body: SignInBody): Promise<SignedIn> {
 	return api.signIn({ body })
 }
 
-export function deleteSession(): Promise<unknown> {
-	return api.signOut()
+export function deleteSession(token: string): Promise<unknown> {
+	return api.signOut({}, { headers: { Authorization: `Bearer ${token}` } })
 }
 
 export function useLinkInfo(server: string, token: string): UseQueryResult<LinkInfo> {

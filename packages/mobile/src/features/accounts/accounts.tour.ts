@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto"
-import { line } from "@/testing/lifecycle"
-import { launch } from "@/testing/screens"
+import { line, setConnected, until } from "@/testing/lifecycle"
+import { launch, launchAsAdmin } from "@/testing/screens"
 
 async function approveNewDevice(admin) {
 	const [{ id }] = await admin.list("/devices?status=pending")
@@ -44,4 +44,41 @@ test("accounts: a member signs in on a new device, and a reinstall is another", 
 	await reinstalled.signIn(member)
 	await reinstalled.control("Check again")
 	expect(await admin.list("/devices?status=pending")).toHaveLength(1)
+})
+
+test("accounts: a sign-out made offline ends the session once the server can be reached, even after a restart", async () => {
+	const { app, admin } = await launchAsAdmin()
+
+	await app.openTab("More")
+	await app.press("Settings")
+	line.down()
+	await app.press("Sign out")
+	await app.see("Sign out?")
+	await app.press("Sign out")
+	await app.control("Sign in")
+	expect(await admin.outcome("GET", "/me")).toBe("ok")
+
+	await (await launch()).control("Sign in")
+	line.up()
+	setConnected(true)
+	await until(async () => expect(await admin.outcome("GET", "/me")).toBe("401 unauthenticated"))
+})
+
+test("accounts: a changed role shows at the next tap, and a revoked device is not said to be waiting", async () => {
+	const admin = await outside.startCompany()
+	const member = await admin.addMember()
+	const app = await launch({ as: member })
+
+	await app.see("Shared")
+	await admin.patch(`/members/${member.id}`, { role: "admin" })
+	await app.openTab("More")
+	await app.control("Audit log")
+	await admin.patch(`/members/${member.id}`, { role: "member" })
+	await app.press("Settings")
+	await app.goBack()
+	await app.seeNo("Administrator")
+
+	await admin.post(`/devices/${member.deviceId}/revoke`)
+	await app.press("Settings")
+	await app.see(/^This device cannot be used/)
 })

@@ -1,13 +1,12 @@
 import type { Member, UpdateMemberBody } from "@bcs/shared/api/members"
-import { resendInvitation, resetMemberPassword, updateMember } from "@/features/members/members.queries"
+import { resendInvitation, resetMemberPassword, updateMember, withdrawInvitation } from "@/features/members/members.queries"
 import { t } from "@/lib/i18n/i18n"
-import type { Action } from "@/ui/controls/actions"
+import type { Action, Entries } from "@/ui/controls/actions"
 import { attempt, confirm, inform } from "@/ui/overlay/dialogs"
-import { openMenu } from "@/ui/overlay/menu"
 import { showInvitation } from "./components/inviteSheet"
 import { showLink } from "./components/linkSheet"
 
-type Step = "promote" | "demote" | "disable" | "enable" | "reset" | "resend"
+type Step = "promote" | "demote" | "disable" | "enable" | "reset" | "resend" | "withdraw"
 
 const ICONS = {
 	promote: "shield-checkmark-outline",
@@ -15,13 +14,14 @@ const ICONS = {
 	disable: "ban-outline",
 	enable: "checkmark-circle-outline",
 	reset: "key-outline",
-	resend: "mail-outline"
+	resend: "mail-outline",
+	withdraw: "trash-outline"
 } as const
 
 /** Each of these changes what someone can do, so each says what will happen and asks. */
 function stepEntry(member: Member, step: Step, change: () => Promise<unknown>, successText?: string): Action {
 	const label = t(`admin.members.steps.${step}.label`)
-	const destructive = step === "disable"
+	const destructive = step === "disable" || step === "withdraw"
 
 	return {
 		label,
@@ -38,7 +38,8 @@ function stepEntry(member: Member, step: Step, change: () => Promise<unknown>, s
 	}
 }
 
-export function openMemberMenu(member: Member): void {
+/** `isMe` leaves out the reset, which would sign the administrator out before they had read its link. */
+export function memberActions(member: Member, isMe: boolean, onWithdrawn?: () => void): Entries<Action> {
 	const { id, email, role, status } = member
 
 	function update(step: Step, body: UpdateMemberBody): Action {
@@ -50,16 +51,23 @@ export function openMemberMenu(member: Member): void {
 	}
 
 	async function reset(): Promise<void> {
-		const { resetUrl, mailed } = await resetMemberPassword(id)
+		const { resetUrl, ...mail } = await resetMemberPassword(id)
 		const title = t("admin.members.resetLink")
 
-		return resetUrl ? showLink({ title, email, url: resetUrl, mailed }) : inform(title, t("admin.members.resetMailed", { email }))
+		return resetUrl ? showLink({ title, email, url: resetUrl, ...mail }) : inform(title, t("admin.members.resetMailed", { email }))
 	}
 
-	openMenu(member.displayName, [
+	async function withdraw(): Promise<void> {
+		await withdrawInvitation(id)
+		onWithdrawn?.()
+	}
+
+	return [
 		status === "invited" && stepEntry(member, "resend", resend),
-		status === "active" && stepEntry(member, "reset", reset),
+		status === "active" && !isMe && stepEntry(member, "reset", reset),
 		role === "admin" ? update("demote", { role: "member" }) : update("promote", { role: "admin" }),
-		status === "disabled" ? update("enable", { status: "active" }) : update("disable", { status: "disabled" })
-	])
+		status === "disabled" && update("enable", { status: "active" }),
+		status === "active" && update("disable", { status: "disabled" }),
+		status === "invited" && stepEntry(member, "withdraw", withdraw, t("admin.members.withdrawn"))
+	]
 }

@@ -17,6 +17,10 @@ export function useMembers(search: string): PagedItems<Member> {
 	return usePagedItems("listMembers", { query: { q: search || undefined } })
 }
 
+export function useMember(id: string): UseQueryResult<Member> {
+	return useApiQuery("getMember", { params: { id } })
+}
+
 export function useFirstSteps(enabled: boolean): UseQueryResult<FirstSteps> {
 	return useApiQuery("getFirstSteps", {}, { enabled })
 }
@@ -27,6 +31,10 @@ export function sendInvitation(body: InviteBody): Promise<Invitation> {
 
 export function resendInvitation(id: string): Promise<Invitation> {
 	return api.resendInvitation({ params: { id } })
+}
+
+export function withdrawInvitation(id: string): Promise<unknown> {
+	return api.withdrawInvitation({ params: { id } })
 }
 
 export function updateMember(id: string, body: UpdateMemberBody): Promise<Member> {

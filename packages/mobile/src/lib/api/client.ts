@@ -32,7 +32,7 @@ export type RoutesWith<Shape> = { [Name in RouteName]: Routes[Name] extends Shap
 export type Arguments<Name extends RouteName, Options = never> =
 	object extends RequestOf<Name> ? [request?: RequestOf<Name>, options?: Options] : [request: RequestOf<Name>, options?: Options]
 
-export type CallOptions = Pick<AxiosRequestConfig, "signal" | "timeout" | "baseURL">
+export type CallOptions = Pick<AxiosRequestConfig, "signal" | "timeout" | "baseURL" | "headers">
 
 /** Uploads are left out, as they go through the transport. */
 type Client = {
@@ -62,7 +62,7 @@ export async function callRoute<Name extends RouteName>(name: Name, request: Any
 		url: pathOf(name, request),
 		params: request.query,
 		data: request.body,
-		headers: scope === "open" ? { Authorization: false } : {},
+		headers: scope === "open" ? { Authorization: false } : options?.headers,
 		responseType: sends ? "arraybuffer" : undefined
 	})
 

@@ -23,18 +23,21 @@ export const accounts = {
 	linkLabel: "Link",
 	pending: {
 		title: "Device Pending",
+		// The specification names the screen so for a revoked device too.
+		closedTitle: "Device Pending",
 		requestedAt: "Requested",
 		unchanged: "This device is still not approved.",
 		because: {
 			pending: "An administrator must approve this device before it can open your company's files.",
-			rejected: "An administrator rejected this device. Ask them to approve it if you need it.",
-			revoked: "An administrator revoked this device, and the company's files were removed from it. Ask them to approve it again."
+			rejected: "This device cannot be used: an administrator rejected it. Ask them to approve it if you need it.",
+			revoked:
+				"This device cannot be used: an administrator revoked it, and the company's files were removed from it. Ask them to approve it again."
 		}
 	},
 	link: {
 		unusable: "This link cannot be used",
 		setup: { title: "Welcome", message: "Register your company. You will be its first administrator.", submit: "Create company" },
 		invitation: { title: "Join your team", message: "Give your name and choose a password.", submit: "Create account" },
-		reset: { title: "Reset password", message: "You will be signed out on all your other devices.", submit: "Set password" }
+		reset: { title: "Reset password", message: "Choose a new password, and use it on all your devices.", submit: "Set password" }
 	}
 }

@@ -4,8 +4,18 @@ export const admin = {
 		views: { pending: "Pending", approved: "Approved", closed: "Rejected or revoked" },
 		none: { pending: "No device is waiting", approved: "No approved devices", closed: "No rejected or revoked devices" },
 		noneHint: "A phone or browser asks for approval when a member first signs in on it.",
-		firstSeen: "First seen %{date}",
-		lastAddress: "Last address %{ip}",
+		search: "Search by member or device",
+		firstSeen: "First seen",
+		lastUsed: "Last used",
+		lastAddress: "Last address",
+		select: "Select",
+		chooseFirst: "Tick the devices to approve.",
+		approveChosen: { one: "Approve 1 device", other: "Approve %{count} devices" },
+		approveAll: "Approve all",
+		approveAllTitle: { one: "Approve 1 device?", other: "Approve all %{count} devices?" },
+		approveAllNew: "No earlier use is recorded for %{count} of them. First reject any that you do not know to be its member's own.",
+		approveAllKnown: "All of them were in use before. First reject any that has been lost, and disable whoever has left.",
+		short: { approve: "Approve", revoke: "Revoke" },
 		thisDevice: "This device",
 		approve: "Approve",
 		reject: "Reject",
@@ -30,10 +40,18 @@ export const admin = {
 		invitationLink: "Invitation link",
 		resetLink: "Password reset",
 		copyLink: "Copy link",
-		mailed: "The link is being mailed to %{email}. You can also hand it over yourself.",
+		mailed: "The link was mailed to %{email}. You can also hand it over yourself.",
 		notMailed: "This server sends no mail. Copy the link and give it to %{email}.",
+		mailFailed: "The mail to %{email} was not sent",
+		mailRefused: "The mail server answered: %{answer}",
+		mailUnreachable: "The mail server could not be reached.",
+		mailFailedAdvice: "Check the address. If it is right, copy the link and hand it over yourself.",
+		group: "Group",
+		noGroup: "None",
+		withdrawn: "Withdrawn",
+		passwordEnded: "No password yet",
 		linkOnce: "The link works once and is not shown again. Give it to nobody else.",
-		resetMailed: "A link to set a new password is being mailed to %{email}.",
+		resetMailed: "A link to set a new password was mailed to %{email}.",
 		steps: {
 			promote: { label: "Make administrator", effect: "%{name} will be able to open every folder and change who gets in." },
 			demote: {
@@ -42,8 +60,48 @@ export const admin = {
 			},
 			disable: { label: "Disable", effect: "%{name} is signed out everywhere and cannot sign in. Their files stay." },
 			enable: { label: "Enable", effect: "%{name} will be able to sign in again on their approved devices." },
-			reset: { label: "Reset password", effect: "%{name} gets a link to set a new password. Using it signs them out everywhere." },
-			resend: { label: "Resend invitation", effect: "A new link replaces the earlier one." }
+			reset: {
+				label: "Reset password",
+				effect: "The password of %{name} stops working now, and they are signed out everywhere. They get a link to set a new one."
+			},
+			resend: { label: "Resend invitation", effect: "A new link replaces the earlier one." },
+			withdraw: {
+				label: "Withdraw invitation",
+				effect: "The link stops working, and %{name} is removed from the members, groups, rights and rules."
+			}
+		}
+	},
+	member: {
+		passwordEndedHint: "Their password was reset, and they have not set a new one. If the link is lost, reset it again.",
+		noDevices: "They have not signed in yet.",
+		noGroups: "They are in no group.",
+		rules: "IP rules",
+		noRules: "Only the rules for everyone apply.",
+		activity: "Recent activity",
+		noActivity: "Nothing yet.",
+		allActivity: "Show all in the audit log"
+	},
+	inviteList: {
+		title: "Invite from a list",
+		label: "Email addresses",
+		hint: "Paste from a spreadsheet or a mail's To line. Names and other columns are ignored. Each joins as an ordinary member.",
+		empty: "Paste at least one email address.",
+		tooMany: "Up to %{count} can be invited at once. Split the list.",
+		mend: {
+			one: "1 line has a mistyped address, or none. Correct or remove it.",
+			other: "%{count} lines have a mistyped address, or none. Correct or remove them."
+		},
+		line: "Line %{number}: %{text}",
+		found: "%{count} to invite",
+		invited: "%{count} invited",
+		next: "Each device will need your approval when it first signs in.",
+		handOver: "%{count} got no mail. Copy the links before you leave this screen, and give each to its own person only.",
+		copyLinks: "Copy addresses and links",
+		outcomes: {
+			mailed: "Mailed",
+			notMailed: "Hand over the link",
+			mailFailed: "The mail was not sent. Press for the cause and the link.",
+			alreadyMember: "Already a member, and left unchanged"
 		}
 	},
 	groups: {

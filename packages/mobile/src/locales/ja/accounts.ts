@@ -26,6 +26,7 @@ export const accounts: Translation<typeof english> = {
 	linkLabel: "リンク",
 	pending: {
 		title: "端末の承認待ち",
+		closedTitle: "この端末は利用できません",
 		requestedAt: "申請日時",
 		unchanged: "この端末はまだ承認されていません。",
 		because: {
@@ -38,6 +39,10 @@ export const accounts: Translation<typeof english> = {
 		unusable: "このリンクは使用できません",
 		setup: { title: "初期設定", message: "会社と、最初の管理者を登録します。", submit: "登録して始める" },
 		invitation: { title: "アカウント登録", message: "氏名とパスワードを設定してください。", submit: "アカウントを登録" },
-		reset: { title: "パスワード再設定", message: "再設定すると、他のすべての端末からログアウトされます。", submit: "パスワードを設定" }
+		reset: {
+			title: "パスワード再設定",
+			message: "新しいパスワードを設定し、各端末でログインし直してください。",
+			submit: "パスワードを設定"
+		}
 	}
 }

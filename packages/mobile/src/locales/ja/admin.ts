@@ -7,8 +7,18 @@ export const admin: Translation<typeof english> = {
 		views: { pending: "承認待ち", approved: "承認済み", closed: "却下・取消" },
 		none: { pending: "承認待ちの端末はありません", approved: "承認済みの端末はありません", closed: "却下・取消済みの端末はありません" },
 		noneHint: "メンバーが新しいスマートフォンやブラウザでログインすると、承認の申請が届きます。",
-		firstSeen: "申請日時 %{date}",
-		lastAddress: "最終アクセス元 %{ip}",
+		search: "氏名・端末名・機種で検索",
+		firstSeen: "申請",
+		lastUsed: "最終利用",
+		lastAddress: "最終アクセス元",
+		select: "選択",
+		chooseFirst: "承認する端末を選択してください。",
+		approveChosen: "%{count}台を承認",
+		approveAll: "すべて承認",
+		approveAllTitle: "%{count}台の端末をすべて承認しますか？",
+		approveAllNew: "うち%{count}台は利用の記録がありません。ご本人のものと確認できない端末は、先に却下してください。",
+		approveAllKnown: "すべて以前に利用されていた端末です。紛失した端末の却下と、退職したメンバーの利用停止を先に行ってください。",
+		short: { approve: "承認", revoke: "承認取消" },
 		thisDevice: "この端末",
 		approve: "承認",
 		reject: "却下",
@@ -33,10 +43,18 @@ export const admin: Translation<typeof english> = {
 		invitationLink: "招待リンク",
 		resetLink: "パスワード再設定",
 		copyLink: "リンクをコピー",
-		mailed: "%{email} 宛てにリンクを送信します。コピーして直接お渡しいただくこともできます。",
+		mailed: "%{email} 宛てにリンクを送信しました。コピーして直接お渡しいただくこともできます。",
 		notMailed: "このサーバーはメールを送信しません。リンクをコピーして %{email} のご本人にお渡しください。",
+		mailFailed: "%{email}宛てのメールを送信できませんでした",
+		mailRefused: "メールサーバーの応答：%{answer}",
+		mailUnreachable: "メールサーバーに接続できませんでした。",
+		mailFailedAdvice: "メールアドレスをご確認ください。正しい場合は、リンクをコピーしてご本人に直接お渡しください。",
+		group: "グループ",
+		noGroup: "なし",
+		withdrawn: "招待を取り消しました",
+		passwordEnded: "再設定待ち",
 		linkOnce: "リンクは1回のみ有効で、再表示できません。ご本人以外には共有しないでください。",
-		resetMailed: "%{email} 宛てにパスワード再設定用のリンクを送信します。",
+		resetMailed: "%{email} 宛てにパスワード再設定用のリンクを送信しました。",
 		steps: {
 			promote: {
 				label: "管理者にする",
@@ -44,7 +62,7 @@ export const admin: Translation<typeof english> = {
 			},
 			demote: {
 				label: "一般メンバーにする",
-				effect: "%{name} さんは、権限のあるフォルダのみ利用できるようになります。発行済みの招待・再設定リンクは無効になります。"
+				effect: "%{name} さんは、権限のあるフォルダのみ利用できるようになります。発行済みの招待・再設定リンクは使えなくなります。"
 			},
 			disable: {
 				label: "利用を停止",
@@ -53,9 +71,43 @@ export const admin: Translation<typeof english> = {
 			enable: { label: "利用を再開", effect: "%{name} さんは、承認済みの端末から再びログインできるようになります。" },
 			reset: {
 				label: "パスワードを再設定",
-				effect: "%{name} さん用の再設定リンクを発行します。再設定すると、すべての端末からログアウトされます。"
+				effect: "%{name}さんの現在のパスワードはただちに使えなくなり、すべての端末からログアウトされます。新しいパスワードを設定するリンクを発行します。"
 			},
-			resend: { label: "招待を再送", effect: "新しいリンクを発行します。以前のリンクは無効になります。" }
+			resend: { label: "招待を再送", effect: "新しいリンクを発行します。以前のリンクは使えなくなります。" },
+			withdraw: {
+				label: "招待を取り消す",
+				effect: "招待リンクは使えなくなり、%{name}はメンバー・グループ・権限・ルールから削除されます。"
+			}
+		}
+	},
+	member: {
+		passwordEndedHint: "新しいパスワードがまだ設定されていません。リンクが届いていない場合は、もう一度再設定してください。",
+		noDevices: "まだログインしていません。",
+		noGroups: "所属しているグループはありません。",
+		rules: "IPルール",
+		noRules: "全員が対象のルールのみ適用されます。",
+		activity: "最近の操作",
+		noActivity: "操作の記録はまだありません。",
+		allActivity: "監査ログですべて表示"
+	},
+	inviteList: {
+		title: "一覧から招待",
+		label: "メールアドレス",
+		hint: "表計算ソフトやメールの宛先欄から貼り付けられます。氏名などの列は無視されます。全員が一般メンバーになります。",
+		empty: "メールアドレスを貼り付けてください。",
+		tooMany: "一度に招待できるのは%{count}名までです。一覧を分けてください。",
+		mend: "%{count}行のメールアドレスを読み取れません。修正するか、行を削除してください。",
+		line: "%{number}行目：%{text}",
+		found: "%{count}名を招待します",
+		invited: "%{count}名を招待しました",
+		next: "各メンバーがログインしたら、端末を承認してください。",
+		handOver: "%{count}名にはメールを送信していません。この画面を閉じる前にリンクをコピーし、それぞれご本人にのみお渡しください。",
+		copyLinks: "メールアドレスとリンクをコピー",
+		outcomes: {
+			mailed: "メール送信済み",
+			notMailed: "リンクをお渡しください",
+			mailFailed: "メールを送信できませんでした。押すと原因とリンクを表示します。",
+			alreadyMember: "登録済みのため変更していません"
 		}
 	},
 	groups: {

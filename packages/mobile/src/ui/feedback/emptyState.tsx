@@ -19,6 +19,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
 				tone="muted"
 			/>
 			<Text
+				role="heading"
 				variant="strong"
 				className="text-center"
 			>

@@ -1,16 +1,24 @@
 import type { ReactNode } from "react"
 import { t } from "@/lib/i18n/i18n"
 import type { Availability } from "@/ui/controls/actions"
+import { IconButton } from "@/ui/controls/button"
 import { Touchable } from "@/ui/controls/touchable"
 import { Icon } from "@/ui/display/icon"
 import { Text } from "@/ui/display/text"
 import { FieldFrame, type FieldText } from "@/ui/form/fieldFrame"
 import { openMenu } from "@/ui/overlay/menu"
 
-type PickerFieldProps = FieldText & Availability & { text: string | undefined; placeholder?: string; onPress: () => unknown }
+type PickerFieldProps = FieldText &
+	Availability & {
+		text: string | undefined
+		placeholder?: string
+		onPress: () => unknown
+		/** For an optional value: adds a cross that empties the field. */
+		onClear?: () => void
+	}
 
 /** A field whose value is picked elsewhere, such as a folder or a colleague. */
-export function PickerField({ text, placeholder, onPress, needs, blockedBecause, ...frame }: PickerFieldProps): ReactNode {
+export function PickerField({ text, placeholder, onPress, onClear, needs, blockedBecause, ...frame }: PickerFieldProps): ReactNode {
 	const shown = text ?? placeholder ?? t("common.notSet")
 
 	return (
@@ -35,6 +43,14 @@ export function PickerField({ text, placeholder, onPress, needs, blockedBecause,
 					tone="muted"
 				/>
 			</Touchable>
+			{onClear && text !== undefined && (
+				<IconButton
+					icon="close-circle"
+					tone="muted"
+					label={`${t("common.clear")}: ${frame.label}`}
+					onPress={onClear}
+				/>
+			)}
 		</FieldFrame>
 	)
 }

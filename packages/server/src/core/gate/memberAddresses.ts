@@ -35,7 +35,10 @@ export async function noteAddress({ db, caller: { orgId, userId, ip }, now }: Re
 	}
 }
 
-/** The members who can pass the first two checks, each with the addresses they used lately, the latest first. */
+/**
+ * The members who can pass the first two checks, each with the addresses they used lately, the latest first.
+ * An administrator whose password was reset is no way in: the link may never arrive.
+ */
 export function seenMembers({ db, caller, now }: Context, role?: "admin"): Promise<SeenMember[]> {
 	return db
 		.selectFrom("users")
@@ -48,6 +51,7 @@ export function seenMembers({ db, caller, now }: Context, role?: "admin"): Promi
 		)
 		.where(eb => eb.and({ orgId: caller.orgId, role }))
 		.where(canPass)
+		.$if(role === "admin", admins => admins.where("passwordEnded", "=", false))
 		.orderBy("displayName")
 		.execute()
 }

@@ -44,7 +44,7 @@ async function noteActivity(context: RequestContext): Promise<void> {
 
 	await noteAddress(context)
 	await db.updateTable("sessions").set({ lastUsedAt: now(), lastIp: caller.ip }).where("tokenHash", "=", caller.tokenHash).execute()
-	await db.updateTable("devices").set({ lastIp: caller.ip }).where("id", "=", caller.deviceId).execute()
+	await db.updateTable("devices").set({ lastIp: caller.ip, lastSeenAt: now() }).where("id", "=", caller.deviceId).execute()
 }
 
 /** The three checks, and an alert's hold. They read fresh state in one query, so a revocation or a changed rule holds at once in every process. */

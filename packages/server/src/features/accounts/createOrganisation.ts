@@ -5,9 +5,10 @@ import { changeTree } from "@/core/tree/changeTree"
 import { insertItem } from "@/core/tree/insertItem"
 import { issueLink } from "@/features/links/links"
 import { WORDING } from "@/features/links/wording"
-import { inviteMember } from "@/features/members/inviteMember"
+import { writeInvitation } from "@/features/members/inviteMember"
 import { newOrganisationKey } from "@/platform/blobs/keys"
 import { asOperator } from "@/platform/context"
+import { queueMail } from "@/platform/mail/sendMail"
 import type { Services } from "@/platform/services"
 
 export type NewOrganisation = { name: string; adminEmail: string; language?: Language }
@@ -63,12 +64,12 @@ export function createOrganisation(
 ): Promise<CreatedOrganisation> {
 	return services.db.transaction().execute(async db => {
 		const orgId = await insertOrganisation({ ...services, db }, name, language)
-		const { invitationToken, invitationUrl } = await inviteMember(asOperator({ ...services, db }, orgId), {
-			email: adminEmail,
-			role: "admin"
-		})
+		const change = asOperator({ ...services, db }, orgId)
+		const { link, mail } = await writeInvitation(change, { email: adminEmail, role: "admin", groupIds: [] })
 
-		return { orgId, invitationToken, invitationUrl }
+		await queueMail(change, mail)
+
+		return { orgId, invitationToken: link.token, invitationUrl: link.url }
 	})
 }
 

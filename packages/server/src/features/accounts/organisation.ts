@@ -7,6 +7,7 @@ import { recordAudit } from "@/core/audit/recordAudit"
 import { hasHoldingAlert, mayBeHeld } from "@/core/gate/deviceHold"
 import { organisationOf } from "@/core/organisation"
 import { changeTree } from "@/core/tree/changeTree"
+import { awaitsApproval } from "@/features/devices/devices.queries"
 import { applyTrashPeriod } from "@/features/trash/trashPeriod"
 import type { RequestContext } from "@/platform/context"
 import { lookUp } from "@/platform/database/batched"
@@ -23,7 +24,7 @@ const findCaller = lookUp({ deviceId: "uuid" }, (db, { deviceId }: { deviceId: s
 		.select(["email", "displayName", "role", "users.status", "voucherFolderId", "devices.name as deviceName", "requestedAt"])
 		.select(["organisations.id", "organisations.name", "ipEnforced", "trashDays", "holdOnAlert", "organisations.createdAt"])
 		.select(["rootFolderId", "sharedFolderId", "vouchersFolderId", "everyoneGroupId", "accountingGroupId", "storageNearlyFull"])
-		.select(sql<number>`(select count(*) from devices where org_id = organisations.id and status = 'pending')`.as("pendingDevices"))
+		.select(sql<number>`(select count(*) from devices where org_id = organisations.id and ${awaitsApproval})`.as("pendingDevices"))
 		.select(sql<number>`(select count(*) from alerts where org_id = organisations.id and closed_at is null)`.as("openAlerts"))
 		.select(hasHoldingAlert.as("hasHoldingAlert"))
 		.where("devices.id", "=", deviceId)

@@ -1,19 +1,15 @@
 import type { ChangePasswordBody } from "@bcs/shared/api/accounts"
-import { invalidField } from "@bcs/shared/errors"
-import { hash, verify } from "@node-rs/argon2"
+import { ApiError, invalidField } from "@bcs/shared/errors"
+import { verify } from "@node-rs/argon2"
 import { recordAudit } from "@/core/audit/recordAudit"
 import { endSessions } from "@/core/gate/sessions"
 import { inTransaction, type RequestContext } from "@/platform/context"
+import { hashPassword } from "@/platform/hashPassword"
 import { throttled } from "./throttle"
-
-/** The library's defaults are argon2id with 19 MiB and two passes. */
-export function hashPassword(password: string): Promise<string> {
-	return hash(password)
-}
 
 /** With no account to check against, it does the same work, so that the time taken tells nothing. */
 export async function passwordMatches(passwordHash: string | null | undefined, password: string): Promise<boolean> {
-	return passwordHash ? verify(passwordHash, password) : hash(password).then(() => false)
+	return passwordHash ? verify(passwordHash, password) : hashPassword(password).then(() => false)
 }
 
 /** Ends the member's other sessions, and invalidates any unused reset link. */
@@ -30,7 +26,13 @@ export async function changePassword(context: RequestContext, { currentPassword,
 	const passwordHash = await hashPassword(newPassword)
 
 	await inTransaction(context, async change => {
-		await change.db.updateTable("users").set({ passwordHash }).where("id", "=", userId).execute()
+		// A reset that ran while the old password was being checked stands.
+		await change.db
+			.updateTable("users")
+			.set({ passwordHash })
+			.where(eb => eb.and({ id: userId, passwordHash: user.passwordHash }))
+			.returning("id")
+			.executeTakeFirstOrThrow(() => new ApiError("unauthenticated"))
 		await change.db.deleteFrom("links").where("userId", "=", userId).execute()
 		await endSessions(change.db, { userId }, tokenHash)
 		await recordAudit(change, "password_change", { type: "user", id: userId }, { name: user.email })

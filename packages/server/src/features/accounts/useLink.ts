@@ -10,9 +10,9 @@ import { inspectLink, spendLink } from "@/features/links/links"
 import { WORDING } from "@/features/links/wording"
 import { inTransaction } from "@/platform/context"
 import { violates } from "@/platform/database/connect"
+import { hashPassword } from "@/platform/hashPassword"
 import type { Services } from "@/platform/services"
 import { hasOrganisation, insertOrganisation } from "./createOrganisation"
-import { hashPassword } from "./passwords"
 
 type Account = { email: string }
 type Newcomer = { userId: string | null; displayName: string; passwordHash: string; ip: string | null }
@@ -101,7 +101,7 @@ export function resetPassword(services: Services, body: ResetPasswordBody, ip: s
 	return withPassword(services, body, async (change, passwordHash) => {
 		const { id, orgId, email } = await change.db
 			.updateTable("users")
-			.set({ passwordHash })
+			.set({ passwordHash, passwordEnded: false })
 			.where("id", "=", await spendLink(change, "reset", body.token))
 			.returning(["id", "orgId", "email"])
 			.executeTakeFirstOrThrow()

@@ -2,7 +2,8 @@ import type { auditRoutes } from "@bcs/shared/api/audit"
 import { dateInJapan } from "@bcs/shared/rules/japanTime"
 import { attachmentHeaders } from "@/platform/attachment"
 import type { Handlers } from "@/platform/routing"
-import { exportAudit, listAudit } from "./readAudit"
+import { exportAudit } from "./exportAudit"
+import { listAudit } from "./readAudit"
 
 export const auditHandlers: Handlers<typeof auditRoutes> = {
 	listAudit: ({ context, query }) => listAudit(context, query),

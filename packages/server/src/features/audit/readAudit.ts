@@ -1,40 +1,55 @@
-import { Readable } from "node:stream"
-import type { AuditEntry, AuditFilter, AuditQuery } from "@bcs/shared/api/audit"
-import { instant, type Page } from "@bcs/shared/api/common"
-import { endOfJapanDay, formatInJapan, startOfJapanDay } from "@bcs/shared/rules/japanTime"
-import { sql } from "kysely"
+import type { AuditEntry, AuditQuery } from "@bcs/shared/api/audit"
+import { id, instant, type Page } from "@bcs/shared/api/common"
+import { endOfJapanDay, startOfJapanDay } from "@bcs/shared/rules/japanTime"
+import { sql, type RawBuilder } from "kysely"
 import { z } from "zod"
-import { recordAudit } from "@/core/audit/recordAudit"
 import type { RequestContext } from "@/platform/context"
-import { csvLines, type CsvCell } from "@/platform/csv"
-import { beyond, eachPage, mapPage, readCursor, toPage } from "@/platform/database/paging"
+import { beyond, mapPage, readCursor, toPage } from "@/platform/database/paging"
 
-// Kept small, since turning a page into text blocks the event loop.
-const ROWS_AT_ONCE = 500
+/**
+ * What a member or a device was called when `entry` was written. Entries hold only ids, but each renaming is an entry too, and says
+ * what the name was before. So it is the one that the next renaming replaced, or else today's.
+ */
+function nameAtTheTime(idColumn: string, formerName: RawBuilder<unknown>, todaysName: string): RawBuilder<string | null> {
+	return sql`coalesce((
+		select ${formerName} from audit_entries renaming
+		where renaming.action in ('device_rename', 'member_change') and renaming.target_id = ${sql.ref(idColumn)}::text
+			and renaming.id > entry.id and ${formerName} is not null
+		order by renaming.id limit 1
+	), ${sql.ref(todaysName)})`
+}
 
-const HEADER = [
-	"ID",
-	"日時 (JST)",
-	"メンバー",
-	"メンバーID",
-	"端末",
-	"端末ID",
-	"IPアドレス",
-	"操作",
-	"対象の種類",
-	"対象の名前",
-	"対象ID",
-	"詳細"
-]
+/** A voucher's entries are under its own id, and belong to its file's history too. */
+async function targetIdsOf({ db, caller }: RequestContext, targetId: string): Promise<string[]> {
+	const { data: itemId } = id.safeParse(targetId)
+
+	if (!itemId) {
+		return [targetId]
+	}
+
+	const file = await db
+		.selectFrom("items")
+		.select("voucherId")
+		.where(eb => eb.and({ id: itemId, orgId: caller.orgId }))
+		.executeTakeFirst()
+
+	return file?.voucherId ? [itemId, file.voucherId] : [itemId]
+}
 
 export async function listAudit(
-	{ db, caller }: RequestContext,
-	{ userId, action, dateFrom, dateTo, cursor, limit }: AuditQuery
+	context: RequestContext,
+	{ userId, deviceId, targetId, action, dateFrom, dateTo, cursor, limit }: AuditQuery
 ): Promise<Page<AuditEntry>> {
+	const { db, caller } = context
+	const targetIds = targetId ? await targetIdsOf(context, targetId) : []
+
 	const page = db
 		.selectFrom("auditEntries")
 		.select(["id", "userId", "deviceId", "ip", "action", "targetType", "targetId", "detail", "at"])
-		.where(eb => eb.and({ orgId: caller.orgId, userId, action }))
+		.where(eb => eb.and({ orgId: caller.orgId, userId, deviceId, action }))
+		// A device's entries are all its member's, so the members' index finds them.
+		.$if(deviceId !== undefined, all => all.where(sql<boolean>`user_id = (select user_id from devices where id = ${deviceId})`))
+		.$if(targetIds.length > 0, all => all.where("targetId", "in", targetIds))
 		.where(dateFrom ? sql<boolean>`at >= ${startOfJapanDay(dateFrom)}` : sql<boolean>`true`)
 		.where(dateTo ? sql<boolean>`at < ${endOfJapanDay(dateTo)}` : sql<boolean>`true`)
 		.where(beyond(["at", "id"], readCursor(cursor, z.tuple([instant, z.int()])), "desc"))
@@ -47,7 +62,11 @@ export async function listAudit(
 		.leftJoin("users", "users.id", "entry.userId")
 		.leftJoin("devices", "devices.id", "entry.deviceId")
 		.selectAll("entry")
-		.select(["users.displayName", "devices.name as deviceName"])
+		.select([
+			"users.email",
+			nameAtTheTime("entry.userId", sql`renaming.detail #>> '{before,displayName}'`, "users.displayName").as("displayName"),
+			nameAtTheTime("entry.deviceId", sql`renaming.detail ->> 'before'`, "devices.name").as("deviceName")
+		])
 		.orderBy("entry.at", "desc")
 		.orderBy("entry.id", "desc")
 		.execute()
@@ -56,37 +75,4 @@ export async function listAudit(
 		toPage(rows, limit, row => [row.at, row.id]),
 		({ displayName, ...entry }) => ({ user: entry.userId && displayName !== null ? { id: entry.userId, displayName } : null, ...entry })
 	)
-}
-
-function csvRow(entry: AuditEntry): CsvCell[] {
-	const { name, ...detail } = entry.detail
-
-	return [
-		entry.id,
-		formatInJapan(entry.at, "yyyy-MM-dd HH:mm:ss"),
-		entry.user?.displayName ?? null,
-		entry.userId,
-		entry.deviceName,
-		entry.deviceId,
-		entry.ip,
-		entry.action,
-		entry.targetType,
-		typeof name === "string" ? name : null,
-		entry.targetId,
-		JSON.stringify(detail)
-	]
-}
-
-async function* csvPages(context: RequestContext, filter: AuditFilter): AsyncGenerator<Buffer> {
-	yield csvLines([HEADER], { isHeader: true })
-
-	for await (const { items } of eachPage(cursor => listAudit(context, { ...filter, cursor, limit: ROWS_AT_ONCE }))) {
-		yield csvLines(items.map(csvRow))
-	}
-}
-
-export async function exportAudit(context: RequestContext, filter: AuditFilter): Promise<Readable> {
-	await recordAudit(context, "export", { type: "audit", id: context.caller.orgId }, { filter })
-
-	return Readable.from(csvPages(context, filter), { objectMode: false })
 }

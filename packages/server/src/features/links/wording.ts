@@ -29,11 +29,11 @@ export const WORDING: Record<Language, Wording> = {
 		vouchersOf: member => `証憑（${member}）`,
 		invitation: (organisation, url) => ({
 			subject: `【${organisation}】Business Cloud Storage へのご招待`,
-			text: `${organisation} の管理者から招待が届いています。\n次のリンクを開き、お名前とパスワードを設定してください。\n\n${url}\n\nリンクは${INVITATION_DAYS}日間、1回のみ有効です。お心当たりがない場合は、このメールを破棄してください。\n`
+			text: `${organisation}の管理者から招待が届いています。\n次のリンクを開き、お名前とパスワードを設定してください。\n\n${url}\n\nリンクは${INVITATION_DAYS}日間、1回のみ有効です。お心当たりがない場合は、このメールを破棄してください。\n`
 		}),
 		reset: (organisation, url) => ({
 			subject: `【${organisation}】パスワードの再設定`,
-			text: `${organisation} の管理者がパスワードの再設定を受け付けました。\n次のリンクを開き、新しいパスワードを設定してください。\n\n${url}\n\nリンクは${LINK_HOURS.reset}時間、1回のみ有効です。お心当たりがない場合は、管理者にご連絡ください。\n`
+			text: `${organisation}の管理者がパスワードを再設定しました。これまでのパスワードは使えません。\n次のリンクを開き、新しいパスワードを設定してください。\n\n${url}\n\nリンクは${LINK_HOURS.reset}時間、1回のみ有効です。お心当たりがない場合は、管理者にご連絡ください。\n`
 		})
 	},
 	en: {
@@ -50,7 +50,7 @@ export const WORDING: Record<Language, Wording> = {
 		}),
 		reset: (organisation, url) => ({
 			subject: `Set a new password for ${organisation}`,
-			text: `An administrator of ${organisation} has started a password reset for you.\nOpen this link to set a new password:\n\n${url}\n\nIt works once, for ${LINK_HOURS.reset} hours. If you did not expect it, tell your administrator.\n`
+			text: `An administrator of ${organisation} has reset your password, and the old one no longer works.\nOpen this link to set a new password:\n\n${url}\n\nIt works once, for ${LINK_HOURS.reset} hours. If you did not expect it, tell your administrator.\n`
 		})
 	}
 }

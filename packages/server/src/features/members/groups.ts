@@ -12,6 +12,7 @@ import type { Context } from "@/platform/context"
 import { violates } from "@/platform/database/connect"
 import type { Tables } from "@/platform/database/db"
 import { beyond, cursorText, readCursor, toPage } from "@/platform/database/paging"
+import { dropGrants } from "./dropGrants"
 
 const FOREIGN_KEY_VIOLATION = "23503"
 
@@ -121,13 +122,15 @@ export async function updateGroup(change: Context, id: string, wanted: UpdateGro
 	return requireGroup(change, id)
 }
 
-/** Refused while a grant names the group: losing its last grant would open a folder to whoever its parent is open to. */
+/** Refused while a rule or a folder's grant names the group. A deleted folder's grants cannot be edited, so those go with the group. */
 export async function deleteGroup(change: Context, id: string): Promise<void> {
 	const group = await requireGroup(change, id)
 
 	if (group.builtIn) {
 		throw new ApiError("built_in")
 	}
+
+	await dropGrants(change, id, "onDeletedFolders")
 
 	try {
 		await change.db.deleteFrom("groups").where("id", "=", id).execute()

@@ -11,7 +11,7 @@ import { beyond, cursorText, readCursor, toPage } from "@/platform/database/pagi
 function selectMembers({ db, caller }: Context): SelectQueryBuilder<Tables, "users", Member> {
 	return db
 		.selectFrom("users")
-		.select(["id", "email", "displayName", "role", "status"])
+		.select(["id", "email", "displayName", "role", "status", "passwordEnded"])
 		.select(sql<string[]>`array(select group_id from group_members where user_id = users.id)`.as("groupIds"))
 		.where("orgId", "=", caller.orgId)
 }

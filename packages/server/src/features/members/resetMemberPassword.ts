@@ -1,11 +1,15 @@
 import type { PasswordReset } from "@bcs/shared/api/members"
 import { ApiError } from "@bcs/shared/errors"
 import { recordAudit } from "@/core/audit/recordAudit"
+import { changeAccess } from "@/core/gate/changeAccess"
+import { endSessions } from "@/core/gate/sessions"
 import { organisationOf } from "@/core/organisation"
 import { issueLink } from "@/features/links/links"
 import { WORDING } from "@/features/links/wording"
-import type { Context } from "@/platform/context"
-import { queueMail } from "@/platform/mail/sendMail"
+import type { Context, RequestContext } from "@/platform/context"
+import { hashPassword } from "@/platform/hashPassword"
+import { sendMailNow } from "@/platform/mail/sendMail"
+import { newToken } from "@/platform/secrets"
 import { requireMember } from "./members.queries"
 
 export async function issueReset(change: Context, member: { id: string; email: string }): Promise<string> {
@@ -16,16 +20,28 @@ export async function issueReset(change: Context, member: { id: string; email: s
 	return url
 }
 
-export async function resetMemberPassword(change: Context, id: string): Promise<PasswordReset> {
-	const member = await requireMember(change, id)
+/** The old password and every session end at once, since a reset is also the answer to a stolen password. */
+export async function resetMemberPassword(context: RequestContext, id: string): Promise<PasswordReset> {
+	// A password that nobody knows: the address stays reserved, and sign-in fails as for any wrong one.
+	const passwordHash = await hashPassword(newToken())
 
-	if (member.status !== "active") {
-		throw new ApiError("wrong_state")
-	}
+	const { url, mail } = await changeAccess(context, async change => {
+		const member = await requireMember(change, id)
 
-	const organisation = await organisationOf(change)
-	const url = await issueReset(change, member)
-	const mailed = await queueMail(change, { to: member.email, ...WORDING[organisation.language].reset(organisation.name, url) })
+		if (member.status !== "active") {
+			throw new ApiError("wrong_state")
+		}
 
-	return { mailed, resetUrl: mailed ? null : url }
+		const organisation = await organisationOf(change)
+		const url = await issueReset(change, member)
+
+		await change.db.updateTable("users").set({ passwordHash, passwordEnded: true }).where("id", "=", id).execute()
+		await endSessions(change.db, { userId: id })
+
+		return { url, mail: { to: member.email, ...WORDING[organisation.language].reset(organisation.name, url) } }
+	})
+
+	const outcome = await sendMailNow(context, mail)
+
+	return { ...outcome, resetUrl: outcome.mailed ? null : url }
 }

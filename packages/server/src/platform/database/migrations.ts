@@ -14,6 +14,7 @@ import modifiedAt from "./migrations/0013_modified_at"
 import alerts from "./migrations/0014_alerts"
 import quotas from "./migrations/0015_quotas"
 import rewindItems from "./migrations/0016_rewind_items"
+import administration from "./migrations/0017_administration"
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, string> = {
@@ -32,5 +33,6 @@ export const migrations: Record<string, string> = {
 	"0013_modified_at": modifiedAt,
 	"0014_alerts": alerts,
 	"0015_quotas": quotas,
-	"0016_rewind_items": rewindItems
+	"0016_rewind_items": rewindItems,
+	"0017_administration": administration
 }

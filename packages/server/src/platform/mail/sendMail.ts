@@ -1,4 +1,6 @@
 import { createCipheriv, createDecipheriv, randomBytes } from "node:crypto"
+import type { MailOutcome } from "@bcs/shared/api/members"
+import { withTimeout } from "es-toolkit"
 import { enqueue, type Job } from "@/platform/jobs/job"
 import { deriveKey } from "@/platform/secrets"
 import type { Services } from "@/platform/services"
@@ -45,4 +47,26 @@ export async function queueMail({ db, config }: Services, mail: Mail): Promise<b
 	})
 
 	return true
+}
+
+// Well within the app's 20 s for a call.
+const WAIT_FOR_MAIL_MS = 10_000
+
+/** For a mail whose sender must learn that it failed. It is tried once. Call it after the commit, so that no lock waits for it. */
+export async function sendMailNow({ config: { smtpUrl, mailFrom }, log }: Services, mail: Mail): Promise<MailOutcome> {
+	if (!smtpUrl) {
+		return { mailed: false, mailFailure: null }
+	}
+
+	try {
+		await withTimeout(() => transportTo(smtpUrl).sendMail({ ...mail, from: mailFrom }), WAIT_FOR_MAIL_MS)
+
+		return { mailed: true, mailFailure: null }
+	} catch (error) {
+		const { message, response } = error as Error & { response?: string }
+
+		log.warn(`A mail was not sent: ${message}`)
+
+		return { mailed: false, mailFailure: { answer: response?.slice(0, 300) ?? null } }
+	}
 }

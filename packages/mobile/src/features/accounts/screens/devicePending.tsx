@@ -12,7 +12,7 @@ export function DevicePendingScreen({ refusal }: { refusal: ErrorDetails }): Rea
 	return (
 		<GateScreen
 			icon="phone-portrait-outline"
-			title={t("accounts.pending.title")}
+			title={t(deviceStatus === "pending" ? "accounts.pending.title" : "accounts.pending.closedTitle")}
 			message={t(`accounts.pending.because.${deviceStatus}`)}
 		>
 			<Facts

@@ -1,75 +1,40 @@
-import type { AuditEntry } from "@bcs/shared/api/audit"
 import { dateInJapan } from "@bcs/shared/rules/japanTime"
 import { useState, type ReactNode } from "react"
-import { View } from "react-native"
 import { auditExportUrl, useAuditEntries } from "@/features/audit/audit.queries"
-import { detailText, fieldText, outcomeOf, sentenceOf, shownFields } from "@/features/audit/auditText"
-import { chooseAuditFilter, EVERYTHING } from "@/features/audit/components/auditFilterSheet"
+import { type AuditChoice, chooseAuditFilter, EVERYTHING, type Subject } from "@/features/audit/components/auditFilterSheet"
+import { AuditRow } from "@/features/audit/components/auditRow"
 import { saveExport } from "@/features/transfers/saveExport"
-import { formatDate, formatDateTime, joinFacts } from "@/lib/i18n/format"
+import { formatDate, joinFacts } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
-import { Text } from "@/ui/display/text"
+import type { ScreenProps } from "@/lib/navigation"
 import { Notice } from "@/ui/feedback/notice"
-import { Facts } from "@/ui/lists/facts"
-import { ItemRow } from "@/ui/lists/itemRow"
 import { PagedList } from "@/ui/lists/pagedList"
 import { showError } from "@/ui/overlay/dialogs"
-import { openOverlay } from "@/ui/overlay/overlay.store"
-import { Sheet } from "@/ui/overlay/sheet"
 import { ScreenHeader } from "@/ui/screen/screenHeader"
 
-function showEntry(entry: AuditEntry): void {
-	void openOverlay(close => (
-		<Sheet
-			title={t(`audit.actions.${entry.action}.label`)}
-			onClose={close}
-		>
-			<View className="px-4">
-				<Facts
-					facts={[
-						{ label: t("audit.time"), value: formatDateTime(entry.at) },
-						{ label: t("audit.actor"), value: entry.user?.displayName ?? t("audit.system") },
-						{ label: t("audit.device"), value: entry.deviceName },
-						{ label: t("audit.address"), value: entry.ip },
-						entry.targetType === "request" && { label: t("audit.request"), value: entry.targetId },
-						...shownFields(entry.detail).map(field => ({ label: fieldText(field), value: detailText(entry, field) }))
-					]}
-				/>
-			</View>
-		</Sheet>
-	))
+function firstChoice({ userId, deviceId, targetId, name }: ScreenProps<"Audit">["route"]["params"] = {}): AuditChoice {
+	const subject = (id: string | undefined): Subject | null => (id ? { id, name: name ?? t("audit.unnamed") } : null)
+
+	return { ...EVERYTHING, member: subject(userId), device: subject(deviceId), file: subject(targetId) }
 }
 
-function AuditRow({ entry }: { entry: AuditEntry }): ReactNode {
-	const outcome = outcomeOf(entry)
-
-	return (
-		<ItemRow
-			title={sentenceOf(entry)}
-			subtitle={joinFacts(formatDateTime(entry.at), entry.deviceName, entry.ip)}
-			onPress={() => showEntry(entry)}
-		>
-			{outcome !== "" && (
-				<Text
-					variant="small"
-					tone={entry.action.endsWith("refused") ? "danger" : "ink"}
-					numberOfLines={2}
-				>
-					{outcome}
-				</Text>
-			)}
-		</ItemRow>
-	)
-}
-
-export function AuditScreen(): ReactNode {
-	const [choice, setChoice] = useState(EVERYTHING)
-	const { member, action, dateFrom, dateTo } = choice
-	const filter = { userId: member?.id, action: action || undefined, dateFrom: dateFrom || undefined, dateTo: dateTo || undefined }
+export function AuditScreen({ route }: ScreenProps<"Audit">): ReactNode {
+	const [choice, setChoice] = useState(() => firstChoice(route.params))
+	const { member, device, file, action, dateFrom, dateTo } = choice
+	const filter = {
+		userId: member?.id,
+		deviceId: device?.id,
+		targetId: file?.id,
+		action: action || undefined,
+		dateFrom: dateFrom || undefined,
+		dateTo: dateTo || undefined
+	}
 	const entries = useAuditEntries(filter)
 
 	const summary = joinFacts(
-		member?.displayName,
+		member?.name,
+		device?.name,
+		file?.name,
 		action && t(`audit.actions.${action}.label`),
 		(dateFrom || dateTo) && `${dateFrom && formatDate(dateFrom)} – ${dateTo && formatDate(dateTo)}`
 	)

@@ -1,135 +1,99 @@
-import type { Device } from "@bcs/shared/api/devices"
+import { useMutation } from "@tanstack/react-query"
 import { useState, type ReactNode } from "react"
 import { View } from "react-native"
-import { decideOnDevice, type Decision, useDevices, usePendingDevices } from "@/features/devices/devices.queries"
-import { formatDateTime, joinFacts } from "@/lib/i18n/format"
+import { DeviceRow } from "@/features/devices/components/deviceRow"
+import { approveAll, approveChosen } from "@/features/devices/decide"
+import { useDevices, usePendingDevices } from "@/features/devices/devices.queries"
 import { t } from "@/lib/i18n/i18n"
 import { useMe } from "@/lib/session/me"
 import { Button } from "@/ui/controls/button"
+import { SearchBar } from "@/ui/controls/searchBar"
 import { Segments } from "@/ui/controls/segments"
-import { Badge } from "@/ui/display/badge"
-import { Text } from "@/ui/display/text"
-import { ItemRow } from "@/ui/lists/itemRow"
+import { noResults } from "@/ui/feedback/emptyState"
 import { PagedList } from "@/ui/lists/pagedList"
-import { attempt, confirm } from "@/ui/overlay/dialogs"
+import { type Selection, useSelection } from "@/ui/lists/useSelection"
+import { BottomBar } from "@/ui/screen/bottomBar"
+import { ScreenHeader } from "@/ui/screen/screenHeader"
 
 const VIEWS = ["pending", "approved", "closed"] as const
-const DECISIONS: Record<Device["status"], Decision[]> = {
-	pending: ["approve", "reject"],
-	approved: ["revoke"],
-	rejected: ["approve"],
-	revoked: ["approve"]
-}
 
-async function decide(device: Device, decision: Decision): Promise<void> {
-	const names = { name: device.name, member: device.user.displayName }
-
-	// Letting a stolen phone back in, or shutting out a working one, is worth a second look.
-	if (device.status !== "pending") {
-		const question = decision === "revoke" ? "revoke" : "approveAgain"
-
-		const agreed = await confirm({
-			title: t(`admin.devices.${question}Title`, names),
-			message: t(`admin.devices.${question}Message`, names),
-			confirmLabel: t(`admin.devices.${decision}`),
-			destructive: decision === "revoke"
-		})
-
-		if (!agreed) {
-			return
-		}
-	}
-
-	await attempt(() => decideOnDevice(device.id, decision), t(`admin.devices.decided.${decision}`))
-}
-
-function DeviceRow({ device, isThisOne }: { device: Device; isThisOne: boolean }): ReactNode {
-	const isClosed = device.status === "rejected" || device.status === "revoked"
+function ApproveBar({ selection: { ids, stop } }: { selection: Selection }): ReactNode {
+	const { mutate, isPending } = useMutation({
+		mutationFn: async () => (ids ? (await approveChosen([...ids])) && stop() : approveAll())
+	})
 
 	return (
-		<View
-			role="group"
-			aria-label={`${device.user.displayName}, ${device.name}`}
-		>
-			<ItemRow
-				title={device.user.displayName}
-				subtitle={device.user.email}
-				icon={/^(ios|ipados|android)/i.test(device.os) ? "phone-portrait-outline" : "desktop-outline"}
-			>
-				<Text variant="small">{joinFacts(device.name, device.model !== device.name && device.model, device.os)}</Text>
-				<Text
-					variant="caption"
-					tone="muted"
-				>
-					{t("admin.devices.firstSeen", { date: formatDateTime(device.requestedAt) })}
-				</Text>
-				{device.lastIp && (
-					<Text
-						variant="caption"
-						tone="muted"
-					>
-						{t("admin.devices.lastAddress", { ip: device.lastIp })}
-					</Text>
-				)}
-				<View className="flex-row flex-wrap items-center gap-2 pt-1.5">
-					{DECISIONS[device.status].map(decision => (
-						<Button
-							key={decision}
-							label={t(`admin.devices.${decision}`)}
-							variant={decision === "approve" && !isClosed ? "primary" : "secondary"}
-							destructive={decision !== "approve"}
-							className="min-w-24"
-							needs={{ online: true }}
-							onPress={() => decide(device, decision)}
-						/>
-					))}
-					{isThisOne && (
-						<Badge
-							label={t("admin.devices.thisDevice")}
-							tone="action"
-						/>
-					)}
-					{isClosed && (
-						<Badge
-							label={t(`audit.values.${device.status}`)}
-							tone="danger"
-						/>
-					)}
-				</View>
-			</ItemRow>
-		</View>
+		<BottomBar>
+			<Button
+				variant={ids ? "primary" : "secondary"}
+				label={ids ? t("admin.devices.approveChosen", { count: ids.size }) : t("admin.devices.approveAll")}
+				busy={isPending}
+				needs={{ online: true }}
+				blockedBecause={ids?.size === 0 && t("admin.devices.chooseFirst")}
+				onPress={() => mutate()}
+			/>
+		</BottomBar>
 	)
 }
 
 export function DevicesScreen(): ReactNode {
 	const me = useMe()
 	const [status, setStatus] = useState<(typeof VIEWS)[number]>("pending")
-	const devices = useDevices(status)
+	const [q, setQ] = useState("")
+	const selection = useSelection()
+
+	// A search covers every state, so that a lost phone is found from whichever view is open.
+	const devices = useDevices(q ? { q } : { status })
 	const pending = usePendingDevices()
+	const waiting = pending.hasMore ? me.pendingDevices : (pending.items?.length ?? 0)
+	const chosen = selection.ids
+	const approvesMany = chosen !== null || (!q && status === "pending" && waiting > 1)
 
 	return (
 		<>
-			<Segments
-				className="mx-4 my-2"
-				options={VIEWS.map(value => ({
-					value,
-					label: t(`admin.devices.views.${value}`),
-					count: value === "pending" ? pending.items?.length : 0
-				}))}
-				value={status}
-				onChange={setStatus}
+			<ScreenHeader
+				title={chosen ? t("common.selected", { count: chosen.size }) : t("admin.devices.title")}
+				actions={[approvesMany && !chosen && { label: t("admin.devices.select"), onPress: () => selection.select([]) }]}
+				onCancel={chosen ? selection.stop : undefined}
 			/>
+			{!chosen && (
+				<View className="pt-2">
+					<SearchBar
+						label={t("admin.devices.search")}
+						onSearch={setQ}
+					/>
+				</View>
+			)}
+			{!chosen && !q && (
+				<Segments
+					className="mx-4 mb-2"
+					options={VIEWS.map(value => ({
+						value,
+						label: t(`admin.devices.views.${value}`),
+						count: value === "pending" ? waiting : 0
+					}))}
+					value={status}
+					onChange={setStatus}
+				/>
+			)}
 			<PagedList
+				key={q || status}
 				list={devices}
 				keyOf={device => device.id}
 				renderItem={device => (
 					<DeviceRow
 						device={device}
-						isThisOne={device.id === me.device.id}
+						showsStatus={q !== "" || status === "closed"}
+						selection={approvesMany ? selection : undefined}
 					/>
 				)}
-				empty={{ icon: "phone-portrait-outline", title: t(`admin.devices.none.${status}`), message: t("admin.devices.noneHint") }}
+				empty={
+					q
+						? noResults()
+						: { icon: "phone-portrait-outline", title: t(`admin.devices.none.${status}`), message: t("admin.devices.noneHint") }
+				}
 			/>
+			{approvesMany && <ApproveBar selection={selection} />}
 		</>
 	)
 }

@@ -3,14 +3,15 @@ import { inviteBody, type Invitation } from "@bcs/shared/api/members"
 import type { ReactNode } from "react"
 import { sendInvitation } from "@/features/members/members.queries"
 import { t } from "@/lib/i18n/i18n"
-import { FormChoice, FormText } from "@/ui/form/fields"
+import { FormChoice, FormText, useField } from "@/ui/form/fields"
 import { FormSheet } from "@/ui/form/formScreen"
 import { useApiForm } from "@/ui/form/useApiForm"
 import { openOverlay, type Close } from "@/ui/overlay/overlay.store"
+import { GroupField } from "./groupField"
 import { showLink } from "./linkSheet"
 
-export function showInvitation({ email, invitationUrl, mailed }: Invitation): void {
-	showLink({ title: t("admin.members.invitationLink"), email, url: invitationUrl, mailed })
+export function showInvitation({ email, invitationUrl, mailed, mailFailure }: Invitation): void {
+	showLink({ title: t("admin.members.invitationLink"), email, url: invitationUrl, mailed, mailFailure })
 }
 
 export async function inviteMember(): Promise<void> {
@@ -24,9 +25,10 @@ export async function inviteMember(): Promise<void> {
 function InviteSheet({ close }: { close: Close<Invitation> }): ReactNode {
 	const form = useApiForm({
 		schema: inviteBody,
-		defaultValues: { email: "", role: "member" },
+		defaultValues: { email: "", role: "member", groupIds: [] },
 		save: async body => close(await sendInvitation(body))
 	})
+	const { value, onChange } = useField(form, "groupIds")
 
 	return (
 		<FormSheet
@@ -53,6 +55,10 @@ function InviteSheet({ close }: { close: Close<Invitation> }): ReactNode {
 					label: t(`audit.values.${value}`),
 					hint: t(`admin.members.roleHints.${value}`)
 				}))}
+			/>
+			<GroupField
+				value={value ?? []}
+				onChange={onChange}
 			/>
 		</FormSheet>
 	)

@@ -1,3 +1,5 @@
+import type { MailOutcome } from "@bcs/shared/api/members"
+import type { ReactNode } from "react"
 import { View } from "react-native"
 import { copyText } from "@/lib/device/clipboard"
 import { t } from "@/lib/i18n/i18n"
@@ -7,10 +9,33 @@ import { Notice } from "@/ui/feedback/notice"
 import { openOverlay } from "@/ui/overlay/overlay.store"
 import { Sheet } from "@/ui/overlay/sheet"
 
-type OneTimeLink = { title: string; email: string; url: string; mailed: boolean }
+type OneTimeLink = MailOutcome & { title: string; email: string; url: string }
+
+function MailNotice({ email, mailed, mailFailure }: OneTimeLink): ReactNode {
+	if (!mailFailure) {
+		return (
+			<Notice
+				kind={mailed ? "success" : "info"}
+				message={t(mailed ? "admin.members.mailed" : "admin.members.notMailed", { email })}
+			/>
+		)
+	}
+
+	const cause = mailFailure.answer ? t("admin.members.mailRefused", mailFailure) : t("admin.members.mailUnreachable")
+
+	return (
+		<Notice
+			kind="danger"
+			title={t("admin.members.mailFailed", { email })}
+			message={`${cause}\n${t("admin.members.mailFailedAdvice")}`}
+		/>
+	)
+}
 
 /** The server keeps only a hash of the link, so this is the one time that it can be copied. */
-export function showLink({ title, email, url, mailed }: OneTimeLink): void {
+export function showLink(link: OneTimeLink): void {
+	const { title, url } = link
+
 	void openOverlay(close => (
 		<Sheet
 			title={title}
@@ -24,10 +49,7 @@ export function showLink({ title, email, url, mailed }: OneTimeLink): void {
 			}
 		>
 			<View className="gap-3 px-4">
-				<Notice
-					kind={mailed ? "success" : "info"}
-					message={t(mailed ? "admin.members.mailed" : "admin.members.notMailed", { email })}
-				/>
+				<MailNotice {...link} />
 				<Text
 					selectable
 					variant="small"

@@ -32,6 +32,7 @@ export type AccountTables = {
 		role: Role
 		status: UserStatus
 		passwordHash: string | null
+		passwordEnded: Generated<boolean>
 		voucherFolderId: string | null
 		createdAt: Instant
 	}
@@ -49,6 +50,8 @@ export type AccountTables = {
 		requestedAt: Instant
 		decidedBy: string | null
 		decidedAt: OptionalInstant
+		lastSeenAt: OptionalInstant
+		announced: Generated<boolean>
 		lastIp: string | null
 	}
 	sessions: { tokenHash: Buffer; orgId: string; deviceId: string; lastUsedAt: Instant; lastIp: string | null; ended: Generated<boolean> }

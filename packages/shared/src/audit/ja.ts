@@ -1,7 +1,6 @@
-import type { audit as english } from "@/locales/en/audit"
-import type { Translation } from "@/locales/types"
+import type { audit as english } from "./en"
 
-export const audit: Translation<typeof english> = {
+export const audit: typeof english = {
 	title: "監査ログ",
 	filter: "絞り込み",
 	apply: "表示",
@@ -15,7 +14,10 @@ export const audit: Translation<typeof english> = {
 	address: "IPアドレス",
 	request: "リクエスト",
 	system: "システム",
-	unnamed: "名称なし",
+	unnamed: "名前なし",
+	notSet: "未設定",
+	ofDevice: "この端末の操作を表示",
+	ofItem: "この項目への操作を表示",
 	comma: "、",
 	none: "該当するログはありません",
 	noneHint: "絞り込みの条件を変えてお試しください。",
@@ -58,6 +60,7 @@ export const audit: Translation<typeof english> = {
 		card_link: { label: "名刺へのファイル関連付け", did: "%{who} が名刺「%{name}」にファイルを関連付けました" },
 		card_unlink: { label: "名刺の関連付け解除", did: "%{who} が名刺「%{name}」の関連付けを解除しました" },
 		member_invite: { label: "メンバーの招待", did: "%{who} が %{name} を招待しました" },
+		invitation_withdraw: { label: "招待の取り消し", did: "%{who}が%{name}への招待を取り消しました" },
 		member_join: { label: "メンバーの参加", did: "%{who} が参加しました" },
 		member_change: { label: "メンバーの変更", did: "%{who} がメンバー「%{name}」の設定を変更しました" },
 		password_change: { label: "パスワードの変更", did: "%{who} がパスワードを変更しました" },
