@@ -49,6 +49,7 @@ test("an administrator turns the restriction on, covers who would be cut off, an
 	await enforce.click()
 	await expect(page.getByRole("dialog")).toContainText(/1 member would be cut off.*Hanako.*198\.51\.100\.9/)
 	await dialogButton(page, "Allow this network").click()
+	await menuItem(page, "1 week").click()
 	await dialogButton(page, "Turn on").click()
 	await button(page, "Create codes").click()
 
@@ -59,6 +60,7 @@ test("an administrator turns the restriction on, covers who would be cut off, an
 	await expect(enforce).toBeChecked()
 	await expectAccessible(page)
 	expect(await member.from(HOTEL).outcome("GET", "/me")).toBe("ok")
+	expect((await admin.list("/ip-rules"))[1]).toMatchObject({ label: "Used by Hanako", expiresAt: expect.any(String) })
 
 	await actOn(page, "Head office", "Switch off")
 	await expect(text(page, "This would lock you out")).toBeVisible()

@@ -1,7 +1,8 @@
+import type { ErrorDetails } from "@bcs/shared/errors"
 import { QueryClientProvider, useQuery } from "@tanstack/react-query"
 import { StatusBar } from "expo-status-bar"
-import { type ReactNode, useEffect } from "react"
-import { Platform, View } from "react-native"
+import { type ReactNode, useEffect, useState } from "react"
+import { Keyboard, Platform, View } from "react-native"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { KeyboardProvider } from "react-native-keyboard-controller"
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context"
@@ -22,7 +23,31 @@ import { OverlayHost } from "@/shell/overlayHost"
 import { SecondTapShield } from "@/ui/controls/secondTap"
 import { useOverlays } from "@/ui/overlay/overlay.store"
 
-/** The navigator is mounted only for a signed-in member on an approved device and an allowed network. */
+/** A block hides the screens and leaves them mounted, so that what was typed is still there afterwards. */
+function BehindBlock({ refusal }: { refusal: ErrorDetails | undefined }): ReactNode {
+	const isBlocked = refusal !== undefined
+	const [wasLetIn, setWasLetIn] = useState(!isBlocked)
+
+	if (!isBlocked && !wasLetIn) {
+		setWasLetIn(true)
+	}
+
+	useEffect(() => (isBlocked ? Keyboard.dismiss() : undefined), [isBlocked])
+
+	return (
+		<>
+			<View
+				className="flex-1"
+				style={isBlocked && { display: "none" }}
+			>
+				{wasLetIn && <SignedIn />}
+			</View>
+			{refusal && <BlockedScreen refusal={refusal} />}
+		</>
+	)
+}
+
+/** The navigator is shown only for a signed-in member on an approved device and an allowed network. */
 function Gate(): ReactNode {
 	const { session, hold } = useSession()
 	const link = useLink(state => state.link)
@@ -37,11 +62,20 @@ function Gate(): ReactNode {
 		)
 	}
 
-	if (hold) {
-		return hold.code === "ip_blocked" ? <BlockedScreen refusal={hold.details} /> : <DevicePendingScreen refusal={hold.details} />
+	if (hold?.code === "device_not_approved") {
+		return <DevicePendingScreen refusal={hold.details} />
 	}
 
-	return session ? <SignedIn key={session.token} /> : <SignInScreen key={language} />
+	if (session) {
+		return (
+			<BehindBlock
+				key={session.token}
+				refusal={hold?.details}
+			/>
+		)
+	}
+
+	return hold ? <BlockedScreen refusal={hold.details} /> : <SignInScreen key={language} />
 }
 
 function Overlays(): ReactNode {
@@ -57,7 +91,7 @@ function Overlays(): ReactNode {
 export function App(): ReactNode {
 	const covered = useOverlays(state => state.overlays.length > 0)
 	const token = useSession(state => state.session?.token)
-	const held = useSession(state => state.hold !== null)
+	const wiped = useSession(state => state.hold?.code === "device_not_approved")
 	const language = useLanguage(state => state.language)
 
 	useEffect(() => watchLinks(), [])
@@ -85,7 +119,7 @@ export function App(): ReactNode {
 							</CrashBoundary>
 						</View>
 						{/* Mounted anew with each session, as wiping the cache leaves its observers on the old entries. */}
-						<Overlays key={`${token}-${held}`} />
+						<Overlays key={`${token}-${wiped}`} />
 						<TransfersHost />
 						<ToastHost />
 						<SecondTapShield />

@@ -8,6 +8,7 @@ import { t, useLanguage } from "@/lib/i18n/i18n"
 import { navigationRef } from "@/lib/navigation"
 import { recheckRole, useFollowRole } from "@/lib/session/followRole"
 import { MeContext, meQuery } from "@/lib/session/me"
+import { useSession } from "@/lib/session/session.store"
 import { linking } from "@/navigation/linking"
 import { routes } from "@/navigation/routes"
 import { Stack } from "@/navigation/stack"
@@ -41,6 +42,7 @@ function useNavigationTheme(): Theme {
 function Screens(): ReactNode {
 	const language = useLanguage(state => state.language)
 	const theme = useNavigationTheme()
+	const isBlocked = useSession(state => state.hold !== null)
 	// Kept so that a change of language, which mounts the screens anew, leaves the member where they were.
 	const place = useRef<NavigationState>(undefined)
 
@@ -56,7 +58,7 @@ function Screens(): ReactNode {
 			}}
 			theme={theme}
 			linking={linking}
-			documentTitle={{ formatter: options => [options?.title, t("common.appName")].filter(Boolean).join(" – ") }}
+			documentTitle={{ formatter: options => [!isBlocked && options?.title, t("common.appName")].filter(Boolean).join(" – ") }}
 		>
 			<Stack
 				tabs={Tabs}

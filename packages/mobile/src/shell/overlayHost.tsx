@@ -1,25 +1,26 @@
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { Snackbar } from "@/ui/feedback/snackbar"
-import { useOverlays } from "@/ui/overlay/overlay.store"
+import { IsSetAside, useOverlays } from "@/ui/overlay/overlay.store"
 
 export function OverlayHost(): ReactNode {
-	const overlays = useOverlays(state => state.overlays)
+	const { overlays, setAside } = useOverlays()
 
-	if (overlays.length === 0) {
-		return <Snackbar />
-	}
-
-	// As siblings, two modal views would each hide the other from a screen reader.
-	return overlays.map(({ id, content }, index) => (
-		<View
-			key={id}
-			aria-hidden={index < overlays.length - 1}
-			collapsable={false}
-			pointerEvents="box-none"
-			className="absolute inset-0"
-		>
-			{content}
-		</View>
-	))
+	return (
+		<>
+			{/* As siblings, two modal views would each hide the other from a screen reader. */}
+			{[...setAside, ...overlays].map(overlay => (
+				<View
+					key={overlay.id}
+					aria-hidden={overlay !== overlays.at(-1)}
+					collapsable={false}
+					pointerEvents="box-none"
+					className="absolute inset-0"
+				>
+					<IsSetAside value={setAside.includes(overlay)}>{overlay.content}</IsSetAside>
+				</View>
+			))}
+			{overlays.length === 0 && <Snackbar />}
+		</>
+	)
 }

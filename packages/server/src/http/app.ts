@@ -13,6 +13,7 @@ import { limitConnections } from "./connections"
 import { replyWithError } from "./errorReplies"
 import { requireAdmin, requireMember } from "./gate"
 import { mountRoutes } from "./mountRoutes"
+import { forbidOfflineCopies } from "./offlineCopies"
 import { logRequests } from "./requestLog"
 import { securityHeaders } from "./securityHeaders"
 
@@ -33,6 +34,7 @@ async function serveApi(app: Api, services: Services): Promise<void> {
 
 	await app.register(async (members: Api) => {
 		requireMember(members, services)
+		forbidOfflineCopies(members)
 		mountRoutes(members, services, ["member"])
 
 		await members.register(async (admins: Api) => {

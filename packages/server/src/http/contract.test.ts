@@ -26,6 +26,35 @@ describe.each(backends)("$name", ({ company }) => {
 		expect(String((await admin.exportAudit({ query: { action: "refused" } })).bytes)).toContain(HOTEL)
 	})
 
+	test("takes a request, admits its device when that is allowed, and keeps a marked folder locked to it", async () => {
+		const { admin, jiro, fromHotel } = await company()
+		const { sharedFolderId: parentId } = await admin.getMe()
+		const { id } = await admin.createFolder({ body: { parentId, name: "Payroll" } })
+		const inner = await admin.createFolder({ body: { parentId: id, name: "2027" } })
+		const mark = { id, body: { companyNetworksOnly: true } }
+
+		await refused(admin.updateFolder(mark), "company_network_required")
+		await admin.createIpRule({ body: { cidr: OFFICE } })
+		await admin.setEnforcement({ body: { enforced: true } })
+		await admin.updateFolder(mark)
+		await fromHotel(() => jiro.requestNetwork({ body: { note: "Until Friday" } }))
+		await refused(fromHotel(jiro.getMe), "ip_blocked", { request: { ip: HOTEL, declined: false } })
+
+		const [request] = (await admin.listRefusals({ query: { waiting: true } })).items
+
+		expect(request).toMatchObject({ device: { id: jiro.deviceId }, note: "Until Friday" })
+		expect(await admin.allowRequest({ id: request.id, body: { scope: "device" } })).toMatchObject({ principalId: jiro.deviceId })
+		expect(await admin.getMe()).toMatchObject({ networkRequests: 0, lastMarkedAt: expect.any(String) })
+		expect(await jiro.getFolder(inner)).toMatchObject({ inMarkedFolder: true, companyNetworksOnly: false })
+		expect((await fromHotel(() => jiro.listChildren({ id: parentId }))).items).toMatchObject([{ id, locked: true }, { locked: false }])
+
+		await refused(admin.declineRequest(request), "wrong_state")
+		await refused(
+			fromHotel(() => jiro.getFolder(inner)),
+			"company_network_required"
+		)
+	})
+
 	test("shows who was refused, and lets an administrator back in with a recovery code", async () => {
 		const { admin, fromHotel } = await company()
 		const { codes } = await admin.renewRecoveryCodes()

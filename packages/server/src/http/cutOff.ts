@@ -1,7 +1,11 @@
 import { TLSSocket } from "node:tls"
 import { ApiError } from "@bcs/shared/errors"
 import type { FastifyReply, FastifyRequest } from "fastify"
-import { passGate } from "@/core/gate/passGate"
+import { sql } from "kysely"
+import { anyIsMarked } from "@/core/access/markedFolders"
+import { recordRefusal } from "@/core/audit/recordRefusal"
+import { passGate, requestTarget } from "@/core/gate/passGate"
+import type { Caller } from "@/platform/context"
 
 const CHECK_EVERY_MS = 1500
 
@@ -12,13 +16,44 @@ export function cutOffReason(request: FastifyRequest): ApiError | undefined {
 	return refusals.get(request)
 }
 
-async function refusalNow(request: FastifyRequest): Promise<ApiError | undefined> {
+/** Whether the request is at work on something that has since become locked to its caller. */
+async function meetsLock({ context: { db, caller } }: FastifyRequest, reply: FastifyReply, current: Caller): Promise<boolean> {
+	if (!current.marksLocked) {
+		return false
+	}
+
+	// An export, which has no length, may hold any file that its caller could see when it began.
+	const isExport = reply.raw.headersSent && !reply.hasHeader("content-length")
+
+	if (isExport && (!caller.marksLocked || caller.lastMarkedAt !== current.lastMarkedAt)) {
+		return true
+	}
+
+	const { rows } = await sql`select where ${anyIsMarked(sql`${[...(caller.opened?.keys() ?? [])]}::uuid[]`)}`.execute(db)
+
+	return rows.length > 0
+}
+
+async function refusalNow(request: FastifyRequest, reply: FastifyReply): Promise<ApiError | undefined> {
 	const { caller } = request.context
 
 	try {
-		const { role } = (await passGate(request.context, caller.tokenHash, request.address, request)).caller
+		const current = (await passGate(request.context, caller.tokenHash, request.address, request)).caller
 
-		return caller.role === "admin" && role !== "admin" ? new ApiError("forbidden") : undefined
+		if (caller.role === "admin" && current.role !== "admin") {
+			return new ApiError("forbidden")
+		}
+
+		if (!(await meetsLock(request, reply, current))) {
+			return undefined
+		}
+
+		// A refusal is audited when it is answered, which a reply that has begun never will be.
+		if (reply.raw.headersSent) {
+			await recordRefusal(request.context, "refused", "company_network_required", requestTarget(request))
+		}
+
+		return new ApiError("company_network_required")
 	} catch (error) {
 		if (error instanceof ApiError) {
 			return error
@@ -46,7 +81,7 @@ export function watchAccess(request: FastifyRequest, reply: FastifyReply): void 
 
 	const timer = setTimeout(async () => {
 		const earlier = refusals.get(request)
-		const refusal = request.raw.socket.destroyed ? undefined : (earlier ?? (await refusalNow(request)))
+		const refusal = request.raw.socket.destroyed ? undefined : (earlier ?? (await refusalNow(request, reply)))
 
 		if (request.raw.socket.destroyed || (isAnswered && request.raw.complete)) {
 			return

@@ -2,7 +2,7 @@ import { ApiError, invalidInput } from "@bcs/shared/errors"
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify"
 import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod"
 import pg from "pg"
-import { recordRefusal } from "@/core/audit/recordRefusal"
+import { recordRefusal, REFUSALS_BEHIND_GATE } from "@/core/audit/recordRefusal"
 import { requestTarget } from "@/core/gate/passGate"
 import { DamagedObjectError } from "@/platform/blobs/damage"
 
@@ -57,7 +57,7 @@ export async function replyWithError(error: FastifyError, request: FastifyReques
 		request.log.error({ err: error }, "the request failed")
 	}
 
-	if (answer.code === "forbidden" && request.context) {
+	if (REFUSALS_BEHIND_GATE.includes(answer.code) && request.context) {
 		await recordRefusal(request.context, "refused", answer.code, requestTarget(request))
 	}
 

@@ -20,6 +20,7 @@ const OPEN = [
 	"POST /auth/links/inspect",
 	"POST /auth/invitations/accept",
 	"POST /auth/password-reset",
+	"POST /auth/request-network",
 	"POST /auth/recover-network"
 ]
 

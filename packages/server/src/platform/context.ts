@@ -12,10 +12,14 @@ export type Viewer = {
 	/** The member's own id and the ids of their groups. */
 	principalIds: string[]
 	rootFolderId: string
+	/** True away from company networks, if the company has folders that open only there. */
+	marksLocked: boolean
+	/** The items that this request has opened, and whether each is for company networks only. */
+	opened?: Map<string, boolean>
 }
 
 /** A member who has passed the gate. */
-export type Caller = Viewer & { deviceId: string; ip: string | null; tokenHash: Buffer }
+export type Caller = Viewer & { deviceId: string; ip: string | null; tokenHash: Buffer; lastMarkedAt: string | null }
 
 export type Context<Who extends Actor = Actor> = Services & { caller: Who }
 export type RequestContext = Context<Caller>

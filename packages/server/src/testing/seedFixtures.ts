@@ -34,6 +34,10 @@ export async function seedFixtures({ server, orgId, admin, member }: Awaited<Ret
 		.returning("id")
 		.executeTakeFirstOrThrow()
 
+	await admin.post("/ip-rules", { cidr: admin.ip })
+	await admin.put("/ip-enforcement", { enforced: true })
+	await member.from("198.51.100.200").post("/auth/request-network")
+
 	// By the path segment that comes before the id.
 	const ids: Record<string, string> = {
 		alerts: alert.id,
@@ -53,6 +57,7 @@ export async function seedFixtures({ server, orgId, admin, member }: Awaited<Ret
 		members: member.id,
 		devices: member.deviceId,
 		"ip-rules": (await admin.post("/ip-rules", { cidr: "192.0.2.0/24", label: "Theirs" })).id,
+		"ip-refusals": (await admin.list("/ip-refusals"))[0].id,
 		groups: (await admin.post("/groups", { name: "Theirs" })).id,
 		shares: (await admin.post("/shares", { fileId: file.id, userId: member.id })).id
 	}

@@ -74,9 +74,12 @@ export const me = z.object({
 	voucherFolderId: id,
 	everyoneGroupId: id,
 	accountingGroupId: id,
-	/** These two are always 0 for a member who is no administrator. */
+	/** When a folder was last marked as being for company networks only. Null where none is. */
+	lastMarkedAt: instant.nullable(),
+	/** These three are always 0 for a member who is no administrator. */
 	pendingDevices: z.number(),
 	openAlerts: z.number(),
+	networkRequests: z.number(),
 	/** The company has used 90% of its quota. Only an administrator is told. */
 	storageNearlyFull: z.boolean()
 })

@@ -20,7 +20,9 @@ const item = z.object({
 	/** As its sender stated it, or else the same as `updatedAt`. */
 	modifiedAt: instant,
 	/** True for an item restored to the root, which keeps the rights of the folder it came from until it is moved. */
-	keepsOldRights: z.boolean()
+	keepsOldRights: z.boolean(),
+	/** True below a folder that is for company networks only, and for an item restored out of one. */
+	inMarkedFolder: z.boolean()
 })
 
 export const version = z.object({
@@ -37,7 +39,14 @@ export const version = z.object({
 	restoredFrom: z.number().nullable()
 })
 
-export const folderEntry = item.extend({ kind: z.literal("folder"), builtIn: builtIn.nullable() })
+export const folderEntry = item.extend({
+	kind: z.literal("folder"),
+	builtIn: builtIn.nullable(),
+	/** The folder's own mark: it and all below it open only from company networks. */
+	companyNetworksOnly: z.boolean(),
+	/** True where the mark keeps the caller out, who then sees only the name. */
+	locked: z.boolean()
+})
 export const fileEntry = item.extend({
 	kind: z.literal("file"),
 	size: z.number(),
@@ -60,7 +69,12 @@ export const childrenQuery = pageQuery.extend({
 })
 
 export const createFolderBody = z.object({ parentId: id, name: itemName })
-export const updateFolderBody = z.object({ parentId: id.optional(), name: itemName.optional(), expected: expectedValues(["name"]) })
+export const updateFolderBody = z.object({
+	parentId: id.optional(),
+	name: itemName.optional(),
+	companyNetworksOnly: z.boolean().optional(),
+	expected: expectedValues(["name"])
+})
 export const updateFileBody = z.object({ folderId: id.optional(), name: itemName.optional(), expected: expectedValues(["name"]) })
 
 /** With `requireReason`, deleting a voucher or a folder that holds one is refused unless a reason is given. */

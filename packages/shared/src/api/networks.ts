@@ -1,8 +1,10 @@
 import { z } from "zod"
 import { firstAddress, toCidr } from "../rules/addresses"
+import { SPANS } from "../rules/allowances"
 import { expectedValues } from "../rules/conflicts"
 import { LOCK_OUT_REASONS } from "../rules/lockOut"
 import { ANY_NETWORK, MAX_RULES_AT_ONCE, ruleLabel } from "../rules/networks"
+import { linesOfText } from "../rules/text"
 import { foldWidth, parseRange } from "../rules/typedRange"
 import { email, installId, typedPassword } from "./accounts"
 import { id, idParams, instant, pageOf, pageQuery, person, principalType } from "./common"
@@ -33,6 +35,8 @@ export const typedAddress = z.string("required").transform((text, context) => {
 	return firstAddress(typed.range)
 })
 
+export const rulePrincipalType = z.enum([...principalType.options, "device"])
+
 export const ipRule = z.object({
 	id,
 	cidr: z.string(),
@@ -43,8 +47,9 @@ export const ipRule = z.object({
 	enabled: z.boolean(),
 	expiresAt: instant.nullable(),
 	/** All three are null for a rule that is for everyone. */
-	principalType: principalType.nullable(),
+	principalType: rulePrincipalType.nullable(),
 	principalId: id.nullable(),
+	/** For a device, its name and its member's. */
 	principalName: z.string().nullable(),
 	createdAt: instant,
 	/** Accurate to the minute. Where several rules admit a request, only the narrowest is updated. */
@@ -57,7 +62,7 @@ const ipRuleFields = z
 		label: ruleLabel,
 		enabled: z.boolean(),
 		expiresAt: instant.nullable(),
-		principalType: principalType.nullable(),
+		principalType: rulePrincipalType.nullable(),
 		principalId: id.nullable()
 	})
 	.partial()
@@ -111,14 +116,30 @@ export const addressTest = z.object({ ip: z.string(), enforced: z.boolean(), rul
 /** From the weakest to the strongest: a wrong password, the right one, the right one on an approved device. */
 export const PROOFS = ["none", "password", "device"] as const
 
+/** One member's attempts from one address that all have the same proof, and the same device. */
 export const refusedAttempts = z.object({
+	id,
 	user: person,
+	/** Known only where the proof is "device". */
+	device: z.object({ id, name: z.string() }).nullable(),
 	ip: z.string().nullable(),
 	count: z.number(),
 	lastAt: instant,
 	proof: z.enum(PROOFS),
-	allowedNow: z.boolean()
+	allowedNow: z.boolean(),
+	/** Set once the member has asked to be let in. */
+	requestedAt: instant.nullable(),
+	note: z.string().nullable(),
+	/** Whether that request still needs an answer. */
+	waiting: z.boolean()
 })
+export const refusalsQuery = pageQuery.extend({ waiting: z.stringbool().optional() })
+
+export const requestNote = linesOfText(500)
+export const requestNetworkBody = z.object({ note: requestNote.nullish() })
+
+/** "address" opens the request's network to its member. "device" opens any network to its device. */
+export const allowRequestBody = z.object({ scope: z.enum(["address", "device"]).default("address"), span: z.enum(SPANS).default("hour") })
 
 export const recoveryCodes = z.object({ codes: z.array(z.string()) })
 
@@ -135,7 +156,9 @@ export const blockedDetails = z.object({
 	ip: z.string().nullable().default(null),
 	administrators: z.array(z.object({ displayName: z.string(), email: z.string() })).default([]),
 	supportEmail: z.string().nullable().default(null),
-	canRecover: z.boolean().default(false)
+	canRecover: z.boolean().default(false),
+	/** This device's request to be let in, unless it was allowed. */
+	request: z.object({ ip: z.string(), requestedAt: instant, declined: z.boolean() }).nullable().default(null)
 })
 
 export const networkRoutes = {
@@ -147,6 +170,7 @@ export const networkRoutes = {
 		reply: ipRule,
 		creates: true
 	},
+	requestNetwork: { method: "POST", path: "/auth/request-network", scope: "token", body: requestNetworkBody.nullish() },
 	listIpRules: { method: "GET", path: "/ip-rules", scope: "admin", query: pageQuery, reply: pageOf(ipRule) },
 	createIpRule: { method: "POST", path: "/ip-rules", scope: "admin", body: createIpRuleBody, reply: ipRule, creates: true },
 	createIpRules: {
@@ -164,7 +188,17 @@ export const networkRoutes = {
 	deleteIpRule: { method: "DELETE", path: "/ip-rules/:id", scope: "admin", params: idParams },
 	getEnforcement: { method: "GET", path: "/ip-enforcement", scope: "admin", reply: enforcement },
 	setEnforcement: { method: "PUT", path: "/ip-enforcement", scope: "admin", body: setEnforcementBody, reply: enforcement },
-	listRefusals: { method: "GET", path: "/ip-refusals", scope: "admin", query: pageQuery, reply: pageOf(refusedAttempts) },
+	listRefusals: { method: "GET", path: "/ip-refusals", scope: "admin", query: refusalsQuery, reply: pageOf(refusedAttempts) },
+	allowRequest: {
+		method: "POST",
+		path: "/ip-refusals/:id/allow",
+		scope: "admin",
+		params: idParams,
+		body: allowRequestBody,
+		reply: ipRule,
+		creates: true
+	},
+	declineRequest: { method: "POST", path: "/ip-refusals/:id/decline", scope: "admin", params: idParams },
 	renewRecoveryCodes: { method: "POST", path: "/recovery-codes", scope: "admin", reply: recoveryCodes, creates: true }
 } as const satisfies RouteTable
 
@@ -180,6 +214,8 @@ export type Impact = z.infer<typeof impact>
 export type AddressTest = z.infer<typeof addressTest>
 export type Proof = (typeof PROOFS)[number]
 export type RefusedAttempts = z.infer<typeof refusedAttempts>
+export type RefusalsQuery = z.infer<typeof refusalsQuery>
+export type AllowRequestBody = z.infer<typeof allowRequestBody>
 export type RecoveryCodes = z.infer<typeof recoveryCodes>
 export type RecoverNetworkBody = z.infer<typeof recoverNetworkBody>
 export type BlockedDetails = z.infer<typeof blockedDetails>

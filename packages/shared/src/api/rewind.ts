@@ -104,6 +104,8 @@ export const rewindCounts = z.object({
 export const rewindPreview = z.object({
 	planId: id,
 	folderId: id,
+	/** True away from company networks, if the folder holds one that opens only there. */
+	leavesOutMarked: z.boolean(),
 	counts: rewindCounts,
 	/** How many items change. One item can be in several of `counts`. */
 	changeCount: z.number(),

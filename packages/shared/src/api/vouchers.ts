@@ -59,6 +59,8 @@ export const voucher = z.object({
 	level,
 	name: z.string(),
 	folderId: id,
+	/** True below a folder that is for company networks only. */
+	inMarkedFolder: z.boolean(),
 	currentVersionId: id,
 	mime: z.string(),
 	size: z.number(),
@@ -69,7 +71,7 @@ export const voucher = z.object({
 export const alternatives = z.object({ txDate: z.array(plainDate), counterparty: z.array(z.string()), amountYen: z.array(z.number()) })
 
 export const duplicate = voucher
-	.pick({ id: true, name: true, savedAt: true, submittedBy: true })
+	.pick({ id: true, name: true, savedAt: true, submittedBy: true, inMarkedFolder: true })
 	.extend({ same: z.enum(["file", "attributes"]) })
 
 export const voucherDetail = voucher.extend({
@@ -149,7 +151,9 @@ export const voucherTotals = z.object({
 	withoutAmount: z.number(),
 	unconfirmed: z.number(),
 	/** False for anyone but an administrator: the figures cover only what the caller can see. */
-	complete: z.boolean()
+	complete: z.boolean(),
+	/** True away from company networks, if the caller has vouchers that open only there. `complete` is then false for everyone. */
+	leavesOutMarked: z.boolean()
 })
 
 export const voucherRoutes = {

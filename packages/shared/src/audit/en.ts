@@ -51,6 +51,10 @@ export const audit = {
 		ip_enforcement: { label: "IP restriction switched", did: "%{who} switched IP restriction" },
 		recovery_codes: { label: "Recovery codes", did: "%{who} made new recovery codes" },
 		network_recovery: { label: "Recovery code used", did: "%{who} got in with a recovery code" },
+		network_request: { label: "Access requested", did: "%{who} asked to be let in from another network" },
+		network_decline: { label: "Request declined", did: "%{who} declined a request from %{name}" },
+		folder_mark: { label: "Made company-only", did: "%{who} limited %{name} to company networks" },
+		folder_unmark: { label: "No longer company-only", did: "%{who} opened %{name} to any allowed network" },
 		voucher_create: { label: "Voucher filed", did: "%{who} filed the voucher %{name}" },
 		voucher_edit: { label: "Voucher edited", did: "%{who} edited the voucher %{name}" },
 		card_create: { label: "Card added", did: "%{who} added a business card" },
@@ -71,6 +75,7 @@ export const audit = {
 		support_request: { label: "Support request", did: "%{who} contacted support" }
 	},
 	fields: {
+		withheld: "Details shown only on company networks",
 		name: "Name",
 		before: "Before",
 		after: "After",
@@ -169,6 +174,8 @@ export const audit = {
 		device_not_approved: "The device is not approved",
 		device_held: "The device's changes are held",
 		ip_blocked: "The network is not allowed",
+		company_network_required: "For company networks only",
+		rate_limited: "Too many attempts",
 		forbidden: "Not enough rights",
 		recovery_failed: "Wrong recovery code"
 	}

@@ -53,6 +53,10 @@ export const audit: typeof english = {
 		ip_enforcement: { label: "IPアドレス制限の切り替え", did: "%{who} がIPアドレス制限を切り替えました" },
 		recovery_codes: { label: "復旧コードの発行", did: "%{who} が復旧コードを発行しました" },
 		network_recovery: { label: "復旧コードの使用", did: "%{who} が復旧コードを使用しました" },
+		network_request: { label: "アクセスの申請", did: "%{who}がアクセスを申請しました" },
+		network_decline: { label: "アクセス申請の却下", did: "%{who}が端末「%{name}」からの申請を却下しました" },
+		folder_mark: { label: "社内限定の設定", did: "%{who}が「%{name}」を社内限定にしました" },
+		folder_unmark: { label: "社内限定の解除", did: "%{who}が「%{name}」の社内限定を解除しました" },
 		voucher_create: { label: "証憑の登録", did: "%{who} が証憑「%{name}」を登録しました" },
 		voucher_edit: { label: "証憑の編集", did: "%{who} が証憑「%{name}」を編集しました" },
 		card_create: { label: "名刺の登録", did: "%{who} が名刺を登録しました" },
@@ -73,6 +77,7 @@ export const audit: typeof english = {
 		support_request: { label: "サポートへの問い合わせ", did: "%{who} がサポートに問い合わせました" }
 	},
 	fields: {
+		withheld: "詳細は社内ネットワークでのみ表示",
 		name: "名前",
 		before: "変更前",
 		after: "変更後",
@@ -171,6 +176,8 @@ export const audit: typeof english = {
 		device_not_approved: "未承認の端末",
 		device_held: "端末の変更を保留中",
 		ip_blocked: "許可されていないネットワーク",
+		company_network_required: "社内限定フォルダ",
+		rate_limited: "試行回数の超過",
 		forbidden: "権限不足",
 		recovery_failed: "復旧コードの誤り"
 	}

@@ -1,5 +1,6 @@
 export const networkErrors = {
 	untrusted_proxy: [409, "Requests arrive through a proxy that is not in TRUSTED_PROXIES, so everyone would appear to have its address."],
+	company_network_required: [403, "This is for company networks only. Connect to your company's Wi-Fi or VPN."],
 	too_many_rules: [409, "An organisation can have up to 5,000 rules. Delete some that are no longer used."]
 } as const
 
@@ -17,7 +18,8 @@ export const networkProblems = {
 	netmask_invalid: "This is not a netmask such as 255.255.255.0. Give the length instead, such as /24.",
 	span_uneven: "These two addresses are not the ends of one range. Ask your provider for the form with a slash, such as /29.",
 	number_after_address: "The number after the address could be a range's length or a label. Join it with a slash, or remove it.",
-	any_needs_principal: "Any network can be allowed only for a member or a group, not for everyone.",
+	any_needs_principal: "Any network can be allowed only for a member, a group or a device, not for everyone.",
+	root_not_markable: "Mark the folders inside instead, or turn on the IP restriction for the whole company.",
 	expiry_past: "Choose an end that is still to come.",
 	too_many_lines: "Up to 1,000 rules can be added at once."
 } as const

@@ -2,9 +2,10 @@ import { uniqBy } from "es-toolkit/array/uniqBy"
 import type { CutOffMember, Impact } from "../api/networks"
 import { networkAround } from "./addresses"
 import { type Access, lockOutReason } from "./lockOut"
-import { indexRules, rulesAdmitting } from "./networks"
+import { indexRules, onDevice, rulesAdmitting } from "./networks"
 
-export type Sighting = { ip: string; lastSeenAt: string }
+/** `deviceId` is the device that was last used there. */
+export type Sighting = { ip: string; lastSeenAt: string; deviceId?: string | null }
 
 /** `seen` is where the member worked lately, the latest first. */
 export type SeenMember = { id: string; displayName: string; principalIds: string[]; seen: Sighting[] }
@@ -14,7 +15,8 @@ type Admitted = (member: SeenMember, at: Date) => Sighting[]
 function admittedUnder({ enforced, rules }: Access): Admitted {
 	const index = indexRules(rules)
 
-	return ({ seen, principalIds }, at) => seen.filter(({ ip }) => !enforced || rulesAdmitting(index, principalIds, ip, at).length > 0)
+	return ({ seen, principalIds }, at) =>
+		seen.filter(({ ip, deviceId }) => !enforced || rulesAdmitting(index, onDevice(principalIds, deviceId), ip, at).length > 0)
 }
 
 function lossOf(member: SeenMember, before: Admitted, after: Admitted, at: Date): Omit<CutOffMember, "from"> | null {

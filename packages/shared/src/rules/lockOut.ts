@@ -4,7 +4,7 @@ export const LOCK_OUT_REASONS = ["no_administrator", "last_rule", "own_address",
 
 export type LockOutReason = (typeof LOCK_OUT_REASONS)[number]
 
-/** `addresses` are those that the member has used lately. */
+/** `addresses` are those that the member has used lately. `principalIds` includes the devices that they can come on. */
 export type Entrant = { id: string; principalIds: string[]; addresses: string[] }
 
 /** Everything that decides whether an organisation can be reached. */
@@ -14,7 +14,7 @@ export type Access<Rule = RuleTerms> = {
 	/** The active administrators who have an approved device. */
 	admins: Entrant[]
 	/** Whoever makes the change, and where they are now. */
-	actor: Entrant & { ip: string | null }
+	actor: Omit<Entrant, "addresses"> & { ip: string | null }
 }
 
 function lastingWayIn({ rules }: Access): (entrant: Entrant) => boolean {
@@ -48,10 +48,10 @@ export function lockOutReason(before: Access, after: Access, now: Date): LockOut
 	}
 
 	const [couldStay, canStay] = [lastingWayIn(before), lastingWayIn(after)]
-	const actorHere = { ...before.actor, addresses: before.actor.ip === null ? [] : [before.actor.ip] }
+	const here = ({ actor }: Access): Entrant => ({ ...actor, addresses: actor.ip === null ? [] : [actor.ip] })
 
-	// A rule that will expire does not count: it would lock the actor out later.
-	if (before.enforced && couldStay(actorHere) && !canStay(after.actor)) {
+	// Only the present address counts: an earlier one may be that of an office which has moved. A rule that expires would lock out later.
+	if (before.enforced && couldStay(here(before)) && !canStay(here(after))) {
 		return "no_lasting_rule"
 	}
 

@@ -8,7 +8,9 @@ export const MAX_RULES_AT_ONCE = 1000
 /** How far back addresses, refusals and recoveries are remembered. */
 export const RECENT_DAYS = 30
 
-export const ruleLabel = lineOfText(100)
+export const MAX_LABEL_LENGTH = 100
+
+export const ruleLabel = lineOfText(MAX_LABEL_LENGTH)
 
 /** What decides whom a rule admits. With no `principalId` it is for everyone. */
 export type RuleTerms = { cidr: string; enabled: boolean; expiresAt: string | null; principalId: string | null }
@@ -62,7 +64,17 @@ export function isLasting({ enabled, expiresAt }: RuleTerms): boolean {
 	return enabled && expiresAt === null
 }
 
-/** The rules that let this member in from this address. `principalIds` holds the member's id and their groups'. */
+/** A company network is an address inside an enabled rule that is for everyone and has no end. */
+export function isCompanyNetwork(index: RuleIndex<RuleTerms>, ip: string | null): boolean {
+	return index(ip).some(rule => rule.principalId === null && isLasting(rule))
+}
+
+/** What a rule can name to admit a member on a device: the member, their groups, and the device if it is known. */
+export function onDevice(principalIds: string[], deviceId: string | null | undefined): string[] {
+	return deviceId ? [...principalIds, deviceId] : principalIds
+}
+
+/** The rules that let this member in from this address. `principalIds` comes from `onDevice`. */
 export function rulesAdmitting<Rule extends RuleTerms>(
 	index: RuleIndex<Rule>,
 	principalIds: string[],

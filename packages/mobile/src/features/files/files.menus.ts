@@ -5,6 +5,7 @@ import { archiveEntry } from "@/features/archive/archive.menus"
 import { deleteItems, moveItems, renameItem } from "@/features/files/changeItems"
 import { fetchLatestVersion } from "@/features/files/files.queries"
 import { uploadNewVersion } from "@/features/files/upload"
+import { networksItemEntries } from "@/features/networks/networks.menus"
 import { rightsItemEntries } from "@/features/rights/rights.menus"
 import { shareFile } from "@/features/shares/components/shareSheet"
 import { startDownload } from "@/features/transfers/transfers"
@@ -73,7 +74,7 @@ export function moveAndDeleteEntries(items: Entry[], { folderId, onMoved, onDele
 
 /** What other features offer on a file or folder. */
 export function featureEntries(item: Entry): Entries<MenuEntry> {
-	return [...vouchersItemEntries(item), ...rightsItemEntries(item), ...trashItemEntries(item)]
+	return [...vouchersItemEntries(item), ...rightsItemEntries(item), ...networksItemEntries(item), ...trashItemEntries(item)]
 }
 
 export function itemEntries(item: Entry, context: Context): Entries<MenuEntry> {

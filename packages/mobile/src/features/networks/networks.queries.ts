@@ -1,5 +1,7 @@
+import type { Device } from "@bcs/shared/api/devices"
 import type {
 	AddressTest,
+	AllowRequestBody,
 	CreateIpRuleBody,
 	Enforcement,
 	Impact,
@@ -18,6 +20,8 @@ import { api, type RequestOf } from "@/lib/api/client"
 import { type PagedItems, useApiQuery, usePagedItems } from "@/lib/api/queries"
 
 export type NamedRange = { range: Range; name: string }
+
+const REQUESTS_POLL_MS = 5000
 
 export function useEnforcement(): UseQueryResult<Enforcement> {
 	return useApiQuery("getEnforcement")
@@ -80,6 +84,31 @@ export function useAddressTest(address: string): UseQueryResult<AddressTest> {
 
 export function useRefusals(): PagedItems<RefusedAttempts> {
 	return usePagedItems("listRefusals")
+}
+
+export function useWaitingRequests(): PagedItems<RefusedAttempts> {
+	return usePagedItems("listRefusals", { query: { waiting: true } }, { pollEvery: () => REQUESTS_POLL_MS })
+}
+
+export function requestNetwork(note: string): Promise<unknown> {
+	return api.requestNetwork({ body: { note } })
+}
+
+export function allowRequest(id: string, body: AllowRequestBody): Promise<IpRule> {
+	return api.allowRequest({ params: { id }, body })
+}
+
+export function declineRequest(id: string): Promise<unknown> {
+	return api.declineRequest({ params: { id } })
+}
+
+/** Every page, since the picker searches them on the device. */
+export function useApprovedDevices(): PagedItems<Device> {
+	return usePagedItems("listDevices", { query: { status: "approved", limit: MAX_PAGE_SIZE } }, { everyPage: true })
+}
+
+export function setMark(id: string, companyNetworksOnly: boolean): Promise<unknown> {
+	return api.updateFolder({ params: { id }, body: { companyNetworksOnly } })
 }
 
 export function renewRecoveryCodes(): Promise<RecoveryCodes> {

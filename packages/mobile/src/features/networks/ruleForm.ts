@@ -1,14 +1,13 @@
-import { principalType } from "@bcs/shared/api/common"
-import { type CreateIpRuleBody, type IpRule, typedCidr } from "@bcs/shared/api/networks"
+import { type CreateIpRuleBody, type IpRule, rulePrincipalType, typedCidr } from "@bcs/shared/api/networks"
+import { lastSecondOf } from "@bcs/shared/rules/allowances"
 import { parseDate } from "@bcs/shared/rules/dates"
-import { endOfJapanDay } from "@bcs/shared/rules/japanTime"
 import { ANY_NETWORK, ruleLabel } from "@bcs/shared/rules/networks"
 import { addHours } from "date-fns/addHours"
 import { z } from "zod"
 
 const HOURS = { day: 24, week: 7 * 24 }
 
-const principal = z.object({ type: principalType, id: z.string(), name: z.string() })
+const principal = z.object({ type: rulePrincipalType, id: z.string(), name: z.string() })
 
 const fields = z.object({
 	cidr: z.string(),
@@ -41,8 +40,7 @@ function expiryOf({ ends, lastDay }: RuleFields): { value: string | null | undef
 		return day
 	}
 
-	// The day's last second, so that the rule reads as ending on the day that was chosen.
-	const end = new Date(endOfJapanDay(day.value).getTime() - 1000)
+	const end = lastSecondOf(day.value)
 
 	return end > new Date() ? { value: end.toISOString() } : { problem: "expiry_past" }
 }

@@ -1,4 +1,5 @@
 import { UnreachableError } from "@/lib/api/http"
+import { mayKeepExports } from "@/lib/storage/markedReplies"
 import { enqueue, mayTransfer, onTransferEnd } from "./queue/queue"
 import { findTransfer, useTransfers } from "./queue/transfers.store"
 import { newTask } from "./transfers"
@@ -21,6 +22,6 @@ export async function saveExport({ path, name, mime, estimatedSize }: ExportRequ
 			useTransfers.subscribe(() => (findTransfer(task.id)?.status ?? "cancelled") === "cancelled" && resolve())
 		)
 
-		enqueue([{ ...task, kind: "export", path, name, mime, bytesTotal: estimatedSize ?? null }])
+		enqueue([{ ...task, kind: "export", temporary: !mayKeepExports(), path, name, mime, bytesTotal: estimatedSize ?? null }])
 	}).finally(() => stops.forEach(stop => stop()))
 }

@@ -1,10 +1,12 @@
 import { throttle } from "es-toolkit/function/throttle"
 import { Platform } from "react-native"
 import { useConnection } from "@/lib/api/connection.store"
+import { onArrival } from "@/lib/api/onArrival"
 import { refreshQueries } from "@/lib/api/queryClient"
 import { discardCaptures, discardPicked } from "@/lib/device/deviceFiles"
 import { onSessionEnd, useSession } from "@/lib/session/session.store"
-import { flushOutbox } from "./outbox/flushOutbox"
+import { handOverAndRemove, watchMarkedCopies } from "./markedCopies"
+import { flushOutbox, retryLockedScans } from "./outbox/flushOutbox"
 import { noteMember } from "./outbox/outbox"
 import { mayTransfer, onTransferEnd, resumeQueue, wipeQueue } from "./queue/queue"
 import { findTransfer, type Transfer } from "./queue/transfers.store"
@@ -35,6 +37,10 @@ function followUp({ id, kind }: Transfer, error?: unknown): void {
 		return refreshSoon()
 	}
 
+	if (transfer?.temporary) {
+		return void handOverAndRemove(transfer)
+	}
+
 	// In a browser, a finished download is saved to the Downloads folder at once.
 	if (kind === "export" || Platform.OS === "web") {
 		void openDownload(id)
@@ -59,7 +65,14 @@ function followSession(now: { session: unknown }, before: { session: unknown }):
 /** Runs the queue and the outbox whenever they can, until the returned function is called. */
 export function startTransfers(): () => void {
 	const { session, hold } = useSession.getState()
-	const stops = [useConnection.subscribe(carryOn), useSession.subscribe(followSession), onSessionEnd(wipe), onTransferEnd(followUp)]
+	const stops = [
+		useConnection.subscribe(carryOn),
+		useSession.subscribe(followSession),
+		onSessionEnd(wipe),
+		onTransferEnd(followUp),
+		watchMarkedCopies(),
+		onArrival(retryLockedScans)
+	]
 
 	// The app may have been closed in the middle of a wipe.
 	if (!session || hold?.code === "device_not_approved") {

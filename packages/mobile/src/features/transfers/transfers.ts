@@ -5,6 +5,7 @@ import { noop } from "es-toolkit/function/noop"
 import { randomUUID } from "expo-crypto"
 import { handOver, holdFile } from "@/lib/device/deviceFiles"
 import type { LocalFile } from "@/lib/device/localFile"
+import { mayKeepVersion } from "@/lib/storage/markedReplies"
 import { TransferError } from "@/lib/transport/transferError"
 import { showError } from "@/ui/overlay/dialogs"
 import { failureOf } from "./failure"
@@ -115,7 +116,20 @@ export function startDownload({ versionId: id, name, size, sha256, mime }: Downl
 
 	const bytesDone = earlier?.bytesDone ?? 0
 
-	enqueue([{ ...newTask(), kind: "download", id, path: downloadUrl(id), name, mime, sha256, bytesDone, bytesTotal: size }])
+	enqueue([
+		{
+			...newTask(),
+			kind: "download",
+			id,
+			path: downloadUrl(id),
+			name,
+			mime,
+			sha256,
+			bytesDone,
+			bytesTotal: size,
+			temporary: !mayKeepVersion(id)
+		}
+	])
 }
 
 /** Hands a finished download to another app. `name` is for a file renamed since. */

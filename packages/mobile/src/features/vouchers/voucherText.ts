@@ -62,11 +62,15 @@ export function duplicateText([first, second]: Duplicate[]): string {
 	]).join("\n")
 }
 
-export function totalsText({ count, totalYen, withoutAmount, complete }: VoucherTotals): { figures: string; caveats: string } {
+export function totalsText({ count, totalYen, withoutAmount, complete, leavesOutMarked }: VoucherTotals): {
+	figures: string
+	caveats: string
+} {
 	return {
 		figures: t("vouchers.totals", { count, number: formatNumber(count), total: formatYen(totalYen) }),
 		caveats: joinFacts(
 			!complete && t("vouchers.onlyVisible"),
+			leavesOutMarked && t("networks.marks.leftOut"),
 			withoutAmount > 0 && t("vouchers.withoutAmount", { count: withoutAmount })
 		)
 	}

@@ -28,9 +28,14 @@ export function isApiError(error: unknown, code?: ErrorCode): error is ApiError 
 	return error instanceof ApiError && (code === undefined || error.code === code)
 }
 
+/** What was asked for opens only on company networks. The session goes on. */
+export function isLocked(error: unknown): boolean {
+	return isApiError(error, "company_network_required")
+}
+
 /** What was cached must not outlast the member's access to it. */
 export function isWithdrawn(error: unknown): boolean {
-	return isApiError(error, "not_found") || isApiError(error, "forbidden")
+	return isApiError(error, "not_found") || isApiError(error, "forbidden") || isLocked(error)
 }
 
 /**

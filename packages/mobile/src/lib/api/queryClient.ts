@@ -1,7 +1,7 @@
 import { focusManager, onlineManager, QueryClient } from "@tanstack/react-query"
 import { AppState } from "react-native"
 import { useConnection } from "@/lib/api/connection.store"
-import { onSessionEnd } from "@/lib/session/session.store"
+import { onSessionEnd, useSession } from "@/lib/session/session.store"
 
 export const queryClient = new QueryClient({
 	defaultOptions: {
@@ -17,5 +17,8 @@ export function refreshQueries(): Promise<void> {
 }
 
 onlineManager.setEventListener(report => useConnection.subscribe(state => report(state.online)))
-AppState.addEventListener("change", state => focusManager.setFocused(state === "active"))
+AppState.addEventListener("change", state => focusManager.setFocused(state === "active" && !useSession.getState().hold))
+
+// The screens stay mounted behind a block. Out of focus they stop polling, and they are read again when it lifts.
+useSession.subscribe(({ hold }, before) => Boolean(hold) !== Boolean(before.hold) && focusManager.setFocused(!hold))
 onSessionEnd(() => queryClient.clear())

@@ -1,12 +1,14 @@
-import { hashKey, type InfiniteData, type Query, type QueryCacheNotifyEvent, type QueryKey } from "@tanstack/react-query"
+import { withoutMarkedRows } from "@bcs/shared/rules/markedFolders"
+import { hashKey, type InfiniteData, type Query, type QueryCacheNotifyEvent, type QueryKey, replaceEqualDeep } from "@tanstack/react-query"
 import { difference } from "es-toolkit/array/difference"
 import { sumBy } from "es-toolkit/math/sumBy"
 import { attempt } from "es-toolkit/util/attempt"
 import Constants from "expo-constants"
 import { Platform } from "react-native"
-import { isWithdrawn } from "@/lib/api/http"
+import { isWithdrawn, UnreachableError } from "@/lib/api/http"
 import { queryClient } from "@/lib/api/queryClient"
 import { onSessionEnd, useSession } from "@/lib/session/session.store"
+import { mayKeepReply, onNewMark, watchMarks } from "@/lib/storage/markedReplies"
 import { openRecords } from "@/lib/storage/records"
 
 // Each reply is kept by itself as it comes, and read back when a screen first asks for it, so no step handles the whole cache.
@@ -99,7 +101,7 @@ function save(query: Query): void {
 		MAX_CHARACTERS / 500
 	)
 
-	if (!owner || size > MAX_CHARACTERS / 2) {
+	if (!owner || !mayKeepReply(query.queryKey) || size > MAX_CHARACTERS / 2) {
 		return forget(key)
 	}
 
@@ -113,7 +115,7 @@ function save(query: Query): void {
 	}
 
 	labels.write(key, label)
-	difference(parts, stored).forEach(part => replies.write(part.key, part.value))
+	difference(parts, stored).forEach(part => replies.write(part.key, withoutMarkedRows(part.value)))
 	lastSaved.set(query, { savedAt: label.savedAt, parts })
 }
 
@@ -139,6 +141,13 @@ export function isCached(queryKey: QueryKey): boolean {
 	return queryClient.getQueryData(queryKey) !== undefined || usableLabel(queryKey) !== undefined
 }
 
+/** Offline, memory shows no more of a marked folder than the device has kept. */
+function hideMarked(query: Query): void {
+	const { data } = query.state
+
+	query.setState({ data: mayKeepReply(query.queryKey) ? replaceEqualDeep(data, withoutMarkedRows(data)) : undefined })
+}
+
 function follow(event: QueryCacheNotifyEvent): void {
 	if (event.query.meta?.inMemoryOnly) {
 		return
@@ -152,6 +161,8 @@ function follow(event: QueryCacheNotifyEvent): void {
 	} else if (event.type === "updated" && event.action.type === "error" && isWithdrawn(event.action.error)) {
 		forget(keyOf(event.query))
 		event.query.setState({ data: undefined })
+	} else if (event.type === "updated" && event.action.type === "error" && event.action.error instanceof UnreachableError) {
+		hideMarked(event.query)
 	}
 }
 
@@ -169,10 +180,21 @@ function wipe(): void {
 	labels.clear()
 }
 
+function wipeAndRefill(): void {
+	wipe()
+	void queryClient.invalidateQueries(undefined, { cancelRefetch: false })
+}
+
 /** Keeps what the server last answered for a week, for the signed-in member alone. Call it before the first screen. */
 export function startOfflineCache(): () => void {
 	const timer = setInterval(dropExpired, 60_000)
-	const stops = [queryClient.getQueryCache().subscribe(follow), onSessionEnd(wipe), () => clearInterval(timer)]
+	const stops = [
+		queryClient.getQueryCache().subscribe(follow),
+		onSessionEnd(wipe),
+		watchMarks(),
+		onNewMark(wipeAndRefill),
+		() => clearInterval(timer)
+	]
 
 	dropExpired()
 

@@ -42,7 +42,7 @@ export const networks = {
 		last_rule: "The last rule cannot be deleted while the restriction is on. Turn it off first.",
 		own_address: "This would lock you out, so nothing was changed. First add another rule for the network you are on.",
 		no_lasting_rule:
-			"You would be locked out when the temporary rules end, so nothing was changed. Keep a rule with no end for a network you use."
+			"You would be locked out when the temporary rules end, so nothing was changed. Keep a rule with no end for the network you are on."
 	},
 	warnings: {
 		everything: "This allows every address of its kind, so it restricts nothing.",
@@ -79,6 +79,8 @@ export const networks = {
 		more: "Limit to certain people or days",
 		appliesTo: "For",
 		oneMember: "One member",
+		oneDevice: "One device",
+		searchDevices: "Search by member or device",
 		anyHint: "For people on mobile data, whose address keeps changing.",
 		ends: "Ends",
 		endings: { never: "Never", day: "In 24 hours", week: "In 7 days", date: "On a date" },
@@ -100,6 +102,9 @@ export const networks = {
 		coverAll: { one: "Allow this network", other: "Allow these %{count} networks" },
 		coverOne: "Allow their networks",
 		coverAnywhere: "Allow them on any network",
+		howLong: "Allow for how long?",
+		noEnd: "With no end",
+		ruleLabel: "Used by %{name}",
 		anyway: "%{action} anyway"
 	},
 	paste: {
@@ -141,6 +146,38 @@ export const networks = {
 		sureTitle: "Was this really %{name}?",
 		sureMessage: "It did not come from an approved device. Ask them first, and reset their password if it was someone else."
 	},
+	spans: { hour: "1 hour", today: "Today", week: "1 week" },
+	requests: {
+		title: "Access requests",
+		none: "Nobody is waiting",
+		noneHint: "When a blocked member asks to be let in, you can answer here.",
+		scopes: { address: "Allow this address", device: "Allow this device on any network" },
+		choice: "%{scope}: %{span}",
+		allowed: "Allowed until %{time}",
+		decline: "Decline",
+		declined: "Declined",
+		answeredAlready: "This request has already been answered, or replaced by a newer one."
+	},
+	marks: {
+		badge: "Company only",
+		mark: "Limit to company networks",
+		unmark: "Remove the network limit",
+		markTitle: "Limit “%{name}” to company networks?",
+		markMessage:
+			"It and everything in it will open only from networks with a rule for everyone and no end. That holds for administrators too. The app will keep none of it for offline use.",
+		markConfirm: "Limit",
+		unmarkTitle: "Remove the limit from “%{name}”?",
+		unmarkMessage: "Whoever has rights to it will be able to open it from any network that they can use the app on.",
+		unmarkConfirm: "Remove the limit",
+		marked: "Limited to company networks",
+		unmarked: "The limit is removed",
+		notFromHere: "Do this from a company network: one that has a rule for everyone, with no end, under More › IP rules.",
+		inherited: "A folder above it is already limited.",
+		locked: "For company networks only",
+		lockedHint: "Connect to your company's Wi-Fi or VPN to open it.",
+		notRewound: "Company-only folders are left out. To rewind them too, do this from a company network.",
+		leftOut: "Company-only folders are left out"
+	},
 	codes: {
 		title: "Recovery codes",
 		heading: "A way back in",
@@ -181,6 +218,16 @@ export const networks = {
 		unreadableHint: "The server could not read your address. Try another network, or ask support.",
 		mailSubject: "Please allow my network",
 		mailBody: "I cannot use Business Cloud Storage from this address: %{ip}",
+		askAdmin: "Ask an administrator",
+		askAgain: "Ask again",
+		askHint: "They will see your name, this device and this address.",
+		note: "Note (optional)",
+		noteHint: "Where you are, and for how long.",
+		send: "Send",
+		asked: "Waiting for an administrator",
+		askedHint: "You asked on %{time}. This screen will let you in as soon as they allow it.",
+		declined: "Your request was declined",
+		declinedHint: "Use your company's Wi-Fi or VPN, or contact an administrator.",
 		scan: "Scan a voucher to send later",
 		unchanged: "This network is still not allowed."
 	}

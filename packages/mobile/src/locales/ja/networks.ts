@@ -28,7 +28,7 @@ export const networks: Translation<typeof english> = {
 	switchOn: "有効にする",
 	everyone: "全員",
 	anyNetwork: "すべてのネットワーク",
-	until: "%{time} まで",
+	until: "%{time}まで",
 	lastAdmitted: "最終利用 %{time}",
 	neverAdmitted: "利用実績なし",
 	states: { off: "無効", expired: "期限切れ" },
@@ -45,7 +45,7 @@ export const networks: Translation<typeof english> = {
 		no_administrator: "承認済みの端末を持つ管理者がいなくなるため、変更できません。",
 		last_rule: "制限中は最後のルールを削除できません。先に制限を解除してください。",
 		own_address: "ご自身がアクセスできなくなるため、変更できません。先に、接続中のネットワークを許可する別のルールを追加してください。",
-		no_lasting_rule: "期限が切れるとアクセスできなくなるため、変更できません。普段お使いのネットワークには、無期限のルールが必要です。"
+		no_lasting_rule: "期限が切れるとアクセスできなくなるため、変更できません。接続中のネットワークには、無期限のルールが必要です。"
 	},
 	warnings: {
 		everything: "すべてのアドレスを許可するため、制限の効果がなくなります。",
@@ -81,6 +81,8 @@ export const networks: Translation<typeof english> = {
 		more: "対象者や期限を指定する",
 		appliesTo: "対象",
 		oneMember: "特定のメンバー",
+		oneDevice: "特定の端末",
+		searchDevices: "メンバー名や端末名で検索",
 		anyHint: "携帯回線など、IPアドレスが一定でない方向けです。",
 		ends: "有効期限",
 		endings: { never: "無期限", day: "24時間", week: "7日間", date: "日付を指定" },
@@ -98,10 +100,13 @@ export const networks: Translation<typeof english> = {
 		someHint: "過去30日間に使われた次のネットワークが拒否されます。許可する場合は、使っていたご本人だけが対象になります。",
 		entirely: "どこからもアクセスできなくなります",
 		partly: "他のネットワークからは利用できます",
-		from: "%{time} 以降",
+		from: "%{time}以降",
 		coverAll: "この%{count}件を許可する",
 		coverOne: "このメンバーのネットワークを許可",
 		coverAnywhere: "すべてのネットワークから許可",
+		howLong: "許可する期間",
+		noEnd: "無期限",
+		ruleLabel: "%{name}さんの接続元",
 		anyway: "許可せずに%{action}"
 	},
 	paste: {
@@ -120,7 +125,7 @@ export const networks: Translation<typeof english> = {
 		hint: "拒否されたメンバーの画面にも表示されています。",
 		run: "確認する",
 		everyone: "全員に許可されています。",
-		some: "%{names} にのみ許可されています。",
+		some: "%{names}にのみ許可されています。",
 		nobody: "このアドレスを許可するルールはありません。",
 		notEnforced: "現在は制限がオフのため、拒否はされません。"
 	},
@@ -133,8 +138,41 @@ export const networks: Translation<typeof english> = {
 		allow: "1日だけ許可",
 		allowed: "1日だけ許可しました",
 		ruleLabel: "1日のみの許可",
-		sureTitle: "%{name} さんご本人ですか？",
+		sureTitle: "%{name}さんご本人ですか？",
 		sureMessage: "承認済みの端末からのアクセスではありません。先にご本人に確認し、心当たりがなければパスワードを再設定してください。"
+	},
+	spans: { hour: "1時間", today: "今日中", week: "7日間" },
+	requests: {
+		title: "アクセスの申請",
+		none: "未対応の申請はありません",
+		noneHint: "アクセスを拒否されたメンバーからの申請が、ここに表示されます。",
+		scopes: { address: "このIPアドレスを許可", device: "この端末をすべてのネットワークで許可" },
+		choice: "%{scope}（%{span}）",
+		allowed: "%{time}まで許可しました",
+		decline: "却下",
+		declined: "却下しました",
+		answeredAlready: "この申請はすでに対応済みか、新しい申請に置き換えられています。"
+	},
+	marks: {
+		badge: "社内限定",
+		mark: "社内限定にする",
+		unmark: "社内限定を解除",
+		markTitle: "「%{name}」を社内限定にしますか？",
+		markMessage:
+			"このフォルダと中身は、社内ネットワーク（対象が全員で無期限のルール）からのみ開けるようになります。管理者も同様です。オフライン用の保存もされません。",
+		markConfirm: "社内限定にする",
+		unmarkTitle: "「%{name}」の社内限定を解除しますか？",
+		unmarkMessage: "権限のあるメンバーは、社外のネットワークからも開けるようになります。",
+		unmarkConfirm: "解除する",
+		marked: "社内限定にしました",
+		unmarked: "社内限定を解除しました",
+		notFromHere:
+			"社内ネットワークから操作してください。「IPアドレス制限」に、対象が全員で無期限のルールとして登録されたネットワークです。",
+		inherited: "上位のフォルダがすでに社内限定です。",
+		locked: "社内ネットワーク限定です",
+		lockedHint: "社内のWi-FiやVPNに接続すると開けます。",
+		notRewound: "社内限定フォルダは対象外です。含める場合は、社内ネットワークから操作してください。",
+		leftOut: "社内限定フォルダを除く"
 	},
 	codes: {
 		title: "復旧コード",
@@ -165,7 +203,7 @@ export const networks: Translation<typeof english> = {
 		doneMessage: "会社のIPアドレスが変わった場合は、全員がアクセスできるよう、今のうちに追加してください。",
 		openRules: "ルールを開く",
 		usedTitle: "復旧コードが使用されました",
-		used: "%{name} さん（%{ip}、%{time}）",
+		used: "%{name}さん（%{ip}、%{time}）",
 		usedAdvice: "ご本人に心当たりがなければ、端末の承認を取り消してください。"
 	},
 	blocked: {
@@ -176,6 +214,16 @@ export const networks: Translation<typeof english> = {
 		unreadableHint: "IPアドレスを判別できませんでした。別のネットワークでお試しいただくか、サポートにお問い合わせください。",
 		mailSubject: "ネットワークの許可のお願い",
 		mailBody: "次のIPアドレスから Business Cloud Storage を利用できません: %{ip}",
+		askAdmin: "管理者に申請する",
+		askAgain: "もう一度申請する",
+		askHint: "お名前、端末名、IPアドレスが管理者に通知されます。",
+		note: "メモ（任意）",
+		noteHint: "場所や利用したい期間をご記入ください。",
+		send: "申請する",
+		asked: "管理者の許可を待っています",
+		askedHint: "%{time}に申請しました。許可されると、自動的に画面が切り替わります。",
+		declined: "申請は却下されました",
+		declinedHint: "社内のWi-FiやVPNに接続するか、管理者にお問い合わせください。",
 		scan: "証憑をスキャンして後で送信",
 		unchanged: "このネットワークはまだ許可されていません。"
 	}
@@ -183,6 +231,7 @@ export const networks: Translation<typeof english> = {
 
 export const networkErrorTexts: Sentences<typeof networkErrors> = {
 	untrusted_proxy: "TRUSTED_PROXIES に登録されていないプロキシを経由しているため、全員が同じIPアドレスに見えてしまいます。",
+	company_network_required: "社内ネットワークでのみ利用できます。社内のWi-FiやVPNに接続してください。",
 	too_many_rules: "ルールは5,000件まで登録できます。不要なルールを削除してください。"
 }
 
@@ -200,7 +249,8 @@ export const networkProblemTexts: Sentences<typeof networkProblems> = {
 	netmask_invalid: "サブネットマスクが正しくありません。/24 のような形式で入力してください。",
 	span_uneven: "この2つのアドレスは1つの範囲で表せません。/29 のような形式をプロバイダーにご確認ください。",
 	number_after_address: "アドレスの後の数字を判別できません。「/」でつなぐか、削除してください。",
-	any_needs_principal: "すべてのネットワークの許可は、特定のメンバーまたはグループにのみ設定できます。",
+	any_needs_principal: "すべてのネットワークの許可は、特定のメンバー、グループまたは端末にのみ設定できます。",
+	root_not_markable: "最上位のフォルダには設定できません。会社全体を制限するには、IPアドレス制限をオンにしてください。",
 	expiry_past: "有効期限には未来の日時を指定してください。",
 	too_many_lines: "一度に追加できるルールは1,000件までです。"
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { errorText } from "@/lib/api/errorText"
-import { isWithdrawn, UnreachableError } from "@/lib/api/http"
+import { isLocked, isWithdrawn, UnreachableError } from "@/lib/api/http"
+import { refreshQueries } from "@/lib/api/queryClient"
 import { t } from "@/lib/i18n/i18n"
 import type { Action } from "@/ui/controls/actions"
 import { Button } from "@/ui/controls/button"
@@ -49,6 +50,17 @@ export function noResults(): EmptyStateProps {
 }
 
 export function FailedState({ error, onRetry }: { error: unknown; onRetry: () => unknown }): ReactNode {
+	if (isLocked(error)) {
+		return (
+			<EmptyState
+				icon="lock-closed-outline"
+				title={t("networks.marks.locked")}
+				message={t("networks.marks.lockedHint")}
+				action={{ label: t("common.retry"), onPress: refreshQueries }}
+			/>
+		)
+	}
+
 	if (isWithdrawn(error)) {
 		return (
 			<EmptyState

@@ -1,13 +1,18 @@
-import type { ReactNode } from "react"
+import { type ReactNode, use } from "react"
 import { ScrollView, View } from "react-native"
 import { Text } from "@/ui/display/text"
 import { Snackbar } from "@/ui/feedback/snackbar"
 import { Layer } from "@/ui/overlay/layer"
+import { IsSetAside } from "@/ui/overlay/overlay.store"
 import { Scrim } from "@/ui/overlay/scrim"
 
 type Props = { title: string; message?: string; onClose: () => void; buttons: ReactNode; children?: ReactNode }
 
 export function Dialog({ title, message, onClose, buttons, children }: Props): ReactNode {
+	if (use(IsSetAside)) {
+		return null
+	}
+
 	return (
 		<Layer
 			label={title}

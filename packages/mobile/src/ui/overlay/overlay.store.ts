@@ -1,4 +1,5 @@
-import type { ReactNode } from "react"
+import { mapValues } from "es-toolkit/object/mapValues"
+import { createContext, type ReactNode } from "react"
 import { Keyboard } from "react-native"
 import { create } from "zustand"
 import { useSession } from "@/lib/session/session.store"
@@ -7,7 +8,10 @@ export type Close<Result> = (result?: Result) => void
 
 type Overlay = { id: number; content: ReactNode; close: () => void }
 
-export const useOverlays = create<{ overlays: Overlay[] }>(() => ({ overlays: [] }))
+/** `setAside` are those that were open when the network was blocked. They keep their state, and come back when the block lifts. */
+export const useOverlays = create<{ overlays: Overlay[]; setAside: Overlay[] }>(() => ({ overlays: [], setAside: [] }))
+
+export const IsSetAside = createContext(false)
 
 let lastId = 0
 
@@ -19,7 +23,7 @@ export function openOverlay<Result = undefined>(render: (close: Close<Result>) =
 
 	return new Promise(resolve => {
 		function close(result?: Result): void {
-			useOverlays.setState(({ overlays }) => ({ overlays: overlays.filter(overlay => overlay.id !== id) }))
+			useOverlays.setState(lists => mapValues(lists, list => list.filter(overlay => overlay.id !== id)))
 			resolve(result)
 		}
 
@@ -29,7 +33,23 @@ export function openOverlay<Result = undefined>(render: (close: Close<Result>) =
 
 // Nothing that was open may stay above the sign-in, pending or blocked screen.
 useSession.subscribe((now, before) => {
-	if (now.session !== before.session || now.hold?.code !== before.hold?.code) {
-		useOverlays.getState().overlays.forEach(overlay => overlay.close())
+	const { overlays, setAside } = useOverlays.getState()
+
+	if (now.session === before.session && now.hold?.code === before.hold?.code) {
+		return
+	}
+
+	if (!now.session || now.session !== before.session || now.hold?.code === "device_not_approved") {
+		return [...overlays, ...setAside].forEach(overlay => overlay.close())
+	}
+
+	if (now.hold && !before.hold) {
+		return useOverlays.setState({ overlays: [], setAside: overlays })
+	}
+
+	overlays.forEach(overlay => overlay.close())
+
+	if (!now.hold) {
+		useOverlays.setState({ overlays: setAside, setAside: [] })
 	}
 })

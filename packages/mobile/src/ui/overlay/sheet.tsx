@@ -1,4 +1,4 @@
-import type { ReactNode } from "react"
+import { type ReactNode, use } from "react"
 import { ScrollView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { t } from "@/lib/i18n/i18n"
@@ -6,6 +6,7 @@ import { IconButton } from "@/ui/controls/button"
 import { Text } from "@/ui/display/text"
 import { Snackbar } from "@/ui/feedback/snackbar"
 import { Layer } from "@/ui/overlay/layer"
+import { IsSetAside } from "@/ui/overlay/overlay.store"
 import { Scrim } from "@/ui/overlay/scrim"
 import { classes, useWideLayout } from "@/ui/theme"
 
@@ -23,6 +24,10 @@ type Props = {
 export function Sheet({ title, onClose, tall, footer, children }: Props): ReactNode {
 	const { top, bottom } = useSafeAreaInsets()
 	const wide = useWideLayout()
+
+	if (use(IsSetAside)) {
+		return null
+	}
 
 	return (
 		<Layer

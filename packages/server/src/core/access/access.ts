@@ -4,7 +4,7 @@ import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from "kys
 import type { Viewer } from "@/platform/context"
 import type { Db, Tables } from "@/platform/database/db"
 import { plannerFence } from "@/platform/database/plannerFence"
-import { holds } from "./accessRule"
+import { folderRow, holds } from "./accessRule"
 
 export type Reader = { db: Db; caller: Viewer }
 
@@ -48,10 +48,15 @@ function isNoHiddenCard(viewer: Viewer): RawBuilder<SqlBool> {
 	))`
 }
 
+/** `withLocked` adds the marked folders themselves, whose names are shown on any network. They come with rank 0. */
+export type Sight = { inTrash?: boolean; withLocked?: boolean }
+
+const UNMARKED_OR_TOP = { ...folderRow("rights"), isUnmarked: sql<SqlBool>`(rights.mark_id is null or rights.mark_id = item.id)` }
+
 /** The access check for a query: the items that the caller may view, and the root. For one item, use `requireItem`. */
-export function visibleItems({ db, caller }: Reader, { inTrash = false, only }: { inTrash?: boolean; only?: ItemId } = {}): ItemQuery {
+export function visibleItems({ db, caller }: Reader, { inTrash, withLocked, only }: Sight & { only?: ItemId } = {}): ItemQuery {
 	const query = itemsOf(db, caller.orgId, only)
-		.where(sql<SqlBool>`(item.built_in = 'root' or ${holds(caller, "view")})`)
+		.where(sql<SqlBool>`(item.built_in = 'root' or ${holds(caller, "view", withLocked ? UNMARKED_OR_TOP : undefined)})`)
 		.where(isNoHiddenCard(caller))
 
 	return inTrash ? query : query.where(isLive)

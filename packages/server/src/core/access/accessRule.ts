@@ -4,13 +4,13 @@ import type { Viewer } from "@/platform/context"
 
 /**
  * The folder that an item takes its rights from (`items.rights_folder_id`; for a folder, itself). `scopeId` is the folder whose grants
- * apply there. Give it where the query has it already, to save a lookup.
+ * apply there, and `isUnmarked` whether it opens away from company networks. Give them where the query has them already, to save a lookup.
  */
-export type RightsFolder = { id: RawBuilder<unknown>; scopeId?: RawBuilder<unknown> }
+export type RightsFolder = { id: RawBuilder<unknown>; scopeId?: RawBuilder<unknown>; isUnmarked?: RawBuilder<SqlBool> }
 
 /** A row of `folders` that the query has under this alias. */
 export function folderRow(alias: string): RightsFolder {
-	return { id: sql.ref(`${alias}.id`), scopeId: sql.ref(`${alias}.scopeId`) }
+	return { id: sql.ref(`${alias}.id`), scopeId: sql.ref(`${alias}.scopeId`), isUnmarked: sql`${sql.ref(`${alias}.markId`)} is null` }
 }
 
 /** A folder, counting only grants on the folder itself. */
@@ -18,10 +18,7 @@ export function ownGrantsOf(idColumn: string): RightsFolder {
 	return { id: sql.ref(idColumn), scopeId: sql.ref(idColumn) }
 }
 
-/**
- * The one definition of access: the `from` and `where` of the ranks that a viewer holds in a folder. Every check is built on it, so a
- * condition added here holds everywhere, for administrators too. It must go in the outer `where`, or PostgreSQL cannot plan `holds` as a join.
- */
+/** The first half of the one definition of access: the `from` and `where` of the ranks that a viewer holds in a folder. */
 function heldRanks(
 	viewer: Viewer,
 	{ id, scopeId = sql`(select scope_id from folders scoped where scoped.id = ${id})` }: RightsFolder
@@ -37,12 +34,27 @@ function heldRanks(
 	return sql`from (${ranks}) held where ${applies}`
 }
 
+/**
+ * The second half: a marked folder opens only on company networks, for administrators too. It stays outside the `exists` of `holds`,
+ * which PostgreSQL could otherwise no longer hash.
+ */
+function isReachable(viewer: Viewer, { id, isUnmarked }: RightsFolder): RawBuilder<SqlBool> {
+	if (!viewer.marksLocked) {
+		return sql`true`
+	}
+
+	return (
+		isUnmarked ??
+		sql`not exists (select from folders marked where marked.org_id = ${viewer.orgId} and marked.id = ${id} and marked.mark_id is not null)`
+	)
+}
+
 /** The rule as a column: the viewer's highest rank, or 0. */
 export function rankIn(viewer: Viewer, folder: RightsFolder = folderRow("rights")): RawBuilder<number> {
-	return sql`(select coalesce(max(held_rank), 0) ${heldRanks(viewer, folder)})`
+	return sql`(select coalesce(max(held_rank), 0) ${heldRanks(viewer, folder)} and ${isReachable(viewer, folder)})`
 }
 
 /** The rule as a condition. */
 export function holds(viewer: Viewer, level: Level, folder: RightsFolder = folderRow("rights")): RawBuilder<SqlBool> {
-	return sql`exists (select ${heldRanks(viewer, folder)} and held_rank >= ${sql.lit(rankOf(level))})`
+	return sql`(exists (select ${heldRanks(viewer, folder)} and held_rank >= ${sql.lit(rankOf(level))}) and ${isReachable(viewer, folder)})`
 }

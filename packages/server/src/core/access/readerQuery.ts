@@ -6,7 +6,8 @@ import type { Db } from "@/platform/database/db"
 import { precompiled, type Statement } from "@/platform/database/prepared"
 import type { Reader } from "./access"
 
-type ViewerValues = Omit<Viewer, "role">
+type ViewerForm = Pick<Viewer, "role" | "marksLocked">
+type ViewerValues = Omit<Viewer, keyof ViewerForm | "opened">
 
 const VIEWER_TYPES: SqlTypes<ViewerValues> = { orgId: "uuid", userId: "uuid", principalIds: "uuid[]", rootFolderId: "uuid" }
 
@@ -14,15 +15,19 @@ function valuesOf({ orgId, userId, principalIds, rootFolderId }: Viewer): Viewer
 	return { orgId, userId, principalIds, rootFolderId }
 }
 
+function formOf({ role, marksLocked }: Viewer): ViewerForm {
+	return { role, marksLocked }
+}
+
 /** `precompiled`, for a page of an index that is read with a member's rights. */
 export function readerQuery<Values extends object, Row, Form = void>(
 	build: (reader: Reader, values: Values, form: Form) => Statement<Row>
 ): (reader: Reader, values: Values, form: Form) => Promise<Row[]> {
-	const run = precompiled((db: Db, values: ViewerValues & Values, [role, form]: [Viewer["role"], Form]) =>
-		build({ db, caller: { ...values, role } }, values, form)
+	const run = precompiled((db: Db, values: ViewerValues & Values, [viewer, form]: [ViewerForm, Form]) =>
+		build({ db, caller: { ...values, ...viewer } }, values, form)
 	)
 
-	return ({ db, caller }, values, form) => run(forLookUps(db), Object.assign(valuesOf(caller), values), [caller.role, form])
+	return ({ db, caller }, values, form) => run(forLookUps(db), Object.assign(valuesOf(caller), values), [formOf(caller), form])
 }
 
 /** `lookUp`, with a member's rights. Whatever changes the statement's text belongs in `form`. */
@@ -33,13 +38,13 @@ export function readerLookUp<Values extends object, Row, Form = void>(
 	const forms = new Map<string, ReturnType<typeof lookUp<ViewerValues & Values, Row>>>()
 
 	return ({ db, caller }, values, form) => {
-		const { role } = caller
-		const key = `${role} ${JSON.stringify(form)}`
+		const viewer = formOf(caller)
+		const key = JSON.stringify([viewer, form])
 
 		const find =
 			forms.get(key) ??
 			lookUp<ViewerValues & Values, Row>({ ...VIEWER_TYPES, ...types } as SqlTypes<ViewerValues & Values>, (on, placeholders) =>
-				build({ db: on, caller: { ...placeholders, role } }, placeholders, form)
+				build({ db: on, caller: { ...placeholders, ...viewer } }, placeholders, form)
 			)
 
 		forms.set(key, find)

@@ -5,6 +5,9 @@ import { queryBuilderOn } from "@/platform/database/connect"
 import type { AuditTarget } from "./recordAudit"
 import { writeRefusals, type Refusal } from "./writeRefusals"
 
+/** The gate audits its own refusals. These are thrown behind it, and audited when they are answered. */
+export const REFUSALS_BEHIND_GATE = ["forbidden", "company_network_required"]
+
 // Past the budget an answer is held back, which slows a flood to about 100 requests a second.
 // The longest pause also delays the cut-off of that member's transfers, so it must stay short.
 const PAUSE_PER_REFUSAL_MS = 10

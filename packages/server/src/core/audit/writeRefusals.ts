@@ -91,7 +91,7 @@ export async function writeRefusals(change: Refusal["context"], refusals: Refusa
 
 	await noteRefusedAddresses(
 		change,
-		refusals.flatMap(({ context, proof }) => (proof ? { ip: context.caller.ip, proof } : []))
+		refusals.flatMap(({ context, proof }) => (proof ? { ip: context.caller.ip, deviceId: context.caller.deviceId, proof } : []))
 	)
 
 	return refusals.length - audited

@@ -1,9 +1,10 @@
 import type { BlockedDetails } from "@bcs/shared/api/networks"
 import { ApiError } from "@bcs/shared/errors"
-import { indexRules, rulesAdmitting, type RuleIndex } from "@bcs/shared/rules/networks"
+import { indexRules, isCompanyNetwork, onDevice, rulesAdmitting, type RuleIndex } from "@bcs/shared/rules/networks"
 import { sql } from "kysely"
 import type pg from "pg"
 import type { Services } from "@/platform/services"
+import { requestOf } from "./networkRequests"
 import { termsOf, type StoredTerms } from "./ruleTerms"
 
 const ORGANISATIONS_KEPT = 500
@@ -43,15 +44,20 @@ function rulesAt({ db, pool }: Services, { orgId, rulesRevision }: Applicant): P
 export async function checkNetwork(
 	services: Services,
 	applicant: Applicant,
-	ip: string | null
+	ip: string | null,
+	deviceId: string | null
 ): Promise<{ allowed: boolean; rule?: KeptRule }> {
 	if (!applicant.ipEnforced) {
 		return { allowed: true }
 	}
 
-	const [rule] = rulesAdmitting(await rulesAt(services, applicant), applicant.principalIds, ip, services.now())
+	const [rule] = rulesAdmitting(await rulesAt(services, applicant), onDevice(applicant.principalIds, deviceId), ip, services.now())
 
 	return { allowed: rule !== undefined, rule }
+}
+
+export async function isOnCompanyNetwork(services: Services, applicant: Applicant, ip: string | null): Promise<boolean> {
+	return isCompanyNetwork(await rulesAt(services, applicant), ip)
 }
 
 /** Writes once a minute for each rule, and never waits for an administrator who is editing it. */
@@ -69,11 +75,11 @@ export async function noteAdmission({ db, now }: Services, rule: KeptRule): Prom
 
 /** A caller with only a password, which may be stolen, is told nothing about the company or the account. */
 export async function ipBlocked(
-	{ db, config }: Services,
+	{ db, config, now }: Services,
 	ip: string | null,
-	onApprovedDevice?: { orgId: string; userId: string }
+	onApprovedDevice?: { orgId: string; userId: string; deviceId: string }
 ): Promise<ApiError> {
-	const details: BlockedDetails = { ip, supportEmail: config.supportEmail, administrators: [], canRecover: false }
+	const details: BlockedDetails = { ip, supportEmail: config.supportEmail, administrators: [], canRecover: false, request: null }
 
 	if (onApprovedDevice) {
 		const admins = await db
@@ -87,6 +93,7 @@ export async function ipBlocked(
 
 		details.administrators = others.slice(0, MAX_ADMINISTRATORS_NAMED).map(({ displayName, email }) => ({ displayName, email }))
 		details.canRecover = others.length < admins.length
+		details.request = await requestOf(db, onApprovedDevice, now())
 	}
 
 	return new ApiError("ip_blocked", details)

@@ -1,5 +1,6 @@
 import { ApiError } from "@bcs/shared/errors"
 import { admitsActor, lockOutReason, type Access, type LockOutReason } from "@bcs/shared/rules/lockOut"
+import { onDevice } from "@bcs/shared/rules/networks"
 import { sql } from "kysely"
 import { viewerOf } from "@/core/access/viewerOf"
 import { organisationOf } from "@/core/organisation"
@@ -12,7 +13,7 @@ const EXPLANATIONS: Record<LockOutReason, string> = {
 	no_administrator: "This would leave no administrator with an approved device.",
 	last_rule: "The last rule cannot be deleted while enforcement is on.",
 	own_address: "No rule would admit you from the address that you are using.",
-	no_lasting_rule: "This would leave only rules that expire. Keep one with no end for a network that you use."
+	no_lasting_rule: "This would leave only rules that expire. Keep one with no end for the network that you are on."
 }
 
 /** Serialises an organisation's changes to who may get in. */
@@ -21,12 +22,12 @@ export async function lockAccess({ db, caller }: Context): Promise<void> {
 }
 
 export async function readAccess(context: RequestContext): Promise<Access<StoredTerms>> {
-	const { orgId, userId, ip } = context.caller
+	const { orgId, userId, deviceId, ip } = context.caller
 	const here = ip === null ? [] : [ip]
 
-	const admins = (await seenMembers(context, "admin")).map(({ id, principalIds, seen }) => ({
+	const admins = (await seenMembers(context, "admin")).map(({ id, principalIds, deviceIds, seen }) => ({
 		id,
-		principalIds,
+		principalIds: [...principalIds, ...deviceIds],
 		addresses: [...(id === userId ? here : []), ...seen.map(sighting => sighting.ip)]
 	}))
 
@@ -34,12 +35,7 @@ export async function readAccess(context: RequestContext): Promise<Access<Stored
 		enforced: (await organisationOf(context)).ipEnforced,
 		rules: await termsOf(context.db, orgId),
 		admins,
-		actor: {
-			id: userId,
-			ip,
-			principalIds: (await viewerOf(context, userId)).principalIds,
-			addresses: admins.find(admin => admin.id === userId)?.addresses ?? here
-		}
+		actor: { id: userId, ip, principalIds: onDevice((await viewerOf(context, userId)).principalIds, deviceId) }
 	}
 }
 

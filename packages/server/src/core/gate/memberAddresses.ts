@@ -1,5 +1,6 @@
-import type { Page, Person } from "@bcs/shared/api/common"
+import type { Page } from "@bcs/shared/api/common"
 import { PROOFS } from "@bcs/shared/api/networks"
+import type { SeenMember, Sighting } from "@bcs/shared/rules/impact"
 import { RECENT_DAYS } from "@bcs/shared/rules/networks"
 import { subHours } from "date-fns"
 import { sql } from "kysely"
@@ -18,19 +19,17 @@ const SIGHTINGS_AT_ONCE = 50
 const canPass = sql<boolean>`(users.status = 'active' and exists (select from devices where user_id = users.id and status = 'approved'))`
 
 export type MemberAt = { principalIds: string[]; ip: string }
-export type Sighting = { ip: string; lastSeenAt: string }
-export type SeenMember = Person & { principalIds: string[]; seen: Sighting[] }
 
 export function recentSince(now: Date): string {
 	return subHours(now, RECENT_DAYS * 24).toISOString()
 }
 
-export async function noteAddress({ db, caller: { orgId, userId, ip }, now }: RequestContext): Promise<void> {
+export async function noteAddress({ db, caller: { orgId, userId, deviceId, ip }, now }: RequestContext): Promise<void> {
 	if (ip !== null) {
 		await db
 			.insertInto("memberAddresses")
-			.values({ orgId, userId, ip, lastSeenAt: now() })
-			.onConflict(conflict => conflict.columns(["orgId", "userId", "ip"]).doUpdateSet({ lastSeenAt: now() }))
+			.values({ orgId, userId, ip, deviceId, lastSeenAt: now() })
+			.onConflict(conflict => conflict.columns(["orgId", "userId", "ip"]).doUpdateSet({ deviceId, lastSeenAt: now() }))
 			.execute()
 	}
 }
@@ -39,13 +38,14 @@ export async function noteAddress({ db, caller: { orgId, userId, ip }, now }: Re
  * The members who can pass the first two checks, each with the addresses they used lately, the latest first.
  * An administrator whose password was reset is no way in: the link may never arrive.
  */
-export function seenMembers({ db, caller, now }: Context, role?: "admin"): Promise<SeenMember[]> {
+export function seenMembers({ db, caller, now }: Context, role?: "admin"): Promise<(SeenMember & { deviceIds: string[] })[]> {
 	return db
 		.selectFrom("users")
 		.select(["id", "displayName", principalIds.as("principalIds")])
+		.select(sql<string[]>`array(select id from devices where user_id = users.id and status = 'approved')`.as("deviceIds"))
 		.select(
 			sql<Sighting[]>`(
-				select coalesce(json_agg(json_build_object('ip', ip, 'lastSeenAt', last_seen_at) order by last_seen_at desc), '[]')
+				select coalesce(json_agg(json_build_object('ip', ip, 'deviceId', device_id, 'lastSeenAt', last_seen_at) order by last_seen_at desc), '[]')
 				from member_addresses where org_id = users.org_id and user_id = users.id and last_seen_at > ${recentSince(now())}
 			)`.as("seen")
 		)
@@ -64,14 +64,15 @@ export async function ipv6Sightings({ db, caller, now }: Context, cursor: string
 	const wanted = sql`org_id = ${caller.orgId} and strpos(ip, ':') > 0 and ${after}`
 
 	const { rows } = await sql<MemberAt & { userId: string }>`
-		select user_id, ip, (select ${principalIds} from users where id = seen.user_id) as principal_ids from (
+		select user_id, ip, (select ${principalIds} from users where id = seen.user_id) || array_agg(device_id) as principal_ids from (
 			(
-				select user_id, ip from member_addresses address where ${wanted} and last_seen_at > ${since}
+				select user_id, ip, device_id from member_addresses address where ${wanted} and last_seen_at > ${since}
 					and exists (select from users where id = address.user_id and ${canPass} ${plannerFence}) ${page}
 			) union (
-				select user_id, ip from refused_addresses where ${wanted} and last_at > ${since} and proof = ${PROOFS.indexOf("device")} ${page}
-			) ${page}
-		) seen`.execute(db)
+				select distinct on (user_id, ip) user_id, ip, device_id from refused_addresses
+				where ${wanted} and last_at > ${since} and proof = ${PROOFS.indexOf("device")} ${page}
+			)
+		) seen group by user_id, ip ${page}`.execute(db)
 
 	return toPage(rows, SIGHTINGS_AT_ONCE, row => [row.userId, row.ip])
 }

@@ -3,13 +3,14 @@ import { isRead } from "@bcs/shared/rules/alerts"
 import { refusalFor } from "@bcs/shared/rules/gate"
 import type { FastifyRequest } from "fastify"
 import { sql } from "kysely"
+import { lastMarkedAt } from "@/core/access/markedFolders"
 import { principalIds } from "@/core/access/viewerOf"
 import type { AuditTarget } from "@/core/audit/recordAudit"
 import { recordRefusal } from "@/core/audit/recordRefusal"
 import { withCaller, type RequestContext } from "@/platform/context"
 import { lookUp } from "@/platform/database/batched"
 import type { Services } from "@/platform/services"
-import { checkNetwork, ipBlocked, noteAdmission } from "./admission"
+import { checkNetwork, ipBlocked, isOnCompanyNetwork, noteAdmission } from "./admission"
 import { hasHoldingAlert, mayBeHeld } from "./deviceHold"
 import { noteAddress } from "./memberAddresses"
 
@@ -33,7 +34,7 @@ const findSession = lookUp({ tokenHash: "text" }, (db, { tokenHash }: { tokenHas
 		.innerJoin("organisations", "organisations.id", "users.orgId")
 		.select(["sessions.orgId", "sessions.deviceId", "sessions.ended", "sessions.lastUsedAt", "sessions.lastIp"])
 		.select(["devices.userId", "devices.status as deviceStatus", "devices.name as deviceName", "devices.requestedAt"])
-		.select(["users.role", "users.status as userStatus", "organisations.rootFolderId"])
+		.select(["users.role", "users.status as userStatus", "organisations.rootFolderId", lastMarkedAt.as("lastMarkedAt")])
 		.select(["organisations.ipEnforced", "organisations.rulesRevision", principalIds.as("principalIds")])
 		.select(hasHoldingAlert.as("hasHoldingAlert"))
 		.where("sessions.tokenHash", "=", sql<Buffer>`decode(${tokenHash}, 'hex')`)
@@ -57,8 +58,20 @@ export async function passGate(services: Services, tokenHash: Buffer, ip: string
 	}
 
 	const { orgId, userId, deviceId, role, rootFolderId, deviceStatus, deviceName, requestedAt } = session
-	const context = withCaller(services, { orgId, userId, deviceId, role, rootFolderId, principalIds: session.principalIds, ip, tokenHash })
-	const network = await checkNetwork(services, session, ip)
+	const context = withCaller(services, {
+		orgId,
+		userId,
+		deviceId,
+		role,
+		rootFolderId,
+		principalIds: session.principalIds,
+		ip,
+		tokenHash,
+		lastMarkedAt: session.lastMarkedAt,
+		marksLocked: session.lastMarkedAt !== null && !(await isOnCompanyNetwork(services, session, ip)),
+		opened: new Map<string, boolean>()
+	})
+	const network = await checkNetwork(services, session, ip, deviceId)
 	const refusal = refusalFor({ userStatus: session.userStatus, deviceStatus, networkAllowed: network.allowed })
 
 	// The token of a disabled member or revoked device gets that error rather than 401, until they are let back in.

@@ -22,7 +22,7 @@ export async function pathTo(reader: Reader, item: Pick<FoundItem, "id" | "linea
 }
 
 export async function describeFolder(reader: Reader, id: string): Promise<Folder> {
-	const folder = await requireItem(reader, "folder", id, "view")
+	const folder = await requireItem(reader, "folder", id, "view", { withLocked: true })
 	const path = await pathTo(reader, folder)
 
 	return { ...toFolderEntry(folder), parentId: path.at(-1)?.id ?? null, path }

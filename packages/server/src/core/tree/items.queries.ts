@@ -2,8 +2,9 @@ import type { Entry, FileEntry, FolderEntry, ItemKind } from "@bcs/shared/api/fi
 import { ApiError } from "@bcs/shared/errors"
 import { levelOf, rankOf, type Level } from "@bcs/shared/rules/rights"
 import { sql, type Selectable, type SelectQueryBuilder } from "kysely"
-import { demand, isLive, visibleItems, type ItemId, type ItemQuery, type ItemTables, type Reader } from "@/core/access/access"
+import { demand, isLive, visibleItems, type ItemId, type ItemQuery, type ItemTables, type Reader, type Sight } from "@/core/access/access"
 import { rankIn } from "@/core/access/accessRule"
+import { openItem } from "@/core/access/markedFolders"
 import { readerLookUp } from "@/core/access/readerQuery"
 import type { Viewer } from "@/platform/context"
 import type { Tables } from "@/platform/database/db"
@@ -26,6 +27,9 @@ export type EntryRow = Pick<Selectable<Tables["items"]>, (typeof COLUMNS)[number
 	rank: number
 	ownerName: string | null
 	modifiedAt: string
+	/** The highest marked folder over the item, which may be the item itself. */
+	markId: string | null
+	markedAt: string | null
 }
 
 /** An item that passed the access check. `lineage` is that of the folder it lies in. */
@@ -40,28 +44,36 @@ export const ENTRY_COLUMNS = [
 ]
 
 export function selectEntries(query: ItemQuery, viewer: Viewer): SelectQueryBuilder<ItemTables, "item" | "rights" | "place", EntryRow> {
-	return query.select(ENTRY_COLUMNS).select(rankIn(viewer).as("rank"))
+	return query.select(ENTRY_COLUMNS).select([rankIn(viewer).as("rank"), "rights.markId", "rights.markedAt"])
 }
 
 export function selectFound(
 	reader: Reader,
 	only: ItemId,
-	inTrash: boolean
+	sight: Sight
 ): SelectQueryBuilder<ItemTables, "item" | "rights" | "place", FoundItem> {
-	return selectEntries(visibleItems(reader, { inTrash, only }), reader.caller).select([
+	return selectEntries(visibleItems(reader, { ...sight, only }), reader.caller).select([
 		"item.parentId",
 		"rights.scopeId",
 		"place.lineage",
-		(inTrash ? isLive.$castTo<boolean>() : sql<boolean>`true`).as("live")
+		(sight.inTrash ? isLive.$castTo<boolean>() : sql<boolean>`true`).as("live")
 	])
 }
 
-const selectItem = readerLookUp({ kind: "text", id: "uuid" }, (reader, { kind, id }: { kind: ItemKind; id: string }, inTrash: boolean) =>
-	selectFound(reader, id, inTrash).where("item.kind", "=", kind)
+const selectItem = readerLookUp({ kind: "text", id: "uuid" }, (reader, { kind, id }: { kind: ItemKind; id: string }, sight: Sight) =>
+	selectFound(reader, id, sight).where("item.kind", "=", kind)
 )
 
-export function findItem(reader: Reader, kind: ItemKind, id: string, { inTrash = false } = {}): Promise<FoundItem | undefined> {
-	return selectItem(reader, { kind, id }, inTrash)
+export function findItem(reader: Reader, kind: ItemKind, id: string, sight: Sight = {}): Promise<FoundItem | undefined> {
+	return selectItem(reader, { kind, id }, sight)
+}
+
+export function markOf({ id, markId }: EntryRow): { id: string; isMarked: boolean } {
+	return { id, isMarked: markId !== null }
+}
+
+export function isInMarkedFolder({ id, markId }: Pick<EntryRow, "id" | "markId">): boolean {
+	return markId !== null && markId !== id
 }
 
 export function demandItem<Found extends FoundItem>({ caller }: Reader, found: Found | undefined, level: Level): Found {
@@ -76,17 +88,11 @@ export function demandItem<Found extends FoundItem>({ caller }: Reader, found: F
 }
 
 /** The access check for one item: it throws unless the caller holds the level. Deleted items count only with `inTrash`. */
-export async function requireItem(
-	reader: Reader,
-	kind: ItemKind,
-	id: string,
-	level: Level,
-	options: { inTrash?: boolean } = {}
-): Promise<FoundItem> {
-	return demandItem(reader, await findItem(reader, kind, id, options), level)
+export async function requireItem(reader: Reader, kind: ItemKind, id: string, level: Level, sight: Sight = {}): Promise<FoundItem> {
+	return demandItem(reader, await openItem(reader, viewer => findItem(viewer, kind, id, sight), markOf), level)
 }
 
-// Only the root is shown with no grant.
+// Only the root and locked folders are shown with no rank.
 function levelIn(row: EntryRow): Entry["level"] {
 	return levelOf(Math.max(row.rank, rankOf("view")))
 }
@@ -94,7 +100,19 @@ function levelIn(row: EntryRow): Entry["level"] {
 export function toFolderEntry(row: EntryRow): FolderEntry {
 	const { id, name, updatedAt, modifiedAt, builtIn } = row
 
-	return { kind: "folder", id, name, level: levelIn(row), updatedAt, modifiedAt, keepsOldRights: row.rightsFromId !== null, builtIn }
+	return {
+		kind: "folder",
+		id,
+		name,
+		level: levelIn(row),
+		updatedAt,
+		modifiedAt,
+		keepsOldRights: row.rightsFromId !== null,
+		inMarkedFolder: isInMarkedFolder(row),
+		builtIn,
+		companyNetworksOnly: row.markedAt !== null,
+		locked: row.markId !== null && row.rank === 0
+	}
 }
 
 export function toFileEntry(row: EntryRow): FileEntry {
@@ -106,6 +124,7 @@ export function toFileEntry(row: EntryRow): FileEntry {
 		updatedAt: row.updatedAt,
 		modifiedAt: row.modifiedAt,
 		keepsOldRights: row.rightsFromId !== null,
+		inMarkedFolder: isInMarkedFolder(row),
 		size: row.size,
 		mime: row.mime ?? "",
 		owner: { id: row.ownerId ?? "", displayName: row.ownerName ?? "" },

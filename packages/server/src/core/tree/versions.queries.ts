@@ -5,11 +5,12 @@ import type { Level } from "@bcs/shared/rules/rights"
 import { sql, type Selectable, type SelectQueryBuilder } from "kysely"
 import { z } from "zod"
 import type { Reader } from "@/core/access/access"
+import { openItem } from "@/core/access/markedFolders"
 import { readerLookUp } from "@/core/access/readerQuery"
 import type { Db, Tables } from "@/platform/database/db"
 import { beyond, mapPage, readCursor, toPage } from "@/platform/database/paging"
 import { prepared } from "@/platform/database/prepared"
-import { demandItem, requireItem, selectFound, type FoundItem } from "./items.queries"
+import { demandItem, markOf, requireItem, selectFound, type FoundItem } from "./items.queries"
 
 export type VersionRow = Selectable<Tables["fileVersions"]> & { authorName: string }
 
@@ -44,7 +45,7 @@ export type FileVersion = { version: VersionRow; file: FoundItem }
 const selectFileVersion = readerLookUp(
 	{ id: "uuid" },
 	(reader, { id }: { id: string }, { named, inTrash }: { named: "version" | "file"; inTrash: boolean }) =>
-		selectFound(reader, named === "file" ? id : sql`(select file_id from file_versions where id = ${id})`, inTrash)
+		selectFound(reader, named === "file" ? id : sql`(select file_id from file_versions where id = ${id})`, { inTrash })
 			.innerJoin("fileVersions as version", "version.fileId", "item.id")
 			.select([
 				"version.id as versionId",
@@ -98,11 +99,19 @@ function demandVersion(reader: Reader, found: Awaited<ReturnType<typeof selectFi
 
 /** A version is open to whoever its file is open to today. */
 export async function requireVersion(reader: Reader, id: string, level: Level, { inTrash = false } = {}): Promise<FileVersion> {
-	return demandVersion(reader, await selectFileVersion(reader, { id }, { named: "version", inTrash }), level)
+	return demandVersion(
+		reader,
+		await openItem(reader, viewer => selectFileVersion(viewer, { id }, { named: "version", inTrash }), markOf),
+		level
+	)
 }
 
 export async function requireCurrentVersion(reader: Reader, fileId: string): Promise<FileVersion> {
-	return demandVersion(reader, await selectFileVersion(reader, { id: fileId }, { named: "file", inTrash: false }), "view")
+	return demandVersion(
+		reader,
+		await openItem(reader, viewer => selectFileVersion(viewer, { id: fileId }, { named: "file", inTrash: false }), markOf),
+		"view"
+	)
 }
 
 /** Of what is in the trash, only vouchers are still read in full, and only by administrators. */

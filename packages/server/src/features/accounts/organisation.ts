@@ -5,6 +5,7 @@ import { pick } from "es-toolkit"
 import { sql } from "kysely"
 import { recordAudit } from "@/core/audit/recordAudit"
 import { hasHoldingAlert, mayBeHeld } from "@/core/gate/deviceHold"
+import { countWaitingRequests } from "@/core/gate/networkRequests"
 import { organisationOf } from "@/core/organisation"
 import { changeTree } from "@/core/tree/changeTree"
 import { awaitsApproval } from "@/features/devices/devices.queries"
@@ -47,6 +48,8 @@ export async function describeCaller(context: RequestContext): Promise<Me> {
 		ip: caller.ip,
 		...pick(row, ["rootFolderId", "sharedFolderId", "everyoneGroupId", "accountingGroupId"]),
 		voucherFolderId: row.voucherFolderId ?? row.vouchersFolderId,
+		lastMarkedAt: caller.lastMarkedAt,
+		networkRequests: caller.role === "admin" && row.ipEnforced ? await countWaitingRequests(context) : 0,
 		pendingDevices: caller.role === "admin" ? row.pendingDevices : 0,
 		storageNearlyFull: caller.role === "admin" && row.storageNearlyFull,
 		openAlerts: caller.role === "admin" ? row.openAlerts : 0

@@ -28,7 +28,8 @@ export async function signIn(services: Services, body: SignInBody, ip: string | 
 		.where("users.passwordHash", "is not", null)
 		.executeTakeFirst()
 
-	const isOutside = account !== undefined && !(await checkNetwork(services, account, ip)).allowed
+	const approvedDeviceId = account?.ipEnforced ? await approvedDeviceOf(services.db, account.id, body.installId) : null
+	const isOutside = account !== undefined && !(await checkNetwork(services, account, ip, approvedDeviceId)).allowed
 
 	async function auditRefusal(code: string, proof?: Proof, deviceId: string | null = null): Promise<void> {
 		if (account) {
@@ -44,15 +45,21 @@ export async function signIn(services: Services, body: SignInBody, ip: string | 
 		}
 	}
 
-	const user = await throttled(services, body.email, ip, async () => {
-		if (!(await passwordMatches(account?.passwordHash, body.password)) || !account) {
-			await auditRefusal("wrong_password", "none")
+	const user = await throttled(
+		services,
+		body.email,
+		ip,
+		async () => {
+			if (!(await passwordMatches(account?.passwordHash, body.password)) || !account) {
+				await auditRefusal("wrong_password", "none")
 
-			throw wrongCredentials()
-		}
+				throw wrongCredentials()
+			}
 
-		return account
-	})
+			return account
+		},
+		() => auditRefusal("rate_limited")
+	)
 
 	if (user.status !== "active") {
 		await auditRefusal("user_disabled")
@@ -61,11 +68,13 @@ export async function signIn(services: Services, body: SignInBody, ip: string | 
 	}
 
 	if (isOutside) {
-		const deviceId = await approvedDeviceOf(services.db, user.id, body.installId)
+		await auditRefusal("ip_blocked", approvedDeviceId ? "device" : "password", approvedDeviceId)
 
-		await auditRefusal("ip_blocked", deviceId ? "device" : "password", deviceId)
-
-		throw await ipBlocked(services, ip, deviceId ? { orgId: user.orgId, userId: user.id } : undefined)
+		throw await ipBlocked(
+			services,
+			ip,
+			approvedDeviceId ? { orgId: user.orgId, userId: user.id, deviceId: approvedDeviceId } : undefined
+		)
 	}
 
 	return inTransaction(services, async transaction => {

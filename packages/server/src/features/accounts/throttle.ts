@@ -8,7 +8,7 @@ const WINDOW_SECONDS = 15 * 60
 const FAILURES_PER_SUBJECT = 10
 const FAILURES_PER_ADDRESS = 200
 
-function limiter({ pool }: Services, keyPrefix: string, points: number): RateLimiterPostgres {
+function limiter({ pool }: Services, keyPrefix: string, points: number, duration = WINDOW_SECONDS): RateLimiterPostgres {
 	return new RateLimiterPostgres({
 		storeClient: pool,
 		storeType: "pool",
@@ -17,8 +17,19 @@ function limiter({ pool }: Services, keyPrefix: string, points: number): RateLim
 		clearExpiredByTimeout: false,
 		keyPrefix,
 		points,
-		duration: WINDOW_SECONDS
+		duration
 	})
+}
+
+function asRefusal(error: unknown): unknown {
+	return error instanceof RateLimiterRes ? new ApiError("rate_limited", { retryAfter: Math.ceil(error.msBeforeNext / 1000) }) : error
+}
+
+/** Counts one use of something that is allowed so many times an hour, and throws 429 past that. */
+export async function spendHourly(services: Services, key: string, perHour: number): Promise<void> {
+	await limiter(services, "hourly", perHour, 3600)
+		.consume(key)
+		.catch((error: unknown) => Promise.reject(asRefusal(error)))
 }
 
 /**
@@ -29,7 +40,8 @@ export async function throttled<Result>(
 	services: Services,
 	subject: string,
 	ip: string | null,
-	attempt: () => Promise<Result>
+	attempt: () => Promise<Result>,
+	auditThrottling?: () => Promise<void>
 ): Promise<Result> {
 	// One IPv6 customer holds a whole /64.
 	const network = networkAround(String(ip))
@@ -41,7 +53,11 @@ export async function throttled<Result>(
 		await byAddress.consume(network)
 		await bySubject.consume(key)
 	} catch (error) {
-		throw error instanceof RateLimiterRes ? new ApiError("rate_limited", { retryAfter: Math.ceil(error.msBeforeNext / 1000) }) : error
+		if (error instanceof RateLimiterRes) {
+			await auditThrottling?.()
+		}
+
+		throw asRefusal(error)
 	}
 
 	const result = await attempt()

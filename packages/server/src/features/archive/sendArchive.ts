@@ -2,6 +2,8 @@ import type { ArchiveItem } from "@bcs/shared/api/archive"
 import { keyBy } from "es-toolkit"
 import type { FastifyReply, FastifyRequest } from "fastify"
 import { visibleItems } from "@/core/access/access"
+import { leftOutNotice } from "@/core/access/leftOutNotice"
+import { holdLockedFolder } from "@/core/access/markedFolders"
 import { recordAudit } from "@/core/audit/recordAudit"
 import { passGate } from "@/core/gate/passGate"
 import { forEachItem } from "@/core/tree/candidates"
@@ -78,9 +80,15 @@ async function admit(request: FastifyRequest, batch: Listed[], archive: string):
 	})
 }
 
-async function* entriesOf(request: FastifyRequest, spool: Spool, archive: string): AsyncGenerator<ZipEntry> {
+async function* entriesOf(request: FastifyRequest, spool: Spool, archive: string, items: ArchiveItem[]): AsyncGenerator<ZipEntry> {
 	for await (const entries of mapAhead(inBatches(spooledItems(spool)), BATCHES_AHEAD, batch => admit(request, batch, archive))) {
 		yield* withBytes(request.context, entries)
+	}
+
+	const selectedIds = items.map(item => item.id)
+
+	if (await holdLockedFolder(request.context, selectedIds)) {
+		yield leftOutNotice(request.context.now())
 	}
 }
 
@@ -91,7 +99,7 @@ export async function sendArchive(request: FastifyRequest, reply: FastifyReply, 
 	try {
 		const name = await listArchive(request.context, items, page => spool.add(Buffer.from(`${JSON.stringify(page)}\n`)))
 
-		await sendZip(reply, name, entriesOf(request, spool, name))
+		await sendZip(reply, name, entriesOf(request, spool, name, items))
 	} finally {
 		await spool.close()
 	}

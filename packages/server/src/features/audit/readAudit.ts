@@ -3,6 +3,7 @@ import { id, instant, type Page } from "@bcs/shared/api/common"
 import { endOfJapanDay, startOfJapanDay } from "@bcs/shared/rules/japanTime"
 import { sql, type RawBuilder } from "kysely"
 import { z } from "zod"
+import { shownDetail } from "@/core/audit/shownDetail"
 import type { RequestContext } from "@/platform/context"
 import { beyond, mapPage, readCursor, toPage } from "@/platform/database/paging"
 
@@ -45,7 +46,7 @@ export async function listAudit(
 
 	const page = db
 		.selectFrom("auditEntries")
-		.select(["id", "userId", "deviceId", "ip", "action", "targetType", "targetId", "detail", "at"])
+		.select(["id", "userId", "deviceId", "ip", "action", "targetType", "targetId", shownDetail(caller).as("detail"), "at"])
 		.where(eb => eb.and({ orgId: caller.orgId, userId, deviceId, action }))
 		// A device's entries are all its member's, so the members' index finds them.
 		.$if(deviceId !== undefined, all => all.where(sql<boolean>`user_id = (select user_id from devices where id = ${deviceId})`))

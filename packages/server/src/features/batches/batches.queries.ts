@@ -12,6 +12,7 @@ export type VisibleNamesake = {
 	id: string
 	kind: ItemKind
 	name: string
+	/** 0 for a locked folder. */
 	rank: number
 	size: number
 	modifiedAt: string
@@ -24,7 +25,7 @@ export type Namesake = VisibleNamesake | { id: null; kind: null }
 
 const selectNamesakes = readerQuery((reader, { parentIds, names }: { parentIds: string[]; names: string[] }) => {
 	// The folders asked about are known to be live.
-	const visible = visibleItems(reader, { inTrash: true, only: sql`taken.id` })
+	const visible = visibleItems(reader, { inTrash: true, withLocked: true, only: sql`taken.id` })
 		.select(["item.id", "item.kind", "item.name", "item.size", "item.voucherId"])
 		.select([itemModifiedAt.as("modifiedAt"), rankIn(reader.caller).as("rank")])
 		.select(sql`(select sha256 from file_versions where id = item.current_version_id)`.as("sha256"))

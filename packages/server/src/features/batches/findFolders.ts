@@ -83,7 +83,9 @@ export async function findFolders(
 		slots.forEach(({ node, mayAdd }, index) => {
 			const namesake = namesakes[index]
 
-			if (namesake?.kind === "folder") {
+			if (namesake?.kind === "folder" && namesake.rank === 0) {
+				node.found = new ApiError("company_network_required")
+			} else if (namesake?.kind === "folder") {
 				node.found = { id: namesake.id, rank: namesake.rank, isNew: added.has(namesake.id) }
 			} else if (!mayAdd || namesake) {
 				node.found = new ApiError(mayAdd ? "name_taken" : "forbidden")

@@ -4,7 +4,7 @@ import { failureFields } from "@bcs/shared/rules/batches"
 import { retry } from "es-toolkit"
 import type { FastifyRequest } from "fastify"
 import pg from "pg"
-import { recordRefusal } from "@/core/audit/recordRefusal"
+import { recordRefusal, REFUSALS_BEHIND_GATE } from "@/core/audit/recordRefusal"
 import { requestTarget } from "@/core/gate/passGate"
 import { addMany } from "@/core/tree/addMany"
 import type { Content } from "@/core/tree/addVersion"
@@ -79,8 +79,10 @@ export async function uploadBatch(request: FastifyRequest, folderId: string): Pr
 
 		const outcomes = await retry(commit, { retries: 3, shouldRetry: isDeadlock })
 
-		if (outcomes.some(outcome => outcome instanceof ApiError && outcome.code === "forbidden")) {
-			await recordRefusal(request.context, "refused", "forbidden", requestTarget(request))
+		for (const code of REFUSALS_BEHIND_GATE) {
+			if (outcomes.some(outcome => outcome instanceof ApiError && outcome.code === code)) {
+				await recordRefusal(request.context, "refused", code, requestTarget(request))
+			}
 		}
 
 		return outcomes.map((outcome, index) => {

@@ -6,6 +6,7 @@ import { listVersions } from "@/core/tree/versions.queries"
 import type { Handlers } from "@/platform/routing"
 import { createFolder } from "./createFolder"
 import { listChildren } from "./listChildren"
+import { markFolder } from "./markFolder"
 import { sendContent } from "./sendContent"
 import { updateItem } from "./updateItem"
 
@@ -15,6 +16,10 @@ export const fileHandlers: Handlers<typeof fileRoutes> = {
 	updateFolder: ({ context, params, body }) =>
 		changeTree(context, "exclusive", async change => {
 			await updateItem(change, "folder", params.id, { ...body, folderId: body.parentId })
+
+			if (body.companyNetworksOnly !== undefined) {
+				await markFolder(change, params.id, body.companyNetworksOnly)
+			}
 
 			return describeFolder(change, params.id)
 		}),

@@ -4,6 +4,7 @@ import { sql, type RawBuilder } from "kysely"
 import { z } from "zod"
 import { visibleItems, type Reader } from "@/core/access/access"
 import { foldersUnderHiddenParents } from "@/core/access/hiddenParents"
+import { asInOffice } from "@/core/access/markedFolders"
 import { readerQuery } from "@/core/access/readerQuery"
 import { itemModifiedAt, requireItem, selectEntries, toEntry, type EntryRow } from "@/core/tree/items.queries"
 import { beyond, cursorText, mapPage, readCursor, toPage } from "@/platform/database/paging"
@@ -26,7 +27,7 @@ const selectChildren = readerQuery((reader, { folderId, adopted, afterKey, after
 
 	const byKind = shape.kinds.map(kind =>
 		// The folder's ancestors are checked for deletion once, above, and not for each child.
-		selectEntries(visibleItems(reader, { inTrash: true }), reader.caller)
+		selectEntries(visibleItems(reader, { inTrash: true, withLocked: kind === "folder" }), reader.caller)
 			.where("item.deletedAt", "is", null)
 			.where(shape.adopts && kind === "folder" ? sql<boolean>`(${inFolder} or item.id = any(${adopted}))` : inFolder)
 			.select(column.as("sortKey"))
@@ -46,11 +47,12 @@ export async function listChildren(reader: Reader, folderId: string, query: Chil
 	const [cursorKind, afterKey = "", afterId = ""] = readCursor(query.cursor, z.tuple([itemKind, ORDERS[sort].key, id])) ?? []
 	const kinds: ItemKind[] = query.kind ? [query.kind] : cursorKind === "file" ? ["file"] : ["folder", "file"]
 	const isRoot = folderId === reader.caller.rootFolderId
-	const adopted = kinds.includes("folder") && isRoot ? await foldersUnderHiddenParents(reader, "live") : []
+	const adopted = kinds.includes("folder") && isRoot ? await foldersUnderHiddenParents(asInOffice(reader), "live") : []
 	const shape = { sort, direction, kinds, cursorKind, adopts: adopted.length > 0 }
 	const rows = await selectChildren(reader, { folderId, adopted, afterKey, afterId, limit: limit + 1 }, shape)
 
-	if (rows.length === 0) {
+	// This says why there are no rows, and notes a marked folder as opened.
+	if (!rows[0] || rows[0].markId !== null) {
 		await requireItem(reader, "folder", folderId, "view")
 	}
 

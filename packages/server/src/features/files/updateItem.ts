@@ -8,7 +8,7 @@ import { accountingSees, anyoneGains } from "@/core/access/exposure"
 import { recordAudit } from "@/core/audit/recordAudit"
 import type { TreeChange } from "@/core/tree/changeTree"
 import { nameColumns } from "@/core/tree/itemNames"
-import { requireItem, type FoundItem } from "@/core/tree/items.queries"
+import { isInMarkedFolder, requireItem, type FoundItem } from "@/core/tree/items.queries"
 import { requireDetachable } from "@/core/tree/requireDetachable"
 import { liveVouchersIn } from "@/core/tree/voucherEvents"
 import { violates } from "@/platform/database/connect"
@@ -63,7 +63,9 @@ async function requireDestination(change: TreeChange, item: FoundItem, folderId:
 		await requireRoomIn(change, item, destination)
 	}
 
-	if (await changesWhoSees(change, item, destination)) {
+	const leavesMarkedFolder = isInMarkedFolder(item) && destination.markId !== item.markId
+
+	if (leavesMarkedFolder || (await changesWhoSees(change, item, destination))) {
 		demand(item, "manage")
 	}
 

@@ -1,7 +1,8 @@
 import type { Enforcement, ProxyTrouble, SetEnforcementBody } from "@bcs/shared/api/networks"
 import { ApiError } from "@bcs/shared/errors"
 import { networkAround } from "@bcs/shared/rules/addresses"
-import { indexRules, rulesAdmitting, ruleState } from "@bcs/shared/rules/networks"
+import { indexRules, onDevice, rulesAdmitting, ruleState } from "@bcs/shared/rules/networks"
+import { uniqBy } from "es-toolkit"
 import { recordAudit, type AuditDetail } from "@/core/audit/recordAudit"
 import { changeAccess, lockAccess } from "@/core/gate/changeAccess"
 import { ipv6Sightings, type MemberAt } from "@/core/gate/memberAddresses"
@@ -34,7 +35,7 @@ export async function describeEnforcement(context: RequestContext, proxyTrouble:
 	const rules = (await termsOf(db, caller.orgId)).filter(rule => ruleState(rule, now) === "active")
 	const index = indexRules(rules)
 	const isUncovered = ({ principalIds, ip }: MemberAt): boolean => rulesAdmitting(index, principalIds, ip, now).length === 0
-	const ends = rulesAdmitting(index, caller.principalIds, caller.ip, now).map(rule => rule.expiresAt)
+	const ends = rulesAdmitting(index, onDevice(caller.principalIds, caller.deviceId), caller.ip, now).map(rule => rule.expiresAt)
 	const hasIpv6 = rules.some(rule => rule.principalId === null && rule.cidr.includes(":"))
 
 	return {
@@ -44,7 +45,7 @@ export async function describeEnforcement(context: RequestContext, proxyTrouble:
 		covered: ends.length > 0,
 		coveredUntil: ends.includes(null) ? null : (ends.sort().at(-1) ?? null),
 		missingIpv6: hasIpv6 ? [] : await uncoveredIpv6(context, isUncovered),
-		openRefusals: (await latelyRefused(context)).filter(isUncovered).length,
+		openRefusals: uniqBy((await latelyRefused(context)).filter(isUncovered), ({ userId, ip }) => `${userId} ${ip}`).length,
 		recoveryCodesLeft: await countRecoveryCodes(context),
 		recoveries: await recentRecoveries(context)
 	}

@@ -49,6 +49,23 @@ test("no kind of change leaves the acting administrator outside, even when anoth
 	expect(await reasonOf(admin, "PATCH", `/groups/${group.id}`, { memberIds: [] })).toBe("would_lock_out own_address")
 })
 
+test("after the office moves, no change takes the new address's rule, although the old address was used lately", async () => {
+	const { admin, member } = await startGuardedCompany()
+	const moved = admin.from(ELSEWHERE)
+	const [code] = (await admin.post("/recovery-codes")).codes
+
+	await moved.post("/auth/recover-network", { ...admin.signInBody(), code })
+
+	const path = `/ip-rules/${(await moved.post("/ip-rules", { cidr: ELSEWHERE })).id}`
+
+	for (const change of [{ cidr: "198.51.100.90" }, { enabled: false }, only(member), { expiresAt: inHours(2) }]) {
+		expect(await reasonOf(moved, "PATCH", path, change)).toBe("would_lock_out no_lasting_rule")
+	}
+
+	expect(await reasonOf(moved, "DELETE", path)).toBe("would_lock_out no_lasting_rule")
+	expect(await reasonOf(moved, "PATCH", path, { cidr: "198.51.100.0/24" })).toBe("ok")
+})
+
 test("the only administrator with a lasting rule cannot be demoted, disabled or lose their device", async () => {
 	const { admin, office } = await startGuardedCompany()
 	const visitor = await admin.addMember("Visitor", { role: "admin" })

@@ -17,9 +17,9 @@ async function replacementOf(context: RequestContext, change: Exclude<ImpactBody
 		return null
 	}
 
-	const { cidr, enabled, expiresAt, userId, groupId } = await settleUpdate(context, current, change.rule)
+	const { cidr, enabled, expiresAt, userId, groupId, deviceId } = await settleUpdate(context, current, change.rule)
 
-	return { id: current.id, cidr: cidr ?? ANY_NETWORK, enabled, expiresAt, principalId: userId ?? groupId }
+	return { id: current.id, cidr: cidr ?? ANY_NETWORK, enabled, expiresAt, principalId: userId ?? groupId ?? deviceId }
 }
 
 /** What a change would do, judged by where members really worked lately. It changes nothing. */

@@ -13,9 +13,9 @@ import { passwordMatches } from "@/features/accounts/passwords"
 import { throttled } from "@/features/accounts/throttle"
 import { approvedDeviceOf } from "@/features/devices/approvedDeviceOf"
 import { inTransaction, type Context, type RequestContext } from "@/platform/context"
-import { queueMail } from "@/platform/mail/sendMail"
 import { hashSecret } from "@/platform/secrets"
 import type { Services } from "@/platform/services"
+import { mailAdministrators } from "./mailAdministrators"
 import { insertRules } from "./writeRules"
 
 const CODES_ISSUED = 8
@@ -26,7 +26,7 @@ const WORDING: Record<Language, { label: string; subject: string; text: (who: st
 		label: "復旧コードによる一時許可",
 		subject: "IP制限の復旧コードが使用されました",
 		text: (who, ip) =>
-			`${who} さんが復旧コードを使用し、${ip} からのアクセスが1時間許可されました。\nご本人に心当たりがない場合は、管理画面でこのメンバーの端末の承認を取り消してください。\n`
+			`${who}さんが復旧コードを使用し、${ip} からのアクセスが1時間許可されました。\nご本人に心当たりがない場合は、管理画面でこのメンバーの端末の承認を取り消してください。\n`
 	},
 	en: {
 		label: "Recovery code",
@@ -80,7 +80,7 @@ export async function recentRecoveries({ db, caller, now }: Context): Promise<En
 /** Returns null, and spends nothing, unless the device and the code are both good. Only an active administrator has codes. */
 async function spendCode(change: Recovering, { installId, code }: RecoverNetworkBody, displayName: string): Promise<IpRule | null> {
 	const { db } = change
-	const { orgId, userId, ip } = change.caller
+	const { userId, ip } = change.caller
 
 	await lockAccess(change)
 
@@ -94,19 +94,12 @@ async function spendCode(change: Recovering, { installId, code }: RecoverNetwork
 	const onDevice = { ...change, caller: { ...change.caller, deviceId } }
 	const { label, subject, text } = WORDING[(await organisationOf(change)).language]
 	const expiresAt = addHours(change.now(), 1).toISOString()
-	const [rule = null] = await insertRules(onDevice, [{ cidr: ip, label, enabled: true, expiresAt, userId, groupId: null }])
+	const [rule = null] = await insertRules(onDevice, [
+		{ cidr: ip, label, enabled: true, expiresAt, userId, groupId: null, deviceId: null }
+	])
 
 	await recordAudit(onDevice, "network_recovery", { type: "user", id: userId }, { name: displayName, cidr: rule?.cidr, expiresAt })
-
-	const admins = await db
-		.selectFrom("users")
-		.select("email")
-		.where(eb => eb.and({ orgId, role: "admin", status: "active" }))
-		.execute()
-
-	for (const { email } of admins) {
-		await queueMail(change, { to: email, subject, text: text(displayName, ip) })
-	}
+	await mailAdministrators(change, { subject, text: text(displayName, ip) })
 
 	return rule
 }
@@ -117,28 +110,34 @@ export async function recoverWithCode(services: Services, body: RecoverNetworkBo
 		throw await ipBlocked(services, ip)
 	}
 
-	// Counted apart from sign-in, where the right password would clear the count of wrong codes.
-	return throttled(services, `recovery ${body.email}`, ip, async () => {
-		const account = await services.db
-			.selectFrom("users")
-			.select(["id", "orgId", "displayName", "passwordHash"])
-			.where("email", "=", body.email)
-			.where("passwordHash", "is not", null)
-			.executeTakeFirst()
+	const account = await services.db
+		.selectFrom("users")
+		.select(["id", "orgId", "displayName", "passwordHash"])
+		.where("email", "=", body.email)
+		.where("passwordHash", "is not", null)
+		.executeTakeFirst()
 
+	const context = account && { ...services, caller: { orgId: account.orgId, userId: account.id, deviceId: null, ip } }
+
+	async function auditRefusal(code: string): Promise<void> {
+		if (context) {
+			await recordRefusal(context, "sign_in_refused", code, { type: "user", id: context.caller.userId })
+		}
+	}
+
+	async function attempt(): Promise<IpRule> {
 		const hasPassword = await passwordMatches(account?.passwordHash, body.password)
+		const rule = hasPassword && context && (await inTransaction(context, change => spendCode(change, body, account.displayName)))
 
-		if (account) {
-			const context = { ...services, caller: { orgId: account.orgId, userId: account.id, deviceId: null, ip } }
-			const rule = hasPassword && (await inTransaction(context, change => spendCode(change, body, account.displayName)))
-
-			if (rule) {
-				return rule
-			}
-
-			await recordRefusal(context, "sign_in_refused", "recovery_failed", { type: "user", id: account.id })
+		if (rule) {
+			return rule
 		}
 
+		await auditRefusal("recovery_failed")
+
 		throw new ApiError("unauthenticated", {}, "The password or the code is wrong, or this is not an administrator's approved device.")
-	})
+	}
+
+	// Counted apart from sign-in, where the right password would clear the count of wrong codes.
+	return throttled(services, `recovery ${body.email}`, ip, attempt, () => auditRefusal("rate_limited"))
 }

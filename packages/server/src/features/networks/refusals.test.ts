@@ -22,6 +22,32 @@ test("refused attempts are grouped by member and address, with how far each had 
 	expect((await admin.get("/ip-enforcement")).openRefusals).toBe(1)
 })
 
+test("a mark is true of every attempt counted under it, and throttled sign-ins are audited but get no mark", async () => {
+	const { admin, member } = await startGuardedCompany()
+	const away = member.from(ELSEWHERE)
+	const signIn = changed => away.outcome("POST", "/auth/sign-in", { ...member.signInBody(), ...changed })
+	const recover = () => away.outcome("POST", "/auth/recover-network", { ...member.signInBody(), code: "GUESS" })
+
+	await away.call("GET", "/me")
+	await signIn({ installId: "a phone that was never seen" })
+
+	for (let turn = 0; turn < 11; turn++) {
+		const outcome = turn < 10 ? "401 unauthenticated" : "429 rate_limited"
+
+		expect(await Promise.all([signIn({ password: "a stranger's guess" }), recover()])).toEqual([outcome, outcome])
+	}
+
+	expect(await admin.list("/ip-refusals")).toMatchObject([
+		{ proof: "none", count: 10, device: null },
+		{ proof: "password", count: 1, device: null },
+		{ proof: "device", count: 1, device: { id: member.deviceId } }
+	])
+	expect((await admin.list("/audit?action=sign_in_refused")).filter(entry => entry.detail.code === "rate_limited")).toMatchObject([
+		{ userId: member.id, ip: ELSEWHERE },
+		{ userId: member.id, ip: ELSEWHERE }
+	])
+})
+
 test("a flood through two servers leaves a bounded log that still counts every refusal", async () => {
 	const { admin, member, server } = await startGuardedCompany()
 	const second = await startServer(server.services.config)

@@ -1,4 +1,4 @@
-import type { Page, PageQuery, PrincipalType } from "@bcs/shared/api/common"
+import type { Page, PageQuery } from "@bcs/shared/api/common"
 import type { AddressTest, IpRule } from "@bcs/shared/api/networks"
 import { ApiError } from "@bcs/shared/errors"
 import { firstAddress, lastAddress, readRange, toCidr } from "@bcs/shared/rules/addresses"
@@ -18,11 +18,13 @@ function selectRules({ db, caller }: Context): SelectQueryBuilder<Tables, "ipRul
 		.selectFrom("ipRules")
 		.select(["id", "position", cidrText, "label", "enabled", "expiresAt", "principalId", "createdAt", "lastAdmittedAt"])
 		.select([
-			sql<PrincipalType | null>`case when user_id is not null then 'user' when group_id is not null then 'group' end`.as(
-				"principalType"
-			),
+			sql<IpRule["principalType"]>`case
+				when user_id is not null then 'user' when group_id is not null then 'group' when device_id is not null then 'device'
+			end`.as("principalType"),
 			sql<string | null>`coalesce(
-				(select display_name from users where id = ip_rules.user_id), (select name from groups where id = ip_rules.group_id)
+				(select display_name from users where id = ip_rules.user_id),
+				(select name from groups where id = ip_rules.group_id),
+				(select name || ' (' || (select display_name from users where id = devices.user_id) || ')' from devices where id = ip_rules.device_id)
 			)`.as("principalName")
 		])
 		.where("orgId", "=", caller.orgId)

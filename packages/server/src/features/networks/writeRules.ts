@@ -6,6 +6,7 @@ import { isEqual, pick } from "es-toolkit"
 import { recordAudit } from "@/core/audit/recordAudit"
 import { organisationOf } from "@/core/organisation"
 import type { Context } from "@/platform/context"
+import { closeAdmittedRequests } from "./refusedAddresses"
 import { requireRule, rulesById } from "./rules.queries"
 
 type Columns = {
@@ -15,6 +16,7 @@ type Columns = {
 	expiresAt: string | null
 	userId: string | null
 	groupId: string | null
+	deviceId: string | null
 }
 type Settle = (wanted: CreateIpRuleBody, fieldPrefix?: string) => Columns
 
@@ -26,10 +28,10 @@ function audited(rule: IpRule): Partial<IpRule> {
 async function settler(context: Context): Promise<Settle> {
 	const { id: orgId, everyoneGroupId } = await organisationOf(context)
 
-	const idsIn = async (table: "users" | "groups"): Promise<Set<string>> =>
+	const idsIn = async (table: "users" | "groups" | "devices"): Promise<Set<string>> =>
 		new Set((await context.db.selectFrom(table).select("id").where("orgId", "=", orgId).execute()).map(row => row.id))
 
-	const known = { user: await idsIn("users"), group: await idsIn("groups") }
+	const known = { user: await idsIn("users"), group: await idsIn("groups"), device: await idsIn("devices") }
 
 	return ({ cidr, label = "", enabled = true, expiresAt = null, principalType = null, principalId = null }, fieldPrefix = "") => {
 		if ((principalType === null) !== (principalId === null)) {
@@ -42,12 +44,13 @@ async function settler(context: Context): Promise<Settle> {
 
 		const userId = principalType === "user" ? principalId : null
 		const groupId = principalType === "group" && principalId !== everyoneGroupId ? principalId : null
+		const deviceId = principalType === "device" ? principalId : null
 
-		if (cidr === ANY_NETWORK && !userId && !groupId) {
+		if (cidr === ANY_NETWORK && !userId && !groupId && !deviceId) {
 			throw invalidField(`${fieldPrefix}cidr`, "any_needs_principal")
 		}
 
-		return { cidr: cidr === ANY_NETWORK ? null : cidr, label, enabled, expiresAt, userId, groupId }
+		return { cidr: cidr === ANY_NETWORK ? null : cidr, label, enabled, expiresAt, userId, groupId, deviceId }
 	}
 }
 
@@ -79,6 +82,8 @@ export async function insertRules(change: Context, rows: Columns[]): Promise<IpR
 			{ name: rule.label || rule.cidr, before: null, after: audited(rule) }
 		)
 	}
+
+	await closeAdmittedRequests(change)
 
 	return rules
 }
@@ -128,6 +133,7 @@ export async function updateRule(change: Context, id: string, wanted: UpdateIpRu
 
 	if (!isEqual(before, after)) {
 		await recordAudit(change, "ip_rule_change", { type: "ip_rule", id }, { name: rule.label || rule.cidr, before, after })
+		await closeAdmittedRequests(change)
 	}
 
 	return rule

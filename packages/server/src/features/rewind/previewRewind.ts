@@ -2,6 +2,7 @@ import type { PlanOptions, RewindPreview, RewindPreviewBody } from "@bcs/shared/
 import { ApiError } from "@bcs/shared/errors"
 import { rankOf } from "@bcs/shared/rules/rights"
 import { sql } from "kysely"
+import { holdLockedFolder } from "@/core/access/markedFolders"
 import { requireItem } from "@/core/tree/items.queries"
 import type { RequestContext } from "@/platform/context"
 import { storePlanLines } from "./planLines"
@@ -53,6 +54,7 @@ function preview(context: RequestContext, wanted: Wanted, { except = [], limit =
 			return {
 				planId: id,
 				folderId: wanted.folderId,
+				leavesOutMarked: await holdLockedFolder({ db, caller }, [wanted.folderId], { inTrash: true }),
 				...totals,
 				...(await storePlanLines(db, id, tree, { exceptIds: except, limit }))
 			}

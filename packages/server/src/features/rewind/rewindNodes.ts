@@ -28,6 +28,7 @@ export type RewindNode = ItemState & {
 	purged: boolean
 	rank: number
 	scopeId: string
+	markId: string | null
 	/** A folder's ancestors, so that one query can fetch them all. */
 	lineage: string[] | null
 	history: Judgement
@@ -47,7 +48,7 @@ async function selectItems(
 	ids: string[]
 ): Promise<(Omit<RewindNode, "history"> & { rewindIds: string[] })[]> {
 	const { rows } = await sql<Omit<RewindNode, "history"> & { rewindIds: string[] }>`
-		select item.id, item.kind, item.name, item.parent_id, item.rights_from_id, rights.scope_id, ${rankIn(reader.caller)} as rank,
+		select item.id, item.kind, item.name, item.parent_id, item.rights_from_id, rights.scope_id, rights.mark_id, ${rankIn(reader.caller)} as rank,
 			case item.kind when 'folder' then rights.lineage end as lineage, ${versionWithId(sql`item.current_version_id`)} as version,
 			item.built_in is not null as built_in, item.voucher_id is not null as voucher, item.deleted_at is not null as deleted,
 			item.purged_at is not null or ${isBeingPurged(sql`item.id`)} as purged,
@@ -57,7 +58,9 @@ async function selectItems(
 			) as rewind_ids
 		from unnest(${ids}::uuid[]) wanted(id)
 		cross join lateral (select * from items where id = wanted.id ${plannerFence}) item
-		cross join lateral (select id, scope_id, lineage from folders where id = item.rights_folder_id ${plannerFence}) rights`.execute(reader.db)
+		cross join lateral (select id, scope_id, mark_id, lineage from folders where id = item.rights_folder_id ${plannerFence}) rights`.execute(
+		reader.db
+	)
 
 	return rows
 }

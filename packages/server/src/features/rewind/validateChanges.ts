@@ -4,6 +4,7 @@ import { rankOf } from "@bcs/shared/rules/rights"
 import { memoize, sumBy } from "es-toolkit"
 import { sql } from "kysely"
 import { accountingSees, anyoneGains } from "@/core/access/exposure"
+import { isInMarkedFolder } from "@/core/tree/items.queries"
 import type { Db } from "@/platform/database/db"
 import { foldersAboveToday, leaveAlone, leaveInPlace, hasEffect, type DraftTree } from "./draftTree"
 import type { PlannedChange } from "./findPlannedChanges"
@@ -17,6 +18,8 @@ type CompareScopes = (scopes: [from: string, to: string]) => Promise<Audience | 
 
 const mayEdit = (node: RewindNode | undefined): boolean => node !== undefined && node.rank >= rankOf("edit")
 const hasOwnGrants = (node: RewindNode): boolean => node.scopeId === node.id
+/** Where the caller's rights can differ from those in the folder above. */
+const hasOwnTerms = (node: RewindNode): boolean => hasOwnGrants(node) || node.markId === node.id
 
 export function mayRewind(node: RewindNode): boolean {
 	return node.rank >= rankOf(node.builtIn ? "manage" : "edit")
@@ -52,10 +55,10 @@ function validateItem({ nodes }: DraftTree, planned: PlannedChange, excepted: Se
 	}
 }
 
-/** Moving a folder takes along all below it, so it needs edit on each folder there that has grants of its own. */
+/** Moving a folder takes along all below it, so it needs edit on each folder there that has grants or a mark of its own. */
 function cancelForbiddenMoves(tree: DraftTree): void {
 	for (const node of tree.nodes.values()) {
-		const ancestors = hasOwnGrants(node) && !node.deleted && !mayEdit(node) ? foldersAboveToday(tree.nodes, node) : []
+		const ancestors = hasOwnTerms(node) && !node.deleted && !mayEdit(node) ? foldersAboveToday(tree.nodes, node) : []
 
 		for (const planned of ancestors.map(tree.plannedFor)) {
 			if (planned?.move) {
@@ -94,11 +97,13 @@ async function cancelExposingMoves(tree: DraftTree, moves: PlannedChange[], comp
 	await inBatches(moves, async batch => {
 		for (const planned of batch.filter(({ move }) => move)) {
 			const { node } = planned
-			const scope = tree.rightsChain(node).chain.find(hasOwnGrants)
+			const { chain } = tree.rightsChain(node)
+			const scope = chain.find(hasOwnGrants)
+			const leavesMark = isInMarkedFolder(node) && !chain.some(above => above.id === node.markId)
 			const audience = scope && scope.id !== node.scopeId ? await compare([node.scopeId, scope.id]) : undefined
 			const manages = node.rank >= rankOf("manage")
 
-			planned.widens = audience?.widens ?? false
+			planned.widens = leavesMark || (audience?.widens ?? false)
 
 			if (!manages && planned.widens) {
 				leaveInPlace(planned, "wider_audience")
@@ -126,7 +131,7 @@ function whyItStays(tree: DraftTree, node: RewindNode, folder: RewindNode, folde
 		return "holds_other_work"
 	}
 
-	return hasOwnGrants(node) && !mayEdit(node) ? "no_right" : undefined
+	return hasOwnTerms(node) && !mayEdit(node) ? "no_right" : undefined
 }
 
 /** A folder goes to the trash only if everything in it may. */

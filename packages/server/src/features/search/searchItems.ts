@@ -16,7 +16,7 @@ const selectMatches = readerQuery((reader, { ids, folded, room }: { ids: string[
 	forEachItem(
 		ids,
 		only =>
-			selectEntries(visibleItems(reader, { only }), reader.caller)
+			selectEntries(visibleItems(reader, { only, withLocked: true }), reader.caller)
 				.where("item.parentId", "is not", null)
 				.where(sql<boolean>`place.lineage[1] = ${reader.caller.rootFolderId} and strpos(item.search_name, ${folded}) > 0`),
 		room
@@ -27,11 +27,13 @@ const selectMatches = readerQuery((reader, { ids, folded, room }: { ids: string[
 export async function searchItems(reader: Reader, { q, kind, cursor, limit }: SearchQuery): Promise<Page<Entry>> {
 	const [start] = readCursor(cursor, z.tuple([id])) ?? []
 	const folders = await fewFolders(reader)
+	// A locked folder is found by its name.
+	const narrowing = reader.caller.marksLocked ? sql<boolean>`(kind = 'folder' or ${mayBeVisible(reader)})` : mayBeVisible(reader)
 
 	async function candidates(before: string | undefined = start, count: number): Promise<string[]> {
 		const search = { q, kind, before, count }
 
-		return (folders && (await findInFolders(reader, folders, search))) ?? findInOrganisation(reader, search, mayBeVisible(reader))
+		return (folders && (await findInFolders(reader, folders, search))) ?? findInOrganisation(reader, search, narrowing)
 	}
 
 	const rows = await firstVisible(limit + 1, candidates, (ids, room) => selectMatches(reader, { ids, folded: foldForSearch(q), room }))

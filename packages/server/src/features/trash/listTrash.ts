@@ -6,10 +6,13 @@ import { foldForSearch } from "@bcs/shared/rules/text"
 import { orderBy } from "es-toolkit"
 import { sql } from "kysely"
 import { z } from "zod"
+import type { Reader } from "@/core/access/access"
 import { fewFolders } from "@/core/access/fewFolders"
 import { foldersUnderHiddenParents } from "@/core/access/hiddenParents"
+import { openItem } from "@/core/access/markedFolders"
 import { firstVisible } from "@/core/tree/candidates"
 import { findInOrganisation } from "@/core/tree/findByName"
+import { markOf } from "@/core/tree/items.queries"
 import type { RequestContext } from "@/platform/context"
 import { beyond, cursorText, readCursor, toPage } from "@/platform/database/paging"
 import { containsText } from "@/platform/database/textSearch"
@@ -81,10 +84,10 @@ export async function listTrash(context: RequestContext, { cursor, limit, ...fil
 }
 
 export async function describeTrashed(context: RequestContext, { kind, id }: TrashRef): Promise<TrashEntry> {
-	const [entry] =
-		kind === "card"
-			? await trashedCards(context, sql`card.id = ${id}`, 1)
-			: await toTrashEntries(context, await trashedItems(context, { ids: [id], room: 1, folded: "" }, "either"))
+	const find = async (reader: Reader): Promise<TrashedRow | undefined> =>
+		(await trashedItems(reader, { ids: [id], room: 1, folded: "" }, "either"))[0]
+	const row = kind === "card" ? undefined : await openItem(context, find, markOf)
+	const [entry] = row ? await toTrashEntries(context, [row]) : await trashedCards(context, sql`card.id = ${id}`, 1)
 
 	if (entry?.kind !== kind) {
 		throw new ApiError("not_found")

@@ -24,7 +24,11 @@ export async function applyReading(
 	}
 
 	const today = dateInJapan(context.now())
-	const submitter = { db: context.db, caller: await viewerOf(context, voucher.submittedBy) }
+	// A name learned in a marked folder must not be written where any network can read it.
+	const submitter = {
+		db: context.db,
+		caller: { ...(await viewerOf(context, voucher.submittedBy)), marksLocked: !voucher.inMarkedFolder }
+	}
 	const learned = await learnedCounterparty(submitter, reading.registrationNumber, reading.phoneNumbers[0] ?? null)
 	const best = { ...reading, counterparty: learned ?? reading.counterparty }
 	const isEmpty = (field: keyof VoucherAttributes): boolean => (field === "docType" ? !voucher.typeChosen : voucher[field] === null)

@@ -1,8 +1,9 @@
-import type { Voucher, VoucherFilter } from "@bcs/shared/api/vouchers"
+import type { Voucher, VoucherFilter, VoucherTotals } from "@bcs/shared/api/vouchers"
 import { splitExtension } from "@bcs/shared/rules/names"
 import { windowsName } from "@bcs/shared/rules/windowsNames"
 import { groupBy } from "es-toolkit"
 import mimeTypes from "mime"
+import { LEFT_OUT_TEXT } from "@/core/access/leftOutNotice"
 import { recordAudit } from "@/core/audit/recordAudit"
 import type { RequestContext } from "@/platform/context"
 import { csvLines, type CsvCell } from "@/platform/csv"
@@ -91,7 +92,7 @@ async function* originals(context: RequestContext, filter: VoucherFilter, index:
 }
 
 /** The tables come last, so that they describe exactly the files that went before. */
-async function* entriesOf(context: RequestContext, filter: VoucherFilter): AsyncGenerator<ZipEntry> {
+async function* entriesOf(context: RequestContext, filter: VoucherFilter, totals: VoucherTotals): AsyncGenerator<ZipEntry> {
 	const [index, history] = [createSpool(), createSpool()]
 
 	try {
@@ -105,16 +106,23 @@ async function* entriesOf(context: RequestContext, filter: VoucherFilter): Async
 		await Promise.all([index.close(), history.close()])
 	}
 
-	if (context.caller.role !== "admin") {
-		yield { name: PARTIAL_NOTICE.name, savedAt: context.now(), body: Buffer.from(PARTIAL_NOTICE.text) }
+	if (!totals.complete) {
+		const text = PARTIAL_NOTICE.text + (totals.leavesOutMarked ? LEFT_OUT_TEXT : "")
+
+		yield { name: PARTIAL_NOTICE.name, savedAt: context.now(), body: Buffer.from(text) }
 	}
 }
 
 /** The inspector's download: every version of every match, with an index and the history. */
 export async function exportVouchers(context: RequestContext, filter: VoucherFilter): Promise<AsyncIterable<ZipEntry>> {
-	const { count } = await totalVouchers(context, filter)
+	const totals = await totalVouchers(context, filter)
 
-	await recordAudit(context, "export", { type: "vouchers", id: context.caller.orgId }, { name: "vouchers.zip", filter, count })
+	await recordAudit(
+		context,
+		"export",
+		{ type: "vouchers", id: context.caller.orgId },
+		{ name: "vouchers.zip", filter, count: totals.count }
+	)
 
-	return entriesOf(context, filter)
+	return entriesOf(context, filter, totals)
 }

@@ -6,7 +6,7 @@ import { toPage } from "@/platform/database/paging"
 import { findHits } from "./findHits"
 import { candidatesByTokens, scopeTokens } from "./searchTokens"
 import { matches } from "./voucherConditions"
-import { loadVouchers, toVoucher } from "./vouchers.queries"
+import { leavesOutMarked, loadVouchers, toVoucher } from "./vouchers.queries"
 
 /** How many rows are scanned in list order before the token index is used. It takes about a millisecond. */
 const SCAN_LENGTH = 1000
@@ -34,5 +34,7 @@ export async function totalVouchers(reader: Reader, filter: VoucherFilter): Prom
 		.where(matches(reader, filter))
 		.executeTakeFirstOrThrow()
 
-	return { ...totals, complete: reader.caller.role === "admin" }
+	const leavesOut = await leavesOutMarked(reader)
+
+	return { ...totals, complete: reader.caller.role === "admin" && !leavesOut, leavesOutMarked: leavesOut }
 }

@@ -5,6 +5,7 @@ import { levelOf, type Level } from "@bcs/shared/rules/rights"
 import { sql, type Selectable, type SelectQueryBuilder, type SqlBool } from "kysely"
 import { demand, visibleItems, type Reader } from "@/core/access/access"
 import { holds, rankIn } from "@/core/access/accessRule"
+import { asInOffice, openItem } from "@/core/access/markedFolders"
 import { refuseIfDeleted } from "@/core/tree/versions.queries"
 import type { Tables } from "@/platform/database/db"
 import { plannerFence } from "@/platform/database/plannerFence"
@@ -17,13 +18,17 @@ export type VoucherRow = Selectable<Tables["vouchers"]> &
 
 /** Every column but the search tokens (`marks`), which take longer to parse than all the others. */
 const COLUMNS = sql`
-	id, org_id, file_id, submitted_by, saved_at, scope_id, deleted, confirmed, tx_date, amount_yen, received_date, doc_type, source,
+	id, org_id, file_id, submitted_by, saved_at, scope_id, in_marked_folder, deleted, confirmed, tx_date, amount_yen, received_date, doc_type, source,
 	search_counterparty, search_ledger_ref, search_memo, registration_number, counterparty, ledger_ref, memo, sha256, revision,
 	confirmed_at, confirmed_by, ocr_status, type_chosen, proposed, alternatives, phone, low_resolution, not_colour`
 
-/** The access check on the voucher's copy of its scope. "is true" makes it one hashed look-up that leaves an index's order intact. */
+/** The access check on the voucher's copy of its scope and mark. "is true" makes it one hashed look-up that leaves an index's order intact. */
 export function mayView({ caller }: Reader): ReturnType<typeof sql<SqlBool>> {
-	const folder = { id: sql`(select rights_folder_id from items where items.id = voucher.file_id)`, scopeId: sql`voucher.scope_id` }
+	const folder = {
+		id: sql`(select rights_folder_id from items where items.id = voucher.file_id)`,
+		scopeId: sql`voucher.scope_id`,
+		isUnmarked: sql<SqlBool>`not voucher.in_marked_folder`
+	}
 
 	return sql`(${holds(caller, "view", folder)}) is true`
 }
@@ -35,6 +40,20 @@ export function liveVouchers(reader: Reader): VoucherQuery {
 		.where("voucher.orgId", "=", reader.caller.orgId)
 		.where("voucher.deleted", "is", false)
 		.where(mayView(reader))
+}
+
+/** Whether the caller's network hides any voucher from them. It takes no filter, or a search could probe their amounts. */
+export async function leavesOutMarked(reader: Reader): Promise<boolean> {
+	if (!reader.caller.marksLocked) {
+		return false
+	}
+
+	const { rows } = await sql`
+		select from vouchers voucher where org_id = ${reader.caller.orgId} and in_marked_folder and ${mayView(asInOffice(reader))} limit 1`.execute(
+		reader.db
+	)
+
+	return rows.length > 0
 }
 
 /** Whole vouchers, deleted or not, in the order of the ids. Each passes the access check of its file. */
@@ -62,7 +81,11 @@ export async function loadVouchers(reader: Reader, ids: string[]): Promise<Vouch
 
 /** A deleted voucher is still read by administrators, and changed by nobody. */
 export async function requireVoucher(reader: Reader, id: string, level: Level): Promise<VoucherRow> {
-	const [found] = await loadVouchers(reader, [id])
+	const found = await openItem(
+		reader,
+		async viewer => (await loadVouchers(viewer, [id]))[0],
+		voucher => ({ id: voucher.fileId, isMarked: voucher.inMarkedFolder })
+	)
 
 	refuseIfDeleted(reader, { live: !found?.deleted, voucherId: id })
 

@@ -15,6 +15,7 @@ import alerts from "./migrations/0014_alerts"
 import quotas from "./migrations/0015_quotas"
 import rewindItems from "./migrations/0016_rewind_items"
 import administration from "./migrations/0017_administration"
+import companyNetworks from "./migrations/0018_company_networks"
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, string> = {
@@ -34,5 +35,6 @@ export const migrations: Record<string, string> = {
 	"0014_alerts": alerts,
 	"0015_quotas": quotas,
 	"0016_rewind_items": rewindItems,
-	"0017_administration": administration
+	"0017_administration": administration,
+	"0018_company_networks": companyNetworks
 }

@@ -1,8 +1,10 @@
 import type { Entry } from "@bcs/shared/api/files"
 import type { ReactNode } from "react"
+import { View } from "react-native"
 import { formatDate, formatSize, joinFacts } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
 import { Badge } from "@/ui/display/badge"
+import { Icon } from "@/ui/display/icon"
 import { ItemIcon } from "@/ui/display/itemIcon"
 import { ItemRow } from "@/ui/lists/itemRow"
 
@@ -17,6 +19,23 @@ type Props = {
 /** A list cached by an earlier release has only the time of the upload. */
 export function dateOf({ modifiedAt, updatedAt }: Pick<Entry, "updatedAt"> & { modifiedAt?: string }): string {
 	return modifiedAt ?? updatedAt
+}
+
+function MarkBadge({ locked }: { locked: boolean }): ReactNode {
+	return (
+		<View className="flex-row items-center gap-1.5">
+			{locked && (
+				<Icon
+					name="lock-closed"
+					size={16}
+					tone="muted"
+				/>
+			)}
+			<View>
+				<Badge label={t("networks.marks.badge")} />
+			</View>
+		</View>
+	)
 }
 
 export function EntryRow({ entry, selected, onPress, onLongPress, onMenu }: Props): ReactNode {
@@ -38,11 +57,15 @@ export function EntryRow({ entry, selected, onPress, onLongPress, onMenu }: Prop
 					name={entry.name}
 				/>
 			}
-			trailing={file && file.voucherId && <Badge label={t("files.voucher")} />}
+			trailing={
+				entry.kind === "file"
+					? entry.voucherId && <Badge label={t("files.voucher")} />
+					: entry.companyNetworksOnly && <MarkBadge locked={entry.locked} />
+			}
 			selected={selected}
 			onPress={() => onPress(entry)}
 			onLongPress={onLongPress && (() => onLongPress(entry))}
-			onMenu={onMenu && (() => onMenu(entry))}
+			onMenu={onMenu && !(entry.kind === "folder" && entry.locked) ? () => onMenu(entry) : undefined}
 		/>
 	)
 }

@@ -1,5 +1,6 @@
 import type { CreateIpRuleBody, CutOffMember, Impact, ImpactBody } from "@bcs/shared/api/networks"
-import { ANY_NETWORK, MAX_RULES_AT_ONCE } from "@bcs/shared/rules/networks"
+import { endOfSpan, type Span } from "@bcs/shared/rules/allowances"
+import { ANY_NETWORK, MAX_LABEL_LENGTH, MAX_RULES_AT_ONCE } from "@bcs/shared/rules/networks"
 import { useMutation } from "@tanstack/react-query"
 import { chunk } from "es-toolkit/array/chunk"
 import { sumBy } from "es-toolkit/math/sumBy"
@@ -13,7 +14,7 @@ import { Button } from "@/ui/controls/button"
 import { Text } from "@/ui/display/text"
 import { Notice } from "@/ui/feedback/notice"
 import { ItemRow } from "@/ui/lists/itemRow"
-import { openMenu } from "@/ui/overlay/menu"
+import { type MenuEntry, openMenu } from "@/ui/overlay/menu"
 import type { Close } from "@/ui/overlay/overlay.store"
 import { Sheet } from "@/ui/overlay/sheet"
 
@@ -24,7 +25,21 @@ type Props = { change: ImpactBody; first: Impact; confirmLabel: string; close: C
 
 /** Each for that member alone, so that one person's home is not opened to everyone. */
 function rulesCovering({ user, networks }: CutOffMember, cidrs = networks.map(network => network.cidr)): CreateIpRuleBody[] {
-	return cidrs.map(cidr => ({ cidr, principalType: "user", principalId: user.id }))
+	const label = Array.from(t("networks.impact.ruleLabel", { name: user.displayName }))
+		.slice(0, MAX_LABEL_LENGTH)
+		.join("")
+
+	return cidrs.map(cidr => ({ cidr, label, principalType: "user", principalId: user.id }))
+}
+
+function askHowLong(allow: (expiresAt: string | null) => void): void {
+	const entry = (span: Span): MenuEntry => ({ label: t(`networks.spans.${span}`), onPress: () => allow(endOfSpan(span, new Date())) })
+
+	openMenu(t("networks.impact.howLong"), [
+		entry("today"),
+		entry("week"),
+		{ label: t("networks.impact.noEnd"), onPress: () => allow(null) }
+	])
 }
 
 function MemberRow({ member, cover }: { member: CutOffMember; cover: (rules: CreateIpRuleBody[]) => void }): ReactNode {
@@ -90,6 +105,7 @@ export function ImpactSheet({ change, first, confirmLabel, close }: Props): Reac
 		}
 	})
 
+	const cover = (rules: CreateIpRuleBody[]): void => askHowLong(expiresAt => mutate(rules.map(rule => ({ ...rule, expiresAt }))))
 	const isHarmless = cutOff.length === 0
 
 	return (
@@ -108,7 +124,7 @@ export function ImpactSheet({ change, first, confirmLabel, close }: Props): Reac
 						<Button
 							label={t("networks.impact.coverAll", { count: sumBy(cutOff, member => member.networks.length) })}
 							busy={isPending}
-							onPress={() => mutate(cutOff.flatMap(member => rulesCovering(member)))}
+							onPress={() => cover(cutOff.flatMap(member => rulesCovering(member)))}
 						/>
 					)}
 					<Button
@@ -131,7 +147,7 @@ export function ImpactSheet({ change, first, confirmLabel, close }: Props): Reac
 				<MemberRow
 					key={member.user.id}
 					member={member}
-					cover={mutate}
+					cover={cover}
 				/>
 			))}
 			{cutOff.length > MEMBERS_SHOWN && <ItemRow title={t("networks.andMore", { count: cutOff.length - MEMBERS_SHOWN })} />}

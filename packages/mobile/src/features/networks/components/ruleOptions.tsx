@@ -4,6 +4,7 @@ import type { ReactNode } from "react"
 import { useWatch } from "react-hook-form"
 import { pickColleague } from "@/features/browse/pickers/pickColleague"
 import { useAllGroups } from "@/features/members/members.queries"
+import { pickDevice } from "@/features/networks/components/pickDevice"
 import type { RuleFields } from "@/features/networks/ruleForm"
 import { formatDateTime } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
@@ -28,10 +29,24 @@ export function RuleOptions({ form, currentEnd }: Props): ReactNode {
 		}
 	}
 
+	async function chooseDevice(): Promise<void> {
+		const device = await pickDevice()
+
+		if (device) {
+			onChange({ type: "device", id: device.id, name: `${device.name} (${device.user.displayName})` })
+		}
+	}
+
 	function choosePrincipal(): void {
 		openMenu(t("networks.form.appliesTo"), [
 			{ label: t("networks.everyone"), icon: "business-outline", checked: principal === null, onPress: () => onChange(null) },
 			{ label: t("networks.form.oneMember"), icon: "person-outline", checked: principal?.type === "user", onPress: chooseMember },
+			{
+				label: t("networks.form.oneDevice"),
+				icon: "phone-portrait-outline",
+				checked: principal?.type === "device",
+				onPress: chooseDevice
+			},
 			...groups
 				.filter(group => group.builtIn !== "everyone")
 				.map(({ id, name }) => ({

@@ -10,7 +10,7 @@ import { Badge } from "@/ui/display/badge"
 import { Text } from "@/ui/display/text"
 import { ItemRow } from "@/ui/lists/itemRow"
 
-const ICONS = { everyone: "business-outline", group: "people-outline", user: "person-outline" } as const
+const ICONS = { everyone: "business-outline", group: "people-outline", user: "person-outline", device: "phone-portrait-outline" } as const
 
 export function RuleRow({ rule }: { rule: IpRule }): ReactNode {
 	const state = ruleState(rule, new Date())

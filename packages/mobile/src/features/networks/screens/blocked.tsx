@@ -4,8 +4,9 @@ import { openURL } from "expo-linking"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { CheckAgain } from "@/features/accounts/components/checkAgain"
+import { AskAdministrator } from "@/features/networks/components/askAdministrator"
 import { RecoverySheet } from "@/features/networks/components/recoverySheet"
-import { useRetryOnNetworkChange } from "@/features/networks/hooks/useRetryOnNetworkChange"
+import { useRetryAccess } from "@/features/networks/hooks/useRetryAccess"
 import { WaitingScans } from "@/features/transfers/components/waitingScans"
 import { sendScan } from "@/features/transfers/outbox/outbox"
 import { scanDocument } from "@/lib/device/camera"
@@ -66,10 +67,10 @@ function SeenAddress({ ip }: { ip: string | null }): ReactNode {
 }
 
 export function BlockedScreen({ refusal }: { refusal: ErrorDetails }): ReactNode {
-	const { ip, administrators, supportEmail, canRecover } = blockedDetails.parse(refusal)
+	const { ip, administrators, supportEmail, canRecover, request } = blockedDetails.parse(refusal)
 	const signedIn = useSession(state => state.session !== null)
 
-	useRetryOnNetworkChange()
+	useRetryAccess(request)
 
 	return (
 		<GateScreen
@@ -78,6 +79,12 @@ export function BlockedScreen({ refusal }: { refusal: ErrorDetails }): ReactNode
 			message={t(canRecover ? "networks.blocked.adviceToAdmin" : "networks.blocked.advice")}
 		>
 			<SeenAddress ip={ip} />
+			{signedIn && ip !== null && administrators.length > 0 && (
+				<AskAdministrator
+					ip={ip}
+					request={request}
+				/>
+			)}
 			<RowGroup
 				rows={[
 					canRecover && {

@@ -3,6 +3,7 @@ import { networkAround } from "@bcs/shared/rules/addresses"
 import { useMutation } from "@tanstack/react-query"
 import type { ReactNode } from "react"
 import { View } from "react-native"
+import { RequestCard } from "@/features/networks/components/requestCard"
 import { createIpRule, useRefusals } from "@/features/networks/networks.queries"
 import { hoursFromNow } from "@/features/networks/ruleForm"
 import { formatDateTime, formatNumber, joinFacts } from "@/lib/i18n/format"
@@ -33,7 +34,7 @@ async function allowForDay({ user, ip, proof }: RefusedAttempts): Promise<void> 
 }
 
 function RefusalRow({ attempts }: { attempts: RefusedAttempts }): ReactNode {
-	const { user, ip, count, lastAt, proof, allowedNow } = attempts
+	const { user, device, ip, count, lastAt, proof, allowedNow } = attempts
 	const { mutate, isPending } = useMutation({ mutationFn: allowForDay })
 
 	return (
@@ -58,7 +59,7 @@ function RefusalRow({ attempts }: { attempts: RefusedAttempts }): ReactNode {
 				variant="caption"
 				tone={LOOKS[proof].tone}
 			>
-				{t(`networks.refusals.proof.${proof}`)}
+				{joinFacts(t(`networks.refusals.proof.${proof}`), device?.name)}
 			</Text>
 			{ip !== null && !allowedNow && (
 				<Button
@@ -81,8 +82,8 @@ export function RefusalsScreen(): ReactNode {
 		<View className="w-full max-w-2xl flex-1 self-center">
 			<PagedList
 				list={refusals}
-				keyOf={({ user, ip }) => `${user.id} ${ip}`}
-				renderItem={attempts => <RefusalRow attempts={attempts} />}
+				keyOf={attempts => attempts.id}
+				renderItem={attempts => (attempts.waiting ? <RequestCard request={attempts} /> : <RefusalRow attempts={attempts} />)}
 				empty={{ icon: "shield-checkmark-outline", title: t("networks.refusals.none"), message: t("networks.refusals.noneHint") }}
 			/>
 		</View>

@@ -74,6 +74,12 @@ export function PlanReview({ source, applyLabel, children }: Props): ReactNode {
 					className="gap-3"
 				>
 					{children}
+					{plan?.leavesOutMarked && (
+						<Notice
+							kind="warning"
+							message={t("networks.marks.notRewound")}
+						/>
+					)}
 				</View>
 			</PlanLines>
 			{plan && ticksChanged && (

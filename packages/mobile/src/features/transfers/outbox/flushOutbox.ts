@@ -1,3 +1,4 @@
+import { ApiError } from "@bcs/shared/errors"
 import { allows } from "@bcs/shared/rules/rights"
 import { compact } from "es-toolkit/array/compact"
 import { noop } from "es-toolkit/function/noop"
@@ -6,7 +7,7 @@ import { progressMeter } from "@/features/transfers/queue/progressMeter"
 import { mayTransfer } from "@/features/transfers/queue/queue"
 import { type Control, sendOnce } from "@/features/transfers/retry"
 import { fetchFolder, fetchMe, uploadUrl, voucherUploadUrl } from "@/features/transfers/transfers.queries"
-import { isApiError, isWithdrawn } from "@/lib/api/http"
+import { isApiError, isLocked, isWithdrawn } from "@/lib/api/http"
 import { refreshQueries } from "@/lib/api/queryClient"
 import { discardStored, storedFile } from "@/lib/device/deviceFiles"
 import { useSession } from "@/lib/session/session.store"
@@ -23,9 +24,16 @@ let retryTimer: ReturnType<typeof setTimeout> | undefined
 /** Asked beforehand, as the refusal of a large upload may arrive as a broken connection. Without a folder, a scan goes to the member's own. */
 async function usableFolder(folderId: string | undefined, { signal }: Control): Promise<string | undefined> {
 	try {
-		return folderId && allows((await fetchFolder(folderId, { signal })).level, "edit") ? folderId : undefined
+		const folder = folderId ? await fetchFolder(folderId, { signal }) : undefined
+
+		// The scan waits for a company network. In the member's own folder it would open from anywhere.
+		if (folder?.locked) {
+			throw new ApiError("company_network_required")
+		}
+
+		return folder && allows(folder.level, "edit") ? folderId : undefined
 	} catch (error) {
-		return isWithdrawn(error) ? undefined : Promise.reject(error)
+		return isWithdrawn(error) && !isLocked(error) ? undefined : Promise.reject(error)
 	}
 }
 
@@ -130,4 +138,9 @@ export async function flushOutbox(): Promise<void> {
 export function retryScan(id: string): void {
 	setScanFailure(id, undefined)
 	void flushOutbox()
+}
+
+/** Each try from elsewhere is an audited refusal, so a scan for a marked folder is tried again only when the network may have changed. */
+export function retryLockedScans(): void {
+	Object.entries(useOutbox.getState().failures).forEach(([id, failure]) => failure === "errors.company_network_required" && retryScan(id))
 }

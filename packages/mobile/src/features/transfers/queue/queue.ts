@@ -1,7 +1,7 @@
 import { noop } from "es-toolkit/function/noop"
 import { failureOf } from "@/features/transfers/failure"
 import { useConnection } from "@/lib/api/connection.store"
-import { isApiError } from "@/lib/api/http"
+import { isWithdrawn } from "@/lib/api/http"
 import { discardStored } from "@/lib/device/deviceFiles"
 import { useSession } from "@/lib/session/session.store"
 import { abandonResumable } from "@/lib/transport/resumable"
@@ -86,7 +86,7 @@ async function run(transfer: Transfer, signal: AbortSignal): Promise<void> {
 		changeTransfer(id, { status: "failed", failure: failureOf(error) })
 		listeners.forEach(listener => listener(transfer, error))
 
-		if (kind !== "upload" && (isApiError(error, "not_found") || isApiError(error, "forbidden"))) {
+		if (kind !== "upload" && isWithdrawn(error)) {
 			changeTransfer(id, { bytesDone: 0 })
 			discard(slotOf(transfer))
 		}
@@ -110,7 +110,7 @@ export function advanceQueue(): void {
 }
 
 /** Deletes files once the runs that write them have stopped. */
-function discard(slot: string, ids: string[] = []): void {
+export function discard(slot: string, ids: string[] = []): void {
 	const runs = ids.flatMap(id => running.get(id) ?? [])
 
 	runs.forEach(({ stop }) => stop.abort())

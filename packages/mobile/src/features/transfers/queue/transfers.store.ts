@@ -19,6 +19,8 @@ type Task = {
 	bytesTotal: number | null
 	bytesPerSecond?: number
 	failure?: TextKey
+	/** It may hold part of a folder for company networks only, so it is deleted once it has been handed over. */
+	temporary?: boolean
 	/** Rises with each transfer added. */
 	order: number
 }
@@ -68,15 +70,19 @@ export function isActive({ status }: Transfer): boolean {
 	return status === "queued" || status === "running"
 }
 
-export function slotOf({ kind, id }: Pick<Transfer, "kind" | "id">): string {
-	return `transfers/${kind}/${id}`
+export const TEMPORARY_SLOTS = "transfers/temporary"
+
+export function slotOf({ kind, id, temporary }: Pick<Transfer, "kind" | "id" | "temporary">): string {
+	return temporary ? `${TEMPORARY_SLOTS}/${id}` : `transfers/${kind}/${id}`
 }
 
 export function putTransfers(transfers: Transfer[]): void {
 	for (const transfer of transfers) {
 		// A browser's storage may be full, which must not stop the transfer itself.
 		attempt(() =>
-			transfer.kind === "upload" && transfer.status === "done" ? records.remove(transfer.id) : records.write(transfer.id, transfer)
+			transfer.temporary || (transfer.kind === "upload" && transfer.status === "done")
+				? records.remove(transfer.id)
+				: records.write(transfer.id, transfer)
 		)
 	}
 

@@ -26,7 +26,7 @@ export type FileTables = {
 		purgeAt: OptionalInstant
 		purgedAt: OptionalInstant
 	}
-	folders: { id: string; orgId: string; lineage: string[]; scopeId: string }
+	folders: { id: string; orgId: string; lineage: string[]; scopeId: string; markedAt: OptionalInstant; markId: Generated<string | null> }
 	folderGrants: {
 		orgId: string
 		folderId: string

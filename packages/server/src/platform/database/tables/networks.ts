@@ -16,13 +16,25 @@ export type NetworkTables = {
 		expiresAt: OptionalInstant
 		userId: string | null
 		groupId: string | null
+		deviceId: string | null
 		principalId: GeneratedAlways<string | null>
 		createdAt: Instant
 		lastAdmittedAt: OptionalInstant
 	}
-	memberAddresses: OfMember & { ip: string; lastSeenAt: Instant }
+	memberAddresses: OfMember & { ip: string; deviceId: string | null; lastSeenAt: Instant }
 	/** `proof` is an index into PROOFS. */
-	refusedAddresses: OfMember & { ip: string; count: number; proof: number; lastAt: Instant }
+	refusedAddresses: OfMember & {
+		id: Generated<string>
+		ip: string
+		deviceId: string | null
+		count: number
+		proof: number
+		lastAt: Instant
+		requestedAt: OptionalInstant
+		note: string | null
+		/** Null once the request is allowed, or replaced by a later one. */
+		requestState: "waiting" | "declined" | null
+	}
 	refusalBudgets: OfMember & { code: string; hour: Instant; used: number }
 	refusalTallies: OfMember & {
 		code: string

@@ -10,6 +10,7 @@ export type VoucherTables = {
 		submittedBy: string
 		savedAt: Instant
 		scopeId: string
+		inMarkedFolder: GeneratedAlways<boolean>
 		deleted: Generated<boolean>
 		confirmed: GeneratedAlways<boolean>
 		searchCounterparty: string | null
