@@ -1,4 +1,3 @@
-import type { Device } from "@bcs/shared/api/devices"
 import type {
 	AddressTest,
 	AllowRequestBody,
@@ -100,11 +99,6 @@ export function allowRequest(id: string, body: AllowRequestBody): Promise<IpRule
 
 export function declineRequest(id: string): Promise<unknown> {
 	return api.declineRequest({ params: { id } })
-}
-
-/** Every page, since the picker searches them on the device. */
-export function useApprovedDevices(): PagedItems<Device> {
-	return usePagedItems("listDevices", { query: { status: "approved", limit: MAX_PAGE_SIZE } }, { everyPage: true })
 }
 
 export function setMark(id: string, companyNetworksOnly: boolean): Promise<unknown> {

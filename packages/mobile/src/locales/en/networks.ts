@@ -80,7 +80,6 @@ export const networks = {
 		appliesTo: "For",
 		oneMember: "One member",
 		oneDevice: "One device",
-		searchDevices: "Search by member or device",
 		anyHint: "For people on mobile data, whose address keeps changing.",
 		ends: "Ends",
 		endings: { never: "Never", day: "In 24 hours", week: "In 7 days", date: "On a date" },

@@ -82,7 +82,6 @@ export const networks: Translation<typeof english> = {
 		appliesTo: "対象",
 		oneMember: "特定のメンバー",
 		oneDevice: "特定の端末",
-		searchDevices: "メンバー名や端末名で検索",
 		anyHint: "携帯回線など、IPアドレスが一定でない方向けです。",
 		ends: "有効期限",
 		endings: { never: "無期限", day: "24時間", week: "7日間", date: "日付を指定" },

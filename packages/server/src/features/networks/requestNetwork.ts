@@ -5,12 +5,12 @@ import { recordAudit } from "@/core/audit/recordAudit"
 import { lockAccess } from "@/core/gate/changeAccess"
 import { passGate } from "@/core/gate/passGate"
 import { bearerHash } from "@/core/gate/sessions"
+import { mailAdministrators } from "@/core/mailAdministrators"
 import { organisationOf } from "@/core/organisation"
 import { spendHourly } from "@/features/accounts/throttle"
 import { inTransaction, withCaller, type Context } from "@/platform/context"
 import type { Mail } from "@/platform/mail/sendMail"
 import type { Services } from "@/platform/services"
-import { mailAdministrators } from "./mailAdministrators"
 
 const REQUESTS_PER_HOUR = 5
 

@@ -26,7 +26,7 @@ const PICKERS: Record<SubjectName, (title: string) => Promise<Subject | undefine
 
 		return member && { id: member.id, name: member.displayName }
 	},
-	device: pickDevice,
+	device: () => pickDevice(),
 	file: title => pickFile({ title })
 }
 

@@ -1,4 +1,4 @@
-import type { Device } from "@bcs/shared/api/devices"
+import type { Device, DeviceStatus } from "@bcs/shared/api/devices"
 import { type ReactNode, useState } from "react"
 import { useDevices } from "@/features/devices/devices.queries"
 import { deviceFacts } from "@/features/devices/deviceText"
@@ -10,13 +10,18 @@ import { PagedList } from "@/ui/lists/pagedList"
 import { type Close, openOverlay } from "@/ui/overlay/overlay.store"
 import { Sheet } from "@/ui/overlay/sheet"
 
-export function pickDevice(): Promise<Device | undefined> {
-	return openOverlay<Device>(close => <DevicePicker close={close} />)
+export function pickDevice(status?: DeviceStatus): Promise<Device | undefined> {
+	return openOverlay<Device>(close => (
+		<DevicePicker
+			status={status}
+			close={close}
+		/>
+	))
 }
 
-function DevicePicker({ close }: { close: Close<Device> }): ReactNode {
+function DevicePicker({ status, close }: { status?: DeviceStatus; close: Close<Device> }): ReactNode {
 	const [q, setQ] = useState("")
-	const devices = useDevices({ q: q || undefined })
+	const devices = useDevices({ status, q: q || undefined })
 
 	return (
 		<Sheet

@@ -3,8 +3,8 @@ import { compact } from "es-toolkit/array/compact"
 import type { ReactNode } from "react"
 import { useWatch } from "react-hook-form"
 import { pickColleague } from "@/features/browse/pickers/pickColleague"
+import { pickDevice } from "@/features/devices/components/pickDevice"
 import { useAllGroups } from "@/features/members/members.queries"
-import { pickDevice } from "@/features/networks/components/pickDevice"
 import type { RuleFields } from "@/features/networks/ruleForm"
 import { formatDateTime } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
@@ -30,7 +30,7 @@ export function RuleOptions({ form, currentEnd }: Props): ReactNode {
 	}
 
 	async function chooseDevice(): Promise<void> {
-		const device = await pickDevice()
+		const device = await pickDevice("approved")
 
 		if (device) {
 			onChange({ type: "device", id: device.id, name: `${device.name} (${device.user.displayName})` })
