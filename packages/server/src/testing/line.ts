@@ -1,6 +1,7 @@
 import { once } from "node:events"
 import { type ClientRequest, createServer, type IncomingMessage, request, type ServerResponse } from "node:http"
 import type { AddressInfo } from "node:net"
+import { ApiError, type ErrorCode } from "@bcs/shared/errors"
 import { OFFICE } from "./client"
 
 type Fault = {
@@ -14,8 +15,8 @@ type Fault = {
 	stallRequestAfter?: number
 	/** The server does the work, and its answer never arrives. */
 	holdReply?: boolean
-	/** Answered in the server's place with 429, as when its queue is full. */
-	busy?: boolean
+	/** Answered in the server's place with this error. */
+	refuseAs?: ErrorCode
 	flipByte?: boolean
 	ignoreRange?: boolean
 }
@@ -80,10 +81,12 @@ export async function startLine(serverUrl: string) {
 		const place = faults.findIndex(({ on }) => on.test(entry.call))
 		const [fault] = place < 0 ? [] : faults.splice(place, 1)
 
-		if (fault?.busy) {
-			seen.push({ ...entry, status: 429 })
+		if (fault?.refuseAs) {
+			const refusal = new ApiError(fault.refuseAs, { retryAfter: 1 })
 
-			return outgoing.writeHead(429, { "content-type": "application/json" }).end(JSON.stringify({ code: "busy", retryAfter: 1 }))
+			seen.push({ ...entry, status: refusal.status })
+
+			return outgoing.writeHead(refusal.status, { "content-type": "application/json" }).end(JSON.stringify(refusal))
 		}
 
 		const { range, ...headers } = incoming.headers

@@ -11,7 +11,7 @@ export class UnreachableError extends Error {
 }
 
 // What a proxy in front of the server may answer by itself.
-const PROXY_CODES: Record<number, ErrorCode> = { 403: "forbidden", 404: "not_found", 413: "too_large", 429: "rate_limited" }
+const PROXY_CODES: Record<number, ErrorCode> = { 403: "forbidden", 404: "not_found", 413: "too_large", 429: "busy" }
 const SERVER_DOWN = [502, 503, 504]
 
 /** Features do not use this directly, but `api` in client.ts. */
@@ -80,7 +80,7 @@ function answered(response: AxiosResponse): AxiosResponse {
 
 /** How long the server asked us to wait, if it refused only because it is busy. It did nothing, so the request can be sent again. */
 export function busyForMs(error: unknown): number | undefined {
-	return isApiError(error, "busy") ? 1000 * (error.details.retryAfter ?? 1) : undefined
+	return isApiError(error, "busy") ? 1000 * (error.details.retryAfter ?? 2) : undefined
 }
 
 async function failed(failure: unknown): Promise<AxiosResponse> {

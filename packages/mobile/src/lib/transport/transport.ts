@@ -1,7 +1,7 @@
 import { DownloadTask, File, type UploadOptions, UploadType } from "expo-file-system"
 import { Platform } from "react-native"
 import { api } from "@/lib/api/client"
-import { authorization, errorFromReply, UnreachableError } from "@/lib/api/http"
+import { authorization, errorFromReply, http, UnreachableError } from "@/lib/api/http"
 import { serverAddress } from "@/lib/api/serverAddress"
 import { fileIn, folderOf, isShortOf, requireRoom } from "@/lib/device/deviceFiles"
 import type { LocalFile } from "@/lib/device/localFile"
@@ -38,7 +38,7 @@ function resumeDataFor(slot: string): string | undefined {
 }
 
 /** A failed download tells only its status, inside its message. */
-async function explainFailure(failure: unknown, size: number | null): Promise<Error> {
+async function explainFailure(failure: unknown, { path, slot, size }: Fetching): Promise<Error> {
 	const status = Number(/HTTP (\d{3})\b/.exec(String(failure))?.[1])
 
 	if (!status) {
@@ -49,6 +49,13 @@ async function explainFailure(failure: unknown, size: number | null): Promise<Er
 	if (status === 401 || status === 403) {
 		// Throws the refusal with its code, if it was one of the three checks.
 		await api.getMe()
+	}
+
+	if (status === 500 && size) {
+		const start = fileIn(slot).exists ? fileIn(slot).size : 0
+
+		// Throws `damaged`, if that is what the next byte is.
+		await http.get(path, { headers: { Range: `bytes=${start}-${start}` }, responseType: "arraybuffer" })
 	}
 
 	return errorFromReply(status, null)
@@ -91,7 +98,7 @@ async function download({ path, slot, size }: Fetching, { signal, isPaused, onPr
 			void (resumeData ? task.resumeAsync() : task.downloadAsync()).then(done => done && resolve(done), reject)
 		})
 	} catch (failure) {
-		throw signal.aborted ? failure : await explainFailure(failure, size)
+		throw signal.aborted ? failure : await explainFailure(failure, { path, slot, size })
 	} finally {
 		signal.removeEventListener("abort", onAbort)
 	}

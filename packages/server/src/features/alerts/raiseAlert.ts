@@ -46,7 +46,7 @@ async function startOf({ db }: Context, source: Source, { firstAt, lastAt }: Tal
 }
 
 async function announce(change: Context, alertId: string): Promise<void> {
-	const { db, caller, config } = change
+	const { config } = change
 	const organisation = await organisationOf(change)
 	const alert = await requireAlert(change, alertId)
 	const { kind, user, device, count, held } = alert
