@@ -57,6 +57,7 @@ export const auditAction = z.enum([
 	"group_delete",
 	"setting_change",
 	"export",
+	"export_failed",
 	"support_request"
 ])
 

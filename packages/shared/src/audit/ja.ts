@@ -74,6 +74,7 @@ export const audit: typeof english = {
 		group_delete: { label: "グループの削除", did: "%{who} がグループ「%{name}」を削除しました" },
 		setting_change: { label: "設定の変更", did: "%{who} が組織の設定を変更しました" },
 		export: { label: "エクスポート", did: "%{who} がデータをエクスポートしました" },
+		export_failed: { label: "エクスポートの失敗", did: "%{who}による「%{name}」のエクスポートが途中で失敗しました" },
 		support_request: { label: "サポートへの問い合わせ", did: "%{who} がサポートに問い合わせました" }
 	},
 	fields: {

@@ -153,6 +153,8 @@ test.each([
 		expect.any(String)
 	)
 
+	await expect.poll(() => admin.list("/audit?action=export_failed"), { timeout: 20_000 }).toMatchObject([{ targetId: file.id }])
+
 	logged.mockRestore()
 })
 

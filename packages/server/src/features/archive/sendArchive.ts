@@ -5,13 +5,14 @@ import { visibleItems } from "@/core/access/access"
 import { leftOutNotice } from "@/core/access/leftOutNotice"
 import { holdLockedFolder } from "@/core/access/markedFolders"
 import { recordAudit } from "@/core/audit/recordAudit"
+import { sendExport } from "@/core/audit/sendExport"
 import { passGate } from "@/core/gate/passGate"
 import { forEachItem } from "@/core/tree/candidates"
 import { itemModifiedAt } from "@/core/tree/items.queries"
 import { createSpool, type Spool } from "@/platform/spool"
 import { mapAhead } from "@/platform/workAhead"
-import type { ZipEntry } from "@/platform/zip"
-import { sendZip, withBytes, type StoredEntry } from "@/platform/zipDownload"
+import { zipStream, type ZipEntry } from "@/platform/zip"
+import { withBytes, type StoredEntry } from "@/platform/zipEntries"
 import { listArchive, type Listed } from "./listArchive"
 
 // A batch is audited before its first byte is sent, so these bound what the log overstates of a download that is cancelled.
@@ -99,7 +100,7 @@ export async function sendArchive(request: FastifyRequest, reply: FastifyReply, 
 	try {
 		const name = await listArchive(request.context, items, page => spool.add(Buffer.from(`${JSON.stringify(page)}\n`)))
 
-		await sendZip(reply, name, entriesOf(request, spool, name, items))
+		await sendExport(reply, name, "application/zip", zipStream(entriesOf(request, spool, name, items)))
 	} finally {
 		await spool.close()
 	}

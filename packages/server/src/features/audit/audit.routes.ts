@@ -1,6 +1,6 @@
 import type { auditRoutes } from "@bcs/shared/api/audit"
 import { dateInJapan } from "@bcs/shared/rules/japanTime"
-import { attachmentHeaders } from "@/platform/attachment"
+import { sendExport } from "@/core/audit/sendExport"
 import type { Handlers } from "@/platform/routing"
 import { exportAudit } from "./exportAudit"
 import { listAudit } from "./readAudit"
@@ -10,6 +10,6 @@ export const auditHandlers: Handlers<typeof auditRoutes> = {
 	exportAudit: async ({ context, query, reply }) => {
 		const csv = await exportAudit(context, query)
 
-		return reply.headers(attachmentHeaders(`audit-${dateInJapan(context.now())}.csv`, "text/csv; charset=utf-8")).send(csv)
+		return sendExport(reply, `audit-${dateInJapan(context.now())}.csv`, "text/csv; charset=utf-8", csv)
 	}
 }

@@ -1,9 +1,9 @@
 import type { Language } from "@bcs/shared/api/accounts"
 import { uniq } from "es-toolkit"
+import { mailAdministrators } from "@/core/mailAdministrators"
 import { organisationOf } from "@/core/organisation"
 import { asOperator, inTransaction, type Context } from "@/platform/context"
 import type { Job } from "@/platform/jobs/job"
-import { queueMail } from "@/platform/mail/sendMail"
 import { awaitsApproval, selectDevices } from "./devices.queries"
 
 const DEVICES_NAMED = 20
@@ -22,21 +22,13 @@ const WORDING: Record<Language, (digest: Digest) => { subject: string; text: str
 }
 
 async function mailDigest(change: Context): Promise<void> {
-	const { name: organisation, language, id: orgId } = await organisationOf(change)
+	const { name: organisation, language } = await organisationOf(change)
 	const waiting = await selectDevices(change).where(awaitsApproval).orderBy("requestedAt", "desc").execute()
 	const named = waiting.slice(0, DEVICES_NAMED).map(({ user, name, os }) => `- ${user.displayName} <${user.email}>: ${name} (${os})`)
 	const lines = [...named, ...(waiting.length > named.length ? [`… +${waiting.length - named.length}`] : [])].join("\n")
 	const mail = WORDING[language]({ organisation, count: waiting.length, lines, url: `${change.config.publicUrl}/app/admin/devices` })
 
-	const admins = await change.db
-		.selectFrom("users")
-		.select("email")
-		.where(eb => eb.and({ orgId, role: "admin", status: "active" }))
-		.execute()
-
-	for (const { email } of admins) {
-		await queueMail(change, { to: email, ...mail })
-	}
+	await mailAdministrators(change, mail)
 }
 
 /** One mail to each administrator for all the devices that wait, whenever a new one has joined them. */

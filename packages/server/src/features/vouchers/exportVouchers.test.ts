@@ -6,6 +6,7 @@ import { HELD_BYTES } from "@/platform/spool"
 import { multipart, type Client } from "@/testing/client"
 import { fileAllAsVouchers, seedFiles } from "@/testing/seedFiles"
 import { startCompany } from "@/testing/server"
+import { storedObjects } from "@/testing/storedObjects"
 import { fileVoucher, saveVoucher, sendVoucher } from "@/testing/vouchers"
 
 async function exported(client: Client, query = "") {
@@ -114,4 +115,16 @@ test("an export whose tables and directory outgrow memory is whole", async () =>
 	expect(Buffer.byteLength(names.join("")) + count * 46).toBeGreaterThan(HELD_BYTES)
 	expect([...index.map(row => row.ファイル名), "index.csv", "history.csv"]).toEqual(names)
 	expect(index.map(row => text(row.ファイル名))).toEqual(Array(count).fill("0"))
+})
+
+test("an export that meets a missing original is not left in the audit log as complete", async () => {
+	const company = await startCompany()
+	const { admin, server } = company
+	const voucher = await sendVoucher(admin)
+
+	await server.services.store.remove((await storedObjects(company))[0])
+
+	expect(await admin.outcome("GET", "/vouchers/export.zip").catch(() => "cut")).not.toBe("ok")
+
+	await expect.poll(() => admin.list("/audit?action=export_failed"), { timeout: 20_000 }).toMatchObject([{ targetId: voucher.fileId }])
 })

@@ -1,10 +1,11 @@
 import type { voucherRoutes } from "@bcs/shared/api/vouchers"
 import { formatInJapan } from "@bcs/shared/rules/japanTime"
+import { sendExport } from "@/core/audit/sendExport"
 import { changeTree } from "@/core/tree/changeTree"
 import { deleteItem } from "@/core/tree/deleteItem"
 import { queueRecognition } from "@/core/tree/queueRecognition"
 import type { Handlers } from "@/platform/routing"
-import { sendZip } from "@/platform/zipDownload"
+import { zipStream } from "@/platform/zip"
 import { fileAsVoucher, uploadVoucher } from "./createVoucher"
 import { describeVoucher, viewVoucher } from "./describeVoucher"
 import { exportVouchers } from "./exportVouchers"
@@ -19,7 +20,12 @@ export const voucherHandlers: Handlers<typeof voucherRoutes> = {
 	listVouchers: ({ context, query }) => searchVouchers(context, query),
 	totalVouchers: ({ context, query }) => totalVouchers(context, query),
 	exportVouchers: async ({ context, query, reply }) =>
-		sendZip(reply, `vouchers-${formatInJapan(context.now(), "yyyyMMdd-HHmm")}.zip`, await exportVouchers(context, query)),
+		sendExport(
+			reply,
+			`vouchers-${formatInJapan(context.now(), "yyyyMMdd-HHmm")}.zip`,
+			"application/zip",
+			zipStream(await exportVouchers(context, query))
+		),
 	getVoucher: ({ context, params }) => viewVoucher(context, params.id),
 	saveVoucher: ({ context, params, body }) => saveVoucher(context, params.id, body),
 	deleteVoucher: async ({ context, params, query, body }) => {

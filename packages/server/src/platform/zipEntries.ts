@@ -1,10 +1,8 @@
-import type { FastifyReply } from "fastify"
-import { attachmentHeaders } from "./attachment"
 import type { ObjectRef } from "./blobs/contents"
 import { GROUPS_AHEAD, inGroups, SMALL_BYTES } from "./blobs/smallObjects"
 import type { Context } from "./context"
 import { mapAhead } from "./workAhead"
-import { zipStream, type ZipEntry } from "./zip"
+import type { ZipEntry } from "./zip"
 
 type FileObject = ObjectRef & { fileId: string }
 
@@ -40,12 +38,4 @@ export async function* withBytes(
 	)) {
 		yield* group
 	}
-}
-
-/** A failure half way breaks the connection before the ZIP's directory, so no program opens what arrived. */
-export function sendZip(reply: FastifyReply, name: string, entries: AsyncIterable<ZipEntry>): FastifyReply {
-	// One before the first byte is answered and logged like any request's.
-	const archive = zipStream(entries).once("error", err => reply.raw.headersSent && reply.log.error({ err }, "a ZIP failed half way"))
-
-	return reply.headers(attachmentHeaders(name, "application/zip")).send(archive)
 }

@@ -1,0 +1,27 @@
+import type { Readable } from "node:stream"
+import type { FastifyReply } from "fastify"
+import { attachmentHeaders } from "@/platform/attachment"
+import { recordAudit } from "./recordAudit"
+
+/**
+ * Streams a ZIP or a CSV. A failure half way breaks the connection, so that nobody takes what arrived for the whole. It is logged, and
+ * audited after the entry that recorded the start.
+ */
+export function sendExport(reply: FastifyReply, name: string, mime: string, body: Readable): FastifyReply {
+	const { context } = reply.request
+
+	body.once("error", (err: Error & { fileId?: string }) => {
+		// A failure before the first byte is answered and logged like any request's.
+		if (reply.raw.headersSent) {
+			reply.log.error({ err }, "an export failed half way")
+		}
+
+		const target = err.fileId ? { type: "file", id: err.fileId } : { type: "organisation", id: context.caller.orgId }
+
+		recordAudit(context, "export_failed", target, { name }).catch((cause: unknown) =>
+			reply.log.error({ err: cause }, "a failed export was not audited")
+		)
+	})
+
+	return reply.headers(attachmentHeaders(name, mime)).send(body)
+}
