@@ -1,6 +1,7 @@
 import expo from "eslint-config-expo/flat.js"
 import { defineConfig, globalIgnores } from "eslint/config"
 import typescript from "typescript-eslint"
+import { hermesLacks } from "./scripts/hermesLacks.js"
 import { noFeatureCircles } from "./scripts/noFeatureCircles.js"
 
 const TESTS = ["**/*.{test,tour}.{ts,tsx}", "**/testing/**", "e2e/**"]
@@ -57,6 +58,7 @@ export default defineConfig(
 		}
 	},
 	{ files: TESTS, rules: { "@typescript-eslint/explicit-module-boundary-types": "off" } },
+	{ files: ["packages/{mobile,shared}/src/**"], ignores: TESTS, rules: hermesLacks },
 	{
 		files: ["packages/*/src/features/**"],
 		ignores: TESTS,

@@ -4,7 +4,7 @@ import { defineConfig } from "vitest/config"
 export default defineConfig({
 	test: {
 		projects: [
-			{ test: { name: "shared", include: ["packages/shared/src/**/*.test.ts"] } },
+			{ test: { name: "shared", include: ["packages/shared/src/**/*.test.ts", "scripts/*.test.js"] } },
 			{
 				resolve: { alias: { "@": fileURLToPath(new URL("packages/server/src", import.meta.url)) } },
 				test: {

@@ -62,6 +62,7 @@ test("a member makes a folder, uploads a file, previews it, downloads it, rename
 	await fromMenu(page, "Rename")
 	await field(page, "Name").fill("議事録")
 	await dialogButton(page, "Save").click()
+	await dialogButton(page, "Change it").click()
 	await expect(page.getByRole("alert")).toHaveText("This name is already in use here.")
 	await field(page, "Name").fill("1月.txt")
 	await field(page, "Name").press("Enter")

@@ -9,6 +9,9 @@ import { gzipSync } from "node:zlib"
 const mobile = join(import.meta.dirname, "..")
 const env = { ...process.env, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_NO_GIT_STATUS: "1", APP_VARIANT: "" }
 
+// Hermes ships no compiler for Linux on Arm.
+const toBytecode = process.platform !== "linux" || process.arch === "x64"
+
 mkdirSync(join(mobile, ".cache"), { recursive: true })
 
 // Inside the checkout, so that its packages are found.
@@ -44,18 +47,28 @@ function checkProjects(): void {
 
 	const plist = read("ios/BusinessCloudStorage/Info.plist")
 
+	const usages = ["NSCameraUsageDescription", "NSPhotoLibraryAddUsageDescription", "NSPhotoLibraryUsageDescription"]
+	const appDelegate = read("ios/BusinessCloudStorage/AppDelegate.swift")
+
 	// The development launcher adds the local network's, and takes it out again in a release build.
-	assert.deepEqual(plist.match(/NS(?!LocalNetwork)\w+UsageDescription/g), ["NSCameraUsageDescription"])
+	assert.deepEqual(plist.match(/NS(?!LocalNetwork)\w+UsageDescription/g)?.sort(), usages)
+	assert.doesNotMatch(plist, /to access your (camera|photos)/)
+
+	for (const usage of usages) {
+		assert.match(read("ios/BusinessCloudStorage/Supporting/ja.lproj/InfoPlist.strings"), new RegExp(`${usage}"? = ".+します。"`))
+	}
+
+	assert.match(plist, /UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</)
+	assert.match(appDelegate, /class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider/)
+	assert.doesNotMatch(appDelegate, /startReactNative/)
 	assert.match(plist, /NSAllowsArbitraryLoads<\/key>\s*<false\/>/)
 	assert.match(plist, /NSAllowsLocalNetworking<\/key>\s*<false\/>/)
 	assert.match(plist, /<string>bcs<\/string>/)
-	assert.match(read("ios/BusinessCloudStorage/Supporting/ja.lproj/InfoPlist.strings"), /NSCameraUsageDescription = "証憑/)
-	assert.match(read("ios/BusinessCloudStorage/AppDelegate.swift"), /isExcludedFromBackup = true/)
+	assert.match(appDelegate, /isExcludedFromBackup = true/)
 	console.log("The iOS and Android projects are generated as configured.")
 }
 
 function checkBundles(): void {
-	// The bytecode compiler does not run on every machine.
 	expo(
 		mobile,
 		"export",
@@ -63,7 +76,7 @@ function checkBundles(): void {
 		"ios",
 		"--platform",
 		"android",
-		"--no-bytecode",
+		...(toBytecode ? [] : ["--no-bytecode"]),
 		"--source-maps",
 		"--output-dir",
 		join(scratch, "bundles")
@@ -76,12 +89,15 @@ function checkBundles(): void {
 		const [size, gzipped] = [script, gzipSync(script)].map(({ length }) => Math.round(length / 1000).toLocaleString("en"))
 		const own = (JSON.parse(read(`${folder}/${map}`)).sources as string[]).filter(source => !source.includes("node_modules"))
 
+		assert.equal(map.endsWith(".hbc.map"), toBytecode)
 		assert.ok(own.some(source => source.endsWith("/lib/transport/transport.ts")))
 		assert.deepEqual(
 			own.filter(source => /\/(fake|testing)\/|\.web\./.test(source)),
 			[]
 		)
-		console.log(`The ${platform} release bundle builds, without the fake: ${size} KB of script, ${gzipped} KB gzipped.`)
+		console.log(
+			`The ${platform} release bundle builds, without the fake: ${size} KB of ${toBytecode ? "bytecode" : "script"}, ${gzipped} KB gzipped.`
+		)
 	}
 }
 

@@ -13,7 +13,7 @@ import { useColor, useWideLayout } from "@/ui/theme"
 const Bottom = createBottomTabNavigator()
 
 export function Tabs(): ReactNode {
-	const { pendingDevices, openAlerts, networkRequests } = useMe()
+	const { pendingDevices, openAlerts, networkRequests, newShares } = useMe()
 	const wide = useWideLayout()
 
 	return (
@@ -35,7 +35,7 @@ export function Tabs(): ReactNode {
 					name={`${name}Tab`}
 					options={{
 						title: t(home.title),
-						tabBarBadge: (name === "More" && pendingDevices + openAlerts + networkRequests) || undefined,
+						tabBarBadge: (name === "More" && pendingDevices + openAlerts + networkRequests + newShares) || undefined,
 						tabBarIcon: ({ focused }) => (
 							<Icon
 								name={focused ? activeIcon : icon}

@@ -73,6 +73,18 @@ export class FileSystemFile extends Place {
 		fs.writeFileSync(this.path, "", { flag: "wx" })
 	}
 
+	get contentUri() {
+		return this.uri.replace("file://", "content://app")
+	}
+
+	write(text: string) {
+		fs.writeFileSync(this.path, text)
+	}
+
+	async text() {
+		return fs.readFileSync(this.path, "utf8")
+	}
+
 	async bytes() {
 		phone.largestRead = Math.max(phone.largestRead, this.size)
 

@@ -46,6 +46,8 @@ jest.doMock("expo-document-picker", () => ({ getDocumentAsync: async () => ({ as
 
 jest.doMock("expo-image-picker", () => ({
 	requestCameraPermissionsAsync: async () => ({ granted: phone.cameraAllowed }),
+	getPendingResultAsync: async () =>
+		phone.pendingPhotos.length > 0 ? { assets: phone.pendingPhotos.splice(0).map(uri => ({ uri })) } : null,
 	launchCameraAsync: async () => ({ assets: phone.photo && [{ uri: phone.photo }] })
 }))
 
@@ -58,6 +60,15 @@ jest.doMock("react-native-document-scanner-plugin", () => ({
 
 jest.doMock("expo-sharing", () => ({
 	shareAsync: async (uri: string) => void phone.handedOver.push(require("node:url").fileURLToPath(uri))
+}))
+jest.doMock("expo-intent-launcher", () => ({
+	async startActivityAsync(action: string, { data, type, flags }: { data: string; type: string; flags: number }) {
+		if (action !== "android.intent.action.VIEW" || flags !== 1 || !phone.viewableTypes.includes(type)) {
+			throw new Error("No Activity found to handle Intent")
+		}
+
+		phone.viewed.push(decodeURIComponent(new URL(data).pathname))
+	}
 }))
 jest.doMock("expo-linking", () => ({ openSettings: async () => void phone.settingsOpened++ }))
 jest.doMock("expo-device", () => ({ deviceName: "Hanako's phone", modelName: "Test phone", osName: "Test OS", osVersion: "1" }))

@@ -29,9 +29,14 @@ export function newPhone() {
 		/** Null where the phone has no scanner. */
 		scannerPages: [] as string[] | null,
 		photo: null as string | null,
+		/** Taken while Android had ended the app. */
+		pendingPhotos: [] as string[],
 		picked: [] as { uri: string; name: string; mimeType: string }[],
 		pickedFolder: null as string | null,
 		handedOver: [] as string[],
+		/** The types that some other app on Android shows, and the files that it was given. */
+		viewableTypes: [] as string[],
+		viewed: [] as string[],
 		settingsOpened: 0,
 		/** The app's present process. The native side ignores one that was killed. */
 		process: { alive: true, onKill: [] as (() => void)[], onNetwork: [] as ((state: { isConnected: boolean }) => void)[] },

@@ -15,6 +15,8 @@ type Fault = {
 	stallRequestAfter?: number
 	/** The server does the work, and its answer never arrives. */
 	holdReply?: boolean
+	/** The server does the work, and then the connection breaks. */
+	dropReply?: boolean
 	/** Answered in the server's place with this error. */
 	refuseAs?: ErrorCode
 	flipByte?: boolean
@@ -106,7 +108,9 @@ export async function startLine(serverUrl: string) {
 
 			entry.status = reply.statusCode
 
-			if (!fault?.holdReply) {
+			if (fault?.dropReply) {
+				outgoing.destroy()
+			} else if (!fault?.holdReply) {
 				passOn(reply, outgoing, fault ?? {}).catch(() => outgoing.destroy())
 			}
 		})

@@ -81,7 +81,9 @@ export const me = z.object({
 	openAlerts: z.number(),
 	networkRequests: z.number(),
 	/** The company has used 90% of its quota. Only an administrator is told. */
-	storageNearlyFull: z.boolean()
+	storageNearlyFull: z.boolean(),
+	/** Shares that came since the member last looked at their list. */
+	newShares: z.number()
 })
 
 export const accountRoutes = {

@@ -36,6 +36,8 @@ export const comparison = z.object({
 	path: z.string(),
 	/** A file is the `same` when its size and modification time are. */
 	state: z.enum(["new", "same", "differs", "failed"]),
+	/** The stored file that differs. */
+	id: id.optional(),
 	/** That of the stored file when only the time differs, so that the caller can tell whether the contents do. */
 	sha256: z.string().optional(),
 	isVoucher: z.boolean().optional(),

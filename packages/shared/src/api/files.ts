@@ -1,6 +1,9 @@
 import { z } from "zod"
+import { type ErrorCode, errors } from "../errors"
 import { expectedValues } from "../rules/conflicts"
+import { MAX_MOVES_CHECKED, MAX_PAGE_SIZE } from "../rules/limits"
 import { itemName } from "../rules/names"
+import { FORBIDDEN_REASONS } from "../rules/rights"
 import { id, idParams, instant, level, pageOf, pageQuery, person, withReason } from "./common"
 import type { RouteTable } from "./route"
 
@@ -80,7 +83,30 @@ export const updateFileBody = z.object({ folderId: id.optional(), name: itemName
 /** With `requireReason`, deleting a voucher or a folder that holds one is refused unless a reason is given. */
 export const deleteQuery = withReason.extend({ requireReason: z.stringbool().optional() })
 
+export const moveCheckBody = z.object({
+	folderId: id,
+	items: z.array(z.object({ kind: itemKind, id })).max(MAX_MOVES_CHECKED, "too_many_items")
+})
+
+/** The error that moving the item would answer. */
+export const moveRefusal = z.object({ id, code: z.enum(Object.keys(errors) as ErrorCode[]), reason: z.enum(FORBIDDEN_REASONS).optional() })
+
 export const fileRoutes = {
+	checkMove: {
+		method: "POST",
+		path: "/moves/check",
+		scope: "member",
+		body: moveCheckBody,
+		reply: z.object({ refusals: z.array(moveRefusal) })
+	},
+	/** Takes ids of folders, files and versions. One that never existed counts as withdrawn too. */
+	checkAccess: {
+		method: "POST",
+		path: "/access/check",
+		scope: "member",
+		body: z.object({ ids: z.array(id).max(MAX_PAGE_SIZE, "too_many_items") }),
+		reply: z.object({ withdrawn: z.array(id) })
+	},
 	createFolder: { method: "POST", path: "/folders", scope: "member", body: createFolderBody, reply: folder, creates: true },
 	getFolder: { method: "GET", path: "/folders/:id", scope: "member", params: idParams, reply: folder },
 	updateFolder: { method: "PATCH", path: "/folders/:id", scope: "member", params: idParams, body: updateFolderBody, reply: folder },
@@ -125,3 +151,5 @@ export type Folder = z.infer<typeof folder>
 export type StoredFile = z.infer<typeof storedFile>
 export type FileDetail = z.infer<typeof fileDetail>
 export type ChildrenQuery = z.infer<typeof childrenQuery>
+export type MoveCheckBody = z.infer<typeof moveCheckBody>
+export type MoveRefusal = z.infer<typeof moveRefusal>

@@ -21,6 +21,7 @@ export const share = z.object({
 export const shareRoutes = {
 	listShares: { method: "GET", path: "/shares", scope: "member", query: pageQuery, reply: pageOf(share) },
 	shareFile: { method: "POST", path: "/shares", scope: "member", body: createShareBody, reply: shareSent, creates: true },
+	markSharesSeen: { method: "POST", path: "/shares/seen", scope: "member", body: z.object({ until: instant }) },
 	dismissShare: { method: "DELETE", path: "/shares/:id", scope: "member", params: idParams }
 } as const satisfies RouteTable
 

@@ -33,7 +33,7 @@ export const audit: typeof english = {
 		rename: { label: "名前の変更", did: "%{who} が名前を「%{name}」に変更しました" },
 		move: { label: "移動", did: "%{who} が「%{name}」を移動しました" },
 		delete: { label: "削除", did: "%{who} が「%{name}」を削除しました" },
-		share: { label: "共有", did: "%{who} が「%{name}」を共有しました" },
+		share: { label: "メンバーへのお知らせ", did: "%{who} が「%{name}」をメンバーに知らせました" },
 		restore: { label: "ゴミ箱から復元", did: "%{who} が「%{name}」を復元しました" },
 		version_restore: { label: "バージョンの復元", did: "%{who} が「%{name}」の以前のバージョンを復元しました" },
 		rewind: { label: "巻き戻し", did: "%{who} が「%{name}」を巻き戻しました" },

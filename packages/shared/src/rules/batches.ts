@@ -30,7 +30,7 @@ export function failureFields({ code, details }: ApiError): Pick<BatchItem, "cod
 	return { code, problem: Object.values(details.fields ?? {})[0] }
 }
 
-type Stored = { size: number; modifiedAt: string; sha256: string | null; voucherId: string | null }
+type Stored = { id: string; size: number; modifiedAt: string; sha256: string | null; voucherId: string | null }
 
 /** Tells from size and time alone, as rsync does, whether a file needs sending. */
 export function compareFile(offered: { size?: number; modifiedAt?: string }, stored: Stored): Omit<Comparison, "path"> {
@@ -40,5 +40,5 @@ export function compareFile(offered: { size?: number; modifiedAt?: string }, sto
 		return { state: "same" }
 	}
 
-	return { state: "differs", sha256: (isSameSize && stored.sha256) || undefined, isVoucher: stored.voucherId !== null }
+	return { state: "differs", id: stored.id, sha256: (isSameSize && stored.sha256) || undefined, isVoucher: stored.voucherId !== null }
 }

@@ -14,3 +14,6 @@ export function levelOf(rank: number): Level {
 export function allows(held: Level, needed: Level): boolean {
 	return rankOf(held) >= rankOf(needed)
 }
+
+/** Why a member who has edit on an item may still not move or delete it. It comes as the `reason` of `forbidden`. */
+export const FORBIDDEN_REASONS = ["changes_who_sees", "subfolder_not_editable"] as const

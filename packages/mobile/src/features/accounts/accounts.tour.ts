@@ -11,7 +11,8 @@ async function approveNewDevice(admin) {
 test("accounts: an invitation link opens the app, and the new member waits for approval", async () => {
 	const admin = await outside.startCompany()
 	const { invitationToken } = await admin.post("/members", { email: `${randomUUID()}@example.co.jp` })
-	const app = await launch({ openedBy: `bcs://link?server=${encodeURIComponent(line.url)}#token=${invitationToken}` })
+	const openedBy = `bcs://link?server=${encodeURIComponent(line.url)}#token=${invitationToken}`
+	const app = await launch({ openedBy })
 
 	await app.see("Sakura Trading")
 	await app.type("Your name", "Jiro")
@@ -22,6 +23,12 @@ test("accounts: an invitation link opens the app, and the new member waits for a
 	await app.press("Check again")
 
 	await app.see("Shared")
+
+	// Android starts the app from the same link again.
+	const restarted = await launch({ openedBy })
+
+	await restarted.press(/^Shared$|^Shared [^w]/)
+	await restarted.see("No files yet")
 })
 
 test("accounts: a member signs in on a new device, and a reinstall is another", async () => {

@@ -1,4 +1,4 @@
-import { itemName } from "@bcs/shared/rules/names"
+import { typedItemName } from "@bcs/shared/rules/names"
 import { createFolder } from "@/features/browse/browse.queries"
 import { t } from "@/lib/i18n/i18n"
 import { askForText } from "@/ui/overlay/askForText"
@@ -8,7 +8,7 @@ export async function askForNewFolder(parentId: string): Promise<void> {
 		title: t("files.newFolder"),
 		label: t("files.folderName"),
 		confirmLabel: t("files.create"),
-		schema: itemName,
+		schema: typedItemName,
 		save: name => createFolder(parentId, name)
 	})
 }

@@ -4,9 +4,9 @@ import { t } from "@/lib/i18n/i18n"
 import { preferences } from "@/lib/storage/preferences"
 import { openMenu } from "@/ui/overlay/menu"
 
-type Order = Pick<ChildrenQuery, "direction"> & { sort: Exclude<ChildrenQuery["sort"], "updatedAt"> }
+export type Order = Pick<ChildrenQuery, "direction"> & { sort: Exclude<ChildrenQuery["sort"], "updatedAt"> }
 
-const ORDERS: Order[] = [
+export const ORDERS: Order[] = [
 	{ sort: "name", direction: "asc" },
 	{ sort: "name", direction: "desc" },
 	{ sort: "modifiedAt", direction: "desc" },

@@ -1,16 +1,14 @@
 import { reason as reasonText } from "@bcs/shared/api/common"
 import type { Entry } from "@bcs/shared/api/files"
-import { itemName } from "@bcs/shared/rules/names"
 import { pickFolder } from "@/features/browse/pickers/pickFolder"
-import { deleteEntry, moveEntry, renameEntry } from "@/features/files/files.queries"
+import { deleteEntry, moveEntry } from "@/features/files/files.queries"
 import { offerUndo } from "@/features/trash/offerUndo"
 import { errorText } from "@/lib/api/errorText"
-import { isApiError, UnreachableError } from "@/lib/api/http"
+import { isApiError, UnansweredError, UnreachableError } from "@/lib/api/http"
 import { refreshQueries } from "@/lib/api/queryClient"
 import { showToast } from "@/lib/device/toast"
 import { t } from "@/lib/i18n/i18n"
 import { hideSnackbar, showSnackbar } from "@/ui/feedback/snackbar.store"
-import { saveName } from "@/ui/form/saveChanges"
 import { askForText } from "@/ui/overlay/askForText"
 import { confirm, endsAccess, inform } from "@/ui/overlay/dialogs"
 
@@ -20,6 +18,7 @@ const FAILURES_NAMED = 5
 async function changeEach(items: Entry[], change: (item: Entry) => Promise<"cancelled" | undefined>): Promise<Entry[]> {
 	const changed: Entry[] = []
 	const failures: string[] = []
+	let isUnknown = false
 
 	for (const [index, item] of items.entries()) {
 		if (items.length > 1) {
@@ -40,6 +39,8 @@ async function changeEach(items: Entry[], change: (item: Entry) => Promise<"canc
 			failures.push(`${item.name}: ${errorText(error)}`)
 
 			if (error instanceof UnreachableError || isApiError(error, "device_held")) {
+				isUnknown = error instanceof UnansweredError
+
 				break
 			}
 		}
@@ -49,20 +50,13 @@ async function changeEach(items: Entry[], change: (item: Entry) => Promise<"canc
 	void refreshQueries()
 
 	if (failures.length > 0) {
-		await inform(t("files.notChanged", { count: items.length - changed.length }), failures.slice(0, FAILURES_NAMED).join("\n\n"))
+		await inform(
+			t(isUnknown ? "common.resultUnknown" : "files.notChanged", { count: items.length - changed.length }),
+			failures.slice(0, FAILURES_NAMED).join("\n\n")
+		)
 	}
 
 	return changed
-}
-
-export async function renameItem(item: Entry): Promise<void> {
-	await askForText({
-		title: t("files.rename"),
-		label: t("files.name"),
-		initial: item.name,
-		schema: itemName,
-		save: name => saveName(item, name, t("files.name"), body => renameEntry(item, body))
-	})
 }
 
 export async function moveItems(items: Entry[], startId?: string): Promise<Entry[]> {
@@ -71,7 +65,7 @@ export async function moveItems(items: Entry[], startId?: string): Promise<Entry
 		confirmLabel: t("files.moveHere"),
 		level: "edit",
 		startId,
-		except: items.map(item => item.id)
+		moving: items
 	})
 
 	if (!target) {

@@ -2,13 +2,14 @@ import type { Entry, FileEntry } from "@bcs/shared/api/files"
 import { rankOf } from "@bcs/shared/rules/rights"
 import { minBy } from "es-toolkit/array/minBy"
 import { archiveEntry } from "@/features/archive/archive.menus"
-import { deleteItems, moveItems, renameItem } from "@/features/files/changeItems"
-import { fetchLatestVersion } from "@/features/files/files.queries"
-import { uploadNewVersion } from "@/features/files/upload"
+import { deleteItems, moveItems } from "@/features/files/changeItems"
+import { fetchFile } from "@/features/files/files.queries"
+import { renameItem } from "@/features/files/renameItem"
 import { networksItemEntries } from "@/features/networks/networks.menus"
 import { rightsItemEntries } from "@/features/rights/rights.menus"
 import { shareFile } from "@/features/shares/components/shareSheet"
 import { startDownload } from "@/features/transfers/transfers"
+import { uploadNewVersion } from "@/features/transfers/uploadNewVersion"
 import { trashItemEntries } from "@/features/trash/trash.menus"
 import { vouchersItemEntries } from "@/features/vouchers/vouchers.menus"
 import { t } from "@/lib/i18n/i18n"
@@ -25,12 +26,11 @@ type Context = {
 
 async function download(files: FileEntry[]): Promise<void> {
 	try {
-		for (const { id, name } of files) {
-			const latest = await fetchLatestVersion(id)
+		for (const { id } of files) {
+			const { name, currentVersion } = await fetchFile(id)
+			const { id: versionId, size, sha256, mime } = currentVersion
 
-			if (latest) {
-				startDownload({ versionId: latest.id, name, size: latest.size, sha256: latest.sha256, mime: latest.mime })
-			}
+			startDownload({ versionId, name, size, sha256, mime })
 		}
 	} catch (error) {
 		showError(error)

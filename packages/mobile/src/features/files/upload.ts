@@ -1,5 +1,6 @@
-import type { FileEntry } from "@bcs/shared/api/files"
+import { askBeforeReplacing } from "@/features/files/askBeforeReplacing"
 import { moveIn } from "@/features/moveIn/moveIn"
+import { captureFor } from "@/features/transfers/outbox/interruptedCapture"
 import { sendScan } from "@/features/transfers/outbox/outbox"
 import { queueUploads } from "@/features/transfers/transfers"
 import { scanDocument, takePhoto } from "@/lib/device/camera"
@@ -11,7 +12,7 @@ import { attempt } from "@/ui/overlay/dialogs"
 import { openMenu } from "@/ui/overlay/menu"
 
 async function uploadFiles(folderId: string): Promise<void> {
-	await queueUploads(await chooseFiles(), { folderId })
+	await queueUploads(await askBeforeReplacing(folderId, await chooseFiles()), { folderId })
 }
 
 async function uploadFolder(folderId: string): Promise<void> {
@@ -30,7 +31,8 @@ async function keepCaptures(folderId: string, captures: LocalFile[]): Promise<vo
 }
 
 export function offerUpload(folderId: string): void {
-	const captured = (capture: () => Promise<LocalFile[]>) => () => attempt(async () => keepCaptures(folderId, await capture()))
+	const captured = (capture: () => Promise<LocalFile[]>) => () =>
+		attempt(async () => keepCaptures(folderId, await captureFor({ folderId, asFile: true }, capture)))
 
 	openMenu(t("files.upload"), [
 		{ label: t("files.chooseFiles"), icon: "document-outline", onPress: () => attempt(() => uploadFiles(folderId)) },
@@ -43,8 +45,4 @@ export function offerUpload(folderId: string): void {
 		{ label: t("files.takePhoto"), icon: "camera-outline", onPress: captured(() => takePhoto().then(photo => (photo ? [photo] : []))) },
 		{ label: t("files.scan"), icon: "scan-outline", onPress: captured(scanDocument) }
 	])
-}
-
-export async function uploadNewVersion(file: FileEntry): Promise<void> {
-	await attempt(async () => queueUploads(await chooseFiles({ multiple: false }), { fileId: file.id }))
 }

@@ -13,3 +13,7 @@ export function sendShare(body: CreateShareBody): Promise<ShareSent> {
 export function dismissShare(id: string): Promise<unknown> {
 	return api.dismissShare({ params: { id } })
 }
+
+export function markSharesSeen(until: string): Promise<unknown> {
+	return api.markSharesSeen({ body: { until } })
+}

@@ -5,8 +5,12 @@ import { onArrival } from "@/lib/api/onArrival"
 import { refreshQueries } from "@/lib/api/queryClient"
 import { discardCaptures, discardPicked } from "@/lib/device/deviceFiles"
 import { onSessionEnd, useSession } from "@/lib/session/session.store"
+import { watchRights } from "@/lib/storage/watchRights"
+import { showError } from "@/ui/overlay/dialogs"
+import { heldDownloads, keepDownloadsReadable } from "./keptDownloads"
 import { handOverAndRemove, watchMarkedCopies } from "./markedCopies"
 import { flushOutbox, retryLockedScans } from "./outbox/flushOutbox"
+import { finishInterruptedCapture } from "./outbox/interruptedCapture"
 import { noteMember } from "./outbox/outbox"
 import { mayTransfer, onTransferEnd, resumeQueue, wipeQueue } from "./queue/queue"
 import { findTransfer, type Transfer } from "./queue/transfers.store"
@@ -18,6 +22,7 @@ const refreshSoon = throttle(refreshQueries, 1000)
 function carryOn(): void {
 	if (mayTransfer()) {
 		resumeQueue()
+		keepDownloadsReadable()
 		void flushOutbox()
 	}
 }
@@ -40,6 +45,8 @@ function followUp({ id, kind }: Transfer, error?: unknown): void {
 	if (transfer?.temporary) {
 		return void handOverAndRemove(transfer)
 	}
+
+	keepDownloadsReadable()
 
 	// In a browser, a finished download is saved to the Downloads folder at once.
 	if (kind === "export" || Platform.OS === "web") {
@@ -71,7 +78,8 @@ export function startTransfers(): () => void {
 		onSessionEnd(wipe),
 		onTransferEnd(followUp),
 		watchMarkedCopies(),
-		onArrival(retryLockedScans)
+		onArrival(retryLockedScans),
+		watchRights(heldDownloads)
 	]
 
 	// The app may have been closed in the middle of a wipe.
@@ -81,6 +89,7 @@ export function startTransfers(): () => void {
 
 	noteMember()
 	discardCaptures()
+	finishInterruptedCapture().catch(showError)
 	carryOn()
 
 	return () => stops.forEach(stop => stop())

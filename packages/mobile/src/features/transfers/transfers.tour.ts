@@ -12,12 +12,13 @@ test("transfers: a finished download is listed, and cleared from the device", as
 	await app.openTab("More")
 	await app.press("Transfers")
 	await app.see(/Downloaded and verified/)
-	expect(phone.documents()).toHaveLength(1)
+	// The file, its preview, and the mark that the preview is whole.
+	await until(() => expect(phone.documents()).toHaveLength(3))
 
 	await app.press("Clear finished")
 	await app.press("Clear")
 	await app.see("No transfers")
-	expect(phone.documents()).toEqual([])
+	await until(() => expect(phone.documents()).toEqual([]))
 })
 
 test("transfers: a folder and the whole company are handed over as ZIPs", async () => {

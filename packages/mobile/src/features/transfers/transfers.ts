@@ -4,7 +4,7 @@ import { itemName } from "@bcs/shared/rules/names"
 import { noop } from "es-toolkit/function/noop"
 import { randomUUID } from "expo-crypto"
 import { handOver, holdFile } from "@/lib/device/deviceFiles"
-import type { LocalFile } from "@/lib/device/localFile"
+import type { Handover, LocalFile } from "@/lib/device/localFile"
 import { mayKeepVersion } from "@/lib/storage/markedReplies"
 import { TransferError } from "@/lib/transport/transferError"
 import { showError } from "@/ui/overlay/dialogs"
@@ -133,7 +133,7 @@ export function startDownload({ versionId: id, name, size, sha256, mime }: Downl
 }
 
 /** Hands a finished download to another app. `name` is for a file renamed since. */
-export async function openDownload(id: string, name?: string): Promise<void> {
+export async function openDownload(id: string, name?: string, to: Handover = "view"): Promise<void> {
 	const transfer = findTransfer(id)
 
 	if (transfer?.status !== "done") {
@@ -141,7 +141,7 @@ export async function openDownload(id: string, name?: string): Promise<void> {
 	}
 
 	try {
-		await handOver(slotOf(transfer), { name: name ?? transfer.name, mime: transfer.mime })
+		await handOver(slotOf(transfer), { name: name ?? transfer.name, mime: transfer.mime }, transfer.kind === "export" ? "share" : to)
 	} catch (error) {
 		if (error instanceof TransferError) {
 			changeTransfer(id, { status: "failed", failure: failureOf(error), bytesDone: 0 })

@@ -1,5 +1,6 @@
 import type { FileEntry } from "@bcs/shared/api/files"
 import { type VoucherSource, voucherSource } from "@bcs/shared/api/vouchers"
+import { captureFor } from "@/features/transfers/outbox/interruptedCapture"
 import { sendScan } from "@/features/transfers/outbox/outbox"
 import { createVoucherFromFile } from "@/features/vouchers/vouchers.queries"
 import { scanDocument } from "@/lib/device/camera"
@@ -60,7 +61,7 @@ async function keep(documents: LocalFile[][], source: VoucherSource): Promise<vo
 }
 
 export async function scanVouchers(): Promise<void> {
-	const pages = await scanDocument().catch(error => (showError(error), []))
+	const pages = await captureFor({ source: "scan" }, scanDocument).catch(error => (showError(error), []))
 	const count = pages.length
 
 	const answers = [

@@ -4,6 +4,7 @@ import type { AxiosRequestConfig, AxiosResponse } from "axios"
 import { mapValues } from "es-toolkit/object/mapValues"
 import type { z } from "zod"
 import { http } from "@/lib/api/http"
+import { sendChange } from "@/lib/api/sendChange"
 
 /** The schema reads a query from text. The app gives the values, and axios writes them as text. */
 type QueryOf<Schema> = { [Key in keyof z.input<Schema>]: z.output<Schema>[Key & keyof z.output<Schema>] }
@@ -56,15 +57,18 @@ export function urlOf<Name extends RouteName>(name: Name, ...[request]: Argument
 /** For code that is generic over routes. Everything else uses `api`, which checks the request's type. */
 export async function callRoute<Name extends RouteName>(name: Name, request: AnyRequest = {}, options?: CallOptions): Promise<Reply<Name>> {
 	const { method, scope, sends }: Route = routes[name]
-	const response = await http.request({
-		...options,
-		method,
-		url: pathOf(name, request),
-		params: request.query,
-		data: request.body,
-		headers: scope === "open" ? { Authorization: false } : options?.headers,
-		responseType: sends ? "arraybuffer" : undefined
-	})
+	const send = (): Promise<AxiosResponse> =>
+		http.request({
+			...options,
+			method,
+			url: pathOf(name, request),
+			params: request.query,
+			data: request.body,
+			headers: scope === "open" ? { Authorization: false } : options?.headers,
+			responseType: sends ? "arraybuffer" : undefined
+		})
+	// Only a query or a transfer passes a signal, and it makes its own further tries.
+	const response = await (method === "GET" || scope === "open" || options?.signal ? send() : sendChange(method, send))
 
 	return sends ? (response as Reply<Name>) : response.data
 }

@@ -1,6 +1,7 @@
 import { isProblem } from "@bcs/shared/errors"
 import { LOCK_OUT_REASONS } from "@bcs/shared/rules/lockOut"
-import { isApiError, UnreachableError } from "@/lib/api/http"
+import { FORBIDDEN_REASONS } from "@bcs/shared/rules/rights"
+import { isApiError, UnansweredError, UnreachableError } from "@/lib/api/http"
 import { t } from "@/lib/i18n/i18n"
 
 /** An error whose message is already a sentence in the user's language. */
@@ -16,6 +17,10 @@ export function errorText(error: unknown): string {
 		return error.message
 	}
 
+	if (error instanceof UnansweredError) {
+		return t("common.unanswered")
+	}
+
 	if (!isApiError(error)) {
 		return t(error instanceof UnreachableError ? "common.unreachable" : "common.unexpected")
 	}
@@ -24,6 +29,12 @@ export function errorText(error: unknown): string {
 
 	if (lockOut) {
 		return t(`networks.lockOut.${lockOut}`)
+	}
+
+	const forbidden = FORBIDDEN_REASONS.find(reason => reason === error.details.reason)
+
+	if (forbidden) {
+		return t(`files.forbidden.${forbidden}`)
 	}
 
 	const [problem] = Object.values(error.details.fields ?? {})

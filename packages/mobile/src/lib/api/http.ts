@@ -10,6 +10,11 @@ export class UnreachableError extends Error {
 	override name = "UnreachableError"
 }
 
+/** A change was sent and no answer came, so it may have been made. */
+export class UnansweredError extends UnreachableError {
+	override name = "UnansweredError"
+}
+
 // What a proxy in front of the server may answer by itself.
 const PROXY_CODES: Record<number, ErrorCode> = { 403: "forbidden", 404: "not_found", 413: "too_large", 429: "busy" }
 const SERVER_DOWN = [502, 503, 504]
@@ -89,7 +94,11 @@ async function failed(failure: unknown): Promise<AxiosResponse> {
 	}
 
 	const { response, config } = failure as AxiosError
-	const error = response ? errorFromReply(response.status, response.data, config?.headers.Authorization ?? null) : new UnreachableError()
+	// A failure with a successful status is a reply that was cut short.
+	const error =
+		response && response.status >= 300
+			? errorFromReply(response.status, response.data, config?.headers.Authorization ?? null)
+			: new UnreachableError()
 
 	const waitMs = busyForMs(error)
 

@@ -1,12 +1,12 @@
-import type { PreviewSize, TextPreview } from "@bcs/shared/api/previews"
+import { previewKindOf, type PreviewSize, type TextPreview } from "@bcs/shared/api/previews"
 import { useQuery, type UseQueryResult } from "@tanstack/react-query"
 import { chunk } from "es-toolkit/array/chunk"
 import { api } from "@/lib/api/client"
-import { useApiQuery } from "@/lib/api/queries"
+import { fetchOrKept } from "@/lib/storage/keptPreviews"
 
 export type PreviewImage = { uri: string; pageCount: number }
 
-/** A version never changes, and its pictures stay in memory only. */
+/** A version never changes, and its pictures stay in memory only, unless it is downloaded. */
 const PREVIEW_CACHING = { staleTime: "static", gcTime: 2 * 60_000, meta: { inMemoryOnly: true } } as const
 
 const CHUNK_LENGTH = 8192
@@ -23,10 +23,31 @@ export function usePreviewImage(versionId: string, page = 1, size: PreviewSize =
 	return useQuery({
 		...PREVIEW_CACHING,
 		queryKey: ["preview", versionId, page, size],
-		queryFn: ({ signal }) => fetchPreview(versionId, page, size, signal)
+		queryFn: ({ signal }) => fetchOrKept(versionId, `${size}${page}`, () => fetchPreview(versionId, page, size, signal))
 	})
 }
 
 export function usePreviewText(versionId: string): UseQueryResult<TextPreview> {
-	return useApiQuery("previewText", { params: { id: versionId } }, PREVIEW_CACHING)
+	return useQuery({
+		...PREVIEW_CACHING,
+		queryKey: ["previewText", versionId],
+		queryFn: ({ signal }) => fetchOrKept(versionId, "text", () => api.previewText({ params: { id: versionId } }, { signal }))
+	})
+}
+
+/** What the hooks above read of a version, one part after another, each under the name that they look for offline. */
+export async function* previewParts(versionId: string, mime: string, maxPages: number): AsyncGenerator<[part: string, preview: unknown]> {
+	const kind = previewKindOf(mime)
+
+	if (kind === "text") {
+		yield ["text", await api.previewText({ params: { id: versionId } })]
+	}
+
+	for (let page = 1, last = 1; kind === "image" && page <= last; page++) {
+		const image = await fetchPreview(versionId, page, "page")
+
+		last = Math.min(image.pageCount, maxPages)
+
+		yield [`page${page}`, image]
+	}
 }

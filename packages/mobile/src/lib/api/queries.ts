@@ -3,6 +3,7 @@ import type { RouteName } from "@bcs/shared/api/routes"
 import { NavigationContext } from "@react-navigation/native"
 import {
 	type DataTag,
+	type InfiniteData,
 	type QueryFunction,
 	type QueryKey,
 	useInfiniteQuery,
@@ -14,7 +15,7 @@ import { compact } from "es-toolkit/array/compact"
 import { startTransition, use, useEffect, useState } from "react"
 import { type AnyRequest, type Arguments, callRoute, type CallOptions, pathOf, type Reply } from "@/lib/api/client"
 import { isWithdrawn } from "@/lib/api/http"
-import { isCached } from "@/lib/storage/offlineCache"
+import { isCached, offlineReply } from "@/lib/storage/offlineCache"
 
 type ListRoute = { [Name in RouteName]: Reply<Name> extends Page<unknown> ? Name : never }[RouteName]
 type ItemOf<Name extends ListRoute> = Name extends unknown ? (Reply<Name> extends Page<infer Item> ? Item : never) : never
@@ -69,6 +70,20 @@ function keyOf(name: RouteName, request: AnyRequest = {}): QueryKey {
 	return compact([pathOf(name, request), request.query ?? {}, request.body])
 }
 
+function pagesKeyOf(name: RouteName, request?: AnyRequest): QueryKey {
+	return [...keyOf(name, request), "pages"]
+}
+
+export type CachedItems<Item> = { items: Item[]; hasMore: boolean; savedAt: number }
+
+/** What was last read of a list, without asking the server. */
+export function cachedItems<Name extends ListRoute>(name: Name, ...[request]: Arguments<Name>): CachedItems<ItemOf<Name>> | undefined {
+	const reply = offlineReply(pagesKeyOf(name, request))
+	const pages = (reply?.data as InfiniteData<Page<ItemOf<Name>>> | undefined)?.pages ?? []
+
+	return reply && { items: pages.flatMap(page => page.items), hasMore: Boolean(pages.at(-1)?.nextCursor), savedAt: reply.savedAt }
+}
+
 function fetchPage<Name extends ListRoute>(
 	name: Name,
 	request: AnyRequest,
@@ -110,7 +125,7 @@ export function usePagedItems<Name extends ListRoute>(
 	...[request, options]: Arguments<Name, ListOptions<ItemOf<Name>>>
 ): PagedItems<ItemOf<Name>> {
 	const { enabled = true, everyPage, pollEvery } = options ?? {}
-	const queryKey = [...keyOf(name, request), "pages"]
+	const queryKey = pagesKeyOf(name, request)
 	const { data, error, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
 		queryKey,
 		queryFn: ({ pageParam, signal }) => fetchPage(name, request ?? {}, pageParam, { signal }),

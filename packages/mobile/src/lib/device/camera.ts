@@ -1,7 +1,7 @@
 import { formatInJapan } from "@bcs/shared/rules/japanTime"
 import { randomUUID } from "expo-crypto"
 import { Directory, File, Paths } from "expo-file-system"
-import { launchCameraAsync, requestCameraPermissionsAsync } from "expo-image-picker"
+import { getPendingResultAsync, launchCameraAsync, requestCameraPermissionsAsync } from "expo-image-picker"
 import { openSettings } from "expo-linking"
 import { Alert } from "react-native"
 import type { LocalFile } from "@/lib/device/localFile"
@@ -66,4 +66,12 @@ export async function takePhoto(): Promise<LocalFile | null> {
 /** The pages in order, or one plain photo where there is no scanner. Empty when the member cancels or the camera is denied. */
 export async function scanDocument(): Promise<LocalFile[]> {
 	return (await mayUseCamera()) ? collect(await scan().catch(capture), "scan") : []
+}
+
+/** Android may end the app while the camera is in front. Its picture is then handed over at the next start. */
+export async function recoverPhotos(): Promise<LocalFile[]> {
+	const result = await getPendingResultAsync()
+	const uris = result && "assets" in result ? result.assets?.map(asset => asset.uri) : undefined
+
+	return uris ? collect(uris, "photo") : []
 }

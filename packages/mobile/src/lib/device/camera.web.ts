@@ -11,3 +11,7 @@ export async function takePhoto(): Promise<LocalFile | null> {
 export function scanDocument(): Promise<LocalFile[]> {
 	return openFileInput({ accept: "image/*", multiple: true })
 }
+
+export async function recoverPhotos(): Promise<LocalFile[]> {
+	return []
+}

@@ -1,10 +1,11 @@
 import { splitExtension } from "@bcs/shared/rules/names"
 import { CryptoDigestAlgorithm, digest } from "expo-crypto"
 import { Directory, File, FileMode, Paths } from "expo-file-system"
+import { startActivityAsync } from "expo-intent-launcher"
 import { shareAsync } from "expo-sharing"
 import { Platform } from "react-native"
 import { createHash } from "react-native-quick-crypto"
-import type { LocalFile } from "@/lib/device/localFile"
+import type { Handover, LocalFile } from "@/lib/device/localFile"
 import { TransferError } from "@/lib/transport/transferError"
 
 // A slot, such as "downloads/<version id>", is a folder that holds one file. So the file is found without knowing its name.
@@ -13,6 +14,7 @@ const CHUNK_BYTES = 1024 * 1024
 const BUSY_MS = 8
 const SPARE_BYTES = 16 * 1024 * 1024
 const MAX_NAME_BYTES = 255
+const FLAG_GRANT_READ_URI_PERMISSION = 1
 
 /** Where the pickers leave their copies, and iOS the body of an upload that was killed. */
 const PICKED = ["DocumentPicker", "ImagePicker", "forms", "uploads"]
@@ -107,6 +109,16 @@ export async function storedFile(slot: string, facts: Pick<LocalFile, "name" | "
 	return file.exists ? { name: facts.name, mime: facts.mime, uri: file.uri, size: file.size } : null
 }
 
+export async function keepText(slot: string, text: string): Promise<void> {
+	emptySlot(slot).write(text)
+}
+
+export async function storedText(slot: string): Promise<string | undefined> {
+	const file = fileIn(slot)
+
+	return file.exists ? file.text() : undefined
+}
+
 /** Takes a slot, or a folder of slots. */
 export async function discardStored(slot: string): Promise<void> {
 	removeFolder(folderOf(slot))
@@ -160,8 +172,8 @@ function fitName(name: string): string {
 	return characters.join("") + extension
 }
 
-/** Opens the system's sheet, from which the file is opened in another app, sent or saved. */
-export async function handOver(slot: string, { name, mime }: Pick<LocalFile, "name" | "mime">): Promise<void> {
+/** Opens the system's sheet, from which the file is sent or saved. Only that of iOS also opens it, so Android has `view`. */
+export async function handOver(slot: string, { name, mime }: Pick<LocalFile, "name" | "mime">, to: Handover): Promise<void> {
 	const file = fileIn(slot)
 	// Encoded here, as the library's own joining leaves [ ] ^ | in the address.
 	const named = new File(`${folderOf(slot).uri.replace(/\/$/, "")}/${encodeURIComponent(fitName(name))}`)
@@ -174,5 +186,14 @@ export async function handOver(slot: string, { name, mime }: Pick<LocalFile, "na
 		await file.move(named)
 	}
 
-	await shareAsync(named.uri, { mimeType: mime, dialogTitle: name })
+	const share = (): Promise<void> => shareAsync(named.uri, { mimeType: mime, dialogTitle: name })
+
+	if (Platform.OS === "android" && to === "view") {
+		const intent = { data: named.contentUri, type: mime, flags: FLAG_GRANT_READ_URI_PERMISSION }
+
+		// It is refused where no app shows this type.
+		await startActivityAsync("android.intent.action.VIEW", intent).catch(share)
+	} else {
+		await share()
+	}
 }

@@ -61,6 +61,14 @@ export async function storedFile(slot: string, { name, mime }: Pick<LocalFile, "
 	return blob && { name, mime, uri: "", size: blob.size, blob }
 }
 
+export async function keepText(slot: string, text: string): Promise<void> {
+	await new Blob([text]).stream().pipeTo(await (await openSlot(slot, { create: true })).createWritable())
+}
+
+export async function storedText(slot: string): Promise<string | undefined> {
+	return (await read(slot))?.text()
+}
+
 export async function discardStored(slot: string): Promise<void> {
 	if (held.delete(slot) || !(await hasStorage())) {
 		return

@@ -12,6 +12,9 @@ export type LocalFile = {
 
 export type FileChoice = { types?: string[]; multiple?: boolean }
 
+/** What another app is to do with a file. */
+export type Handover = "view" | "share"
+
 export const UNKNOWN_MIME = "application/octet-stream"
 
 /** Systems give milliseconds, and 0 or nothing when they do not know. */

@@ -40,3 +40,8 @@ export function formatDateTime(instant: string | Date): string {
 export function joinFacts(...facts: (string | false | null | undefined)[]): string {
 	return facts.filter(Boolean).join(" • ")
 }
+
+/** The first few of a list that may be long, each on a line of its own. */
+export function someNames(names: string[], shown = 5): string {
+	return [...names.slice(0, shown), ...(names.length > shown ? [`… (+${names.length - shown})`] : [])].map(name => `\n${name}`).join("")
+}

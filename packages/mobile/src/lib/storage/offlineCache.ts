@@ -1,6 +1,7 @@
 import { withoutMarkedRows } from "@bcs/shared/rules/markedFolders"
 import { hashKey, type InfiniteData, type Query, type QueryCacheNotifyEvent, type QueryKey, replaceEqualDeep } from "@tanstack/react-query"
 import { difference } from "es-toolkit/array/difference"
+import { uniq } from "es-toolkit/array/uniq"
 import { sumBy } from "es-toolkit/math/sumBy"
 import { attempt } from "es-toolkit/util/attempt"
 import Constants from "expo-constants"
@@ -125,15 +126,50 @@ function usableLabel(queryKey: QueryKey): Label | undefined {
 	return label && isUsable(label) ? label : undefined
 }
 
-function restore(query: Query): void {
-	const label = usableLabel(query.queryKey)
+type Reply = { data: unknown; savedAt: number }
+
+function storedReply(queryKey: QueryKey): Reply | undefined {
+	const label = usableLabel(queryKey)
 	const values = label ? partKeysOf(label).map(replies.read) : []
 
-	if (label && !values.includes(undefined)) {
-		const data = label.pageParams ? { pages: values, pageParams: label.pageParams } : values[0]
+	return label && !values.includes(undefined)
+		? { data: label.pageParams ? { pages: values, pageParams: label.pageParams } : values[0], savedAt: label.savedAt }
+		: undefined
+}
 
-		query.setState({ data, dataUpdatedAt: label.savedAt, status: "success", isInvalidated: true })
+function restore(query: Query): void {
+	const reply = storedReply(query.queryKey)
+
+	if (reply) {
+		query.setState({ data: reply.data, dataUpdatedAt: reply.savedAt, status: "success", isInvalidated: true })
 	}
+}
+
+/** From memory, or else from the device. */
+export function cachedReply(queryKey: QueryKey): Reply | undefined {
+	const state = queryClient.getQueryState(queryKey)
+
+	return state?.data === undefined ? storedReply(queryKey) : { data: state.data, savedAt: state.dataUpdatedAt }
+}
+
+/** What may be shown of a reply offline. Memory can hold more, of marked folders. */
+export function offlineReply(queryKey: QueryKey): Reply | undefined {
+	const reply = mayKeepReply(queryKey) ? cachedReply(queryKey) : undefined
+
+	return reply && { ...reply, data: withoutMarkedRows(reply.data) }
+}
+
+export function cachedKeys(): QueryKey[] {
+	const inMemory = queryClient
+		.getQueryCache()
+		.findAll({ predicate: ({ state, meta }) => state.data !== undefined && !meta?.inMemoryOnly })
+
+	return uniq([...labels.readAll().map(({ key }) => key), ...inMemory.map(keyOf)]).map(key => JSON.parse(decodeURIComponent(key)))
+}
+
+export function forgetReply(queryKey: QueryKey): void {
+	forget(keyOf({ queryKey }))
+	void queryClient.resetQueries({ queryKey, exact: true })
 }
 
 /** Whether a screen has this to show at once, from memory or from the device. */

@@ -31,6 +31,8 @@ export const common = {
 	loadFailed: "Could not load this",
 	refreshFailed: "This may be out of date. %{reason}",
 	notDone: "That did not work",
+	resultUnknown: "The result is not known",
+	unanswered: "The connection broke before the server answered, so this may have been done. Check before you try again.",
 	unreachable: "The server cannot be reached. Check your connection and try again.",
 	unexpected: "Something went wrong. Try again, and contact support if it goes on.",
 	offline: "Offline – read only",

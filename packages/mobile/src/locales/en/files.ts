@@ -19,6 +19,27 @@ export const files = {
 	moveTitle: { one: "Move %{name}", other: "Move %{count} items" },
 	moveHere: "Move here",
 	moved: "Moved",
+	cannotMove: { one: "%{name} cannot be moved here", other: "%{name} and others cannot be moved here" },
+	forbidden: {
+		changes_who_sees: "This move would change who can open it, which takes manage rights. Ask an administrator.",
+		subfolder_not_editable: "It holds a folder that you cannot edit. Ask an administrator."
+	},
+	extension: {
+		title: "Change the extension?",
+		message: "As “%{typed}” the file may no longer open. With its extension kept, it is named “%{kept}”.",
+		change: "Change it",
+		keep: "Keep %{extension}"
+	},
+	replace: {
+		otherType: "Upload a different type of file?",
+		otherTypeHint: "“%{chosen}” would become a new version of “%{name}” and keep that name, so it may not open.",
+		colleagues: { one: "Replace a colleague's file?", other: "Replace %{count} files of colleagues?" },
+		colleaguesHint: "The present contents are kept as an earlier version.%{names}",
+		savedBy: "%{name} (last saved by %{person})",
+		confirm: "Upload as a new version",
+		skip: "Do not replace"
+	},
+	partOnly: "Offline, only the items that were read earlier are shown. This folder has more.",
 	deleteOne: "Delete %{name}?",
 	deleteMany: "Delete %{count} items?",
 	deleteMessage: "Deleted items go to the trash, and can be restored from there.",

@@ -34,6 +34,9 @@ export const common: Translation<typeof english> = {
 	loadFailed: "読み込めませんでした",
 	refreshFailed: "最新の内容ではない可能性があります。%{reason}",
 	notDone: "処理を完了できませんでした",
+	resultUnknown: "結果を確認できませんでした",
+	unanswered:
+		"応答を受け取る前に通信が切れました。処理は完了している可能性があります。結果をご確認のうえ、必要な場合のみやり直してください。",
 	unreachable: "サーバーに接続できません。通信状況を確認して、もう一度お試しください。",
 	unexpected: "エラーが発生しました。繰り返し発生する場合は、サポートへお問い合わせください。",
 	offline: "オフライン – 閲覧のみ",

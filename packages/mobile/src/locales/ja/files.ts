@@ -22,6 +22,27 @@ export const files: Translation<typeof english> = {
 	moveTitle: "移動先を選択（%{count}件）",
 	moveHere: "ここに移動",
 	moved: "移動しました",
+	cannotMove: "ここに移動できない項目があります：%{name}",
+	forbidden: {
+		changes_who_sees: "閲覧できるメンバーが変わる移動には、管理権限が必要です。管理者にご依頼ください。",
+		subfolder_not_editable: "編集権限のないフォルダが含まれています。管理者にご依頼ください。"
+	},
+	extension: {
+		title: "拡張子を変更しますか？",
+		message: "「%{typed}」にすると、ファイルを開けなくなる場合があります。拡張子を残すと「%{kept}」になります。",
+		change: "変更する",
+		keep: "%{extension} を残す"
+	},
+	replace: {
+		otherType: "種類の異なるファイルをアップロードしますか？",
+		otherTypeHint: "「%{chosen}」は「%{name}」の新しいバージョンになります。名前は変わらないため、開けなくなる場合があります。",
+		colleagues: "他のメンバーのファイル%{count}件を差し替えますか？",
+		colleaguesHint: "現在の内容は、以前のバージョンとして残ります。%{names}",
+		savedBy: "%{name}（最終更新：%{person}さん）",
+		confirm: "新しいバージョンにする",
+		skip: "差し替えない"
+	},
+	partOnly: "オフラインのため、以前に読み込んだ項目のみ表示しています。このフォルダには他にも項目があります。",
 	deleteOne: "「%{name}」を削除しますか？",
 	deleteMany: "%{count}件の項目を削除しますか？",
 	deleteMessage: "削除した項目はゴミ箱に移動し、ゴミ箱から復元できます。",
@@ -63,20 +84,20 @@ export const files: Translation<typeof english> = {
 	keepsOldRightsShort: "元の権限を維持",
 	keepsOldRights: "削除済みのフォルダから復元された項目です。移動するまでは、元のフォルダの権限が適用されます。",
 	share: {
-		action: "共有",
-		withMe: "共有されたファイル",
-		chooseColleague: "共有する相手を選択",
+		action: "メンバーに知らせる",
+		withMe: "メンバーからのお知らせ",
+		chooseColleague: "知らせる相手を選択",
 		file: "ファイル",
-		to: "共有先",
+		to: "宛先",
 		note: "メッセージ（任意）",
-		grantsNothing: "共有してもファイルのアクセス権は変わりません。",
+		grantsNothing: "ファイルの場所を知らせます。アクセス権は変わりません。",
 		send: "送信",
-		sent: "共有しました",
+		sent: "お知らせを送信しました",
 		noAccessTitle: "%{name}さんはこのファイルを開けません",
-		noAccessMessage: "共有は完了しましたが、相手にフォルダの権限がありません。管理者に閲覧権限の付与をご依頼ください。",
+		noAccessMessage: "お知らせは送信しましたが、相手にフォルダの権限がありません。管理者に閲覧権限の付与をご依頼ください。",
 		askSender: "ファイルが削除されたか、フォルダの権限がありません。%{name}さんまたは管理者にご確認ください。",
 		remove: "一覧から外す",
-		empty: "共有されたファイルはありません",
-		emptyHint: "他のメンバーから共有されたファイルがここに表示されます。"
+		empty: "お知らせはありません",
+		emptyHint: "他のメンバーから知らされたファイルがここに表示されます。"
 	}
 }

@@ -1,5 +1,5 @@
 import { errorText } from "@/lib/api/errorText"
-import { isApiError } from "@/lib/api/http"
+import { isApiError, UnansweredError } from "@/lib/api/http"
 import { refreshQueries } from "@/lib/api/queryClient"
 import { showToast } from "@/lib/device/toast"
 import { t } from "@/lib/i18n/i18n"
@@ -71,7 +71,7 @@ export function endsAccess(error: unknown): boolean {
 
 export function showError(error: unknown): void {
 	if (!endsAccess(error)) {
-		void inform(t("common.notDone"), errorText(error))
+		void inform(t(error instanceof UnansweredError ? "common.resultUnknown" : "common.notDone"), errorText(error))
 	}
 }
 

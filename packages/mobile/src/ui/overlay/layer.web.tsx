@@ -3,13 +3,21 @@ import { Modal } from "react-native"
 import { SecondTapShield } from "@/ui/controls/secondTap"
 import type { LayerProps } from "@/ui/overlay/layer"
 
+/** Safari ends the composition before the key's event, which then has only this code to show for it. */
+const TAKEN_BY_INPUT_METHOD = 229
+
+// Escape also cancels a conversion in Japanese input. The Modal acts on the key's release, which no longer tells that.
+let keyWasComposing = false
+
+document.addEventListener("keydown", event => (keyWasComposing = event.isComposing || event.keyCode === TAKEN_BY_INPUT_METHOD), true)
+
 // A browser has no BackHandler. Its Modal closes on Escape and keeps the keyboard's focus inside.
 export function Layer({ label, onClose, children }: LayerProps): ReactNode {
 	return (
 		<Modal
 			transparent
 			aria-label={label}
-			onRequestClose={onClose}
+			onRequestClose={() => keyWasComposing || onClose()}
 		>
 			{children}
 			{/* A Modal is drawn above the app's own shield. */}

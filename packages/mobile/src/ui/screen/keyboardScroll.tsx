@@ -1,7 +1,8 @@
 import type { ReactNode } from "react"
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller"
 
-const ROOM_FOR_ERROR_AND_BUTTON = 96
+/** The button may be a `BottomBar`'s, which rides on the keyboard. */
+const ROOM_FOR_ERROR_AND_BUTTON = 128
 
 export function KeyboardScroll({ children }: { children: ReactNode }): ReactNode {
 	return (

@@ -1,18 +1,13 @@
 import type { ItemKind } from "@bcs/shared/api/files"
-import { numberedName } from "@bcs/shared/rules/names"
+import { numberedName, SORT_NAME_LENGTH, sortNameOf } from "@bcs/shared/rules/names"
 import { foldForSearch } from "@bcs/shared/rules/text"
 import { range } from "es-toolkit"
 import { sql, type RawBuilder, type SqlBool } from "kysely"
 import type { Db } from "@/platform/database/db"
 
-const SORT_NAME_LENGTH = 200
-
-/** A name with the forms that it is searched and sorted by. Padding makes "scan 2" sort before "scan 10". */
+/** A name with the forms that it is searched and sorted by. */
 export function nameColumns(name: string): { name: string; searchName: string; sortName: string } {
-	const searchName = foldForSearch(name)
-	const padded = searchName.replace(/\d+/g, digits => digits.padStart(8, "0"))
-
-	return { name, searchName, sortName: Array.from(padded).slice(0, SORT_NAME_LENGTH).join("") }
+	return { name, searchName: foldForSearch(name), sortName: sortNameOf(name) }
 }
 
 /** A prefilter: true for every item whose name contains the text, and for a few others. It needs only `sort_name`, which is indexed. */

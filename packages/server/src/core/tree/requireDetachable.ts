@@ -22,6 +22,8 @@ export async function requireDetachable(reader: Reader, item: FoundItem): Promis
 	}
 
 	if (item.kind === "folder" && (await holdsUneditable(reader, item.id))) {
-		throw new ApiError((await holdsUneditable(asInOffice(reader), item.id)) ? "forbidden" : "company_network_required")
+		throw (await holdsUneditable(asInOffice(reader), item.id))
+			? new ApiError("forbidden", { reason: "subfolder_not_editable" })
+			: new ApiError("company_network_required")
 	}
 }

@@ -26,6 +26,7 @@ const findCaller = lookUp({ deviceId: "uuid" }, (db, { deviceId }: { deviceId: s
 		.select(["organisations.id", "organisations.name", "ipEnforced", "trashDays", "holdOnAlert", "organisations.createdAt"])
 		.select(["rootFolderId", "sharedFolderId", "vouchersFolderId", "everyoneGroupId", "accountingGroupId", "storageNearlyFull"])
 		.select(sql<number>`(select count(*) from devices where org_id = organisations.id and ${awaitsApproval})`.as("pendingDevices"))
+		.select(sql<number>`(select count(*) from shares where to_user_id = users.id and not seen)`.as("newShares"))
 		.select(sql<number>`(select count(*) from alerts where org_id = organisations.id and closed_at is null)`.as("openAlerts"))
 		.select(hasHoldingAlert.as("hasHoldingAlert"))
 		.where("devices.id", "=", deviceId)
@@ -46,7 +47,7 @@ export async function describeCaller(context: RequestContext): Promise<Me> {
 		organisation: toOrganisation(row),
 		device: { id: caller.deviceId, name: row.deviceName, status: "approved", requestedAt: row.requestedAt, held },
 		ip: caller.ip,
-		...pick(row, ["rootFolderId", "sharedFolderId", "everyoneGroupId", "accountingGroupId"]),
+		...pick(row, ["rootFolderId", "sharedFolderId", "everyoneGroupId", "accountingGroupId", "newShares"]),
 		voucherFolderId: row.voucherFolderId ?? row.vouchersFolderId,
 		lastMarkedAt: caller.lastMarkedAt,
 		networkRequests: caller.role === "admin" && row.ipEnforced ? await countWaitingRequests(context) : 0,

@@ -4,13 +4,17 @@ import { deleteItem } from "@/core/tree/deleteItem"
 import { describeFile, describeFolder, viewFile } from "@/core/tree/describeItem"
 import { listVersions } from "@/core/tree/versions.queries"
 import type { Handlers } from "@/platform/routing"
+import { checkMove } from "./checkMove"
 import { createFolder } from "./createFolder"
+import { findWithdrawn } from "./findWithdrawn"
 import { listChildren } from "./listChildren"
 import { markFolder } from "./markFolder"
 import { sendContent } from "./sendContent"
 import { updateItem } from "./updateItem"
 
 export const fileHandlers: Handlers<typeof fileRoutes> = {
+	checkMove: async ({ context, body }) => ({ refusals: await checkMove(context, body) }),
+	checkAccess: async ({ context, body }) => ({ withdrawn: await findWithdrawn(context, body.ids) }),
 	createFolder: ({ context, body }) => createFolder(context, body.parentId, body.name),
 	getFolder: ({ context, params }) => describeFolder(context, params.id),
 	updateFolder: ({ context, params, body }) =>

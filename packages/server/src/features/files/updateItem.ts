@@ -2,8 +2,9 @@ import type { ItemKind } from "@bcs/shared/api/files"
 import { ApiError } from "@bcs/shared/errors"
 import { type FieldValues, requireNoConflict } from "@bcs/shared/rules/conflicts"
 import { MAX_FOLDER_DEPTH } from "@bcs/shared/rules/limits"
+import { rankOf } from "@bcs/shared/rules/rights"
 import { sql } from "kysely"
-import { demand } from "@/core/access/access"
+import { demand, type Reader } from "@/core/access/access"
 import { accountingSees, anyoneGains } from "@/core/access/exposure"
 import { recordAudit } from "@/core/audit/recordAudit"
 import type { TreeChange } from "@/core/tree/changeTree"
@@ -14,7 +15,7 @@ import { liveVouchersIn } from "@/core/tree/voucherEvents"
 import { violates } from "@/platform/database/connect"
 import { depthOf } from "./createFolder"
 
-async function requireRoomIn({ db }: TreeChange, folder: FoundItem, destination: FoundItem): Promise<void> {
+async function requireRoomIn({ db }: Reader, folder: FoundItem, destination: FoundItem): Promise<void> {
 	// A folder restored to the root inherits from its old parent, so a move can create a cycle of rights without a cycle of folders.
 	const { rows } = await sql<{ loops: boolean; height: number }>`
 		with recursive above as (
@@ -35,7 +36,7 @@ async function requireRoomIn({ db }: TreeChange, folder: FoundItem, destination:
 }
 
 /** Whether the move raises anyone's level, or takes a voucher out of Accounting's sight. */
-async function changesWhoSees({ db }: TreeChange, item: FoundItem, destination: FoundItem): Promise<boolean> {
+async function changesWhoSees({ db }: Reader, item: FoundItem, destination: FoundItem): Promise<boolean> {
 	if (item.scopeId === item.id || item.scopeId === destination.scopeId) {
 		return false
 	}
@@ -54,19 +55,19 @@ async function changesWhoSees({ db }: TreeChange, item: FoundItem, destination: 
 	return rows.length > 0
 }
 
-async function requireDestination(change: TreeChange, item: FoundItem, folderId: string): Promise<FoundItem> {
-	const destination = await requireItem(change, "folder", folderId, "edit")
+export async function requireDestination(reader: Reader, item: FoundItem, folderId: string): Promise<FoundItem> {
+	const destination = await requireItem(reader, "folder", folderId, "edit")
 
-	await requireDetachable(change, item)
+	await requireDetachable(reader, item)
 
 	if (item.kind === "folder") {
-		await requireRoomIn(change, item, destination)
+		await requireRoomIn(reader, item, destination)
 	}
 
 	const leavesMarkedFolder = isInMarkedFolder(item) && destination.markId !== item.markId
 
-	if (leavesMarkedFolder || (await changesWhoSees(change, item, destination))) {
-		demand(item, "manage")
+	if (item.rank < rankOf("manage") && (leavesMarkedFolder || (await changesWhoSees(reader, item, destination)))) {
+		throw new ApiError("forbidden", { reason: "changes_who_sees" })
 	}
 
 	return destination

@@ -14,7 +14,7 @@ export function shareFile(context: RequestContext, { fileId, userId, note }: Cre
 		const { db, caller } = change
 		const file = await requireItem(change, "file", fileId, "view")
 		const recipient = await requireMember(change, userId)
-		const message = { note: note || null, sharedAt: change.now() }
+		const message = { note: note || null, sharedAt: change.now(), seen: false }
 
 		const share = await db
 			.insertInto("shares")
@@ -57,6 +57,16 @@ export async function listShares(context: RequestContext, { cursor, limit }: Pag
 			return { id: row.id, from, sharedAt: row.sharedAt, accessible: file !== undefined, ...(file && { file, note: row.note }) }
 		}
 	)
+}
+
+/** `until` is the time of the newest share that was shown, so that one arriving meanwhile stays new. */
+export async function markSharesSeen({ db, caller }: RequestContext, until: string): Promise<void> {
+	await db
+		.updateTable("shares")
+		.set({ seen: true })
+		.where(eb => eb.and({ toUserId: caller.userId, seen: false }))
+		.where("sharedAt", "<=", until)
+		.execute()
 }
 
 export async function dismissShare({ db, caller }: RequestContext, shareId: string): Promise<void> {

@@ -16,6 +16,7 @@ import quotas from "./migrations/0015_quotas"
 import rewindItems from "./migrations/0016_rewind_items"
 import administration from "./migrations/0017_administration"
 import companyNetworks from "./migrations/0018_company_networks"
+import seenShares from "./migrations/0019_seen_shares"
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, string> = {
@@ -36,5 +37,6 @@ export const migrations: Record<string, string> = {
 	"0015_quotas": quotas,
 	"0016_rewind_items": rewindItems,
 	"0017_administration": administration,
-	"0018_company_networks": companyNetworks
+	"0018_company_networks": companyNetworks,
+	"0019_seen_shares": seenShares
 }

@@ -2,7 +2,7 @@ import { acceptInvitationBody, type LinkInfo, type ResetPasswordBody, resetPassw
 import type { ReactNode } from "react"
 import type { z } from "zod"
 import { redeemLink } from "@/features/accounts/accounts.queries"
-import { closeLink } from "@/features/accounts/link.store"
+import { closeLink, noteSpentLink } from "@/features/accounts/link.store"
 import { signIn } from "@/features/accounts/signIn"
 import { mayDropUploads, signOut } from "@/features/accounts/signOut"
 import { setServerAddress } from "@/lib/api/serverAddress"
@@ -34,6 +34,8 @@ export function LinkForm({ purpose, token, server }: Props): ReactNode {
 			}
 
 			const { email } = await redeemLink(server, purpose, values)
+
+			noteSpentLink(token)
 
 			if (useSession.getState().session) {
 				signOut()

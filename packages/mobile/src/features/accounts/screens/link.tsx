@@ -1,9 +1,9 @@
-import type { ReactNode } from "react"
+import { type ReactNode, useEffect } from "react"
 import { useLinkInfo } from "@/features/accounts/accounts.queries"
 import type { OneTimeLink } from "@/features/accounts/addresses"
 import { LinkForm } from "@/features/accounts/components/linkForm"
 import { OpenInApp } from "@/features/accounts/components/openInApp"
-import { closeLink } from "@/features/accounts/link.store"
+import { closeLink, noteSpentLink } from "@/features/accounts/link.store"
 import { errorText } from "@/lib/api/errorText"
 import { isApiError } from "@/lib/api/http"
 import { asksForServerAddress, serverAddress } from "@/lib/api/serverAddress"
@@ -17,6 +17,13 @@ export function LinkScreen({ link }: { link: OneTimeLink }): ReactNode {
 	const { token } = link
 	const server = (asksForServerAddress() && link.server) || serverAddress()
 	const { data: info, error, refetch } = useLinkInfo(server, token)
+	const isSpent = isApiError(error, "link_expired")
+
+	useEffect(() => {
+		if (isSpent) {
+			noteSpentLink(token)
+		}
+	}, [isSpent, token])
 
 	if (info) {
 		return (
@@ -56,7 +63,7 @@ export function LinkScreen({ link }: { link: OneTimeLink }): ReactNode {
 			title={t("accounts.link.unusable")}
 			message={errorText(error)}
 		>
-			{!isApiError(error, "link_expired") && (
+			{!isSpent && (
 				<Button
 					variant="secondary"
 					label={t("common.retry")}

@@ -1,4 +1,5 @@
 import type { Entry } from "@bcs/shared/api/files"
+import { withVisibleSpaces } from "@bcs/shared/rules/names"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { formatDate, formatSize, joinFacts } from "@/lib/i18n/format"
@@ -44,7 +45,7 @@ export function EntryRow({ entry, selected, onPress, onLongPress, onMenu }: Prop
 	return (
 		<ItemRow
 			isFileName
-			title={entry.name}
+			title={withVisibleSpaces(entry.name)}
 			subtitle={joinFacts(
 				formatDate(dateOf(entry)),
 				file && formatSize(file.size),

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react"
 import { sendCardPhoto, useCards } from "@/features/cards/cards.queries"
+import { captureFor } from "@/features/transfers/outbox/interruptedCapture"
 import { takePhoto } from "@/lib/device/camera"
 import { releaseFile } from "@/lib/device/deviceFiles"
 import { chooseFiles } from "@/lib/device/filePicker"
@@ -43,7 +44,11 @@ export function CardsScreen(): ReactNode {
 		needs: { online: true },
 		onPress: () =>
 			openMenu(t("cards.add"), [
-				{ label: t("cards.photograph"), icon: "camera-outline", onPress: () => addFrom(takePhoto) },
+				{
+					label: t("cards.photograph"),
+					icon: "camera-outline",
+					onPress: () => addFrom(() => captureFor({ asFile: true }, takePhoto))
+				},
 				{
 					label: t("cards.choosePhoto"),
 					icon: "image-outline",

@@ -1,3 +1,4 @@
+import { withVisibleSpaces } from "@bcs/shared/rules/names"
 import type { ReactNode } from "react"
 import { ScrollView, View } from "react-native"
 import { create } from "zustand"
@@ -96,7 +97,7 @@ function Branch(props: BranchProps): ReactNode {
 						numberOfLines={1}
 						className="flex-1"
 					>
-						{folder.name}
+						{withVisibleSpaces(folder.name)}
 					</Text>
 				</Touchable>
 			</View>

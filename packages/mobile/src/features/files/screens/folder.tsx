@@ -128,6 +128,12 @@ function Contents({ folderId, jumpTo }: ContentsProps): ReactNode {
 					<>
 						{!search && folder?.builtIn === "root" && <AdminWelcome />}
 						{!search && folder && <WaitingScans folderId={folder.id} />}
+						{entries.isPartial && (
+							<Notice
+								className="mx-4 mb-2"
+								message={t("files.partOnly")}
+							/>
+						)}
 						{!search && folder?.keepsOldRights && (
 							<Notice
 								className="mx-4 mb-2"

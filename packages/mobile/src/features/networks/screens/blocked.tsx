@@ -8,6 +8,7 @@ import { AskAdministrator } from "@/features/networks/components/askAdministrato
 import { RecoverySheet } from "@/features/networks/components/recoverySheet"
 import { useRetryAccess } from "@/features/networks/hooks/useRetryAccess"
 import { WaitingScans } from "@/features/transfers/components/waitingScans"
+import { captureFor } from "@/features/transfers/outbox/interruptedCapture"
 import { sendScan } from "@/features/transfers/outbox/outbox"
 import { scanDocument } from "@/lib/device/camera"
 import { copyText } from "@/lib/device/clipboard"
@@ -21,7 +22,7 @@ import { openOverlay } from "@/ui/overlay/overlay.store"
 import { GateScreen } from "@/ui/screen/gateScreen"
 
 async function scanForLater(): Promise<void> {
-	const pages = await scanDocument()
+	const pages = await captureFor({ source: "scan" }, scanDocument)
 
 	if (pages.length > 0) {
 		await sendScan({ pages, source: "scan" })

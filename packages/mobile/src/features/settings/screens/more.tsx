@@ -62,7 +62,12 @@ export function MoreScreen(): ReactNode {
 			<StorageWarning withLink />
 			<RowGroup
 				rows={[
-					{ label: t("files.share.withMe"), icon: "people-outline", onPress: () => openScreen("SharedWithMe") },
+					{
+						label: t("files.share.withMe"),
+						icon: "people-outline",
+						count: me.newShares,
+						onPress: () => openScreen("SharedWithMe")
+					},
 					...transfersMoreRows(me),
 					...trashMoreRows(me)
 				]}

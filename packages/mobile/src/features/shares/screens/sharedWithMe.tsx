@@ -1,9 +1,13 @@
 import type { Share } from "@bcs/shared/api/shares"
-import type { ReactNode } from "react"
-import { dismissShare, useShares } from "@/features/shares/shares.queries"
+import { noop } from "es-toolkit/function/noop"
+import { type ReactNode, useEffect } from "react"
+import { dismissShare, markSharesSeen, useShares } from "@/features/shares/shares.queries"
+import { useInFront } from "@/lib/api/queries"
+import { refreshQueries } from "@/lib/api/queryClient"
 import { formatDateTime, joinFacts } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
 import { openScreen } from "@/lib/navigation"
+import { useMe } from "@/lib/session/me"
 import { ItemIcon } from "@/ui/display/itemIcon"
 import { Text } from "@/ui/display/text"
 import { ItemRow } from "@/ui/lists/itemRow"
@@ -12,9 +16,20 @@ import { attempt, inform } from "@/ui/overlay/dialogs"
 import { openMenu } from "@/ui/overlay/menu"
 
 export function SharedWithMeScreen(): ReactNode {
+	const shares = useShares()
+	const { newShares } = useMe()
+	const inFront = useInFront()
+	const newest = shares.items?.[0]?.sharedAt
+
+	useEffect(() => {
+		if (inFront && newShares > 0 && newest) {
+			markSharesSeen(newest).then(refreshQueries, noop)
+		}
+	}, [inFront, newShares, newest])
+
 	return (
 		<PagedList
-			list={useShares()}
+			list={shares}
 			keyOf={share => share.id}
 			renderItem={share => <ShareRow share={share} />}
 			empty={{ icon: "people-outline", title: t("files.share.empty"), message: t("files.share.emptyHint") }}

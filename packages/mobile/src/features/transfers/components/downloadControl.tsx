@@ -1,8 +1,8 @@
 import type { ReactNode } from "react"
-import { View } from "react-native"
+import { Platform, View } from "react-native"
 import { useDownload } from "@/features/transfers/hooks/useDownload"
 import { isActive } from "@/features/transfers/queue/transfers.store"
-import { type DownloadableFile, startDownload } from "@/features/transfers/transfers"
+import { type DownloadableFile, openDownload, startDownload } from "@/features/transfers/transfers"
 import { t } from "@/lib/i18n/i18n"
 import { Button } from "@/ui/controls/button"
 import { nextAction } from "./transferActions"
@@ -31,6 +31,14 @@ export function DownloadControl({ file }: { file: DownloadableFile }): ReactNode
 				<Button
 					{...action}
 					variant={isActive(transfer) ? "secondary" : "primary"}
+				/>
+			)}
+			{Platform.OS === "android" && transfer.status === "done" && (
+				<Button
+					variant="secondary"
+					label={t("transfers.sendOrSave")}
+					icon="share-social-outline"
+					onPress={() => openDownload(transfer.id, file.name, "share")}
 				/>
 			)}
 			<TransferProgress transfer={transfer} />

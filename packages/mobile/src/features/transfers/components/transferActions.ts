@@ -34,5 +34,5 @@ export function nextAction(transfer: Transfer, name?: string): (Action & { icon:
 
 	return Platform.OS === "web"
 		? { label: t("transfers.save"), icon: "download-outline", onPress }
-		: { label: t("transfers.open"), icon: "share-outline", onPress }
+		: { label: t("transfers.open"), icon: "open-outline", onPress }
 }

@@ -10,9 +10,11 @@ import { fetchFolder, fetchMe, uploadUrl, voucherUploadUrl } from "@/features/tr
 import { isApiError, isLocked, isWithdrawn } from "@/lib/api/http"
 import { refreshQueries } from "@/lib/api/queryClient"
 import { discardStored, storedFile } from "@/lib/device/deviceFiles"
+import { someNames } from "@/lib/i18n/format"
+import { t } from "@/lib/i18n/i18n"
 import { useSession } from "@/lib/session/session.store"
 import { TransferError } from "@/lib/transport/transferError"
-import { endsAccess } from "@/ui/overlay/dialogs"
+import { endsAccess, inform } from "@/ui/overlay/dialogs"
 import { dropScan, reloadScans, setScanFailure, slotOfPage, useOutbox, type WaitingScan } from "./outbox.store"
 
 const RETRY_AFTER_MS = 30_000
@@ -41,7 +43,8 @@ async function ownFolder({ signal }: Control): Promise<string> {
 	return (await fetchMe({ signal })).voucherFolderId
 }
 
-async function send({ id, ownerId, name, folderId, asFile, docType, source, pages }: WaitingScan): Promise<void> {
+/** Resolves with whether the scan had to go to another folder than the chosen one. */
+async function send({ id, ownerId, name, folderId, asFile, docType, source, pages }: WaitingScan): Promise<boolean> {
 	const stop = new AbortController()
 	// Attempts take the session's token as it is, so none may follow a change of member.
 	const unwatch = useSession.subscribe(({ session }) => session?.userId !== ownerId && stop.abort())
@@ -67,6 +70,8 @@ async function send({ id, ownerId, name, folderId, asFile, docType, source, page
 			: { path: voucherUploadUrl(), fields: { name, folderId: usable, docType, source } }
 
 		await sendOnce({ ...call, files, idempotencyKey: id }, control)
+
+		return usable !== folderId
 	} finally {
 		unwatch()
 		useOutbox.setState({ sending: null })
@@ -91,6 +96,8 @@ export async function removeScan(id: string): Promise<void> {
 }
 
 async function sendAll(): Promise<void> {
+	const diverted: string[] = []
+
 	for (const { id } of reloadScans()) {
 		const scan = reloadScans().find(waiting => waiting.id === id)
 
@@ -99,7 +106,10 @@ async function sendAll(): Promise<void> {
 		}
 
 		try {
-			await send(scan)
+			if (await send(scan)) {
+				diverted.push(scan.name)
+			}
+
 			await removeScan(id)
 
 			void refreshQueries()
@@ -111,6 +121,10 @@ async function sendAll(): Promise<void> {
 				retryTimer = setTimeout(flushOutbox, RETRY_AFTER_MS)
 			}
 		}
+	}
+
+	if (diverted.length > 0) {
+		void inform(t("transfers.diverted"), t("transfers.divertedHint", { names: someNames(diverted) }))
 	}
 }
 

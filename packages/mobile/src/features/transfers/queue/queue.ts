@@ -4,6 +4,7 @@ import { useConnection } from "@/lib/api/connection.store"
 import { isWithdrawn } from "@/lib/api/http"
 import { discardStored } from "@/lib/device/deviceFiles"
 import { useSession } from "@/lib/session/session.store"
+import { previewsSlotOf } from "@/lib/storage/keptPreviews"
 import { abandonResumable } from "@/lib/transport/resumable"
 import { progressMeter } from "./progressMeter"
 import { runTransfer } from "./runTransfer"
@@ -156,6 +157,7 @@ export function removeTransfers(transfers: Transfer[]): void {
 	transfers.forEach(abandonParts)
 	dropTransfers(transfers.map(({ id }) => id))
 	transfers.forEach(transfer => discard(slotOf(transfer), [transfer.id]))
+	transfers.filter(({ kind }) => kind === "download").forEach(({ id }) => discard(previewsSlotOf(id)))
 	advanceQueue()
 }
 

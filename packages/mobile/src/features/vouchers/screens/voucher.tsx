@@ -3,7 +3,7 @@ import type { VoucherDetail } from "@bcs/shared/api/vouchers"
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 import { DownloadControl } from "@/features/transfers/components/downloadControl"
-import { queueUploads } from "@/features/transfers/transfers"
+import { uploadNewVersion } from "@/features/transfers/uploadNewVersion"
 import { offerUndo } from "@/features/trash/offerUndo"
 import { EditHistory } from "@/features/vouchers/components/editHistory"
 import { SaveBar } from "@/features/vouchers/components/saveBar"
@@ -13,7 +13,6 @@ import { useVoucherEditor } from "@/features/vouchers/hooks/useVoucherEditor"
 import { printVoucher } from "@/features/vouchers/printVouchers"
 import { deleteVoucher, useVoucher } from "@/features/vouchers/vouchers.queries"
 import { isWithdrawn } from "@/lib/api/http"
-import { chooseFiles } from "@/lib/device/filePicker"
 import { canPrint } from "@/lib/device/print"
 import { formatDateTime, joinFacts } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
@@ -23,7 +22,7 @@ import { Segments } from "@/ui/controls/segments"
 import { Loaded } from "@/ui/feedback/loaded"
 import { Facts } from "@/ui/lists/facts"
 import { askForText } from "@/ui/overlay/askForText"
-import { attempt, showError } from "@/ui/overlay/dialogs"
+import { showError } from "@/ui/overlay/dialogs"
 import type { MenuEntry } from "@/ui/overlay/menu"
 import { VersionPreview } from "@/ui/preview/versionPreview"
 import { ScreenHeader } from "@/ui/screen/screenHeader"
@@ -63,7 +62,7 @@ function menuFor(voucher: VoucherDetail): Entries<MenuEntry> {
 			label: t("vouchers.replace"),
 			icon: "cloud-upload-outline",
 			needs,
-			onPress: () => attempt(async () => queueUploads(await chooseFiles({ multiple: false }), { fileId }))
+			onPress: () => uploadNewVersion({ id: fileId, name: voucher.name })
 		},
 		!deleted && { label: t("common.delete"), icon: "trash-outline", needs, destructive: true, onPress: () => confirmDelete(voucher) }
 	]

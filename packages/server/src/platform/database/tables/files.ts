@@ -76,5 +76,6 @@ export type FileTables = {
 		toUserId: string
 		note: string | null
 		sharedAt: Instant
+		seen: boolean
 	}
 }
