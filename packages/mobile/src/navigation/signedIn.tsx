@@ -18,8 +18,8 @@ import { LoadingState } from "@/ui/display/spinner"
 import { GateScreen } from "@/ui/screen/gateScreen"
 import { useColor } from "@/ui/theme"
 
-// An administrator must learn of an alert within a minute.
-const CHECK_EVERY_MS = { admin: 15_000, member: 60_000 }
+// An alert or a changed role must also show on a screen that nobody touches.
+const CHECK_EVERY_MS = 15_000
 
 function useNavigationTheme(): Theme {
 	const base = useColorScheme() === "dark" ? DarkTheme : DefaultTheme
@@ -69,11 +69,7 @@ function Screens(): ReactNode {
 }
 
 export function SignedIn(): ReactNode {
-	const {
-		data: me,
-		error,
-		refetch
-	} = useQuery({ ...meQuery, refetchInterval: ({ state }) => CHECK_EVERY_MS[state.data?.user.role ?? "member"] })
+	const { data: me, error, refetch } = useQuery({ ...meQuery, refetchInterval: CHECK_EVERY_MS })
 
 	useFollowRole(me?.user.role)
 

@@ -25,9 +25,9 @@ export const admin: Translation<typeof english> = {
 		revoke: "承認を取り消す",
 		decided: { approve: "承認しました", reject: "却下しました", revoke: "承認を取り消しました" },
 		revokeTitle: "「%{name}」の承認を取り消しますか？",
-		revokeMessage: "%{member} さんは次回の通信時にこの端末からログアウトされ、端末内の一覧とダウンロード済みファイルは消去されます。",
+		revokeMessage: "%{member}さんは次回の通信時にこの端末からログアウトされ、端末内の一覧とダウンロード済みファイルは消去されます。",
 		approveAgainTitle: "「%{name}」を改めて承認しますか？",
-		approveAgainMessage: "%{member} さん本人の手元にある端末であることを確認してください。"
+		approveAgainMessage: "%{member}さん本人の手元にある端末であることを確認してください。"
 	},
 	members: {
 		title: "メンバー",
@@ -43,8 +43,8 @@ export const admin: Translation<typeof english> = {
 		invitationLink: "招待リンク",
 		resetLink: "パスワード再設定",
 		copyLink: "リンクをコピー",
-		mailed: "%{email} 宛てにリンクを送信しました。コピーして直接お渡しいただくこともできます。",
-		notMailed: "このサーバーはメールを送信しません。リンクをコピーして %{email} のご本人にお渡しください。",
+		mailed: "%{email}宛てにリンクを送信しました。コピーして直接お渡しいただくこともできます。",
+		notMailed: "このサーバーはメールを送信しません。リンクをコピーして%{email}のご本人にお渡しください。",
 		mailFailed: "%{email}宛てのメールを送信できませんでした",
 		mailRefused: "メールサーバーの応答：%{answer}",
 		mailUnreachable: "メールサーバーに接続できませんでした。",
@@ -54,21 +54,21 @@ export const admin: Translation<typeof english> = {
 		withdrawn: "招待を取り消しました",
 		passwordEnded: "再設定待ち",
 		linkOnce: "リンクは1回のみ有効で、再表示できません。ご本人以外には共有しないでください。",
-		resetMailed: "%{email} 宛てにパスワード再設定用のリンクを送信しました。",
+		resetMailed: "%{email}宛てにパスワード再設定用のリンクを送信しました。",
 		steps: {
 			promote: {
 				label: "管理者にする",
-				effect: "%{name} さんは、すべてのフォルダの利用とアクセス設定の変更ができるようになります。"
+				effect: "%{name}さんは、すべてのフォルダの利用とアクセス設定の変更ができるようになります。"
 			},
 			demote: {
 				label: "一般メンバーにする",
-				effect: "%{name} さんは、権限のあるフォルダのみ利用できるようになります。発行済みの招待・再設定リンクは使えなくなります。"
+				effect: "%{name}さんは、権限のあるフォルダのみ利用できるようになります。発行済みの招待・再設定リンクは使えなくなります。"
 			},
 			disable: {
 				label: "利用を停止",
-				effect: "%{name} さんはすべての端末からログアウトされ、ログインできなくなります。ファイルはそのまま残ります。"
+				effect: "%{name}さんはすべての端末からログアウトされ、ログインできなくなります。ファイルはそのまま残ります。"
 			},
-			enable: { label: "利用を再開", effect: "%{name} さんは、承認済みの端末から再びログインできるようになります。" },
+			enable: { label: "利用を再開", effect: "%{name}さんは、承認済みの端末から再びログインできるようになります。" },
 			reset: {
 				label: "パスワードを再設定",
 				effect: "%{name}さんの現在のパスワードはただちに使えなくなり、すべての端末からログアウトされます。新しいパスワードを設定するリンクを発行します。"
@@ -145,9 +145,9 @@ export const admin: Translation<typeof english> = {
 		onlyAdministrators: "管理者のみアクセスできます",
 		onlyAdministratorsHint: "メンバーまたはグループを追加すると、このフォルダを利用できるようになります。",
 		copyInherited: "引き継いでいる権限を残す",
-		copyInheritedHint: "現在の権限をこのフォルダにコピーし、ほかのメンバーのアクセスを維持します。",
+		copyInheritedHint: "現在の権限をこのフォルダにコピーし、他のメンバーのアクセスを維持します。",
 		losing: "%{count}名がアクセスできなくなります",
-		outranked: "%{name} さんには、グループ「%{group}」の「%{level}」権限が引き続き適用されます。",
+		outranked: "%{name}さんには、グループ「%{group}」の「%{level}」権限が引き続き適用されます。",
 		why: { admin: "管理者", user: "個別設定：%{level}", group: "グループ「%{name}」：%{level}" }
 	},
 	firstSteps: {

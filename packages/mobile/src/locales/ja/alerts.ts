@@ -27,12 +27,12 @@ export const alerts: Translation<typeof english> = {
 	otherFolders: "その他のフォルダ",
 	revoke: { mass_change: "承認を取り消して変更を元に戻す", mass_download: "この端末の承認を取り消す" },
 	revokeMessage: {
-		mass_change: "%{member} さんは、この端末から直ちにアクセスできなくなります。元に戻す内容は、次の画面で実行前に確認できます。",
-		mass_download: "%{member} さんは、この端末から直ちにアクセスできなくなります。アプリの外に保存されたファイルは回収できません。"
+		mass_change: "%{member}さんは、この端末から直ちにアクセスできなくなります。元に戻す内容は、次の画面で実行前に確認できます。",
+		mass_download: "%{member}さんは、この端末から直ちにアクセスできなくなります。アプリの外に保存されたファイルは回収できません。"
 	},
 	undo: "この端末の変更を元に戻す",
 	undoTitle: "変更を元に戻す",
-	undoIntro: "%{member} さんが「%{name}」で %{time} 以降に行った変更を、すべてのフォルダで元に戻します。他のメンバーの作業は残ります。",
+	undoIntro: "%{member}さんが「%{name}」で%{time}以降に行った変更を、すべてのフォルダで元に戻します。他のメンバーの作業は残ります。",
 	apply: "元に戻す",
 	intended: "意図した操作だった",
 	close: "対応済みにする",

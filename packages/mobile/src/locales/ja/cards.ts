@@ -30,7 +30,7 @@ export const cards: Translation<typeof english> = {
 	unlink: "関連付けを解除",
 	unlinked: "関連付けを解除しました",
 	hiddenFile: "閲覧できないファイル",
-	linkedBy: "%{name} さんが関連付け",
-	noAccessHint: "ファイルが削除されたか、フォルダの閲覧権限がありません。%{name} さんまたは管理者にお問い合わせください。",
+	linkedBy: "%{name}さんが関連付け",
+	noAccessHint: "ファイルが削除されたか、フォルダの閲覧権限がありません。%{name}さんまたは管理者にお問い合わせください。",
 	moreLinks: "さらに表示"
 }

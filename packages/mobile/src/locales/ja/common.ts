@@ -23,7 +23,7 @@ export const common: Translation<typeof english> = {
 	notSet: "未設定",
 	loading: "読み込み中",
 	moreActions: "その他の操作",
-	actionsFor: "%{name} の操作",
+	actionsFor: "%{name}の操作",
 	selected: "%{count}件選択中",
 	pick: { date: "カレンダーを開く", time: "時刻を選択" },
 	showPassword: "パスワードを表示",
@@ -62,7 +62,7 @@ export const common: Translation<typeof english> = {
 		notSaved: "まだ保存されていません。もう一度保存して、残す内容を選択してください。"
 	},
 	preview: {
-		of: "%{name} のプレビュー（%{page}ページ目）",
+		of: "%{name}のプレビュー（%{page}ページ目）",
 		page: "%{page} / %{total}",
 		previous: "前のページ",
 		next: "次のページ",

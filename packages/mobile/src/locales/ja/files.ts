@@ -31,7 +31,7 @@ export const files: Translation<typeof english> = {
 		title: "拡張子を変更しますか？",
 		message: "「%{typed}」にすると、ファイルを開けなくなる場合があります。拡張子を残すと「%{kept}」になります。",
 		change: "変更する",
-		keep: "%{extension} を残す"
+		keep: "%{extension}を残す"
 	},
 	replace: {
 		otherType: "種類の異なるファイルをアップロードしますか？",
@@ -66,11 +66,11 @@ export const files: Translation<typeof english> = {
 	searchAll: "すべてのフォルダから名前で検索",
 	tree: "フォルダツリー",
 	treeShort: "ツリー",
-	fold: "%{name} を折りたたむ",
-	unfold: "%{name} を展開",
+	fold: "%{name}を折りたたむ",
+	unfold: "%{name}を展開",
 	showMore: "さらに表示",
 	noSubfolders: "サブフォルダはありません",
-	searchColleagues: "氏名またはメールアドレスで検索",
+	searchColleagues: "氏名・メールアドレスで検索",
 	noColleagues: "他のメンバーはまだいません",
 	noColleaguesHint: "メンバーは管理者が招待できます。",
 	voucher: "証憑",

@@ -5,7 +5,7 @@ export const moveIn: Translation<typeof english> = {
 	dropHere: "ドロップして「%{name}」にアップロード",
 	dropForEmptyFolders: "空のフォルダも残すには、フォルダをこの画面にドラッグしてください。",
 	notOnDevice: "この端末の内部ストレージにあるフォルダを選択してください。他のアプリのフォルダは一括で読み込めません。",
-	andOthers: "%{name} ほか%{count}件",
+	andOthers: "%{name}ほか%{count}件",
 	preparing: "送信が必要なファイルを確認しています",
 	filesDone: "%{done} / %{total} 件",
 	keepOpen: "完了までアプリを開いたままにしてください。中断した場合は、同じフォルダをもう一度送ると残りだけがアップロードされます。",

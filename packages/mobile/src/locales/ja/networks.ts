@@ -64,15 +64,15 @@ export const networks: Translation<typeof english> = {
 	},
 	ipv6: {
 		title: "IPv6のルールがありません",
-		message: "%{ranges} からも接続されています。この形式のアドレス（IPv6）は、現在のルールでは許可されません。",
-		add: "%{cidr} を追加"
+		message: "%{ranges}からも接続されています。この形式のアドレス（IPv6）は、現在のルールでは許可されません。",
+		add: "%{cidr}を追加"
 	},
 	form: {
 		cidr: "IPアドレスまたは範囲",
 		cidrHint: "固定IPアドレスは、プロバイダーの契約書類で確認できます。",
 		useMine: "接続中のネットワークを入力",
-		savedAs: "%{cidr} として登録されます",
-		single: "%{ip} のみ",
+		savedAs: "%{cidr}として登録されます",
+		single: "%{ip}のみ",
 		span: "%{first} 〜 %{last}",
 		size: "%{size}個",
 		rounded: "入力したアドレスを含む範囲全体が対象です。",

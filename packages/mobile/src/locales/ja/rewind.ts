@@ -24,7 +24,7 @@ export const rewind: Translation<typeof english> = {
 	state: { rewound: "巻き戻し済み", partlyRewound: "%{number}件を巻き戻し済み", undone: "取り消し済み" },
 	activity: {
 		added: "追加 %{number}件",
-		overwritten: "上書き %{number}件",
+		overwritten: "上書き%{number}件",
 		renamed: "名前の変更 %{number}件",
 		moved: "移動 %{number}件",
 		deleted: "削除 %{number}件",
@@ -32,9 +32,9 @@ export const rewind: Translation<typeof english> = {
 	},
 	scope: { device: "端末単位", member: "メンバー単位", everyone: "全員" },
 	takesBack: {
-		device: "%{moment} 以降に、%{member}さんが「%{device}」で行った変更を元に戻します。他の変更はそのまま残ります。",
-		member: "%{moment} 以降に、%{member}さんがすべての端末で行った変更を元に戻します。他のメンバーの変更はそのまま残ります。",
-		everyone: "%{moment} 以降に、このフォルダで行われた全員の変更を元に戻します。"
+		device: "%{moment}以降に、%{member}さんが「%{device}」で行った変更を元に戻します。他の変更はそのまま残ります。",
+		member: "%{moment}以降に、%{member}さんがすべての端末で行った変更を元に戻します。他のメンバーの変更はそのまま残ります。",
+		everyone: "%{moment}以降に、このフォルダで行われた全員の変更を元に戻します。"
 	},
 	undoIntro: "巻き戻しの直前の状態に戻します。その後に変更された項目はそのまま残ります。",
 	effects: { contents: "内容を戻す", names: "名前を戻す", places: "場所を戻す", restored: "ゴミ箱から復元", trashed: "ゴミ箱へ移動" },
@@ -70,7 +70,7 @@ export const rewind: Translation<typeof english> = {
 	unticked: "%{number}件のチェックを外しています。",
 	updatePreview: "確認内容を更新",
 	reasonTitle: "巻き戻しの理由",
-	reasonMessage: "証憑%{number}件の画像を以前のものに戻します。理由は変更履歴に記録されます。",
+	reasonMessage: "証憑%{number}件の画像を以前のものに戻します。理由は編集履歴に記録されます。",
 	applying: "件数が多いと1分ほどかかります。画面を閉じても処理は続きます。",
 	stale: "確認中に対象の項目が変更されたため、実行しませんでした。最新の内容を確認して、もう一度実行してください。",
 	apply: "巻き戻す",

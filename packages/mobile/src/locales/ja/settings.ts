@@ -33,7 +33,7 @@ export const settings: Translation<typeof english> = {
 	},
 	support: {
 		title: "お問い合わせ",
-		intro: "サポートより %{email} 宛にご連絡します。",
+		intro: "サポートより%{email}宛てにご連絡します。",
 		subject: "件名",
 		message: "お問い合わせ内容",
 		hint: "操作の内容と発生した現象をご記入ください。パスワードは記入しないでください。",

@@ -45,11 +45,11 @@ export const transfers: Translation<typeof english> = {
 	zipAmount: "%{count}ファイル、%{size}",
 	exportCompany: "全ファイルをダウンロード",
 	exportCompanyHint:
-		"すべてのファイルの最新バージョンが対象で、ファイルごとに監査ログに記録されます。過去のバージョン、ごみ箱、名刺は含まれません。",
+		"すべてのファイルの最新バージョンが対象で、ファイルごとに監査ログに記録されます。過去のバージョン、ゴミ箱、名刺は含まれません。",
 	copyGone: "端末上のコピーが見つかりません。もう一度ダウンロードしてください。",
 	noStorage: "このブラウザではファイルを保存できません。プライベートブラウズを終了し、HTTPSで開いてください。",
 	replaceVoucher: "証憑を差し替えますか？",
-	replaceVoucherHint: "「%{name}」は証憑です。差し替え前のバージョンは保存され、理由が変更履歴に記録されます。",
+	replaceVoucherHint: "「%{name}」は証憑です。差し替え前のバージョンは保存され、理由が編集履歴に記録されます。",
 	reason: "理由",
 	replace: "差し替える",
 	waitingScans: "送信待ちのスキャン %{count}件",

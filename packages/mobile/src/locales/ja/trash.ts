@@ -15,7 +15,7 @@ export const trash: Translation<typeof english> = {
 	daysLeft: "残り%{count}日",
 	retained: "期限なし",
 	retainedHint: "証憑は完全には削除されないため、いつでも復元できます。",
-	retainedFolder: "このフォルダ内の証憑は期限なく保存されます。その他のファイルの保管期限は %{date} です。",
+	retainedFolder: "このフォルダ内の証憑は期限なく保存されます。その他のファイルの保管期限は%{date}です。",
 	ordinaryFilesLeft: "証憑以外のファイルは残り%{count}日",
 	purgedFiles: "次の%{count}件は保管期間を過ぎて完全に削除されたため、復元できません：%{names}",
 	noPreview: "このファイルはプレビューできません。復元してからご確認ください。",
@@ -27,7 +27,7 @@ export const trash: Translation<typeof english> = {
 	select: "選択",
 	selectFirst: "復元する項目を選択してください。",
 	restore: "復元",
-	restoreNamed: "%{name} を復元",
+	restoreNamed: "%{name}を復元",
 	restoreFolder: "フォルダごと復元",
 	restoreSelected: "%{count}件を復元",
 	deletedOne: "「%{name}」をゴミ箱に移動しました",
@@ -69,7 +69,7 @@ export const trash: Translation<typeof english> = {
 		label: "完全に削除するまでの日数",
 		hint: "すでにゴミ箱にある項目にも適用されます。短縮しても、期限が今日から%{grace}日後より前に早まることはありません。証憑は期限なく保存されます。",
 		shortenTitle: "ゴミ箱の%{count}件の期限が早まります",
-		shortenMessage: "最も早いものは %{date} に完全に削除され、復元できなくなります。",
+		shortenMessage: "最も早いものは%{date}に完全に削除され、復元できなくなります。",
 		shorten: "短縮する"
 	},
 	versions: {

@@ -67,7 +67,7 @@ export const vouchers: Translation<typeof english> = {
 		noResultsHint: "すべての条件に一致する証憑はありません。"
 	},
 	export: "ZIPでダウンロード",
-	exportHint: "税務調査用に、原本・以前の版・索引簿・履歴を出力します。",
+	exportHint: "税務調査用に、原本・以前のバージョン・索引簿・履歴を出力します。",
 	print: "印刷",
 	printList: "この一覧を印刷",
 	printedAt: "印刷日時 %{time}（日本時間）",
@@ -115,13 +115,13 @@ export const vouchers: Translation<typeof english> = {
 	edits: {
 		empty: "（未入力）",
 		change: "%{from} → %{to}",
-		version: "第%{number}版",
+		version: "バージョン%{number}",
 		deleted: "削除",
 		restored: "復元",
 		reason: "理由：%{reason}",
 		first: "保存",
-		showVersion: "第%{number}版を表示",
-		earlierVersion: "第%{number}版（差し替え前）",
+		showVersion: "バージョン%{number}を表示",
+		earlierVersion: "バージョン%{number}（差し替え前）",
 		more: "以前の履歴を表示"
 	}
 }
