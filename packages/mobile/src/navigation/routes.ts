@@ -14,6 +14,7 @@ import { MoreScreen } from "@/features/settings/screens/more"
 import { type SettingsParams, settingsRoutes } from "@/features/settings/settings.routes"
 import { type TransfersParams, transfersRoutes } from "@/features/transfers/transfers.routes"
 import { type TrashParams, trashRoutes } from "@/features/trash/trash.routes"
+import { type ViewerParams, viewerRoutes } from "@/features/viewer/viewer.routes"
 import { VouchersScreen } from "@/features/vouchers/screens/vouchers"
 import { type VouchersParams, vouchersRoutes } from "@/features/vouchers/vouchers.routes"
 import type { TextKey } from "@/lib/i18n/i18n"
@@ -31,6 +32,7 @@ type AllParams = AlertsParams &
 	SettingsParams &
 	TransfersParams &
 	TrashParams &
+	ViewerParams &
 	VouchersParams
 
 declare global {
@@ -58,6 +60,7 @@ export const routes: Record<string, Route> = {
 	...settingsRoutes,
 	...transfersRoutes,
 	...trashRoutes,
+	...viewerRoutes,
 	...vouchersRoutes
 }
 

@@ -48,6 +48,8 @@ jest.doMock("expo-image-picker", () => ({
 	requestCameraPermissionsAsync: async () => ({ granted: phone.cameraAllowed }),
 	getPendingResultAsync: async () =>
 		phone.pendingPhotos.length > 0 ? { assets: phone.pendingPhotos.splice(0).map(uri => ({ uri })) } : null,
+	UIImagePickerPreferredAssetRepresentationMode: { Current: "current" },
+	launchImageLibraryAsync: async () => ({ assets: phone.libraryPhotos }),
 	launchCameraAsync: async () => ({ assets: phone.photo && [{ uri: phone.photo }] })
 }))
 

@@ -32,6 +32,7 @@ export function newPhone() {
 		/** Taken while Android had ended the app. */
 		pendingPhotos: [] as string[],
 		picked: [] as { uri: string; name: string; mimeType: string }[],
+		libraryPhotos: [] as { uri: string; fileName: string | null; mimeType: string }[],
 		pickedFolder: null as string | null,
 		handedOver: [] as string[],
 		/** The types that some other app on Android shows, and the files that it was given. */

@@ -1,3 +1,5 @@
+import { MAX_VOUCHER_PAGES } from "@bcs/shared/api/vouchers"
+import { chunk } from "es-toolkit/array/chunk"
 import { askBeforeReplacing } from "@/features/files/askBeforeReplacing"
 import { moveIn } from "@/features/moveIn/moveIn"
 import { captureFor } from "@/features/transfers/outbox/interruptedCapture"
@@ -7,12 +9,13 @@ import { scanDocument, takePhoto } from "@/lib/device/camera"
 import { chooseFiles } from "@/lib/device/filePicker"
 import { chooseFolder, pickerSeesEmptyFolders } from "@/lib/device/folderPicker"
 import type { LocalFile } from "@/lib/device/localFile"
+import { choosePhotos } from "@/lib/device/photoLibrary"
 import { t } from "@/lib/i18n/i18n"
 import { attempt } from "@/ui/overlay/dialogs"
 import { openMenu } from "@/ui/overlay/menu"
 
-async function uploadFiles(folderId: string): Promise<void> {
-	await queueUploads(await askBeforeReplacing(folderId, await chooseFiles()), { folderId })
+async function uploadFiles(folderId: string, choose: () => Promise<LocalFile[]>): Promise<void> {
+	await queueUploads(await askBeforeReplacing(folderId, await choose()), { folderId })
 }
 
 async function uploadFolder(folderId: string): Promise<void> {
@@ -23,10 +26,10 @@ async function uploadFolder(folderId: string): Promise<void> {
 	}
 }
 
-/** What the camera took exists nowhere else, so it waits in the outbox, which outlives the session. */
+/** What the camera took exists nowhere else, so it waits in the outbox, which outlives the session. Several pages become one PDF. */
 async function keepCaptures(folderId: string, captures: LocalFile[]): Promise<void> {
-	for (const capture of captures) {
-		await sendScan({ pages: [capture], folderId, asFile: true })
+	for (const pages of chunk(captures, MAX_VOUCHER_PAGES)) {
+		await sendScan({ pages, folderId, asFile: true })
 	}
 }
 
@@ -35,7 +38,8 @@ export function offerUpload(folderId: string): void {
 		attempt(async () => keepCaptures(folderId, await captureFor({ folderId, asFile: true }, capture)))
 
 	openMenu(t("files.upload"), [
-		{ label: t("files.chooseFiles"), icon: "document-outline", onPress: () => attempt(() => uploadFiles(folderId)) },
+		{ label: t("files.chooseFiles"), icon: "document-outline", onPress: () => attempt(() => uploadFiles(folderId, chooseFiles)) },
+		{ label: t("files.choosePhotos"), icon: "images-outline", onPress: () => attempt(() => uploadFiles(folderId, choosePhotos)) },
 		{
 			label: t("files.chooseFolder"),
 			hint: pickerSeesEmptyFolders ? undefined : t("moveIn.dropForEmptyFolders"),

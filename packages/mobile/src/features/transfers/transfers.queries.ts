@@ -22,6 +22,11 @@ export function uploadUrl(target: UploadTarget): string {
 		: urlOf("uploadVersion", { params: { id: target.fileId } })
 }
 
+/** A single photo keeps the plain address, as the server knows a resend by its address too. */
+export function scanUploadUrl(folderId: string, pageCount: number): string {
+	return urlOf("uploadFile", { params: { id: folderId }, query: pageCount > 1 ? { joinPages: true } : undefined })
+}
+
 export function voucherUploadUrl(): string {
 	return urlOf("uploadVoucher")
 }

@@ -62,6 +62,8 @@ export const common = {
 		page: "%{page} / %{total}",
 		previous: "Previous page",
 		next: "Next page",
+		previousFile: "Previous file",
+		nextFile: "Next file",
 		zoomIn: "Zoom in",
 		zoomOut: "Zoom out",
 		truncated: "Only the beginning is shown. Download the file to read the rest.",

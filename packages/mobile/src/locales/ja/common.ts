@@ -66,6 +66,8 @@ export const common: Translation<typeof english> = {
 		page: "%{page} / %{total}",
 		previous: "前のページ",
 		next: "次のページ",
+		previousFile: "前のファイル",
+		nextFile: "次のファイル",
 		zoomIn: "拡大",
 		zoomOut: "縮小",
 		truncated: "先頭部分のみ表示しています。続きはダウンロードしてご確認ください。",

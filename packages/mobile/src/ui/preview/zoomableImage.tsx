@@ -7,12 +7,22 @@ import { scheduleOnRN } from "react-native-worklets"
 import { t } from "@/lib/i18n/i18n"
 import { IconButton } from "@/ui/controls/button"
 
+type Props = {
+	uri: string
+	label: string
+	zoomed: boolean
+	setZoomed: (zoomed: boolean) => void
+	hidesButtons?: boolean
+	onTap?: () => void
+}
 type Frame = { width: number; height: number }
 type Zoom = { scale: number; x: number; y: number }
 
 const MAX_SCALE = 6
 const DOUBLE_TAP_SCALE = 3
 const BUTTON_STEP = 1.5
+/** A finger that moves further is dragging. */
+const TAP_DISTANCE = 18
 
 function movedBy(frame: Frame, { scale, x, y }: Zoom, changeX: number, changeY: number): Zoom {
 	"worklet"
@@ -33,9 +43,8 @@ function scaledTo(frame: Frame, zoom: Zoom, wanted: number, focalX: number, foca
 	return movedBy(frame, { ...zoom, scale }, (frame.width / 2 + zoom.x - focalX) * growth, (frame.height / 2 + zoom.y - focalY) * growth)
 }
 
-export function ZoomableImage({ uri, label }: { uri: string; label: string }): ReactNode {
+export function ZoomableImage({ uri, label, zoomed, setZoomed, hidesButtons, onTap }: Props): ReactNode {
 	const [frame, setFrame] = useState<Frame>({ width: 0, height: 0 })
-	const [zoomed, setZoomed] = useState(false)
 	const zoom = useSharedValue<Zoom>({ scale: 1, x: 0, y: 0 })
 
 	const pinch = Gesture.Pinch()
@@ -64,6 +73,11 @@ export function ZoomableImage({ uri, label }: { uri: string; label: string }): R
 			scheduleOnRN(setZoomed, !zoomed)
 		})
 
+	const tap = Gesture.Tap()
+		.maxDistance(TAP_DISTANCE)
+		.runOnJS(true)
+		.onEnd((_, isCompleted) => isCompleted && onTap?.())
+
 	function zoomBy(factor: number): void {
 		const next = scaledTo(frame, zoom.get(), zoom.get().scale * factor, frame.width / 2, frame.height / 2)
 
@@ -79,7 +93,7 @@ export function ZoomableImage({ uri, label }: { uri: string; label: string }): R
 	return (
 		<View className="flex-1">
 			<GestureDetector
-				gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}
+				gesture={Gesture.Simultaneous(pinch, pan, Gesture.Exclusive(doubleTap, tap))}
 				touchAction={zoomed ? "none" : "pan-y"}
 			>
 				<View
@@ -103,21 +117,23 @@ export function ZoomableImage({ uri, label }: { uri: string; label: string }): R
 					</Animated.View>
 				</View>
 			</GestureDetector>
-			<View className="absolute right-2 bottom-2 flex-row rounded-full border border-separator bg-sheet">
-				<IconButton
-					repeatable
-					icon="remove"
-					label={t("common.preview.zoomOut")}
-					disabled={!zoomed}
-					onPress={() => zoomBy(1 / BUTTON_STEP)}
-				/>
-				<IconButton
-					repeatable
-					icon="add"
-					label={t("common.preview.zoomIn")}
-					onPress={() => zoomBy(BUTTON_STEP)}
-				/>
-			</View>
+			{!hidesButtons && (
+				<View className="absolute right-2 bottom-2 flex-row rounded-full border border-separator bg-sheet">
+					<IconButton
+						repeatable
+						icon="remove"
+						label={t("common.preview.zoomOut")}
+						disabled={!zoomed}
+						onPress={() => zoomBy(1 / BUTTON_STEP)}
+					/>
+					<IconButton
+						repeatable
+						icon="add"
+						label={t("common.preview.zoomIn")}
+						onPress={() => zoomBy(BUTTON_STEP)}
+					/>
+				</View>
+			)}
 		</View>
 	)
 }

@@ -1,4 +1,5 @@
 import type { Entry } from "@bcs/shared/api/files"
+import { previewKindOf } from "@bcs/shared/api/previews"
 import { withVisibleSpaces } from "@bcs/shared/rules/names"
 import type { ReactNode } from "react"
 import { View } from "react-native"
@@ -8,6 +9,7 @@ import { Badge } from "@/ui/display/badge"
 import { Icon } from "@/ui/display/icon"
 import { ItemIcon } from "@/ui/display/itemIcon"
 import { ItemRow } from "@/ui/lists/itemRow"
+import { Thumbnail } from "@/ui/preview/thumbnail"
 
 type Props = {
 	entry: Entry
@@ -53,10 +55,17 @@ export function EntryRow({ entry, selected, onPress, onLongPress, onMenu }: Prop
 				entry.keepsOldRights && t("files.keepsOldRightsShort")
 			)}
 			leading={
-				<ItemIcon
-					kind={entry.kind}
-					name={entry.name}
-				/>
+				file && previewKindOf(file.mime) === "image" ? (
+					<Thumbnail
+						versionId={file.currentVersionId}
+						name={file.name}
+					/>
+				) : (
+					<ItemIcon
+						kind={entry.kind}
+						name={entry.name}
+					/>
+				)
 			}
 			trailing={
 				entry.kind === "file"

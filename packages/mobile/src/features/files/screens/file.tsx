@@ -1,4 +1,5 @@
 import type { FileDetail } from "@bcs/shared/api/files"
+import { previewKindOf } from "@bcs/shared/api/previews"
 import { splitExtension } from "@bcs/shared/rules/names"
 import type { ReactNode } from "react"
 import { crumbsOf } from "@/features/browse/browse.queries"
@@ -11,7 +12,7 @@ import { isWithdrawn } from "@/lib/api/http"
 import { copyText } from "@/lib/device/clipboard"
 import { formatDateTime, formatSize } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
-import { goBack, openFolder, openTab, type ScreenProps } from "@/lib/navigation"
+import { goBack, openFolder, openScreen, openTab, type ScreenProps } from "@/lib/navigation"
 import { useMe } from "@/lib/session/me"
 import { Text } from "@/ui/display/text"
 import { Loaded } from "@/ui/feedback/loaded"
@@ -29,6 +30,12 @@ export function FileScreen({ route }: ScreenProps<"File">): ReactNode {
 		<>
 			<ScreenHeader
 				actions={[
+					file &&
+						previewKindOf(file.mime) && {
+							label: t("files.fullScreen"),
+							icon: "expand-outline",
+							onPress: () => openScreen("Viewer", { fileId: file.id })
+						},
 					file && {
 						label: t("files.share.action"),
 						icon: "people-outline",

@@ -1,4 +1,5 @@
 import type { Entry } from "@bcs/shared/api/files"
+import { previewKindOf } from "@bcs/shared/api/previews"
 import { CommonActions, StackActions, useNavigation } from "@react-navigation/native"
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
@@ -97,8 +98,14 @@ function Contents({ folderId, jumpTo }: ContentsProps): ReactNode {
 	const { data, error } = useFolder(folderId)
 	const folder = isWithdrawn(error) ? undefined : data
 
-	function open({ kind, id }: Entry): void {
-		return kind === "file" ? openScreen("File", { fileId: id }) : navigation.dispatch(StackActions.push("Folder", { folderId: id }))
+	function open(entry: Entry): void {
+		if (entry.kind === "folder") {
+			return navigation.dispatch(StackActions.push("Folder", { folderId: entry.id }))
+		}
+
+		return previewKindOf(entry.mime) === "image"
+			? openScreen("Viewer", { fileId: entry.id, folderId, ...(search && { search }) })
+			: openScreen("File", { fileId: entry.id })
 	}
 
 	function showMenu(entry: Entry): void {

@@ -6,7 +6,7 @@ import { failureOf } from "@/features/transfers/failure"
 import { progressMeter } from "@/features/transfers/queue/progressMeter"
 import { mayTransfer } from "@/features/transfers/queue/queue"
 import { type Control, sendOnce } from "@/features/transfers/retry"
-import { fetchFolder, fetchMe, uploadUrl, voucherUploadUrl } from "@/features/transfers/transfers.queries"
+import { fetchFolder, fetchMe, scanUploadUrl, voucherUploadUrl } from "@/features/transfers/transfers.queries"
 import { isApiError, isLocked, isWithdrawn } from "@/lib/api/http"
 import { refreshQueries } from "@/lib/api/queryClient"
 import { discardStored, storedFile } from "@/lib/device/deviceFiles"
@@ -66,7 +66,7 @@ async function send({ id, ownerId, name, folderId, asFile, docType, source, page
 
 		const usable = await usableFolder(folderId, control)
 		const call = asFile
-			? { path: uploadUrl({ folderId: usable ?? (await ownFolder(control)) }), fields: { name } }
+			? { path: scanUploadUrl(usable ?? (await ownFolder(control)), pages.length), fields: { name } }
 			: { path: voucherUploadUrl(), fields: { name, folderId: usable, docType, source } }
 
 		await sendOnce({ ...call, files, idempotencyKey: id }, control)

@@ -11,7 +11,7 @@ export type WaitingScan = {
 	keptAt: string
 	name: string
 	folderId?: string
-	/** An ordinary file of one page, and no voucher. */
+	/** An ordinary file, and no voucher. */
 	asFile?: boolean
 	docType?: DocType
 	source?: VoucherSource
