@@ -17,6 +17,7 @@ import rewindItems from "./migrations/0016_rewind_items"
 import administration from "./migrations/0017_administration"
 import companyNetworks from "./migrations/0018_company_networks"
 import seenShares from "./migrations/0019_seen_shares"
+import redrawPreviews from "./migrations/0020_redraw_previews"
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, string> = {
@@ -38,5 +39,6 @@ export const migrations: Record<string, string> = {
 	"0016_rewind_items": rewindItems,
 	"0017_administration": administration,
 	"0018_company_networks": companyNetworks,
-	"0019_seen_shares": seenShares
+	"0019_seen_shares": seenShares,
+	"0020_redraw_previews": redrawPreviews
 }
