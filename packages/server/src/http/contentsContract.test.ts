@@ -40,7 +40,10 @@ describe.each(backends)("$name", ({ company }) => {
 		await admin.deleteFolder(folder)
 		await refused(admin.downloadVersion({ id: currentVersionId }), "not_found")
 
-		expect((await admin.listTrash()).items).toEqual([await admin.getTrashedFolder(folder)])
+		const { purgedFiles, ...listed } = await admin.getTrashedFolder(folder)
+
+		expect((await admin.listTrash()).items).toEqual([listed])
+		expect(purgedFiles).toEqual({ count: 0, names: [] })
 		expect((await admin.listDeleters()).items).toMatchObject([{ displayName: "Taro" }])
 		expect((await admin.listInsideTrashed(folder)).items).toMatchObject([{ id }])
 		expect(await admin.getTrashedFile({ id })).toMatchObject({ folderGone: true, foldersToRestore: [{ id: folder.id }] })

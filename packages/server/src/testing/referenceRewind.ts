@@ -47,7 +47,8 @@ export class ReferenceLog {
 		const standing = this.entries.filter(entry => !this.struck.has(entry))
 
 		for (const { id, values } of this.entries.filter(entry => entry.made || !this.struck.has(entry))) {
-			tree[id] = { ...tree[id], ...values } as Standing
+			// Whoever saves to a file also says that it is not deleted.
+			tree[id] = { ...tree[id], ...(values.content && { deleted: false }), ...values } as Standing
 		}
 
 		const isSavedTo = (id: string) =>
@@ -64,6 +65,22 @@ export class ReferenceLog {
 					chain.slice(0, chain.indexOf(folder)).every(link => !tree[link]?.deleted)
 				)
 			})
+
+		// A folder that was brought out of the trash is like one that was added: others' later work in it keeps it.
+		const restores = [...this.struck].filter(
+			({ id, step, values, made }) =>
+				!made && values.deleted === false && !standing.some(entry => entry.id === id && entry.values.deleted && entry.step > step)
+		)
+
+		for (const { id, step } of standing.filter(entry => !added.includes(entry.id) && !tree[entry.id]?.deleted)) {
+			for (const folder of (chainIn(tree, id) ?? []).filter(link => tree[link]?.deleted)) {
+				if (!restores.some(restore => restore.id === folder && restore.step < step)) {
+					break
+				}
+
+				tree[folder] = { ...tree[folder], deleted: false } as Standing
+			}
+		}
 
 		const discarded = added.filter(id => !holdsWork(id))
 
