@@ -159,7 +159,7 @@ test("a share reaches the colleague's list, and shows nothing of a file they can
 
 	const phone = await openAs(await newPhone(), member, "more")
 
-	await button(phone, "Shared with me").click()
+	await button(phone, "Shared with me 2").click()
 	await expect(row(phone, "agenda.txt")).toContainText("For Monday")
 	await expect(phone.getByText("merger.txt")).toHaveCount(0)
 	await expectAccessible(phone)

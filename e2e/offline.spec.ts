@@ -89,5 +89,9 @@ test("a scan made offline waits through sign-out and a reload in mid-send, and i
 	await expect.poll(() => keptFiles(page)).toEqual([])
 	await expect(text(page, "waiting to be sent")).toHaveCount(0)
 	expect(line.calls(SEND)).toHaveLength(2)
+
+	// The sign-out made offline has reached the server by now.
+	await expect.poll(() => member.outcome("GET", "/me")).toBe("401 unauthenticated")
+	await member.signIn()
 	expect(await member.list("/vouchers")).toMatchObject([{ name: "image.png" }])
 })
