@@ -25,7 +25,9 @@ const env = {
 const npm = (cwd, ...args) => promisify(execFile)("npm", args, { cwd, env, maxBuffer: 2 ** 26 })
 
 const versionsIn = lockFile =>
-	Object.entries(JSON.parse(readFileSync(lockFile, "utf8")).packages).map(([path, { version }]) => `${path.split("node_modules/").at(-1)}@${version}`)
+	Object.entries(JSON.parse(readFileSync(lockFile, "utf8")).packages).map(
+		([path, { version }]) => `${path.split("node_modules/").at(-1)}@${version}`
+	)
 
 async function expectCoreJobFrom(source) {
 	const prefix = scratchFolder()

@@ -38,7 +38,7 @@ test("files: a member uploads, downloads and opens a file, reads the list offlin
 	await admin.post(`/devices/${member.deviceId}/revoke`)
 	setConnected(true)
 
-	await offline.see(/revoked this device/)
+	await offline.see(/an administrator revoked it/)
 	await until(() => expect(phone.documents()).toEqual([]))
 	expect(phone.storedText()).not.toContain("契約書")
 })

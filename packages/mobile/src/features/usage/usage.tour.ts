@@ -7,4 +7,6 @@ test("storage: an administrator sees what the company uses", async () => {
 	await app.openTab("More")
 	await app.press("Storage")
 	await app.see("2 KB used")
+	await app.press("Contact support")
+	await app.see(/^Support will reply/)
 })

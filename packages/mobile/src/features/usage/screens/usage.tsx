@@ -5,6 +5,8 @@ import { StorageWarning } from "@/features/usage/components/storageWarning"
 import { useUsage } from "@/features/usage/usage.queries"
 import { formatSize } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
+import { openScreen } from "@/lib/navigation"
+import { Button } from "@/ui/controls/button"
 import { Text } from "@/ui/display/text"
 import { Loaded } from "@/ui/feedback/loaded"
 import { Facts } from "@/ui/lists/facts"
@@ -36,6 +38,11 @@ export function UsageScreen(): ReactNode {
 						facts={usageByKind
 							.keyof()
 							.options.map(kind => ({ label: t(`settings.usage.${kind}`), value: formatSize(byKind[kind]) }))}
+					/>
+					<Button
+						variant="secondary"
+						label={t("settings.support.title")}
+						onPress={() => openScreen("Support")}
 					/>
 				</ScrollScreen>
 			)}
