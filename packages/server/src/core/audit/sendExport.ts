@@ -1,7 +1,27 @@
-import type { Readable } from "node:stream"
+import { Readable } from "node:stream"
 import type { FastifyReply } from "fastify"
 import { attachmentHeaders } from "@/platform/attachment"
+import type { RequestContext } from "@/platform/context"
 import { recordAudit } from "./recordAudit"
+
+/** Making a piece keeps the event loop busy, so a company's exports make theirs one at a time. A slow reader holds no turn. */
+async function* inTurns({ queues, caller }: RequestContext, body: Readable): AsyncGenerator<Buffer> {
+	const pieces = body[Symbol.asyncIterator]()
+
+	try {
+		for (;;) {
+			const piece = await queues.exportPieces({ company: caller.orgId }, () => pieces.next())
+
+			if (piece.done) {
+				return
+			}
+
+			yield piece.value
+		}
+	} finally {
+		body.destroy()
+	}
+}
 
 /**
  * Streams a ZIP or a CSV. A failure half way breaks the connection, so that nobody takes what arrived for the whole. It is logged, and
@@ -23,5 +43,5 @@ export function sendExport(reply: FastifyReply, name: string, mime: string, body
 		)
 	})
 
-	return reply.headers(attachmentHeaders(name, mime)).send(body)
+	return reply.headers(attachmentHeaders(name, mime)).send(Readable.from(inTurns(context, body), { objectMode: false }))
 }

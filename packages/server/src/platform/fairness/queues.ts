@@ -16,7 +16,8 @@ export const BOUNDS = {
 	decoders: { total: PREVIEW_PROCESSES, perCompany: 1, perMember: 1, waiting: 100 },
 	/** Each holds about 4 MB, for as long as its client takes. */
 	transfers: { total: 192, perCompany: 96, perMember: 32, waiting: 256, maxWaitMs: 10_000 },
-	exports: { total: 16, perCompany: 6, perMember: 2, waiting: 10, maxWaitMs: 10_000 }
+	exports: { total: 16, perCompany: 6, perMember: 2, waiting: 10, maxWaitMs: 10_000 },
+	exportPieces: { total: 4, perCompany: 1, waiting: Infinity }
 } satisfies Record<string, Bounds>
 
 export type Queues = Record<keyof typeof BOUNDS, FairQueue>
