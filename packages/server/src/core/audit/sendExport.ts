@@ -1,16 +1,17 @@
 import { Readable } from "node:stream"
+import { setImmediate } from "node:timers/promises"
 import type { FastifyReply } from "fastify"
 import { attachmentHeaders } from "@/platform/attachment"
 import type { RequestContext } from "@/platform/context"
 import { recordAudit } from "./recordAudit"
 
-/** Making a piece keeps the event loop busy, so a company's exports make theirs one at a time. A slow reader holds no turn. */
+/** Making a piece keeps the event loop busy, so a company's exports make one in each round of it. A slow reader holds no turn. */
 async function* inTurns({ queues, caller }: RequestContext, body: Readable): AsyncGenerator<Buffer> {
 	const pieces = body[Symbol.asyncIterator]()
 
 	try {
 		for (;;) {
-			const piece = await queues.exportPieces({ company: caller.orgId }, () => pieces.next())
+			const piece = await queues.exportPieces({ company: caller.orgId }, () => setImmediate().then(() => pieces.next()))
 
 			if (piece.done) {
 				return
