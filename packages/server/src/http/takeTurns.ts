@@ -10,7 +10,7 @@ type Handler = (request: FastifyRequest, reply: FastifyReply) => Promise<unknown
 
 const QUEUE_OF_ROUTE: Partial<Record<RouteName, keyof Queues>> = {
 	signIn: "passwords",
-	recoverNetwork: "passwords",
+	recoverNetwork: "links",
 	changePassword: "passwords",
 	setUp: "links",
 	acceptInvitation: "links",
