@@ -39,7 +39,10 @@ test("an unknown address and a wrong password get the same answer, and guessing 
 	expect(outcomes.filter(outcome => outcome === "401 unauthenticated")).toHaveLength(9)
 	expect(await guesser.outcome("POST", "/auth/sign-in", member.signInBody())).toBe("429 rate_limited")
 	expect(await member.outcome("POST", "/auth/sign-in", member.signInBody())).toBe("ok")
-	expect(await admin.list("/audit?action=sign_in_refused")).toHaveLength(10)
+
+	const codes = (await admin.list("/audit?action=sign_in_refused")).map(entry => entry.detail.code)
+
+	expect([codes.length, codes.filter(code => code === "rate_limited").length]).toEqual([14, 4])
 })
 
 test("only an organisation's very first device is approved automatically, and approval is per member and install", async () => {

@@ -68,7 +68,14 @@ test("each field finds its vouchers, with inclusive bounds and text as people ty
 		expect((await admin.get(`/vouchers/totals?${new URLSearchParams(query)}`)).count, JSON.stringify(query)).toBe(expected.length)
 	}
 
-	expect(await admin.get("/vouchers/totals")).toEqual({ count: 4, totalYen: 11_000, withoutAmount: 1, unconfirmed: 1, complete: true })
+	expect(await admin.get("/vouchers/totals")).toEqual({
+		leavesOutMarked: false,
+		count: 4,
+		totalYen: 11_000,
+		withoutAmount: 1,
+		unconfirmed: 1,
+		complete: true
+	})
 	expect(await member.get("/vouchers/totals?amountFrom=0")).toMatchObject({ count: 2, totalYen: 11_000, complete: false })
 	expect((await admin.call("GET", "/vouchers?dateFrom=2026-02-02&dateTo=2026-02-01")).body.fields).toEqual({ dateTo: "range_reversed" })
 	expect(await admin.outcome("GET", "/vouchers?cursor=nonsense")).toBe("400 invalid")
