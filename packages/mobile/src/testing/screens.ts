@@ -73,7 +73,7 @@ export async function launch({ openedBy = null as string | null, as = null as Cl
 			usedComponents.add(String(routedScreens().get(route.name)))
 		}
 
-		for (let parent = element.parent; parent && !route; parent = parent.parent) {
+		for (let parent = element.parent; parent; parent = parent.parent) {
 			usedComponents.add(typeof parent.type === "function" ? parent.type.name : "")
 		}
 	}
