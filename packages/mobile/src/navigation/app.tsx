@@ -22,7 +22,6 @@ import { CrashBoundary } from "@/shell/crashBoundary"
 import { OverlayHost } from "@/shell/overlayHost"
 import { SecondTapShield } from "@/ui/controls/secondTap"
 import { useOverlays } from "@/ui/overlay/overlay.store"
-import { Palette } from "@/ui/theme"
 
 /** A block hides the screens and leaves them mounted, so that what was typed is still there afterwards. */
 function BehindBlock({ refusal }: { refusal: ErrorDetails | undefined }): ReactNode {
@@ -109,24 +108,22 @@ export function App(): ReactNode {
 			<GestureHandlerRootView>
 				<KeyboardProvider>
 					<QueryClientProvider client={queryClient}>
-						<Palette>
-							<View
-								id="screens"
-								aria-hidden={covered}
-								collapsable={false}
-								className="flex-1 bg-page"
-							>
-								<CrashBoundary>
-									<Gate />
-								</CrashBoundary>
-							</View>
-							{/* Mounted anew with each session, as wiping the cache leaves its observers on the old entries. */}
-							<Overlays key={`${token}-${wiped}`} />
-							<TransfersHost />
-							<ToastHost />
-							<SecondTapShield />
-							<StatusBar style="auto" />
-						</Palette>
+						<View
+							id="screens"
+							aria-hidden={covered}
+							collapsable={false}
+							className="flex-1 bg-page"
+						>
+							<CrashBoundary>
+								<Gate />
+							</CrashBoundary>
+						</View>
+						{/* Mounted anew with each session, as wiping the cache leaves its observers on the old entries. */}
+						<Overlays key={`${token}-${wiped}`} />
+						<TransfersHost />
+						<ToastHost />
+						<SecondTapShield />
+						<StatusBar style="auto" />
 					</QueryClientProvider>
 				</KeyboardProvider>
 			</GestureHandlerRootView>

@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list"
-import { type ReactElement, type ReactNode, useDeferredValue, useState } from "react"
+import { type ReactElement, type ReactNode, useState } from "react"
 import { Platform, ScrollView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { useOnline } from "@/lib/api/connection.store"
@@ -24,9 +24,6 @@ type Props<Item> = {
 const ROOM_FOR_TRANSFERS_PILL = 64
 const SCREENS_LOADED_AHEAD = 3
 
-/** A phone's default, which the library doubles in a browser. */
-const DRAW_DISTANCE = 250
-
 /** By default the list draws and measures its first rows two at a time. */
 const FIRST_SCREENFUL = { initialDrawBatchSize: 16 }
 
@@ -35,8 +32,6 @@ export function PagedList<Item>({ list, renderItem, keyOf, empty, header, footer
 	const [pulled, setPulled] = useState(false)
 	const { bottom } = useSafeAreaInsets()
 	const online = useOnline()
-	// The rows below the screen are drawn after the first paint, not before it.
-	const drawDistance = useDeferredValue(DRAW_DISTANCE, 0)
 
 	function refresh(): void {
 		setPulled(true)
@@ -81,7 +76,8 @@ export function PagedList<Item>({ list, renderItem, keyOf, empty, header, footer
 				ListFooterComponent={hasMore && !error ? <LoadingState /> : footer}
 				onEndReached={loadMore}
 				onEndReachedThreshold={SCREENS_LOADED_AHEAD}
-				drawDistance={drawDistance}
+				// A phone's default, which the library doubles in a browser.
+				drawDistance={250}
 				overrideProps={FIRST_SCREENFUL}
 				refreshing={pulled}
 				onRefresh={refetch && refresh}
