@@ -1,4 +1,3 @@
-import type { Route } from "@playwright/test"
 import { chunk, range } from "es-toolkit"
 import { boxOf, button, openAs, row } from "./support/app"
 import { expect, test } from "./support/fixtures"
@@ -41,24 +40,29 @@ test("a long list loads its pages as it scrolls, keeps its place behind other sc
 	await expect(row(page, "Shared")).toBeVisible()
 })
 
-test("after a restart a folder shows what was kept of it, and then what has changed", async ({ page, member }) => {
-	await member.upload(member.shared, "kept.txt")
-	await openAs(page, member)
-	await row(page, "Shared").click()
-	await expect(row(page, "kept.txt")).toBeVisible()
-	await openAs(page, member)
-	await member.upload(member.shared, "added.txt")
+test.describe(() => {
+	// Playwright can miss the requests of a page that a service worker controls.
+	test.use({ serviceWorkers: "block" })
 
-	const held: Route[] = []
+	test("after a restart a folder shows what was kept of it, and then what has changed", async ({ page, member }) => {
+		await member.upload(member.shared, "kept.txt")
+		await openAs(page, member)
+		await row(page, "Shared").click()
+		await expect(row(page, "kept.txt")).toBeVisible()
 
-	await page.route(`**/folders/${member.shared}/children*`, route => void held.push(route), { times: 1 })
-	await row(page, "Shared").click()
-	await expect(row(page, "kept.txt")).toBeVisible()
-	await expect(row(page, "added.txt")).toHaveCount(0)
+		let release = () => {}
+		const released = new Promise<void>(resolve => (release = resolve))
 
-	await expect.poll(() => held.length).toBe(1)
-	await held[0]?.continue()
-	await expect(row(page, "added.txt")).toBeVisible()
+		await page.route(`**/folders/${member.shared}/children*`, route => released.then(() => route.continue()))
+		await member.upload(member.shared, "added.txt")
+		await openAs(page, member)
+		await row(page, "Shared").click()
+		await expect(row(page, "kept.txt")).toBeVisible()
+		await expect(row(page, "added.txt")).toHaveCount(0)
+
+		release()
+		await expect(row(page, "added.txt")).toBeVisible()
+	})
 })
 
 test("the app's script comes compressed, and may be kept for good", async ({ request }) => {

@@ -5,6 +5,9 @@ import { dialogButton, expectAccessible, openAs, row, text } from "./support/app
 import { dragOver } from "./support/drop"
 import { expect, test } from "./support/fixtures"
 
+// Playwright can miss the requests of a page that a service worker controls.
+test.use({ serviceWorkers: "block" })
+
 const THEN = new Date("2019-04-01T03:00:00Z")
 
 function write(top: string, files: Record<string, string>, time = THEN) {

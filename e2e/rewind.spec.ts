@@ -2,6 +2,9 @@ import { range } from "es-toolkit"
 import { actOn, button, expectAccessible, field, openAs, row, text } from "./support/app"
 import { expect, test } from "./support/fixtures"
 
+// Playwright can miss the requests of a page that a service worker controls.
+test.use({ serviceWorkers: "block" })
+
 test("a manager rewinds one device's burst, is stopped once by a stale plan, unticks a file, and undoes the rewind", async ({
 	page,
 	admin,

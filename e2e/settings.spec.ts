@@ -3,6 +3,9 @@ import { button, dialogButton, expectAccessible, field, menuItem, openAs, text }
 import { bcs, newEmail } from "./support/company"
 import { expect, test } from "./support/fixtures"
 
+// Playwright can miss the requests of a page that a service worker controls.
+test.use({ serviceWorkers: "block" })
+
 test("the device's name, the password and the language are changed in Settings, and stay so", async ({ page, admin }) => {
 	await openAs(page, admin, "more")
 	await expect(button(page, "Settings")).toBeVisible()
