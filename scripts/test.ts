@@ -2,7 +2,7 @@ import { spawn } from "node:child_process"
 import { once } from "node:events"
 import { availableParallelism } from "node:os"
 import { parseArgs } from "node:util"
-import { limitAsync } from "es-toolkit"
+import { limitAsync, partition } from "es-toolkit"
 
 const { values } = parseArgs({ options: { with: { type: "string", multiple: true, default: [] } } })
 
@@ -12,8 +12,7 @@ const SCRIPTS = ["test:e2e", "test:server", ...values.with, "bundles", "test:app
 // Each keeps about two cores busy.
 const AT_ONCE = Math.max(1, Math.floor(availableParallelism() / 2))
 
-/** Prints a script's output in one piece when it ends. */
-async function run(script: string): Promise<{ script: string; passed: boolean; seconds: number }> {
+async function run(script: string): Promise<{ script: string; passed: boolean; seconds: number; output: string }> {
 	const started = Date.now()
 	const child = spawn("npm", ["run", "--silent", script], { stdio: ["ignore", "pipe", "pipe"] })
 	const output: Buffer[] = []
@@ -26,12 +25,17 @@ async function run(script: string): Promise<{ script: string; passed: boolean; s
 
 	const [status] = await once(child, "close")
 
-	console.log(`\n── npm run ${script} ──\n${Buffer.concat(output).toString()}`)
+	console.log(`${status === 0 ? "Passed" : "FAILED"}  ${script}`)
 
-	return { script, passed: status === 0, seconds: Math.round((Date.now() - started) / 1000) }
+	return { script, passed: status === 0, seconds: Math.round((Date.now() - started) / 1000), output: Buffer.concat(output).toString() }
 }
 
 const results = await Promise.all(SCRIPTS.map(limitAsync(run, AT_ONCE)))
+
+// Failures come last, as CI may keep only the end of a log.
+for (const { script, output } of partition(results, ({ passed }) => passed).flat()) {
+	console.log(`\n── npm run ${script} ──\n${output}`)
+}
 
 for (const { script, passed, seconds } of results) {
 	console.log(`${passed ? "ok    " : "FAILED"}  ${script.padEnd(14)}${String(seconds).padStart(4)} s`)
