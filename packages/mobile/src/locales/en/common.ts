@@ -21,6 +21,8 @@ export const common = {
 	loading: "Loading",
 	moreActions: "More actions",
 	actionsFor: "Actions for %{name}",
+	sortBy: "Sort by %{column}",
+	sortedBy: { asc: "%{column}, ascending", desc: "%{column}, descending" },
 	selected: "%{count} selected",
 	pick: { date: "Open the calendar", time: "Choose a time" },
 	showPassword: "Show password",

@@ -24,6 +24,8 @@ export const common: Translation<typeof english> = {
 	loading: "読み込み中",
 	moreActions: "その他の操作",
 	actionsFor: "%{name}の操作",
+	sortBy: "%{column}で並べ替え",
+	sortedBy: { asc: "%{column}（昇順）", desc: "%{column}（降順）" },
 	selected: "%{count}件選択中",
 	pick: { date: "カレンダーを開く", time: "時刻を選択" },
 	showPassword: "パスワードを表示",

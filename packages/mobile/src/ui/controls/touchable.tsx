@@ -8,6 +8,9 @@ import { classes } from "@/ui/theme"
 type Props = Omit<PressableProps, "onPress"> &
 	Availability & {
 		onPress?: () => unknown
+		/** Called instead of `onPress` while Shift is held, and while Ctrl or ⌘ is. */
+		onShiftPress?: () => unknown
+		onControlPress?: () => unknown
 		/** Every tap counts, however quickly it follows the last: for Back, or the next page. */
 		repeatable?: boolean
 		"aria-current"?: boolean
@@ -37,7 +40,8 @@ function browserAccessibility(role: Role, greyed: boolean, press: () => void): o
 }
 
 /** The base of every control: at least 44 by 44, shows the press, is greyed out by its needs, and takes a double tap as one. */
-export function Touchable({ needs, blockedBecause, onPress, repeatable, className, role = "button", ...props }: Props): ReactNode {
+export function Touchable({ needs, blockedBecause, onPress, onShiftPress, onControlPress, ...rest }: Props): ReactNode {
+	const { repeatable, className, role = "button", ...props } = rest
 	const why = useWhyUnavailable({ needs, blockedBecause })
 	const greyed = why !== null || props.disabled === true
 
@@ -50,6 +54,13 @@ export function Touchable({ needs, blockedBecause, onPress, repeatable, classNam
 
 		if (why) {
 			return showSnackbar(why)
+		}
+
+		const { shiftKey, ctrlKey, metaKey } = (event?.nativeEvent ?? {}) as Partial<MouseEvent>
+		const withKey = (shiftKey && onShiftPress) || ((ctrlKey || metaKey) && onControlPress)
+
+		if (withKey) {
+			return void withKey()
 		}
 
 		if (tap && !repeatable && !TOGGLES.includes(role)) {

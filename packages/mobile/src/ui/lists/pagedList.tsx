@@ -19,6 +19,8 @@ type Props<Item> = {
 	/** Scrolls with the rows. It is mounted anew when the list has loaded, so a text field belongs above the list instead. */
 	header?: ReactElement | null
 	footer?: ReactElement | null
+	/** A `TableHeader`, which stays in view above the rows. */
+	tableHeader?: ReactNode
 }
 
 const ROOM_FOR_TRANSFERS_PILL = 64
@@ -27,7 +29,10 @@ const SCREENS_LOADED_AHEAD = 3
 /** By default the list draws and measures its first rows two at a time. */
 const FIRST_SCREENFUL = { initialDrawBatchSize: 16 }
 
-export function PagedList<Item>({ list, renderItem, keyOf, empty, header, footer }: Props<Item>): ReactNode {
+/** A short list keeps a scroll bar's room too, as the headings do. */
+const UNDER_TABLE_HEADER = { ...FIRST_SCREENFUL, style: { scrollbarGutter: "stable" } }
+
+export function PagedList<Item>({ list, renderItem, keyOf, empty, header, footer, tableHeader }: Props<Item>): ReactNode {
 	const { items, error, hasMore, loadMore, refetch } = list
 	const [pulled, setPulled] = useState(false)
 	const { bottom } = useSafeAreaInsets()
@@ -67,6 +72,7 @@ export function PagedList<Item>({ list, renderItem, keyOf, empty, header, footer
 					action={{ label: t("common.retry"), onPress: refresh }}
 				/>
 			)}
+			{items.length > 0 && tableHeader}
 			<FlashList
 				data={items}
 				renderItem={({ item, index }) => renderItem(item, index)}
@@ -78,7 +84,7 @@ export function PagedList<Item>({ list, renderItem, keyOf, empty, header, footer
 				onEndReachedThreshold={SCREENS_LOADED_AHEAD}
 				// A phone's default, which the library doubles in a browser.
 				drawDistance={250}
-				overrideProps={FIRST_SCREENFUL}
+				overrideProps={tableHeader && Platform.OS === "web" ? UNDER_TABLE_HEADER : FIRST_SCREENFUL}
 				refreshing={pulled}
 				onRefresh={refetch && refresh}
 				// With this enabled, a new first row would be inserted above the top of the screen, out of sight.

@@ -1,5 +1,6 @@
 import { useFocusEffect } from "@react-navigation/native"
-import { useCallback, useEffect, useState } from "react"
+import { difference } from "es-toolkit/array/difference"
+import { useCallback, useEffect, useRef, useState } from "react"
 import { BackHandler, Platform } from "react-native"
 import type { PagedItems } from "@/lib/api/queries"
 import { showError } from "@/ui/overlay/dialogs"
@@ -15,15 +16,19 @@ export type Selection = {
 	/** True while it does. The selection is then not yet what was asked for, so nothing should be done with it. */
 	loading: boolean
 	toggle: (entry: Entry) => void
+	/** Shift-click: selects from the row last toggled to this one. Another shift-click moves the range's end. */
+	extendTo: (entry: Entry, list: Entry[]) => void
 	stop: () => void
 }
 
 export function useSelection(): Selection {
 	const [ids, setIds] = useState<ReadonlySet<string> | null>(null)
 	const [loading, setLoading] = useState<AbortController | null>(null)
+	const range = useRef<{ startId: string; ids: string[] }>(null)
 	const selecting = ids !== null
 
 	const stop = useCallback(() => {
+		range.current = null
 		setIds(null)
 		setLoading(null)
 	}, [])
@@ -48,6 +53,7 @@ export function useSelection(): Selection {
 	)
 
 	function toggle({ id }: Entry): void {
+		range.current = { startId: id, ids: [] }
 		setIds(before => {
 			const after = new Set(before)
 
@@ -55,7 +61,19 @@ export function useSelection(): Selection {
 		})
 	}
 
+	function extendTo({ id }: Entry, list: Entry[]): void {
+		const listed = list.map(entry => entry.id)
+		const { startId, ids: replaced } =
+			range.current && listed.includes(range.current.startId) ? range.current : { startId: id, ids: [] }
+		const ends = [listed.indexOf(startId), listed.indexOf(id)]
+		const between = listed.slice(Math.min(...ends), Math.max(...ends) + 1)
+
+		range.current = { startId, ids: between }
+		setIds(before => new Set([...difference([...(before ?? [])], replaced), ...between]))
+	}
+
 	function select(entries: Entry[]): void {
+		range.current = null
 		setIds(new Set(entries.map(({ id }) => id)))
 	}
 
@@ -75,5 +93,5 @@ export function useSelection(): Selection {
 		}
 	}
 
-	return { ids, select, selectAll, loading: loading !== null, toggle, stop }
+	return { ids, select, selectAll, loading: loading !== null, toggle, extendTo, stop }
 }

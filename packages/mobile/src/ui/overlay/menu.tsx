@@ -2,23 +2,23 @@ import { compact } from "es-toolkit/array/compact"
 import { sortBy } from "es-toolkit/array/sortBy"
 import { View } from "react-native"
 import type { Action, Entries } from "@/ui/controls/actions"
+import type { TapPoint } from "@/ui/controls/secondTap"
 import { Touchable } from "@/ui/controls/touchable"
 import { Icon } from "@/ui/display/icon"
 import { LabelWithHint } from "@/ui/display/labelWithHint"
 import { openOverlay } from "@/ui/overlay/overlay.store"
+import { Popover } from "@/ui/overlay/popover"
 import { Sheet } from "@/ui/overlay/sheet"
+import { classes } from "@/ui/theme"
 
 export type MenuEntry = Action & { hint?: string }
 
-/** Destructive entries go last, in red. */
-export function openMenu(title: string, entries: Entries<MenuEntry>): void {
+/** Destructive entries go last, in red. After a right-click, the menu opens `at` the pointer. */
+export function openMenu(title: string, entries: Entries<MenuEntry>, at?: TapPoint): void {
 	const ordered = sortBy(compact(entries), [entry => Number(entry.destructive ?? false)])
 
-	void openOverlay(close => (
-		<Sheet
-			title={title}
-			onClose={close}
-		>
+	void openOverlay(close => {
+		const menu = (
 			<View
 				role="menu"
 				aria-label={title}
@@ -30,7 +30,7 @@ export function openMenu(title: string, entries: Entries<MenuEntry>): void {
 						role="menuitem"
 						accessibilityState={{ selected: checked }}
 						aria-current={checked}
-						className="flex-row items-center gap-4 px-4 py-3 web:hover:bg-field"
+						className={classes("flex-row items-center gap-4 px-4 web:hover:bg-field", !at && "py-3")}
 						onPress={() => {
 							close()
 							// In the same tick as the press: a browser opens its file picker only then.
@@ -58,6 +58,23 @@ export function openMenu(title: string, entries: Entries<MenuEntry>): void {
 					</Touchable>
 				))}
 			</View>
-		</Sheet>
-	))
+		)
+
+		return at ? (
+			<Popover
+				title={title}
+				at={at}
+				onClose={close}
+			>
+				{menu}
+			</Popover>
+		) : (
+			<Sheet
+				title={title}
+				onClose={close}
+			>
+				{menu}
+			</Sheet>
+		)
+	})
 }
