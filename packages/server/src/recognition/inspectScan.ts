@@ -64,9 +64,10 @@ async function inspectPage(page: Page, density: number): Promise<Omit<ScanQualit
 /** A photograph's stated dpi means nothing and the paper's size is unknown, so resolution is judged by the size of the print. */
 export function inspectScan(bytes: Buffer): Promise<ScanQuality> {
 	return withPages(bytes, async pages => {
+		const inspected = Math.min(pages.count, MAX_PAGES_INSPECTED)
 		const scans = []
 
-		for (const index of range(Math.min(pages.count, MAX_PAGES_INSPECTED))) {
+		for (const index of range(inspected)) {
 			const page = await pages.page(index + 1)
 			const density = page.pdf ? await scannedDensityOf(page.pdf) : 1
 
@@ -76,7 +77,7 @@ export function inspectScan(bytes: Buffer): Promise<ScanQuality> {
 		}
 
 		return {
-			bornDigital: scans.length === 0,
+			bornDigital: scans.length < inspected,
 			lowResolution: scans.some(scan => scan.lowResolution),
 			colour: scans.every(scan => scan.colour)
 		}

@@ -15,7 +15,7 @@ export type VoucherReading = {
 
 export type CardReading = Record<"personName" | "company" | "department" | "title" | "email" | "phone", string | null>
 
-/** A PDF that is born digital has no image quality to judge, and passes on both counts. */
+/** `bornDigital` is false for a picture, and for a PDF that is only pictures of pages. Only pictures are judged: other pages pass. */
 export type ScanQuality = { bornDigital: boolean; lowResolution: boolean; colour: boolean }
 
 export type RenderedPage = { image: Buffer; mime: string; pageCount: number }
