@@ -81,6 +81,7 @@ export const vouchers = {
 	badCheckDigit: "The check digit does not match. Compare the number with the document. You can still save it.",
 	reason: "Reason for the change",
 	reasonHint: "Needed to change a confirmed voucher, and kept in its history.",
+	skip: "Skip",
 	saveAndNext: "Save and next",
 	allConfirmed: "All confirmed",
 	changedMeanwhile:

@@ -8,7 +8,13 @@ import { FormError } from "@/ui/form/submit"
 import { BottomBar } from "@/ui/screen/bottomBar"
 
 /** Always in reach, so that a voucher whose proposals are right takes one tap. */
-export function SaveBar({ form, voucher: { confirmed }, availability, saveAndNext }: VoucherEditor): ReactNode {
+export function SaveBar({
+	form,
+	voucher: { confirmed },
+	availability,
+	saveAndNext,
+	onSkip
+}: VoucherEditor & { onSkip?: () => unknown }): ReactNode {
 	const { isSubmitting } = useFormState({ control: form.control })
 	const shared = { ...availability, className: "grow" }
 
@@ -16,6 +22,14 @@ export function SaveBar({ form, voucher: { confirmed }, availability, saveAndNex
 		<BottomBar>
 			<FormError form={form} />
 			<View className="flex-row flex-wrap gap-2">
+				{onSkip && !confirmed && (
+					<Button
+						variant="plain"
+						label={t("vouchers.skip")}
+						disabled={isSubmitting}
+						onPress={onSkip}
+					/>
+				)}
 				<Button
 					{...shared}
 					variant={confirmed ? "primary" : "secondary"}

@@ -1,6 +1,6 @@
 import { docType, type VoucherField, voucherSource } from "@bcs/shared/api/vouchers"
 import { hasValidCheckDigit, parseRegistrationNumber } from "@bcs/shared/rules/registrationNumber"
-import type { ReactNode } from "react"
+import type { ComponentProps, ReactNode } from "react"
 import { useFormState, useWatch } from "react-hook-form"
 import { Fold } from "@/features/vouchers/components/fold"
 import { Proposal } from "@/features/vouchers/components/proposal"
@@ -12,24 +12,37 @@ import { useWhyUnavailable } from "@/ui/controls/actions"
 import { Text } from "@/ui/display/text"
 import { Notice } from "@/ui/feedback/notice"
 import { FormChoice, FormText } from "@/ui/form/fields"
+import { useWideLayout } from "@/ui/theme"
 
 const FOLDED = ["source", "receivedDate", "registrationNumber", "ledgerRef", "memo"] as const
 
-export function VoucherFields({ form, voucher, availability }: VoucherEditor): ReactNode {
+type ReadFieldProps = Pick<ComponentProps<typeof FormText>, "as" | "kind" | "trailing"> & { editor: VoucherEditor; field: VoucherField }
+
+/** A field that recognition fills. On a PC, Enter in it saves and moves on. */
+function ReadField({ editor: { form, voucher, availability, saveAndNext }, field, ...input }: ReadFieldProps): ReactNode {
 	const readOnly = useWhyUnavailable(availability) !== null
-	const { errors } = useFormState({ control: form.control })
-	const registration = parseRegistrationNumber(useWatch({ control: form.control, name: "registrationNumber" }))
-	const isDoubtful = "value" in registration && !hasValidCheckDigit(registration.value)
-	const named = (name: VoucherField) => ({ form, name, label: t(`vouchers.fields.${name}`) })
-	const proposal = (field: VoucherField, input: ReactNode): ReactNode => (
+	const savesOnEnter = useWideLayout() && !readOnly
+
+	return (
 		<Proposal
 			form={form}
 			voucher={voucher}
 			field={field}
 		>
-			{input}
+			<FormText
+				{...input}
+				form={form}
+				name={field}
+				label={t(`vouchers.fields.${field}`)}
+				readOnly={readOnly}
+				onSubmitEditing={savesOnEnter ? saveAndNext : undefined}
+			/>
 		</Proposal>
 	)
+}
+
+/** The three that the law has vouchers found by. */
+export function KeyFields(editor: VoucherEditor): ReactNode {
 	const yen = (
 		<Text
 			aria-hidden
@@ -42,38 +55,46 @@ export function VoucherFields({ form, voucher, availability }: VoucherEditor): R
 
 	return (
 		<>
-			{proposal(
-				"txDate",
-				<FormText
-					{...named("txDate")}
-					as="date"
-					readOnly={readOnly}
-				/>
-			)}
-			{proposal(
-				"counterparty",
-				<FormText
-					{...named("counterparty")}
-					readOnly={readOnly}
-				/>
-			)}
-			{proposal(
-				"amountYen",
-				<FormText
-					{...named("amountYen")}
-					kind="number"
-					trailing={yen}
-					readOnly={readOnly}
-				/>
-			)}
-			{proposal(
-				"docType",
+			<ReadField
+				editor={editor}
+				field="txDate"
+				as="date"
+			/>
+			<ReadField
+				editor={editor}
+				field="counterparty"
+			/>
+			<ReadField
+				editor={editor}
+				field="amountYen"
+				kind="number"
+				trailing={yen}
+			/>
+		</>
+	)
+}
+
+export function OtherFields(editor: VoucherEditor): ReactNode {
+	const { form, voucher, availability } = editor
+	const readOnly = useWhyUnavailable(availability) !== null
+	const { errors } = useFormState({ control: form.control })
+	const registration = parseRegistrationNumber(useWatch({ control: form.control, name: "registrationNumber" }))
+	const isDoubtful = "value" in registration && !hasValidCheckDigit(registration.value)
+	const named = (name: VoucherField) => ({ form, name, label: t(`vouchers.fields.${name}`) })
+
+	return (
+		<>
+			<Proposal
+				form={form}
+				voucher={voucher}
+				field="docType"
+			>
 				<FormChoice
 					{...named("docType")}
 					{...availability}
 					options={choicesOf("docType", docType.options)}
 				/>
-			)}
+			</Proposal>
 			<Fold
 				label={t("vouchers.moreFields")}
 				summary={joinFacts(...FOLDED.map(field => attributeText(voucher, field)))}
@@ -89,14 +110,11 @@ export function VoucherFields({ form, voucher, availability }: VoucherEditor): R
 					as="date"
 					readOnly={readOnly}
 				/>
-				{proposal(
-					"registrationNumber",
-					<FormText
-						{...named("registrationNumber")}
-						kind="code"
-						readOnly={readOnly}
-					/>
-				)}
+				<ReadField
+					editor={editor}
+					field="registrationNumber"
+					kind="code"
+				/>
 				{isDoubtful && (
 					<Notice
 						kind="warning"

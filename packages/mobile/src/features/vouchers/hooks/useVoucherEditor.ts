@@ -2,24 +2,23 @@ import type { VoucherDetail } from "@bcs/shared/api/vouchers"
 import { useRef } from "react"
 import { useFormState } from "react-hook-form"
 import { useVoucherForm, type VoucherForm } from "@/features/vouchers/hooks/useVoucherForm"
-import { nextToConfirm } from "@/features/vouchers/vouchers.queries"
-import { useVoucherSearch } from "@/features/vouchers/voucherSearch.store"
 import { duplicateText } from "@/features/vouchers/voucherText"
 import { showToast } from "@/lib/device/toast"
 import { t } from "@/lib/i18n/i18n"
-import { goBack, replaceScreen } from "@/lib/navigation"
 import { type Availability, needsEdit } from "@/ui/controls/actions"
 import { useLeaveGuard } from "@/ui/form/useLeaveGuard"
-import { inform, showError } from "@/ui/overlay/dialogs"
+import { confirmDiscard, inform } from "@/ui/overlay/dialogs"
 
-export type VoucherEditor = { form: VoucherForm; voucher: VoucherDetail; availability: Availability; saveAndNext: () => Promise<void> }
-
-async function openNext(): Promise<void> {
-	const next = await nextToConfirm(useVoucherSearch.getState().filter)
-
-	showToast(t(next ? "common.saved" : "vouchers.allConfirmed"))
-
-	return next ? replaceScreen("Voucher", { voucherId: next.id }) : goBack()
+export type VoucherEditor = {
+	form: VoucherForm
+	voucher: VoucherDetail
+	availability: Availability
+	isDirty: boolean
+	saveAndNext: () => Promise<void>
+	/** Puts the cursor in the first field. */
+	focus: () => void
+	/** Asks first, if something typed would be lost. */
+	mayLeave: () => Promise<boolean>
 }
 
 /** A warning that the save itself brought about, which the member would miss by moving on. */
@@ -34,7 +33,7 @@ function newWarning(before: VoucherDetail, saved: VoucherDetail): [title: string
 }
 
 /** The form, with what follows a save. */
-export function useVoucherEditor(voucher: VoucherDetail): VoucherEditor {
+export function useVoucherEditor(voucher: VoucherDetail, moveOn: (saved: VoucherDetail) => unknown): VoucherEditor {
 	const movingOn = useRef(false)
 	const availability = { needs: needsEdit(voucher.level), blockedBecause: voucher.deleted && t("vouchers.isDeleted") }
 
@@ -42,7 +41,7 @@ export function useVoucherEditor(voucher: VoucherDetail): VoucherEditor {
 		const warning = newWarning(voucher, saved)
 
 		if (movingOn.current && !warning) {
-			return openNext().catch(showError)
+			return moveOn(saved)
 		}
 
 		showToast(t("common.saved"))
@@ -57,7 +56,11 @@ export function useVoucherEditor(voucher: VoucherDetail): VoucherEditor {
 	// A save may itself leave the screen.
 	useLeaveGuard(isDirty && !isSubmitting)
 
-	function saveAndNext(): Promise<void> {
+	async function saveAndNext(): Promise<void> {
+		if (voucher.confirmed && !isDirty) {
+			return void (await moveOn(voucher))
+		}
+
 		movingOn.current = true
 
 		return form.submit().finally(() => {
@@ -65,5 +68,13 @@ export function useVoucherEditor(voucher: VoucherDetail): VoucherEditor {
 		})
 	}
 
-	return { form, voucher, availability, saveAndNext }
+	return {
+		form,
+		voucher,
+		availability,
+		isDirty,
+		saveAndNext,
+		focus: () => form.setFocus("txDate"),
+		mayLeave: async () => !isDirty || confirmDiscard()
+	}
 }

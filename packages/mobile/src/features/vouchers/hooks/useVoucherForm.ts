@@ -30,7 +30,7 @@ function draftOf(voucher: VoucherDetail): VoucherDraft {
 	return { ...mapValues(voucherAttributes.shape, (_, field) => draftText(voucher[field])), reason: "" }
 }
 
-export function useVoucherForm(voucher: VoucherDetail, onSaved: (saved: VoucherDetail) => Promise<void>): VoucherForm {
+export function useVoucherForm(voucher: VoucherDetail, onSaved: (saved: VoucherDetail) => Promise<unknown>): VoucherForm {
 	const { id, revision } = voucher
 
 	async function explainRefusal(error: unknown): Promise<never> {
