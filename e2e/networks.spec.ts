@@ -16,6 +16,9 @@ import {
 } from "./support/app"
 import { expect, test } from "./support/fixtures"
 
+// Playwright can miss the requests of a page that a service worker controls.
+test.use({ serviceWorkers: "block" })
+
 const HOTEL = "198.51.100.9"
 const BLOCKED = "Access from this network is not allowed"
 

@@ -44,14 +44,25 @@ export function keptFiles(page: Page) {
 		const sizes: number[] = []
 		const folders = [await navigator.storage.getDirectory()]
 
-		for (const folder of folders) {
+		// The app may delete an entry between its being listed and being opened.
+		function unlessGone(error: DOMException) {
+			if (error.name !== "NotFoundError") {
+				throw error
+			}
+		}
+
+		async function look(folder: FileSystemDirectoryHandle) {
 			for await (const handle of (folder as unknown as { values(): AsyncIterable<FileSystemHandle> }).values()) {
 				if (handle instanceof FileSystemFileHandle) {
-					sizes.push((await handle.getFile()).size)
+					await handle.getFile().then(file => sizes.push(file.size), unlessGone)
 				} else {
 					folders.push(handle as FileSystemDirectoryHandle)
 				}
 			}
+		}
+
+		for (const folder of folders) {
+			await look(folder).catch(unlessGone)
 		}
 
 		return sizes
