@@ -7,6 +7,7 @@ import { alerts } from "@/locales/en/alerts"
 import { cards } from "@/locales/en/cards"
 import { common } from "@/locales/en/common"
 import { files } from "@/locales/en/files"
+import { monthEnd } from "@/locales/en/monthEnd"
 import { moveIn } from "@/locales/en/moveIn"
 import { networks } from "@/locales/en/networks"
 import { settings } from "@/locales/en/settings"
@@ -22,6 +23,7 @@ export const en = {
 	cards,
 	common,
 	files,
+	monthEnd,
 	moveIn,
 	networks,
 	settings,

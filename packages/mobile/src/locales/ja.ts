@@ -7,6 +7,7 @@ import { cards } from "@/locales/ja/cards"
 import { common } from "@/locales/ja/common"
 import { coreErrorTexts, coreProblemTexts } from "@/locales/ja/coreErrors"
 import { files } from "@/locales/ja/files"
+import { monthEnd } from "@/locales/ja/monthEnd"
 import { moveIn } from "@/locales/ja/moveIn"
 import { networkErrorTexts, networkProblemTexts, networks } from "@/locales/ja/networks"
 import { previewErrorTexts, previewProblemTexts } from "@/locales/ja/previews"
@@ -24,6 +25,7 @@ export const ja: Translation<typeof en> = {
 	cards,
 	common,
 	files,
+	monthEnd,
 	moveIn,
 	networks,
 	settings,

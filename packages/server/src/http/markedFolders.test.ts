@@ -100,6 +100,7 @@ async function requestsOf(person) {
 		linkFile: { body: { fileId: ids.files } },
 		shareFile: { body: { fileId: ids.files, userId: person.id } },
 		restoreItems: { body: { items: [{ kind: "file", id: ids.file }] } },
+		checkVouchers: { body: { ids: [ids.vouchers], checked: true } },
 		uploadVoucher: { body: multipart({ folderId: ids.folders }, { content: "scan", type: "image/jpeg" }) },
 		createUpload: { headers: { ...TUS, "upload-length": "1", "upload-metadata": writeMetadata({ fileId: ids.files }) } },
 		appendToUpload: { headers: { ...TUS, "upload-offset": "0", "content-type": "application/offset+octet-stream" } }

@@ -54,12 +54,15 @@ export const organisation = z.object({
 	trashDays: z.number(),
 	/** An alert about changes also holds the device's further changes. */
 	holdOnAlert: z.boolean(),
+	/** From 1 to 12. */
+	fiscalYearStartMonth: z.number(),
 	createdAt: instant
 })
 export const updateOrganisationBody = z.object({
 	name: organisationName.optional(),
 	trashDays: z.number().int().min(1).max(MAX_TRASH_DAYS).optional(),
 	holdOnAlert: z.boolean().optional(),
+	fiscalYearStartMonth: z.number().int().min(1).max(12).optional(),
 	expected: expectedValues(["name", "trashDays"])
 })
 
@@ -74,6 +77,9 @@ export const me = z.object({
 	voucherFolderId: id,
 	everyoneGroupId: id,
 	accountingGroupId: id,
+	voucherReadersGroupId: id,
+	/** True for Accounting and administrators. */
+	mayCheckVouchers: z.boolean(),
 	/** When a folder was last marked as being for company networks only. Null where none is. */
 	lastMarkedAt: instant.nullable(),
 	/** These three are always 0 for a member who is no administrator. */

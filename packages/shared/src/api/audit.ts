@@ -42,6 +42,7 @@ export const auditAction = z.enum([
 	"folder_unmark",
 	"voucher_create",
 	"voucher_edit",
+	"voucher_check",
 	"card_create",
 	"card_edit",
 	"card_link",

@@ -33,7 +33,12 @@ export const updateMemberBody = z.object({
 export const passwordReset = mailOutcome.extend({ resetUrl: z.string().nullable() })
 
 export const groupName = lineOfText(100).min(1, "required")
-export const group = z.object({ id, name: z.string(), builtIn: z.enum(["everyone", "accounting"]).nullable(), memberIds: z.array(id) })
+export const group = z.object({
+	id,
+	name: z.string(),
+	builtIn: z.enum(["everyone", "accounting", "voucher_readers"]).nullable(),
+	memberIds: z.array(id)
+})
 const memberIds = z.array(id).max(10_000)
 
 export const createGroupBody = z.object({ name: groupName, memberIds: memberIds.default([]) })

@@ -8,6 +8,7 @@ import { deleteQuery } from "./files"
 import type { RouteTable } from "./route"
 
 export const MAX_VOUCHER_PAGES = 100
+export const MAX_CHECKED_AT_ONCE = 500
 
 /** The author of recognition's changes in a voucher's history. */
 export const RECOGNITION_USER = { id: "system-ocr", displayName: "system-ocr" }
@@ -48,6 +49,10 @@ export const voucher = z.object({
 	memo: z.string().nullable(),
 	ocrStatus: z.enum(["none", "queued", "done", "failed"]),
 	confirmed: z.boolean(),
+	/** By accounting. Any later change clears it. */
+	checked: z.boolean(),
+	/** Another voucher that the caller can see has the same file, or the same date, amount and counterparty. */
+	duplicate: z.boolean(),
 	/** The fields that recognition filled and nobody has confirmed. */
 	proposed: z.array(voucherField),
 	keepPaper: z.array(keepPaperReason),
@@ -84,8 +89,8 @@ export const voucherDetail = voucher.extend({
 
 export const voucherEdit = z.object({
 	id: z.number(),
-	/** An attribute; "file", whose values are version numbers; or "deleted", whose values are "true" and "false". */
-	field: z.enum([...voucherField.options, "file", "deleted"]),
+	/** An attribute; "file", whose values are version numbers; or "deleted" or "checked", whose values are "true" and "false". */
+	field: z.enum([...voucherField.options, "file", "deleted", "checked"]),
 	oldValue: z.string().nullable(),
 	newValue: z.string().nullable(),
 	reason: z.string().nullable(),
@@ -128,6 +133,11 @@ export const voucherFilter = z
 		memo: unlessBlank(lineOfText(200)),
 		submittedBy: unlessBlank(id),
 		confirmed: unlessBlank(z.stringbool()),
+		checked: unlessBlank(z.stringbool()),
+		duplicate: unlessBlank(z.stringbool()),
+		keepPaper: unlessBlank(z.stringbool()),
+		/** The date, the amount or the counterparty is empty. */
+		incomplete: unlessBlank(z.stringbool()),
 		empty: unlessBlank(emptyField),
 		/** For administrators. */
 		deleted: unlessBlank(z.enum(["include", "only"]))
@@ -143,13 +153,29 @@ export const voucherFilter = z
 		}
 	})
 
-export const vouchersQuery = voucherFilter.safeExtend(pageQuery.shape)
+export const voucherSort = z.enum(["txDate", "amountYen", "counterparty"])
+
+/** A search and its order, which is descending unless it says otherwise. Vouchers whose sorted field is empty come last. */
+export const voucherList = voucherFilter.safeExtend({ sort: unlessBlank(voucherSort), direction: unlessBlank(z.enum(["asc", "desc"])) })
+
+export const vouchersQuery = voucherList.safeExtend(pageQuery.shape)
+
+export const checkVouchersBody = z.object({
+	ids: z.array(id).min(1).max(MAX_CHECKED_AT_ONCE),
+	checked: z.boolean(),
+	/** The `revision` that the caller saw, by id. If any has changed since, nothing is set and the answer is 409 `stale`. */
+	revisions: z.record(id, z.int32()).optional()
+})
 
 export const voucherTotals = z.object({
 	count: z.number(),
 	totalYen: z.number(),
 	withoutAmount: z.number(),
 	unconfirmed: z.number(),
+	unchecked: z.number(),
+	incomplete: z.number(),
+	duplicate: z.number(),
+	keepPaper: z.number(),
 	/** False for anyone but an administrator: the figures cover only what the caller can see. */
 	complete: z.boolean(),
 	/** True away from company networks, if the caller has vouchers that open only there. `complete` is then false for everyone. */
@@ -169,7 +195,9 @@ export const voucherRoutes = {
 	},
 	listVouchers: { method: "GET", path: "/vouchers", scope: "member", query: vouchersQuery, reply: pageOf(voucher) },
 	totalVouchers: { method: "GET", path: "/vouchers/totals", scope: "member", query: voucherFilter, reply: voucherTotals },
-	exportVouchers: { method: "GET", path: "/vouchers/export.zip", scope: "member", query: voucherFilter, sends: "application/zip" },
+	exportVouchers: { method: "GET", path: "/vouchers/export.zip", scope: "member", query: voucherList, sends: "application/zip" },
+	exportVoucherList: { method: "GET", path: "/vouchers/export.csv", scope: "member", query: voucherList, sends: "text/csv" },
+	checkVouchers: { method: "POST", path: "/vouchers/check", scope: "member", body: checkVouchersBody },
 	getVoucher: { method: "GET", path: "/vouchers/:id", scope: "member", params: idParams, reply: voucherDetail },
 	saveVoucher: { method: "PATCH", path: "/vouchers/:id", scope: "member", params: idParams, body: saveVoucherBody, reply: voucherDetail },
 	deleteVoucher: {
@@ -204,5 +232,8 @@ export type VoucherEdit = z.infer<typeof voucherEdit>
 export type FileAsVoucherBody = z.infer<typeof fileAsVoucherBody>
 export type SaveVoucherBody = z.infer<typeof saveVoucherBody>
 export type VoucherFilter = z.infer<typeof voucherFilter>
+export type VoucherSort = z.infer<typeof voucherSort>
+export type VoucherList = z.infer<typeof voucherList>
+export type CheckVouchersBody = z.infer<typeof checkVouchersBody>
 export type VouchersQuery = z.infer<typeof vouchersQuery>
 export type VoucherTotals = z.infer<typeof voucherTotals>

@@ -8,8 +8,9 @@ import { millisecondsInDay } from "date-fns/constants"
 import type { KeepPaperReason, Voucher } from "../api/vouchers"
 import { startOfJapanDay } from "./japanTime"
 
-const CYCLE_MONTHS = 2
-const BUSINESS_DAYS = 7
+export const CYCLE_MONTHS = 2
+export const BUSINESS_DAYS = 7
+export const HOLIDAYS = Object.keys(holidayCalendar.holidays)
 
 function toPlainDate(day: Date): string {
 	return formatISO(day, { representation: "date" })

@@ -10,8 +10,19 @@ import {
 } from "../api/vouchers"
 import { ApiError, invalidField, invalidInput, type Problem } from "../errors"
 import { requireNoConflict } from "./conflicts"
+import { formatInJapan } from "./japanTime"
 
 export const EARLIEST_VOUCHER_DATE = "2000-01-01"
+
+/** Whether any of the three fields is empty that the law has vouchers found by. */
+export function isIncomplete({ txDate, amountYen, counterparty }: VoucherAttributes): boolean {
+	return txDate === null || amountYen === null || counterparty === null
+}
+
+/** A table has no room for a notice, so its name says when it covers only what its maker can see. */
+export function voucherListName(at: Date, complete: boolean): string {
+	return `vouchers-${formatInJapan(at, "yyyyMMdd-HHmm")}${complete ? "" : "-visible-only"}.csv`
+}
 
 /** One line of a voucher's history. */
 export type AttributeChange = { field: VoucherField; oldValue: string | null; newValue: string | null }

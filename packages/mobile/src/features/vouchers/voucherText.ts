@@ -44,6 +44,10 @@ export function editText({ field, oldValue, newValue }: VoucherEdit): { title: s
 		return { title: t(newValue === "true" ? "vouchers.edits.deleted" : "vouchers.edits.restored") }
 	}
 
+	if (field === "checked") {
+		return { title: t(newValue === "true" ? "monthEnd.edits.checked" : "monthEnd.edits.cleared") }
+	}
+
 	const [from, to] = [oldValue, newValue].map(value => {
 		if (value === null) {
 			return t("vouchers.edits.empty")

@@ -114,7 +114,11 @@ export const admin = {
 		deleted: "Deleted",
 		size: { one: "1 member", other: "%{count} members" },
 		unchanged: "Tick or untick members first.",
-		about: { everyone: "Every member is in it automatically.", accounting: "Its members see and edit everyone's vouchers." }
+		about: {
+			everyone: "Every member is in it automatically.",
+			accounting: "Its members see and edit everyone's vouchers.",
+			voucher_readers: "Its members view, search and export everyone's vouchers, and cannot change them. For your tax accountant."
+		}
 	},
 	rights: {
 		title: "Folder rights",

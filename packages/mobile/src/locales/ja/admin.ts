@@ -120,7 +120,11 @@ export const admin: Translation<typeof english> = {
 		deleted: "削除しました",
 		size: "%{count}名",
 		unchanged: "追加または除外するメンバーを選択してください。",
-		about: { everyone: "すべてのメンバーが自動的に所属します。", accounting: "全メンバーの証憑を閲覧・編集できます。" }
+		about: {
+			everyone: "すべてのメンバーが自動的に所属します。",
+			accounting: "全メンバーの証憑を閲覧・編集できます。",
+			voucher_readers: "全メンバーの証憑を閲覧・検索・出力できます。変更はできません。顧問税理士などにご利用ください。"
+		}
 	},
 	rights: {
 		title: "フォルダ権限",

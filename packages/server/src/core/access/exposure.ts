@@ -24,6 +24,6 @@ export function anyoneGains(from: Scope, to: Scope): RawBuilder<SqlBool> {
 export function accountingSees(scope: Scope): RawBuilder<SqlBool> {
 	return sql`exists (
 		select from folder_grants join groups on groups.id = folder_grants.group_id
-		where folder_grants.folder_id = ${scope} and groups.built_in is not null and folder_grants.rank > 0
+		where folder_grants.folder_id = ${scope} and groups.built_in in ('everyone', 'accounting') and folder_grants.rank > 0
 	)`
 }

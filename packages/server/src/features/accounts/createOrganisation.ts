@@ -10,6 +10,7 @@ import { newOrganisationKey } from "@/platform/blobs/keys"
 import { asOperator } from "@/platform/context"
 import { queueMail } from "@/platform/mail/sendMail"
 import type { Services } from "@/platform/services"
+import { voucherGrants } from "./voucherGrants"
 
 export type NewOrganisation = { name: string; adminEmail: string; language?: Language }
 export type CreatedOrganisation = { orgId: string; invitationToken: string; invitationUrl: string }
@@ -25,7 +26,8 @@ export async function insertOrganisation(services: Services, name: string, langu
 		vouchersFolderId: randomUUID(),
 		cardsFolderId: randomUUID(),
 		everyoneGroupId: randomUUID(),
-		accountingGroupId: randomUUID()
+		accountingGroupId: randomUUID(),
+		voucherReadersGroupId: randomUUID()
 	}
 
 	await changeTree(asOperator(services, orgId), "exclusive", async change => {
@@ -36,11 +38,12 @@ export async function insertOrganisation(services: Services, name: string, langu
 			.values({ id: orgId, name, language, wrappedKey, createdAt: change.now(), ...ids })
 			.execute()
 
-		for (const builtIn of ["everyone", "accounting"] as const) {
-			await change.db
-				.insertInto("groups")
-				.values({ id: ids[`${builtIn}GroupId`], orgId, name: words[builtIn], builtIn })
-				.execute()
+		for (const [builtIn, id] of [
+			["everyone", ids.everyoneGroupId],
+			["accounting", ids.accountingGroupId],
+			["voucher_readers", ids.voucherReadersGroupId]
+		] as const) {
+			await change.db.insertInto("groups").values({ id, orgId, name: words[builtIn], builtIn }).execute()
 		}
 
 		for (const builtIn of ["root", "cards", "shared", "vouchers"] as const) {
@@ -51,7 +54,7 @@ export async function insertOrganisation(services: Services, name: string, langu
 
 		await writeGrants(change, ids.sharedFolderId, [{ principalType: "group", principalId: ids.everyoneGroupId, level: "edit" }])
 		await writeGrants(change, ids.cardsFolderId, [{ principalType: "group", principalId: ids.everyoneGroupId, level: "view" }])
-		await writeGrants(change, ids.vouchersFolderId, [{ principalType: "group", principalId: ids.accountingGroupId, level: "edit" }])
+		await writeGrants(change, ids.vouchersFolderId, voucherGrants(ids))
 	})
 
 	return orgId

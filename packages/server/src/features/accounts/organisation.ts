@@ -3,6 +3,7 @@ import { ApiError } from "@bcs/shared/errors"
 import { requireNoConflict } from "@bcs/shared/rules/conflicts"
 import { pick } from "es-toolkit"
 import { sql } from "kysely"
+import { mayCheckVouchers } from "@/core/access/mayCheckVouchers"
 import { recordAudit } from "@/core/audit/recordAudit"
 import { hasHoldingAlert, mayBeHeld } from "@/core/gate/deviceHold"
 import { countWaitingRequests } from "@/core/gate/networkRequests"
@@ -14,7 +15,7 @@ import type { RequestContext } from "@/platform/context"
 import { lookUp } from "@/platform/database/batched"
 
 function toOrganisation(row: Organisation): Organisation {
-	return pick(row, ["id", "name", "ipEnforced", "trashDays", "holdOnAlert", "createdAt"])
+	return pick(row, ["id", "name", "ipEnforced", "trashDays", "holdOnAlert", "fiscalYearStartMonth", "createdAt"])
 }
 
 const findCaller = lookUp({ deviceId: "uuid" }, (db, { deviceId }: { deviceId: string }) =>
@@ -25,6 +26,7 @@ const findCaller = lookUp({ deviceId: "uuid" }, (db, { deviceId }: { deviceId: s
 		.select(["email", "displayName", "role", "users.status", "voucherFolderId", "devices.name as deviceName", "requestedAt"])
 		.select(["organisations.id", "organisations.name", "ipEnforced", "trashDays", "holdOnAlert", "organisations.createdAt"])
 		.select(["rootFolderId", "sharedFolderId", "vouchersFolderId", "everyoneGroupId", "accountingGroupId", "storageNearlyFull"])
+		.select(["voucherReadersGroupId", "fiscalYearStartMonth"])
 		.select(sql<number>`(select count(*) from devices where org_id = organisations.id and ${awaitsApproval})`.as("pendingDevices"))
 		.select(sql<number>`(select count(*) from shares where to_user_id = users.id and not seen)`.as("newShares"))
 		.select(sql<number>`(select count(*) from alerts where org_id = organisations.id and closed_at is null)`.as("openAlerts"))
@@ -47,7 +49,8 @@ export async function describeCaller(context: RequestContext): Promise<Me> {
 		organisation: toOrganisation(row),
 		device: { id: caller.deviceId, name: row.deviceName, status: "approved", requestedAt: row.requestedAt, held },
 		ip: caller.ip,
-		...pick(row, ["rootFolderId", "sharedFolderId", "everyoneGroupId", "accountingGroupId", "newShares"]),
+		...pick(row, ["rootFolderId", "sharedFolderId", "everyoneGroupId", "accountingGroupId", "voucherReadersGroupId", "newShares"]),
+		mayCheckVouchers: mayCheckVouchers(caller, row),
 		voucherFolderId: row.voucherFolderId ?? row.vouchersFolderId,
 		lastMarkedAt: caller.lastMarkedAt,
 		networkRequests: caller.role === "admin" && row.ipEnforced ? await countWaitingRequests(context) : 0,
@@ -63,7 +66,7 @@ export function updateOrganisation(context: RequestContext, wanted: UpdateOrgani
 
 		requireNoConflict(current, wanted)
 
-		const keys = (["name", "trashDays", "holdOnAlert"] as const).filter(
+		const keys = (["name", "trashDays", "holdOnAlert", "fiscalYearStartMonth"] as const).filter(
 			key => wanted[key] !== undefined && wanted[key] !== current[key]
 		)
 		const after = pick(wanted, keys)

@@ -13,6 +13,7 @@ import { violates } from "@/platform/database/connect"
 import { hashPassword } from "@/platform/hashPassword"
 import type { Services } from "@/platform/services"
 import { hasOrganisation, insertOrganisation } from "./createOrganisation"
+import { voucherGrants } from "./voucherGrants"
 
 type Account = { email: string }
 type Newcomer = { userId: string | null; displayName: string; passwordHash: string; ip: string | null }
@@ -53,10 +54,7 @@ async function activate(transaction: Services, { userId, displayName, passwordHa
 			builtIn: "member_vouchers"
 		})
 
-		await writeGrants(change, folder.id, [
-			{ principalType: "user", principalId: id, level: "edit" },
-			{ principalType: "group", principalId: organisation.accountingGroupId, level: "edit" }
-		])
+		await writeGrants(change, folder.id, [{ principalType: "user", principalId: id, level: "edit" }, ...voucherGrants(organisation)])
 		await change.db.updateTable("users").set({ voucherFolderId: folder.id }).where("id", "=", id).execute()
 		await change.db
 			.insertInto("groupMembers")

@@ -10,6 +10,7 @@ type Wording = {
 	cards: string
 	everyone: string
 	accounting: string
+	voucher_readers: string
 	vouchersOf: (member: string) => string
 	invitation: LinkMail
 	reset: LinkMail
@@ -26,6 +27,7 @@ export const WORDING: Record<Language, Wording> = {
 		cards: "名刺",
 		everyone: "全員",
 		accounting: "経理",
+		voucher_readers: "証憑閲覧者",
 		vouchersOf: member => `証憑（${member}）`,
 		invitation: (organisation, url) => ({
 			subject: `【${organisation}】Business Cloud Storage へのご招待`,
@@ -43,6 +45,7 @@ export const WORDING: Record<Language, Wording> = {
 		cards: "Cards",
 		everyone: "Everyone",
 		accounting: "Accounting",
+		voucher_readers: "Voucher readers",
 		vouchersOf: member => `Vouchers (${member})`,
 		invitation: (organisation, url) => ({
 			subject: `Join ${organisation} on Business Cloud Storage`,

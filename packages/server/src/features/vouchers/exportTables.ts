@@ -17,12 +17,14 @@ const FIELDS: Record<VoucherEdit["field"], string> = {
 	registrationNumber: "登録番号",
 	ledgerRef: "伝票番号",
 	file: "ファイルの版",
+	checked: "経理チェック",
 	deleted: "削除"
 }
 
 const WORDS: Partial<Record<VoucherEdit["field"], Record<string, string>>> = {
 	docType: { invoice: "請求書", receipt: "領収書", quote: "見積書", contract: "契約書", other: "その他" },
 	source: { scan: "スキャナ保存", electronic: "電子取引" },
+	checked: { true: "チェック済み", false: "未チェック" },
 	deleted: { true: "削除済み", false: "有効" }
 }
 
@@ -60,7 +62,9 @@ export const INDEX_HEADER = [
 	"元のファイル名",
 	"ファイル名",
 	"SHA-256",
-	"証憑ID"
+	"証憑ID",
+	FIELDS.checked,
+	"重複の可能性"
 ]
 
 export function indexRow(serial: number, voucher: Voucher, version: number, file: ExportedFile): CsvCell[] {
@@ -75,7 +79,9 @@ export function indexRow(serial: number, voucher: Voucher, version: number, file
 		voucher.name,
 		file.path,
 		file.sha256,
-		voucher.id
+		voucher.id,
+		inWords("checked", String(voucher.checked)),
+		voucher.duplicate ? "あり" : null
 	]
 }
 

@@ -18,7 +18,7 @@ import { selectEdits, toEdit } from "./voucherHistory"
 const BATCH = 500
 
 /** Such as files/000012_20270106_さくら商事_5500.pdf: short, and of characters that Windows takes. */
-function pathOf(serial: number, voucher: Voucher, version: { id: string; number: number; mime: string }): string {
+export function pathOf(serial: number, voucher: Voucher, version: { id: string; number: number; mime: string }): string {
 	const own = splitExtension(voucher.name).extension
 	const byType = version.mime === "application/octet-stream" ? null : mimeTypes.getExtension(version.mime)
 	const extension = byType && mimeTypes.getType(own) !== version.mime ? `.${byType}` : own

@@ -1,4 +1,3 @@
-import type { VoucherFilter } from "@bcs/shared/api/vouchers"
 import { MAX_AMOUNT_YEN } from "@bcs/shared/rules/amounts"
 import { foldForSearch } from "@bcs/shared/rules/text"
 import { EARLIEST_VOUCHER_DATE } from "@bcs/shared/rules/vouchers"
@@ -8,7 +7,7 @@ import type { Reader } from "@/core/access/access"
 import { holds, ownGrantsOf } from "@/core/access/accessRule"
 import { plannerFence } from "@/platform/database/plannerFence"
 import { prepared } from "@/platform/database/prepared"
-import { allOf, dateBounds } from "./voucherConditions"
+import { allOf, boundsOf, type Search } from "./voucherConditions"
 
 /** With more scopes than this, checking a row against each scope's token costs more than reading the row. */
 const MAX_SCOPES = 256
@@ -25,7 +24,7 @@ function textTokens(field: string, typed: string = ""): string[] {
 	return grams.slice(0, MAX_PAIRS).map(gram => `${field} ${gram}`)
 }
 
-function tokensOf(filter: VoucherFilter): string[] {
+function tokensOf(filter: Search): string[] {
 	return compact([
 		...(["submittedBy", "docType", "source", "registrationNumber", "empty"] as const).map(
 			field => filter[field] && `${field} ${filter[field]}`
@@ -33,17 +32,20 @@ function tokensOf(filter: VoucherFilter): string[] {
 		filter.ledgerRef && `ledgerRef ${foldForSearch(filter.ledgerRef)}`,
 		filter.deleted === "only" && "deleted",
 		filter.confirmed === false && "unconfirmed",
+		filter.checked !== undefined && (filter.checked ? "checked" : "unchecked"),
+		...(["incomplete", "duplicate", "keepPaper"] as const).filter(mark => filter[mark]),
+		filter.lacking && `empty ${filter.lacking}`,
 		...textTokens("counterparty", filter.counterparty),
 		...textTokens("memo", filter.memo)
 	])
 }
 
-export function hasTokens(filter: VoucherFilter): boolean {
+export function hasTokens(filter: Search): boolean {
 	return tokensOf(filter).length > 0
 }
 
-function spansOf(filter: VoucherFilter): RawBuilder<unknown>[] {
-	const { amountFrom, amountTo } = filter
+function spansOf(filter: Search): RawBuilder<unknown>[] {
+	const { amountFrom, amountTo, initials } = filter
 
 	const dates = (["date", "received", "saved"] as const).map(range => {
 		const [from, to] = [filter[`${range}From`], filter[`${range}To`]]
@@ -55,7 +57,7 @@ function spansOf(filter: VoucherFilter): RawBuilder<unknown>[] {
 		(amountFrom ?? amountTo) !== undefined &&
 		sql`spans_over('amount', step_of(${amountFrom ?? 0}::bigint), step_of(${amountTo ?? MAX_AMOUNT_YEN}::bigint))`
 
-	return compact([...dates, amounts])
+	return compact([...dates, amounts, initials && sql`spans_over('initial', ${initials[0]}, ${initials[1]})`])
 }
 
 /** The scopes that a member may view, or undefined where naming them would not narrow a search. */
@@ -79,18 +81,14 @@ export async function scopeTokens({ db, caller }: Reader): Promise<string[] | un
  * A superset of the matching `vouchers` rows, from the inverted index on their hashed tokens (the column `marks`).
  * Selective tokens get a planner fence, or PostgreSQL would also read a whole range of another index.
  */
-export function candidatesByTokens(
-	{ caller: { orgId } }: Reader,
-	filter: VoucherFilter,
-	scopes: string[] | undefined
-): RawBuilder<unknown> {
+export function candidatesByTokens({ caller: { orgId } }: Reader, filter: Search, scopes: string[] | undefined): RawBuilder<unknown> {
 	const tokens = tokensOf(filter)
 
 	// Amount tokens are buckets 2% wide, so an exact amount uses the ordinary index.
 	if (tokens.length === 0 && filter.amountFrom !== undefined && filter.amountFrom === filter.amountTo) {
-		const dates = allOf(Object.values(dateBounds(filter)))
+		const bounds = allOf(Object.values(boundsOf(filter)))
 
-		return sql`select * from vouchers voucher where org_id = ${orgId} and amount_yen = ${filter.amountFrom} and ${dates}`
+		return sql`select * from vouchers voucher where org_id = ${orgId} and amount_yen = ${filter.amountFrom} and ${bounds}`
 	}
 
 	// The subquery hides the tokens from the planner, which for common ones would scan the table: it underrates the cost of comparing arrays.

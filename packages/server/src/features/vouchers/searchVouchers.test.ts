@@ -74,6 +74,10 @@ test("each field finds its vouchers, with inclusive bounds and text as people ty
 		totalYen: 11_000,
 		withoutAmount: 1,
 		unconfirmed: 1,
+		unchecked: 4,
+		incomplete: 2,
+		duplicate: 0,
+		keepPaper: expect.any(Number),
 		complete: true
 	})
 	expect(await member.get("/vouchers/totals?amountFrom=0")).toMatchObject({ count: 2, totalYen: 11_000, complete: false })

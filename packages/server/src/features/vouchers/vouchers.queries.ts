@@ -14,23 +14,37 @@ import { prepared } from "@/platform/database/prepared"
 export type VoucherQuery<Row = object> = SelectQueryBuilder<Tables & { voucher: Tables["vouchers"] }, "voucher", Row>
 
 export type VoucherRow = Selectable<Tables["vouchers"]> &
-	Pick<Voucher, "name" | "folderId" | "currentVersionId" | "mime" | "size"> & { rank: number; submitterName: string }
+	Pick<Voucher, "name" | "folderId" | "currentVersionId" | "mime" | "size" | "duplicate"> & { rank: number; submitterName: string }
 
 /** Every column but the search tokens (`marks`), which take longer to parse than all the others. */
 const COLUMNS = sql`
-	id, org_id, file_id, submitted_by, saved_at, scope_id, in_marked_folder, deleted, confirmed, tx_date, amount_yen, received_date, doc_type, source,
+	id, org_id, file_id, submitted_by, saved_at, scope_id, in_marked_folder, deleted, confirmed, checked, had_duplicate, sort_counterparty, tx_date, amount_yen, received_date, doc_type, source,
 	search_counterparty, search_ledger_ref, search_memo, registration_number, counterparty, ledger_ref, memo, sha256, revision,
 	confirmed_at, confirmed_by, ocr_status, type_chosen, proposed, alternatives, phone, low_resolution, not_colour`
 
 /** The access check on the voucher's copy of its scope and mark. "is true" makes it one hashed look-up that leaves an index's order intact. */
-export function mayView({ caller }: Reader): ReturnType<typeof sql<SqlBool>> {
+export function mayView({ caller }: Reader, alias: string = "voucher"): ReturnType<typeof sql<SqlBool>> {
+	const voucher = sql.id(alias)
 	const folder = {
-		id: sql`(select rights_folder_id from items where items.id = voucher.file_id)`,
-		scopeId: sql`voucher.scope_id`,
-		isUnmarked: sql<SqlBool>`not voucher.in_marked_folder`
+		id: sql`(select rights_folder_id from items where items.id = ${voucher}.file_id)`,
+		scopeId: sql`${voucher}.scope_id`,
+		isUnmarked: sql<SqlBool>`not ${voucher}.in_marked_folder`
 	}
 
 	return sql`(${holds(caller, "view", folder)}) is true`
+}
+
+/** Whether the caller can see a duplicate of `voucher`. One that they cannot see must not show, so the stored mark only saves the look. */
+export function hasDuplicate(reader: Reader): ReturnType<typeof sql<SqlBool>> {
+	// "is true" keeps the planner from an index that starts with the company.
+	const others = sql`
+		select from vouchers other
+		where (other.org_id = voucher.org_id) is true and other.id <> voucher.id and not other.deleted and ${mayView(reader, "other")}`
+
+	return sql`(voucher.had_duplicate and (exists (${others} and other.sha256 = voucher.sha256 ${plannerFence}) or exists (
+		${others} and other.search_counterparty = voucher.search_counterparty and (other.org_id, other.tx_date, other.amount_yen, other.sort_counterparty)
+			= (voucher.org_id, voucher.tx_date, voucher.amount_yen, voucher.sort_counterparty) ${plannerFence}
+	)))`
 }
 
 /** The vouchers that the caller may view and that are not deleted. */
@@ -70,7 +84,8 @@ export async function loadVouchers(reader: Reader, ids: string[]): Promise<Vouch
 		.where(sql<SqlBool>`item.id = voucher.file_id`)
 
 	const { rows } = await sql<VoucherRow>`
-		select voucher.*, file.*, (select display_name from users where users.id = voucher.submitted_by) as submitter_name
+		select voucher.*, file.*, ${hasDuplicate(reader)} as duplicate,
+			(select display_name from users where users.id = voucher.submitted_by) as submitter_name
 		from unnest(${ids}::uuid[]) with ordinality as wanted (id, place),
 			lateral (select ${COLUMNS} from vouchers where id = wanted.id ${plannerFence}) voucher,
 			lateral ${file.modifyEnd(plannerFence)} file

@@ -6,8 +6,10 @@ import { deleteItem } from "@/core/tree/deleteItem"
 import { queueRecognition } from "@/core/tree/queueRecognition"
 import type { Handlers } from "@/platform/routing"
 import { zipStream } from "@/platform/zip"
+import { checkVouchers } from "./checkVouchers"
 import { fileAsVoucher, uploadVoucher } from "./createVoucher"
 import { describeVoucher, viewVoucher } from "./describeVoucher"
+import { exportList } from "./exportList"
 import { exportVouchers } from "./exportVouchers"
 import { saveVoucher } from "./saveVoucher"
 import { searchVouchers, totalVouchers } from "./searchVouchers"
@@ -26,6 +28,12 @@ export const voucherHandlers: Handlers<typeof voucherRoutes> = {
 			"application/zip",
 			zipStream(await exportVouchers(context, query))
 		),
+	exportVoucherList: async ({ context, query, reply }) => {
+		const { name, body } = await exportList(context, query)
+
+		return sendExport(reply, name, "text/csv; charset=utf-8", body)
+	},
+	checkVouchers: ({ context, body }) => checkVouchers(context, body),
 	getVoucher: ({ context, params }) => viewVoucher(context, params.id),
 	saveVoucher: ({ context, params, body }) => saveVoucher(context, params.id, body),
 	deleteVoucher: async ({ context, params, query, body }) => {

@@ -18,6 +18,7 @@ import administration from "./migrations/0017_administration"
 import companyNetworks from "./migrations/0018_company_networks"
 import seenShares from "./migrations/0019_seen_shares"
 import redrawPreviews from "./migrations/0020_redraw_previews"
+import monthEnd from "./migrations/0021_month_end"
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, string> = {
@@ -40,5 +41,6 @@ export const migrations: Record<string, string> = {
 	"0017_administration": administration,
 	"0018_company_networks": companyNetworks,
 	"0019_seen_shares": seenShares,
-	"0020_redraw_previews": redrawPreviews
+	"0020_redraw_previews": redrawPreviews,
+	"0021_month_end": monthEnd
 }

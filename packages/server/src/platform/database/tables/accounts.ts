@@ -12,6 +12,7 @@ export type AccountTables = {
 		ipEnforced: Generated<boolean>
 		trashDays: Generated<number>
 		holdOnAlert: Generated<boolean>
+		fiscalYearStartMonth: Generated<number>
 		quotaBytes: number | null
 		storageNearlyFull: Generated<boolean>
 		wrappedKey: Buffer
@@ -22,6 +23,7 @@ export type AccountTables = {
 		cardsFolderId: string
 		everyoneGroupId: string
 		accountingGroupId: string
+		voucherReadersGroupId: string
 		createdAt: Instant
 	}
 	users: {
@@ -36,7 +38,7 @@ export type AccountTables = {
 		voucherFolderId: string | null
 		createdAt: Instant
 	}
-	groups: { id: Generated<string>; orgId: string; name: string; builtIn: "everyone" | "accounting" | null }
+	groups: { id: Generated<string>; orgId: string; name: string; builtIn: "everyone" | "accounting" | "voucher_readers" | null }
 	groupMembers: { orgId: string; groupId: string; userId: string }
 	devices: {
 		id: Generated<string>

@@ -13,6 +13,7 @@ export type VoucherTables = {
 		inMarkedFolder: GeneratedAlways<boolean>
 		deleted: Generated<boolean>
 		confirmed: GeneratedAlways<boolean>
+		checked: Generated<boolean>
 		searchCounterparty: string | null
 		searchLedgerRef: string | null
 		searchMemo: string | null
