@@ -13,7 +13,7 @@ export const itemKind = z.enum(["folder", "file"])
 export const builtIn = z.enum(["root", "shared", "vouchers", "member_vouchers", "cards"])
 
 /** The folders above an item that the caller may view, from the root down. */
-const path = z.array(z.object({ id, name: z.string() }))
+export const path = z.array(z.object({ id, name: z.string() }))
 
 const item = z.object({
 	id,

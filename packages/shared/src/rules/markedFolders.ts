@@ -11,6 +11,7 @@ export const SAFE_TO_KEEP: RouteName[] = [
 	"getFolder",
 	"listChildren",
 	"search",
+	"listRecents",
 	"getFile",
 	"listVersions",
 	"listShares",

@@ -43,12 +43,20 @@ export function recordAudit(
 	})
 }
 
-/** Records a look at something once in five minutes per device, so that polling and paging do not flood the log. */
+/**
+ * Records a look at something once in five minutes per device, so that polling and paging do not flood the log.
+ * A further look only moves it up the member's recent files, which is not worth waiting for the disk.
+ */
 export async function recordView(context: Context, target: AuditTarget, detail: AuditDetail = {}): Promise<void> {
+	const { caller, now } = context
+
 	const { rows } = await sql`
-		select from audit_entries
-		where action = 'view' and device_id = ${context.caller.deviceId} and target_id = ${target.id} and at > ${subMinutes(context.now(), 5)}
-		limit 1 ${prepared}`.execute(context.db)
+		insert into repeated_views (org_id, user_id, target_id, at)
+		select org_id, user_id, target_id, ${now()}::timestamptz from audit_entries
+		where action = 'view' and device_id = ${caller.deviceId} and target_id = ${target.id} and at > ${subMinutes(now(), 5)}
+		limit 1
+		on conflict (user_id, target_id) do update set at = excluded.at
+		returning set_config('synchronous_commit', 'off', true) ${prepared}`.execute(context.db)
 
 	if (rows.length === 0) {
 		await recordAudit(context, "view", target, detail)

@@ -1,5 +1,5 @@
 import type { FileDetail, Folder, StoredFile } from "@bcs/shared/api/files"
-import { takeRightWhile } from "es-toolkit"
+import { takeRightWhile, uniq, without } from "es-toolkit"
 import { visibleItems, type Reader } from "@/core/access/access"
 import { readerQuery } from "@/core/access/readerQuery"
 import { recordView } from "@/core/audit/recordAudit"
@@ -12,13 +12,23 @@ const selectNames = readerQuery((reader, { ids }: { ids: string[] }) =>
 	forEachItem(ids, only => visibleItems(reader, { inTrash: true, only }).select(["item.id", "item.name"]))
 )
 
-/** The path from the root. An ancestor that the caller cannot view is left out, with everything above it. */
-export async function pathTo(reader: Reader, item: Pick<FoundItem, "id" | "lineage">): Promise<Folder["path"]> {
-	const above = item.lineage.filter(id => id !== item.id)
-	const rows = await selectNames(reader, { ids: above })
+type Placed = Pick<FoundItem, "id" | "lineage">
+
+/** Gives each of these items' paths from the root. An ancestor that the caller cannot view is left out, with everything above it. */
+export async function readPaths(reader: Reader, items: Placed[]): Promise<(item: Placed) => Folder["path"]> {
+	const above = (item: Placed): string[] => without(item.lineage, item.id)
+	const rows = await selectNames(reader, { ids: uniq(items.flatMap(above)) })
 	const names = new Map(rows.map(row => [row.id, row.name]))
 
-	return [...above.slice(0, 1), ...takeRightWhile(above.slice(1), id => names.has(id))].map(id => ({ id, name: names.get(id) ?? "" }))
+	return item => {
+		const ids = above(item)
+
+		return [...ids.slice(0, 1), ...takeRightWhile(ids.slice(1), id => names.has(id))].map(id => ({ id, name: names.get(id) ?? "" }))
+	}
+}
+
+export async function pathTo(reader: Reader, item: Placed): Promise<Folder["path"]> {
+	return (await readPaths(reader, [item]))(item)
 }
 
 export async function describeFolder(reader: Reader, id: string): Promise<Folder> {

@@ -1,10 +1,11 @@
 import type { SearchQuery } from "@bcs/shared/api/search"
-import { foldForSearch, lengthOf } from "@bcs/shared/rules/text"
+import { lengthOf, searchWords } from "@bcs/shared/rules/text"
 import { sql, type RawBuilder, type SqlBool } from "kysely"
 import type { Reader } from "@/core/access/access"
 import { holds, ownGrantsOf } from "@/core/access/accessRule"
 import { beyond } from "@/platform/database/paging"
 import { plannerFence } from "@/platform/database/plannerFence"
+import { wordPatterns } from "@/platform/database/textSearch"
 import { idRows } from "./candidates"
 import { mayContain } from "./itemNames"
 
@@ -15,7 +16,7 @@ export type NameSearch = Pick<SearchQuery, "q" | "kind"> & { before: string | un
 export const SCAN_LENGTH = 2000
 
 /** The most items that `findInFolders` scans. It takes about 30 ms. */
-const FEW_ITEMS = 100_000
+export const FEW_ITEMS = 100_000
 
 /** Extra candidates are fetched, since a second scan would cost more when some turn out not to match. */
 const SPARE = 10
@@ -53,50 +54,70 @@ export async function findInFolders(
 	return rows[0]?.complete ? (rows[0].ids ?? []) : undefined
 }
 
-/** A common word fills its page from the newest items. Any other is looked up in the index of names, one period after another. */
+/** Folders are few among the files, and have indexes of their own. */
+function indexedKind(kind: NameSearch["kind"]): RawBuilder<unknown> {
+	return ofKind(kind === "folder" ? kind : undefined)
+}
+
+function isMatch({ q, kind }: Pick<NameSearch, "q" | "kind">, narrowing: RawBuilder<SqlBool>): RawBuilder<SqlBool> {
+	return sql`search_name like all(${wordPatterns(q)}) and ${ofKind(kind)} and ${narrowing}`
+}
+
+/**
+ * The rows of `items` that match, newest first, from the index of names. It is read one period after another,
+ * and with no `order by` outside, only until a limit is reached.
+ */
+export function indexedMatches(
+	{ caller: { orgId } }: Reader,
+	search: Omit<NameSearch, "count">,
+	narrowing: RawBuilder<SqlBool>
+): RawBuilder<unknown> {
+	const items = sql`items where org_id = ${orgId} and ${indexedKind(search.kind)}`
+	const marks = searchWords(search.q).map(word => sql`name_marks(${orgId}, period, ${word}, ${Math.min(lengthOf(word), 3)})`)
+
+	return sql`
+		with recursive periods(period) as (
+			select (select period_of(id) from ${items} and ${olderThan(search.before)} order by id desc limit 1)
+			union all
+			select (select period_of(id) from ${items} and id < first_id_in(period) order by id desc limit 1)
+			from periods where period is not null
+		)
+		select match.* from periods, lateral (
+			select * from (
+				select * from (
+					select * from items
+					where name_marks(org_id, period_of(id), search_name, 1) @> (${sql.join(marks, sql` || `)}) and ${indexedKind(search.kind)}
+					${plannerFence}
+				) candidate
+				where org_id = ${orgId} and ${olderThan(search.before)} order by id desc ${plannerFence}
+			) item
+			where ${isMatch(search, narrowing)} ${plannerFence}
+		) match
+		where period is not null`
+}
+
+/** A common word fills its page from the newest items. Any other is looked up in the index of names. */
 export async function findInOrganisation(
 	reader: Reader,
-	{ q, kind, before, count }: NameSearch,
+	search: NameSearch,
 	narrowing: RawBuilder<SqlBool> = sql`true`
 ): Promise<string[]> {
-	const { orgId } = reader.caller
-	const folded = foldForSearch(q)
-
-	// Folders are few among the files, and have indexes of their own.
-	const indexedKind = ofKind(kind === "folder" ? kind : undefined)
-	const items = sql`items where org_id = ${orgId} and ${indexedKind}`
-	const newest = sql`from ${items} and ${olderThan(before)} order by id desc`
-	const isMatch = sql`strpos(search_name, ${folded}) > 0 and ${ofKind(kind)} and ${narrowing}`
-	const columns = sql`id, org_id, kind, search_name, rights_folder_id`
+	const { kind, before, count } = search
 
 	const scanned = await sql<{ id: string }>`
-		select id from (select ${columns} ${newest} limit ${SCAN_LENGTH}) item where ${isMatch} order by id desc limit ${count}`.execute(reader.db)
+		select id from (
+			select * from items where org_id = ${reader.caller.orgId} and ${indexedKind(kind)} and ${olderThan(before)}
+			order by id desc limit ${SCAN_LENGTH}
+		) item
+		where ${isMatch(search, narrowing)} order by id desc limit ${count}`.execute(reader.db)
 
 	if (scanned.rows.length === count) {
 		return scanned.rows.map(row => row.id)
 	}
 
-	// With no `order by` outside, the recursion stops as soon as the limit is reached.
-	const indexed = await sql<{ id: string }>`
-		with recursive periods(period) as (
-			select (select period_of(id) ${newest} limit 1)
-			union all
-			select (select period_of(id) from ${items} and id < first_id_in(period) order by id desc limit 1)
-			from periods where period is not null
-		)
-		select match.id from periods, lateral (
-			select id from (
-				select * from (
-					select ${columns} from items
-					where name_marks(org_id, period_of(id), search_name, 1) @> name_marks(${orgId}, period, ${folded}, ${Math.min(lengthOf(folded), 3)})
-						and ${indexedKind}
-					${plannerFence}
-				) candidate
-				where org_id = ${orgId} and ${olderThan(before)} order by id desc ${plannerFence}
-			) item
-			where ${isMatch} ${plannerFence}
-		) match
-		limit ${count}`.execute(reader.db)
+	const indexed = await sql<{ id: string }>`select id from (${indexedMatches(reader, search, narrowing)}) item limit ${count}`.execute(
+		reader.db
+	)
 
 	return indexed.rows.map(row => row.id)
 }

@@ -4,19 +4,18 @@ import { foldForSearch } from "@bcs/shared/rules/text"
 import { range } from "es-toolkit"
 import { sql, type RawBuilder, type SqlBool } from "kysely"
 import type { Db } from "@/platform/database/db"
+import { wordPatterns } from "@/platform/database/textSearch"
 
 /** A name with the forms that it is searched and sorted by. */
 export function nameColumns(name: string): { name: string; searchName: string; sortName: string } {
 	return { name, searchName: foldForSearch(name), sortName: sortNameOf(name) }
 }
 
-/** A prefilter: true for every item whose name contains the text, and for a few others. It needs only `sort_name`, which is indexed. */
+/** A prefilter: true for every item whose name contains the words, and for a few others. It needs only `sort_name`, which is indexed. */
 export function mayContain(typed: string): RawBuilder<SqlBool> {
-	const pattern = foldForSearch(typed)
-		.replace(/[%_\\]/g, "\\$&")
-		.replace(/\d+/g, "%$&")
+	const patterns = wordPatterns(typed).map(pattern => pattern.replace(/\d+/g, "%$&"))
 
-	return sql`(sort_name like ${`%${pattern}%`} or octet_length(sort_name) >= ${SORT_NAME_LENGTH})`
+	return sql`(sort_name like all(${patterns}) or octet_length(sort_name) >= ${SORT_NAME_LENGTH})`
 }
 
 /** The name itself if no live item of the folder has it, else "name (2)" or the first free number after that. */

@@ -34,10 +34,8 @@ export function requireCard(context: Context, cardId: string, { lock = false } =
 
 /** Newest first. Each word typed must be in the name or the company. */
 export async function listCards(context: Context, { q = "", cursor, limit }: CardsQuery): Promise<Page<Card>> {
-	const words = q.split(/\s+/).filter(Boolean)
-
 	const rows = await selectCards(context)
-		.where(eb => eb.and(words.map(word => containsText("searchText", word))))
+		.where(containsText("searchText", q))
 		.where(beyond(["createdAt", "id"], readCursor(cursor, z.tuple([instant, id])), "desc"))
 		.orderBy("createdAt", "desc")
 		.orderBy("id", "desc")

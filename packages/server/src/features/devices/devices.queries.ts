@@ -1,7 +1,7 @@
 import { id, instant, type Page } from "@bcs/shared/api/common"
 import type { Device, DevicesQuery } from "@bcs/shared/api/devices"
 import { ApiError } from "@bcs/shared/errors"
-import { foldForSearch } from "@bcs/shared/rules/text"
+import { matcherFor } from "@bcs/shared/rules/text"
 import { sql, type RawBuilder, type SelectQueryBuilder } from "kysely"
 import { z } from "zod"
 import type { Context } from "@/platform/context"
@@ -34,18 +34,14 @@ export function requireDevice(context: Context, deviceId: string): Promise<Devic
 
 /** A company has few enough devices to fold their names here, by the rule of every other search. */
 async function idsMatching(context: Context, typed: string): Promise<string[]> {
-	const words = typed.split(/\s+/).map(foldForSearch)
+	const matches = matcherFor(typed)
 
 	const devices = await selectDevices(context)
 		.clearSelect()
 		.select(["devices.id", sql<string>`concat_ws(chr(1), users.display_name, users.email, name, model, os)`.as("names")])
 		.execute()
 
-	return devices.flatMap(({ id, names }) => {
-		const folded = foldForSearch(names)
-
-		return words.every(word => folded.includes(word)) ? id : []
-	})
+	return devices.filter(({ names }) => matches([names])).map(device => device.id)
 }
 
 function hasStatus(status: DevicesQuery["status"]): RawBuilder<boolean> {

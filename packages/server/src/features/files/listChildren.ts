@@ -1,4 +1,4 @@
-import { id, instant, type Page } from "@bcs/shared/api/common"
+import { id, type Page } from "@bcs/shared/api/common"
 import { itemKind, type ChildrenQuery, type Entry, type ItemKind } from "@bcs/shared/api/files"
 import { sql, type RawBuilder } from "kysely"
 import { z } from "zod"
@@ -6,15 +6,9 @@ import { visibleItems, type Reader } from "@/core/access/access"
 import { foldersUnderHiddenParents } from "@/core/access/hiddenParents"
 import { asInOffice } from "@/core/access/markedFolders"
 import { readerQuery } from "@/core/access/readerQuery"
-import { itemModifiedAt, requireItem, selectEntries, toEntry, type EntryRow } from "@/core/tree/items.queries"
-import { beyond, cursorText, mapPage, readCursor, toPage } from "@/platform/database/paging"
-
-const ORDERS = {
-	name: { column: sql.ref<string>("item.sortName"), key: cursorText },
-	updatedAt: { column: sql.ref<string>("item.updatedAt"), key: instant },
-	modifiedAt: { column: itemModifiedAt, key: instant },
-	size: { column: sql.ref<number>("item.size"), key: z.int() }
-} as const
+import { ORDERS } from "@/core/tree/itemOrders"
+import { requireItem, selectEntries, toEntry, type EntryRow } from "@/core/tree/items.queries"
+import { beyond, mapPage, readCursor, toPage } from "@/platform/database/paging"
 
 type Place = { folderId: string; adopted: string[]; afterKey: string | number; afterId: string; limit: number }
 type Shape = Pick<ChildrenQuery, "sort" | "direction"> & { kinds: ItemKind[]; cursorKind: ItemKind | undefined; adopts: boolean }

@@ -1,7 +1,7 @@
 import type { Page } from "@bcs/shared/api/common"
 import type { FirstSteps, Member, MembersQuery } from "@bcs/shared/api/members"
 import { ApiError } from "@bcs/shared/errors"
-import { foldForSearch } from "@bcs/shared/rules/text"
+import { matcherFor } from "@bcs/shared/rules/text"
 import { sql, type SelectQueryBuilder } from "kysely"
 import { z } from "zod"
 import type { Context } from "@/platform/context"
@@ -30,10 +30,10 @@ async function idsMatching({ db, caller }: Context, typed: string): Promise<stri
 		.where("orgId", "=", caller.orgId)
 		.executeTakeFirstOrThrow()
 
-	const wanted = foldForSearch(typed)
-	const folded = foldForSearch(names).split("\u0001")
+	const matches = matcherFor(typed)
+	const members = names.split("\u0001")
 
-	return ids.filter((_id, place) => folded[place]?.includes(wanted))
+	return ids.filter((_id, place) => matches([members[place]]))
 }
 
 export async function listMembers(context: Context, { q, cursor, limit }: MembersQuery, status?: "active"): Promise<Page<Member>> {

@@ -11,6 +11,7 @@ import { holds } from "@/core/access/accessRule"
 import type { Db } from "@/platform/database/db"
 import { mapPage, readCursor, toPage } from "@/platform/database/paging"
 import { plannerFence } from "@/platform/database/plannerFence"
+import { wordPatterns } from "@/platform/database/textSearch"
 import { hasEffect, type DraftTree } from "./draftTree"
 import type { PlannedChange } from "./findPlannedChanges"
 import { inBatches } from "./inBatches"
@@ -112,7 +113,7 @@ export async function listPlanLines({ db, caller }: Reader, rewindId: string, qu
 		) as version
 		from (
 			select * from rewind_items
-			where rewind_id = ${rewindId} and position > ${after} and ${LISTS[query.list]} and strpos(search_text, ${foldForSearch(query.q ?? "")}) > 0
+			where rewind_id = ${rewindId} and position > ${after} and ${LISTS[query.list]} and search_text like all(${wordPatterns(query.q)})
 			order by position ${plannerFence}
 		) listed
 		where exists (select from items item where item.id = item_id and ${holds(caller, "view", { id: sql`item.rights_folder_id` })} ${plannerFence})

@@ -2,7 +2,6 @@ import { id, instant, type Page, type PageQuery } from "@bcs/shared/api/common"
 import { itemKind } from "@bcs/shared/api/files"
 import type { TrashedFolder, TrashEntry, TrashFilter, TrashQuery, TrashRef } from "@bcs/shared/api/trash"
 import { ApiError } from "@bcs/shared/errors"
-import { foldForSearch } from "@bcs/shared/rules/text"
 import { orderBy } from "es-toolkit"
 import { sql } from "kysely"
 import { z } from "zod"
@@ -15,7 +14,7 @@ import { findInOrganisation } from "@/core/tree/findByName"
 import { markOf } from "@/core/tree/items.queries"
 import type { RequestContext } from "@/platform/context"
 import { beyond, cursorText, readCursor, toPage } from "@/platform/database/paging"
-import { containsText } from "@/platform/database/textSearch"
+import { containsText, wordPatterns } from "@/platform/database/textSearch"
 import { deletedAsAsked, findDeleted, findDeletedAmong, findInsideDeleted, isAfter, type Position, type TrashRange } from "./findDeletions"
 import { purgedInside } from "./purgedInside"
 import { trashedCards } from "./trashedCards"
@@ -43,7 +42,7 @@ async function firstItems(
 		return firstVisible<Position, TrashedRow>(
 			wanted,
 			(after = start, count) => find({ filter, after, count }),
-			(found, room) => trashedItems(context, { ids: found.map(item => item.id), room, folded: foldForSearch(q ?? "") }, deletedAs)
+			(found, room) => trashedItems(context, { ids: found.map(item => item.id), room, patterns: wordPatterns(q) }, deletedAs)
 		)
 	}
 
@@ -85,7 +84,7 @@ export async function listTrash(context: RequestContext, { cursor, limit, ...fil
 
 export async function describeTrashed(context: RequestContext, { kind, id }: TrashRef): Promise<TrashEntry> {
 	const find = async (reader: Reader): Promise<TrashedRow | undefined> =>
-		(await trashedItems(reader, { ids: [id], room: 1, folded: "" }, "either"))[0]
+		(await trashedItems(reader, { ids: [id], room: 1, patterns: [] }, "either"))[0]
 	const row = kind === "card" ? undefined : await openItem(context, find, markOf)
 	const [entry] = row ? await toTrashEntries(context, [row]) : await trashedCards(context, sql`card.id = ${id}`, 1)
 
@@ -126,7 +125,7 @@ export async function listInsideTrashed(
 				.execute()
 
 		const admitted = await firstVisible(limit + 1 - rows.length, children, (found, room) =>
-			trashedItems(context, { ids: found.map(item => item.id), room, folded: "" }, "inside")
+			trashedItems(context, { ids: found.map(item => item.id), room, patterns: [] }, "inside")
 		)
 
 		rows.push(...admitted)

@@ -51,14 +51,14 @@ function trashedItem(reader: Reader, only: ItemId): TrashedQuery {
 /** Which of the items in the trash count: those deleted themselves, those that went with a folder, or both. */
 export type DeletedAs = "alone" | "inside" | "either"
 
-/** The first `room` of these that the caller may view in the trash, and whose folded names contain `folded`. */
+/** The first `room` of these that the caller may view in the trash, and whose folded names fit all the `patterns`. */
 export const trashedItems = readerQuery(
-	(reader, { ids, room, folded }: { ids: string[]; room: number; folded: string }, deletedAs: DeletedAs) =>
+	(reader, { ids, room, patterns }: { ids: string[]; room: number; patterns: string[] }, deletedAs: DeletedAs) =>
 		forEachItem(
 			ids,
 			only =>
 				trashedItem(reader, only)
-					.where(sql<SqlBool>`strpos(item.search_name, ${folded}) > 0`)
+					.where(sql<SqlBool>`item.search_name like all(${patterns})`)
 					.$if(deletedAs !== "either", query => query.where("item.deletedAt", deletedAs === "alone" ? "is not" : "is", null)),
 			room
 		)

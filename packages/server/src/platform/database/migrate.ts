@@ -5,6 +5,7 @@ import type pg from "pg"
 import type { Logger } from "pino"
 import { queueLogger } from "@/platform/jobs/queueLogger"
 import { OperatorError } from "@/platform/operatorError"
+import { foldAgain } from "./foldAgain"
 import { migrations } from "./migrations"
 
 /** Refuses a database that a newer release has migrated. */
@@ -30,4 +31,6 @@ export async function migrate(ownerPool: pg.Pool, log: Logger): Promise<void> {
 	if (error) {
 		throw error
 	}
+
+	await foldAgain(ownerPool, log)
 }

@@ -19,6 +19,7 @@ import companyNetworks from "./migrations/0018_company_networks"
 import seenShares from "./migrations/0019_seen_shares"
 import redrawPreviews from "./migrations/0020_redraw_previews"
 import monthEnd from "./migrations/0021_month_end"
+import finding from "./migrations/0022_finding"
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, string> = {
@@ -42,5 +43,6 @@ export const migrations: Record<string, string> = {
 	"0018_company_networks": companyNetworks,
 	"0019_seen_shares": seenShares,
 	"0020_redraw_previews": redrawPreviews,
-	"0021_month_end": monthEnd
+	"0021_month_end": monthEnd,
+	"0022_finding": finding
 }

@@ -1,4 +1,4 @@
-import { foldForSearch } from "@bcs/shared/rules/text"
+import { foldLetters } from "@bcs/shared/rules/text"
 import { minBy, range } from "es-toolkit"
 import { distance } from "fastest-levenshtein"
 import { compact } from "./labels"
@@ -40,7 +40,7 @@ export function tidyName(text: string): string {
 
 /** Recognition drops and swaps the marks that part ヒ, ビ and ピ. */
 function unmarked(text: string): string {
-	return foldForSearch(text)
+	return foldLetters(text)
 		.normalize("NFD")
 		.replace(/[\u3099\u309a]/g, "")
 }

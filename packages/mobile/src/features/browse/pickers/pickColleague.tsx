@@ -1,5 +1,5 @@
 import type { Colleague } from "@bcs/shared/api/members"
-import { foldForSearch } from "@bcs/shared/rules/text"
+import { matcherFor } from "@bcs/shared/rules/text"
 import { type ReactNode, useState } from "react"
 import { useColleagues } from "@/features/browse/browse.queries"
 import { t } from "@/lib/i18n/i18n"
@@ -27,10 +27,8 @@ function ColleaguePicker({ title, includeMe, includeDisabled, close }: Question 
 	const { user } = useMe()
 	const [search, setSearch] = useState("")
 	const colleagues = useColleagues(includeDisabled)
-	const wanted = foldForSearch(search)
-	const items = colleagues.items?.filter(
-		({ id, displayName, email }) => (includeMe || id !== user.id) && foldForSearch(`${displayName}\0${email}`).includes(wanted)
-	)
+	const matches = matcherFor(search)
+	const items = colleagues.items?.filter(({ id, displayName, email }) => (includeMe || id !== user.id) && matches([displayName, email]))
 
 	return (
 		<Sheet

@@ -1,6 +1,6 @@
 import type { Enforcement } from "@bcs/shared/api/networks"
 import { ruleState } from "@bcs/shared/rules/networks"
-import { foldForSearch } from "@bcs/shared/rules/text"
+import { matcherFor } from "@bcs/shared/rules/text"
 import { sortBy } from "es-toolkit/array/sortBy"
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
@@ -47,8 +47,8 @@ export function RulesScreen(): ReactNode {
 	const rules = useRules()
 	const [search, setSearch] = useState("")
 	const total = rules.items?.length ?? 0
-	const wanted = foldForSearch(search)
-	const matching = rules.items?.filter(rule => foldForSearch([rule.label, rule.cidr, rule.principalName].join("\0")).includes(wanted))
+	const matches = matcherFor(search)
+	const matching = rules.items?.filter(rule => matches([rule.label, rule.cidr, rule.principalName]))
 	const items = matching && sortBy(matching, [rule => Number(ruleState(rule, new Date()) === "expired")])
 
 	return (
