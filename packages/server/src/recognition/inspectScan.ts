@@ -3,6 +3,7 @@ import { Image } from "paddleocr"
 import type { ScanQuality } from "@/platform/decoder/results"
 import { scaleFor, type Page } from "@/platform/previews/pages"
 import { withPages } from "@/platform/previews/withPages"
+import { formatOf } from "./formats/formatOf"
 import { againstPaper, pixelsOf } from "./layout/pixels"
 import { scannedDensityOf } from "./scannedImage"
 
@@ -62,7 +63,11 @@ async function inspectPage(page: Page, density: number): Promise<Omit<ScanQualit
 }
 
 /** A photograph's stated dpi means nothing and the paper's size is unknown, so resolution is judged by the size of the print. */
-export function inspectScan(bytes: Buffer): Promise<ScanQuality> {
+export async function inspectScan(bytes: Buffer): Promise<ScanQuality> {
+	if (formatOf(bytes) !== "pages") {
+		return { bornDigital: true, lowResolution: false, colour: true }
+	}
+
 	return withPages(bytes, async pages => {
 		const inspected = Math.min(pages.count, MAX_PAGES_INSPECTED)
 		const scans = []

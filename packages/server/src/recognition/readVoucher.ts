@@ -1,29 +1,25 @@
-import type { VoucherReading } from "@/platform/decoder/results"
-import type { Pages } from "@/platform/previews/pages"
-import { withPages } from "@/platform/previews/withPages"
-import { findAmount } from "./fields/amount"
-import { findDate } from "./fields/date"
-import { voucherFieldsIn } from "./fields/voucherFields"
-import type { Treatment } from "./layout/readPicture"
-import { legibilityOf, type Row } from "./layout/rows"
-import { readPage } from "./readPage"
+import type { ReadingOptions, VoucherReading } from "@/platform/decoder/results"
+import { formatOf } from "./formats/formatOf"
+import { readMail } from "./formats/readMail"
+import { readExcel, readWord } from "./formats/readOffice"
+import { readPages } from "./formats/readPages"
+import { readPint } from "./formats/readPint"
 
-async function rowsOfVoucher(pages: Pages, treatment: Treatment, today: string): Promise<Row[]> {
-	const rows = await readPage(await pages.page(1), treatment)
+const READERS = { pages: readPages, excel: readExcel, word: readWord, xml: readPint }
 
-	// An invoice states its total at the head. A long receipt, scanned in parts, has it at the foot.
-	if (pages.count > 1 && (!findAmount(rows).isLabelled || findDate(rows, today).value === null)) {
-		return [...rows, ...(await readPage(await pages.page(pages.count), treatment))]
+/** An attachment that is locked, damaged or of another kind leaves the mail itself to be read. */
+async function readAttachment(bytes: Buffer, options: ReadingOptions): Promise<VoucherReading | null> {
+	try {
+		const format = formatOf(bytes)
+
+		return format === "mail" ? null : await READERS[format](bytes, options)
+	} catch {
+		return null
 	}
-
-	return rows
 }
 
-export function readVoucher(bytes: Buffer, { today }: { today: string }): Promise<VoucherReading> {
-	return withPages(bytes, async pages => {
-		const plain = await rowsOfVoucher(pages, "plain", today)
-		const isComplete = findAmount(plain).value !== null && findDate(plain, today).value !== null && legibilityOf(plain) > 0.8
+export async function readVoucher(bytes: Buffer, options: ReadingOptions): Promise<VoucherReading> {
+	const format = formatOf(bytes)
 
-		return voucherFieldsIn(isComplete ? [plain] : [plain, await rowsOfVoucher(pages, "restored", today)], today)
-	})
+	return format === "mail" ? readMail(bytes, options, attached => readAttachment(attached, options)) : READERS[format](bytes, options)
 }

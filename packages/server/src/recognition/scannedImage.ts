@@ -102,6 +102,13 @@ async function glyphsInMargins(page: PDFPageProxy): Promise<number> {
 	})
 }
 
+/** Such a picture may be a printed form, with only the values as text over it. */
+export async function isOnLargePicture(page: PDFPageProxy): Promise<boolean> {
+	const { width, height } = page.getViewport({ scale: 1 })
+
+	return sumBy((await paintOn(page)).pictures, picture => picture.area) > 0.25 * width * height
+}
+
 /**
  * The pixels to a point of the picture that a PDF page is made of, or null for a page that was born digital.
  * Hidden text and a fax's header do not make it born digital, and a letterhead behind real text does not make it a scan.

@@ -17,6 +17,7 @@ function relationsOf(...relations: string[][]) {
 
 export function wordFileWith(body: string) {
 	return zipOf({
+		"_rels/.rels": relationsOf(["officeDocument", "word/document.xml"]),
 		"word/document.xml": `<w:document xmlns:w="${OFFICE}/wordprocessingml/2006/main"><w:body>${body}</w:body></w:document>`
 	})
 }
@@ -48,6 +49,7 @@ export function workbookOf(
 	const styles = formats.map((code, index) => `<xf numFmtId="${typeof code === "number" ? code : 164 + index}"/>`)
 
 	return zipOf({
+		"_rels/.rels": relationsOf(["officeDocument", "xl/workbook.xml"]),
 		"xl/workbook.xml": `<workbook xmlns:r="${RELATIONS}"><workbookPr date1904="${date1904}"/><sheets>${list.join("")}</sheets></workbook>`,
 		"xl/_rels/workbook.xml.rels": relationsOf(
 			...sheets.map((_, index) => ["worksheet", `/xl/worksheets/sheet${index}.xml`]),

@@ -5,7 +5,7 @@ export function rowsIn(text: string) {
 	return rowsOf(
 		text.split(/ \/ |\n/).flatMap((line, index) =>
 			Array.from(line.matchAll(/\S+( \S+)*/g), match => {
-				const reading = { text: tidy(match[0].replace(/^#/, "")), confidence: 1 }
+				const reading = { text: tidy(match[0].replace(/^#/, "")), confidence: 0.99 }
 				const widthOf = (part: string) => 10 * (part.length + part.replace(/[ -¥]/g, "").length)
 				const left = widthOf(line.slice(0, match.index))
 				const height = match[0].startsWith("#") ? 36 : 20

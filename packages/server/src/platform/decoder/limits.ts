@@ -15,6 +15,16 @@ export const MAX_SHEET_COLUMNS = 100
 /** For one part of an Office file, unpacked. */
 export const MAX_OFFICE_PART_BYTES = 512 * 2 ** 20
 
+export const MAX_XML_DEPTH = 256
+
+/** An invoice may carry its PDF inside it. */
+export const MAX_XML_INVOICE_BYTES = 16 * 2 ** 20
+
+export const MAIL_LIMITS = { maxNestingDepth: 20, maxPartCount: 500, maxHeadersSize: 2 ** 20, maxRfc822NestingDepth: 3 }
+
+/** The rest of a longer body is not read. */
+export const MAX_MAIL_HTML_LENGTH = 300_000
+
 export const MAX_PROCESS_BYTES = 2 * 2 ** 30
 
 /** Less than the app's 20-second timeout, so that the app gets the real error. */

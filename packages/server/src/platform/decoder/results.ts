@@ -13,6 +13,9 @@ export type VoucherReading = {
 	alternatives: { txDate: string[]; amountYen: number[]; counterparty: string[] }
 }
 
+/** `today` is the day in Japan. */
+export type ReadingOptions = { today: string }
+
 export type CardReading = Record<"personName" | "company" | "department" | "title" | "email" | "phone", string | null>
 
 /** `bornDigital` is false for a picture, and for a PDF that is only pictures of pages. Only pictures are judged: other pages pass. */
@@ -21,7 +24,7 @@ export type ScanQuality = { bornDigital: boolean; lowResolution: boolean; colour
 export type RenderedPage = { image: Buffer; mime: string; pageCount: number }
 
 export type RecognitionOperations = {
-	readVoucher: (bytes: Buffer, options: { today: string }) => Promise<VoucherReading>
+	readVoucher: (bytes: Buffer, options: ReadingOptions) => Promise<VoucherReading>
 	readCard: (bytes: Buffer) => Promise<CardReading>
 	inspectScan: (bytes: Buffer) => Promise<ScanQuality>
 }

@@ -1,9 +1,12 @@
 import { MAX_AMOUNT_YEN } from "@bcs/shared/rules/amounts"
 import { groupBy, median, sumBy, uniq, uniqBy } from "es-toolkit"
 import type { Row } from "@/recognition/layout/rows"
-import { containsItsTax, isBeforeTax, isFollowedByCash, totalsFromCash, totalsFromSubtotals, valuesOf } from "./arithmetic"
+import { isStated } from "@/recognition/layout/statedText"
+import type { Role } from "./amountLabels"
+import { containsItsTax, isBeforeTax, isFollowedByCash, isSumOfItems, totalsFromCash, totalsFromSubtotals, valuesOf } from "./arithmetic"
 import { choose, type Choice } from "./choice"
-import { figuresIn, type Figure, type Role } from "./figures"
+import { isInYuan, isMostlyForeign } from "./currency"
+import { figuresIn, type Figure } from "./figures"
 
 const WEIGHTS: Record<Role, number> = {
 	billed: 7,
@@ -21,13 +24,6 @@ const WEIGHTS: Record<Role, number> = {
 }
 
 const MAX_FIGURES = 400
-
-function isInForeignCurrency(rows: Row[]): boolean {
-	const count = (pattern: RegExp): number => sumBy(rows, row => row.text.match(pattern)?.length ?? 0)
-	const foreign = /[$€£₩] ?\d|\d ?(€|元|ドル|ユーロ)|\b(USD|EUR|GBP|CNY|RMB|KRW|TWD|HKD|SGD|AUD|CAD|THB)\b|\d\.\d\d(?![\d.:/%]| ?%)$/g
-
-	return count(foreign) > count(/¥ ?\d|\d ?円|JPY/g)
-}
 
 /** A yen sign is often read as a digit, usually 4. If other figures confirm the number only without its first digit, drop that digit. */
 function mendYenSigns(figures: Figure[]): Figure[] {
@@ -55,7 +51,7 @@ function pitchOf({ left, right, text }: Figure["piece"]): number {
 }
 
 /** The total paid or billed. Labels, print size and the document's arithmetic are scored, and a low or close score proposes nothing. */
-export function findAmount(rows: Row[]): Choice<number> & { isLabelled: boolean } {
+export function findAmount(rows: Row[]): Choice<number> & { label: "billed" | "total" | null } {
 	const read = figuresIn(rows).filter(figure => figure.value <= MAX_AMOUNT_YEN)
 
 	read.splice(MAX_FIGURES / 2, Math.max(0, read.length - MAX_FIGURES))
@@ -68,6 +64,7 @@ export function findAmount(rows: Row[]): Choice<number> & { isLabelled: boolean 
 	const signed = figures.filter(figure => figure.hasYenSign)
 	const isTicket = uniqBy(signed, figure => figure.value).length === 1 && figures.filter(figure => figure.value >= 100).length <= 3
 	const billed = valuesOf(figures, "billed").filter(value => value >= 10)
+	const isLabelled = valuesOf(figures, "billed", "total").length > 0
 	const largestTendered = Math.max(0, ...valuesOf(figures, "tendered"))
 
 	function scoreOf(value: number): number {
@@ -75,8 +72,9 @@ export function findAmount(rows: Row[]): Choice<number> & { isLabelled: boolean 
 		const counted = seen.filter(figure => figure.role !== "tendered")
 		const isTaxed = containsItsTax(figures, value)
 		const paidInCash = fromCash.includes(value) ? 3.5 : isFollowedByCash(figures, value) ? 3 : 0
-		const isBorneOut = seen.length > 1 || isTaxed || paidInCash > 0 || fromSubtotals.includes(value)
-		const lacksSign = signed.length >= 2 && !seen.some(figure => figure.hasYenSign)
+		const isSum = isSumOfItems(figures, value)
+		const isBorneOut = seen.length > 1 || isTaxed || isSum || paidInCash > 0 || fromSubtotals.includes(value)
+		const lacksSign = signed.length >= 2 && !seen.some(figure => figure.hasYenSign || isStated(figure.piece))
 		const isFaint = seen.every(figure => figure.piece.confidence < 0.8)
 
 		const evidence = [
@@ -88,15 +86,16 @@ export function findAmount(rows: Row[]): Choice<number> & { isLabelled: boolean 
 			paidInCash,
 			isTaxed ? 2.5 : 0,
 			fromSubtotals.includes(value) && (isTaxed || seen.some(figure => figure.role !== "item")) ? 2 : 0,
+			isSum && !isLabelled ? 2.5 : 0,
 			seen.length > 1 ? 0.5 : 0,
 			signed.length > 0 && signed.every(figure => figure.value <= value) && !lacksSign && counted.length > 0 ? 1 : 0,
-			isTicket && !isFaint && counted.some(figure => figure.hasYenSign) ? 2 : 0,
+			isTicket && !isFaint && counted.some(figure => figure.hasYenSign && figure.role !== "subtotal") ? 2 : 0,
 			!isBorneOut && (lacksSign || isFaint) ? -2.5 : 0,
 			!isBorneOut && largestTendered > 0 && value > largestTendered ? -2 : 0,
 			// What is billed differs from 合計 by tax withheld or a balance carried over.
 			billed.length > 0 && !billed.includes(value) ? -3 : 0,
 			isBeforeTax(figures, value) ? -7 : 0,
-			value < 10 && !seen.some(figure => figure.hasYenSign) ? -6 : 0
+			value === 0 || (value < 10 && !seen.some(figure => figure.hasYenSign)) ? -6 : 0
 		]
 
 		return sumBy(evidence, points => points)
@@ -108,7 +107,11 @@ export function findAmount(rows: Row[]): Choice<number> & { isLabelled: boolean 
 		{ propose: 3.5, lead: 1.5, offer: 1.5 }
 	)
 
-	const isLabelled = figures.some(({ value, role }) => value === choice.value && (role === "billed" || role === "total"))
+	const chosen = figures.filter(({ value }) => value === choice.value)
+	const label = (["billed", "total"] as const).find(role => chosen.some(figure => figure.role === role)) ?? null
 
-	return isInForeignCurrency(rows) ? { value: null, alternatives: [], isLabelled } : { ...choice, isLabelled }
+	// An invoice in dollars may also state its total in yen.
+	const isYen = !isMostlyForeign(rows) || chosen.some(figure => figure.role === label && figure.hasYenSign)
+
+	return isYen && !isInYuan(rows) ? { ...choice, label } : { value: null, alternatives: [], label }
 }

@@ -1,5 +1,6 @@
 import { sum, uniq } from "es-toolkit"
-import type { Figure, Role } from "./figures"
+import type { Role } from "./amountLabels"
+import type { Figure } from "./figures"
 
 const TAX_RATES = [10, 8]
 const RATE_UNTIL_2014 = 5
@@ -39,6 +40,15 @@ export function totalsFromSubtotals(figures: Figure[]): number[] {
 	return valuesOf(figures, "subtotal").flatMap(subtotal =>
 		[0, ...taxes].flatMap(tax => reductions.filter(reduction => tax + reduction > 0).map(reduction => subtotal + tax - reduction))
 	)
+}
+
+/** A slip may draw a line under its items and print their sum with no word. */
+export function isSumOfItems(figures: Figure[], total: number): boolean {
+	const marked = figures.filter(figure => figure.hasYenSign || figure.value >= 100)
+	const at = marked.findLastIndex(figure => figure.value === total)
+	const above = marked.slice(0, Math.max(0, at)).filter(({ role }) => ["item", "price", "tax"].includes(role))
+
+	return above.length >= 2 && sum(above.map(figure => figure.value)) === total && marked.slice(at).every(({ value }) => value <= total)
 }
 
 function isTaxOn(net: number, tax: number): boolean {

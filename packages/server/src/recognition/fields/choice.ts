@@ -19,8 +19,10 @@ export function choose<Value>(candidates: Candidate<Value>[], bar: Bar): Choice<
 	return { value, alternatives: uniq(offered.map(candidate => candidate.value)).slice(0, MAX_ALTERNATIVES) }
 }
 
-export function firstOf<Value>(choices: Choice<Value>[]): Choice<Value> {
-	const value = choices.find(choice => choice.value !== null)?.value ?? null
+/** From several readings of one document. Where two of them propose different values, both are only offered. */
+export function agreedIn<Value>(choices: Choice<Value>[]): Choice<Value> {
+	const [first = null, rival] = uniq(choices.flatMap(choice => (choice.value === null ? [] : [choice.value])))
+	const value = rival === undefined ? first : null
 	const offered = choices.flatMap(choice => (choice.value === null ? choice.alternatives : [choice.value, ...choice.alternatives]))
 
 	return { value, alternatives: uniq(offered.filter(other => other !== value)).slice(0, MAX_ALTERNATIVES) }

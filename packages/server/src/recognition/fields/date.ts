@@ -1,117 +1,125 @@
-import { calendarDate, parseDate } from "@bcs/shared/rules/dates"
-import { groupBy, mapValues, sumBy } from "es-toolkit"
+import { groupBy, sumBy, uniq } from "es-toolkit"
 import type { Row } from "@/recognition/layout/rows"
-import { choose, type Candidate, type Choice } from "./choice"
-import { compact, labelNear, pieceAt } from "./labels"
+import { isStated } from "@/recognition/layout/statedText"
+import { choose, type Choice } from "./choice"
+import { labelAfter, NEVER, rankOfLabel, UNLABELLED } from "./dateLabels"
+import { mentionsOfDates, type Mention } from "./dateMentions"
+import { findForm, type Form } from "./documentType"
+import { compact, isInEnglish, labelNear, pieceAt } from "./labels"
 
-type Parts = Record<string, string | undefined>
-type Mention = { dates: string[]; isLoose: boolean; start: number; end: number }
+/** A mention with the text on either side of it. */
+type Found = Mention & { row: Row; rowIndex: number; before: string; after: string }
 
-// A day that runs into the time, as in 1/513:15, has one digit.
-const DAY = String.raw`(?<day>[0-3] ?\d(?!\d?:)|[0-3]\d(?=\d\d?:)|\d(?=\d\d:)|\d(?!\d))(?<dayMark> *[日曰])?`
-const ERA_YEAR = String.raw`(?<era>令 ?和|平 ?成|(?<![A-Z])[RH]\.?) ?(?<eraYear>元|\d ?\d?)`
-const YEAR = String.raw`(?:${ERA_YEAR}|(?<year>2 ?0 ?\d ?\d)|(?<![\d¥,.:/-])(?<shortYear>\d\d?))`
+const BAR = { propose: 1.5, lead: 0.45, offer: -4.5 }
+const LINE_ITEM = 2.5
+const IN_A_SENTENCE = 3.25
+const DOUBTED = -8
+const MAX_MENTIONS = 400
 
-// A small 年 or 月 is misread or lost more often than the digits around it.
-const FIRST = String.raw` *(?<first>[年/.,、-]|\p{Script=Han}(?= *\d+ *月)|(?<=20\d\d *)(?=\d\d?月))[ -]*`
-const SECOND = String.raw` *(?<second>[月/.,、-]|\p{Script=Han}(?= *\d+ *日))[ -]*`
-const NUMERIC = new RegExp(String.raw`${YEAR}${FIRST}(?<month>[01]? ?\d)${SECOND}${DAY}`, "gu")
-
-const MONTHS = ["jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec"]
-const ENGLISH = new RegExp(String.raw`(?:(\d\d?)[ -]*)?(${MONTHS.join("|")})[a-z]*[ .-]*(?:(\d\d?)(?:st|nd|rd|th)?[, ]+)?(20\d\d)`, "gi")
-
-const OWN_DATE =
-	/発行|請求(年月)?日|領収(年月)?日|取引日|取扱日|利用(年月)?日|見積(年月)?日|作成日|買上日|購入日|売上日|精算|出庫|日付|issue|invoicedate|datepaid|^date/i
-const OTHER_DATE =
-	/期限|期日|有効|納期|納品|納入|締|期間|予定|入庫|入館|入場|振込|振替|引落|前回|次回|失効|開催|公演|搭乗|支払日|注文日|電話|TEL|FAX|due|until|expir|valid|period/i
 const WEEKDAYS = "日月火水木金土"
+const STATED_ORDERS = { "month first": /mm?[/.-]dd?[/.-]yy/i, "day first": /dd?[/.-]mm?[/.-]yy/i }
 
-function datesOfShortYear(year: number, month: number, day: number): string[] {
-	// A small year is far more likely to be of Reiwa than of the 2000s or of Heisei.
-	const years = year < 13 ? [2018 + year] : [2000 + year, ...(year <= 31 ? [1988 + year] : [])]
+function mentionsIn(rows: Row[]): Found[] {
+	const isEnglish = isInEnglish(rows)
 
-	return years.flatMap(full => calendarDate(full, month, day) ?? [])
+	return rows.flatMap((row, rowIndex) =>
+		mentionsOfDates(row.text, isEnglish).map((mention, index, all) => {
+			const before = row.text.slice(all[index - 1]?.end ?? 0, mention.start)
+
+			return {
+				...mention,
+				row,
+				rowIndex,
+				before: index > 0 && /^ *(-|to) *$/.test(before) ? "~" : before,
+				after: row.text.slice(mention.end)
+			}
+		})
+	)
 }
 
-/** Phone, street and slip numbers also come in groups of digits. */
-function looksLikeDate({ year, shortYear, first, month, second, day }: Parts, after: string): boolean {
-	const runsOn = /^([-/.]\d|\d(?!\d?:\d))/.test(after)
+/** 03/04/2026 is in March or in April. Another date that can be read only one way, or a note of the order, settles it. */
+function settleOrder(mentions: Found[], rows: Row[]): Found[] {
+	const stated = Object.entries(STATED_ORDERS).flatMap(([order, note]) => (rows.some(row => note.test(row.text)) ? order : []))
+	const [order, otherOrder] = uniq([...stated, ...mentions.flatMap(({ orders }) => (orders?.length === 1 ? orders : []))])
 
-	if (year) {
-		return !runsOn && (first === "-") === (second === "-")
+	return mentions.map(mention =>
+		order && !otherOrder && mention.orders && mention.dates.length > 1
+			? { ...mention, dates: mention.dates.filter((_, index) => mention.orders?.[index] === order) }
+			: mention
+	)
+}
+
+function rankOf({ row, rowIndex, start, before, after }: Found, rows: Row[], form: Form | null): number {
+	// A number or a wide gap ends the label before: it belongs to another value. Letter-spaced labels have only single characters apart.
+	const label = compact(before.replace(/^.*(\d\d|\S\S {2}(?=\S{2,}.*[日e]))/, "")).slice(-20)
+	const following = labelAfter(compact(after))
+
+	if (/[~〜]$/.test(label)) {
+		return NEVER
 	}
 
-	const isPadded = shortYear?.length === 2 && (first !== "-" || `${month}${day}`.length === 4)
+	const [own, trailing] = [label, following].map(text => rankOfLabel(text, form))
 
-	return !runsOn && first === second && first !== "," && (!shortYear || isPadded)
+	if (own !== undefined || trailing !== undefined) {
+		return trailing === NEVER ? NEVER : (own ?? trailing ?? NEVER)
+	}
+
+	const isInSentence = /\p{L}[^ ]* ?$/u.test(before) || /^[ぁ-ん]/.test(after)
+	const headed = isInSentence ? undefined : rankOfLabel(labelNear(rows, rowIndex, pieceAt(row, start)), form)
+	const isLineItem = row.pieces.length >= 3 && /\d,\d{3}|¥|\d円/.test(after) && !/^.{0,6}\d:\d\d/.test(after)
+	const rank = headed ?? (isInSentence ? IN_A_SENTENCE : UNLABELLED)
+
+	// A summary box has its date beside the total too, but under the form's own label.
+	return isLineItem && rank <= 8 && rank !== rankOfLabel("発行", form) ? Math.min(rank, LINE_ITEM) : rank
 }
 
-function numericMentions(text: string): Mention[] {
-	return Array.from(text.matchAll(NUMERIC)).flatMap(match => {
-		const parts: Parts = mapValues({ ...match.groups }, part => part && compact(part))
-		const { era = "", eraYear, year, shortYear, first, month, second, day, dayMark } = parts
-		const end = match.index + match[0].length
-		const isWorded = first === "年" || second === "月" || Boolean(dayMark)
-		const parsed = parseDate(`${era}${eraYear ?? year}/${month}/${day}`)
-		const inFull = "value" in parsed ? [parsed.value] : []
-		const dates = shortYear ? datesOfShortYear(Number(shortYear), Number(month), Number(day)) : inFull
+/** What speaks for or against the digits having been read right. */
+function reliabilityOf(date: string, { row, start, after, isLoose }: Found): number {
+	const weekday = /^\(?([日月火水木金土士±])[)曜]/.exec(compact(after))?.[1]?.replace(/[士±]/, "土")
+	const piece = pieceAt(row, start)
 
-		return isWorded || looksLikeDate(parts, text.slice(end))
-			? [{ dates, isLoose: !!shortYear && !isWorded, start: match.index, end }]
-			: []
-	})
-}
+	if (weekday && weekday !== WEEKDAYS[new Date(date).getUTCDay()]) {
+		return DOUBTED
+	}
 
-function englishMentions(text: string): Mention[] {
-	return Array.from(text.matchAll(ENGLISH), match => {
-		const [whole, dayFirst, month = "", dayAfter, year] = match
-		const date = calendarDate(Number(year), MONTHS.indexOf(month.toLowerCase()) + 1, Number(dayAfter ?? dayFirst))
-
-		return { dates: date ? [date] : [], isLoose: false, start: match.index, end: match.index + whole.length }
-	})
-}
-
-export function mentionsOfDates(text: string): Mention[] {
-	return [...numericMentions(text), ...englishMentions(text)]
-}
-
-function weekdayScore(date: string, after: string): number {
-	const printed = /^\(?([日月火水木金土士±])[)曜]/.exec(after)?.[1]?.replace(/[士±]/, "土")
-
-	if (!printed) {
+	if (!piece || isStated(piece)) {
 		return 0
 	}
 
-	return printed === WEEKDAYS[new Date(date).getUTCDay()] ? 2 : -3.5
+	return weekday ? 1 : piece.confidence < 0.7 ? DOUBTED : isLoose ? -1 : 0
 }
 
-function candidatesIn(rows: Row[], rowIndex: number, today: string): Candidate<string>[] {
-	const row = rows[rowIndex] as Row
-
-	return mentionsOfDates(row.text).flatMap(({ dates, isLoose, start, end }, index, all) => {
-		const before = compact(row.text.slice(all[index - 1]?.end ?? 0, start)).slice(-12)
-		const after = compact(row.text.slice(end))
-		const label = /\p{L}/u.test(before) ? before : labelNear(rows, rowIndex, pieceAt(row, start))
-		const isOther = OTHER_DATE.test(label) || /^(\(.\))?(~|まで|迄|から|より|締)/.test(after) || before.endsWith("~")
-		const hasTime = /^.{0,5}\d[:時]\d\d/.test(after)
-		const context = (isLoose ? 2 : 3) + (isOther ? -3 : OWN_DATE.test(label) || after.startsWith("発行") ? 2 : 0) + (hasTime ? 1 : 0)
-
-		return dates
-			.filter(date => date <= today && date >= "2000-01-01")
-			.map((value, rank) => ({ value, score: context + weekdayScore(value, after) - 1.5 * rank - (0.9 * rowIndex) / rows.length }))
-	})
-}
-
-/** The day of the transaction: a receipt's own, or an invoice's date of issue rather than its due date. */
+/** The day of the transaction: the day that a receipt was paid, or an invoice's date of issue. Never a due date or the day of printing. */
 export function findDate(rows: Row[], today: string): Choice<string> {
-	const mentions = rows.flatMap((_, index) => candidatesIn(rows, index, today))
+	const form = findForm(rows)
 
-	const candidates = Object.entries(groupBy(mentions, mention => mention.value)).map(([value, same]) => {
-		// Tills repeat the date inside barcodes and slip numbers.
-		const echoes = sumBy(rows, row => (row.text.includes(value.replaceAll("-", "")) ? 1 : 0)) + same.length - 1
+	const readings = settleOrder(mentionsIn(rows).slice(0, MAX_MENTIONS), rows).flatMap(mention => {
+		const rank = rankOf(mention, rows, form)
+		const isTimed = /^.{0,5}\d[:時]\d\d/.test(compact(mention.after))
 
-		return { value, score: Math.max(...same.map(mention => mention.score)) + Math.min(1, 0.75 * echoes) }
+		// A till prints the time with the sale's date. Without one, the date nearer the head is likelier the document's own.
+		const place = isTimed && (form ?? "receipt") === "receipt" ? 0.5 : (-0.6 * mention.rowIndex) / rows.length
+		const possible = mention.dates.filter(date => date >= "2000-01-01" && date <= today)
+
+		// A document that is dated ahead must not be given one of its lesser dates instead.
+		const dates = possible.length === 0 && rank > UNLABELLED ? mention.dates.slice(0, 1) : possible
+
+		return dates.map((value, index) => ({
+			value,
+			score: rank + place + reliabilityOf(value, mention) - (mention.orders ? 0 : 1.5 * index)
+		}))
 	})
 
-	return choose(candidates, { propose: 1.1, lead: 0.1, offer: -1 })
+	const candidates = Object.entries(groupBy(readings, reading => reading.value)).map(([value, same]) => {
+		// Tills repeat the date inside barcodes and slip numbers.
+		const isEchoed = rows.some(row => row.text.includes(value.replaceAll("-", "")))
+		const isRepeated = sumBy(same, reading => (reading.score >= IN_A_SENTENCE ? 1 : 0)) > 1
+
+		return { value, score: Math.max(...same.map(reading => reading.score)) + (isEchoed || isRepeated ? 0.5 : 0) }
+	})
+
+	const { value, alternatives } = choose(candidates, BAR)
+	const isPossible = (date: string): boolean => date >= "2000-01-01" && date <= today
+
+	return { value: value && isPossible(value) ? value : null, alternatives: alternatives.filter(isPossible) }
 }

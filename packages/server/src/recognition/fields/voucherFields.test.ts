@@ -6,7 +6,7 @@ import { voucherFieldsIn } from "./voucherFields"
 const SALE = "2026年11月6日 12:34 / 合計  ¥1,100"
 const RIGHT = " ".repeat(50)
 
-const read = (text: string) => voucherFieldsIn([rowsIn(text)], "2027-01-06")
+const read = (text: string) => voucherFieldsIn([rowsIn(text)], { today: "2027-01-06" })
 
 test.each([
 	[`#さくら文具 / 新宿駅前店 / 東京都新宿区西新宿1-2-3 / ${SALE}`, "さくら文具"],

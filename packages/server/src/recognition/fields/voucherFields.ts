@@ -1,19 +1,19 @@
 import { maxBy } from "es-toolkit"
-import type { VoucherReading } from "@/platform/decoder/results"
+import type { ReadingOptions, VoucherReading } from "@/platform/decoder/results"
 import { legibilityOf, type Row } from "@/recognition/layout/rows"
 import { findAmount } from "./amount"
-import { firstOf } from "./choice"
+import { agreedIn } from "./choice"
 import { findCounterparty } from "./counterparty"
 import { findDate } from "./date"
 import { findDocumentType } from "./documentType"
 import { findIssuerPhones, findRegistrationNumber } from "./identifiers"
 
 /** From one reading of the document, or from several, each of which fills what the earlier ones left. */
-export async function voucherFieldsIn(readings: Row[][], today: string): Promise<VoucherReading> {
+export async function voucherFieldsIn(readings: Row[][], { today }: ReadingOptions): Promise<VoucherReading> {
 	const rows = maxBy(readings, legibilityOf) ?? []
 	const docType = findDocumentType(rows)
-	const date = firstOf(readings.map(reading => findDate(reading, today)))
-	const amount = firstOf(readings.map(findAmount))
+	const date = agreedIn(readings.map(reading => findDate(reading, today)))
+	const amount = agreedIn(readings.map(findAmount))
 	const counterparty = await findCounterparty(readings, docType)
 
 	return {

@@ -1,37 +1,58 @@
+import { clamp } from "es-toolkit"
 import type { PDFPageProxy } from "pdfjs-dist"
 import { loadPdfJs } from "@/platform/previews/openPdf"
-import { rowsOf, tidy, type Piece, type Row } from "./rows"
+import { scaleFor, type Page } from "@/platform/previews/pages"
+import { joinRuns, type Run } from "./joinRuns"
+import { rowsOf, type Row } from "./rows"
+import { columnsOf, statedPiece } from "./statedText"
 
-type Run = Omit<Piece, "readClosely">
-
-const MAX_RUNS = 20_000
-
-/** A PDF may place every character by itself. Those that touch are one piece of text. */
-function joinTouching(runs: Run[]): Run[] {
-	const joined: Run[] = []
-
-	for (const run of runs) {
-		const last = joined.at(-1)
-		const gap = last && Math.abs(last.middle - run.middle) < 0.4 * run.height ? (run.left - last.right) / run.height : Infinity
-
-		if (last && gap > -0.5 && gap < 1.2) {
-			last.text += gap > 0.3 ? ` ${run.text}` : run.text
-			last.right = run.right
-		} else {
-			joined.push(run)
-		}
-	}
-
-	return joined
+/** What is used of pdf.js's untyped description of an annotation. */
+type Annotation = {
+	subtype: string
+	rect: number[]
+	hidden?: boolean
+	fieldType?: string
+	fieldValue?: string | string[] | null
+	textContent?: string[]
+	textAlignment?: number | null
+	defaultAppearanceData?: { fontSize?: number }
 }
 
-/** The text that a PDF states, laid out like the text recognised in a picture. */
-export async function readTextLayer(page: PDFPageProxy): Promise<Row[]> {
-	const { Util } = await loadPdfJs()
-	const { items } = await page.getTextContent()
-	const view = page.getViewport({ scale: 1 }).transform
+const MAX_RUNS = 20_000
+const SAMPLE_PIXELS = 700_000
+const FAINTEST_INK = 24
 
-	const runs = items.slice(0, MAX_RUNS).flatMap((item): Run[] => {
+/** Tells whether anything is drawn in a run's place. Nothing is where text is invisible, white, or under a blank patch. */
+async function inkDetectorFor(page: Page): Promise<(run: Run) => boolean> {
+	const scale = scaleFor(page, SAMPLE_PIXELS)
+	const { data, info } = await (await page.draw(scale)).greyscale().raw().toBuffer({ resolveWithObject: true })
+
+	return ({ left, right, middle, height, angle }) => {
+		const [cos, sin] = [Math.cos((angle * Math.PI) / 180), Math.sin((angle * Math.PI) / 180)]
+		const length = clamp((right - left) * scale, 1, info.width + info.height)
+		let [darkest, lightest] = [255, 0]
+
+		for (let step = 0; step <= length && lightest - darkest < FAINTEST_INK; step++) {
+			for (let tenth = -3; tenth <= 4; tenth++) {
+				const [along, across] = [left * scale + step, (middle + (height * tenth) / 10) * scale]
+				const [x, y] = [Math.floor(along * cos - across * sin), Math.floor(along * sin + across * cos)]
+				const shade = x >= 0 && x < info.width ? data[y * info.width + x] : undefined
+
+				darkest = Math.min(darkest, shade ?? 255)
+				lightest = Math.max(lightest, shade ?? 0)
+			}
+		}
+
+		return lightest - darkest >= FAINTEST_INK
+	}
+}
+
+async function printedRuns(pdf: PDFPageProxy): Promise<Run[]> {
+	const { Util } = await loadPdfJs()
+	const { items } = await pdf.getTextContent()
+	const view = pdf.getViewport({ scale: 1 }).transform
+
+	return items.slice(0, MAX_RUNS).flatMap((item, order): Run[] => {
 		if (!("str" in item) || item.str.trim() === "") {
 			return []
 		}
@@ -39,15 +60,46 @@ export async function readTextLayer(page: PDFPageProxy): Promise<Row[]> {
 		const [a = 1, b = 0, c = 0, d = 1, x = 0, y = 0] = Util.transform(view, item.transform) as number[]
 		const [alongX, alongY, height] = [a / Math.hypot(a, b), b / Math.hypot(a, b), Math.hypot(c, d)]
 		const left = x * alongX + y * alongY
+		const middle = y * alongX - x * alongY - height / 3
+		const angle = Math.round((Math.atan2(b, a) * 180) / Math.PI)
 
-		return [{ text: item.str, confidence: 1, left, right: left + item.width, middle: y * alongX - x * alongY - height / 3, height }]
+		return [{ text: item.str, left, right: left + item.width, middle, height, angle, order }]
 	})
+}
 
-	return rowsOf(
-		joinTouching(runs).map(run => {
-			const reading = { text: tidy(run.text), confidence: 1 }
+/** A field's appearance is what the page shows. Its value is used when it was saved without one. */
+function linesShownBy({ subtype, fieldType = "", hidden, textContent, fieldValue }: Annotation): string[] {
+	const isText = !hidden && (subtype === "FreeText" || ["Tx", "Ch"].includes(fieldType))
+	const lines = textContent?.length ? textContent : [fieldValue ?? []].flat().flatMap(value => value.split(/[\r\n]+/))
 
-			return { ...run, ...reading, readClosely: async () => reading }
+	return isText ? lines.filter(line => line.trim() !== "") : []
+}
+
+/** Filled form fields, and text typed onto the page in a viewer. */
+async function filledRuns(pdf: PDFPageProxy): Promise<Run[]> {
+	const view = pdf.getViewport({ scale: 1 })
+	const annotations: Annotation[] = await pdf.getAnnotations({ intent: "display" })
+
+	return annotations.slice(0, MAX_RUNS).flatMap(annotation => {
+		const [x1 = 0, y1 = 0, x2 = 0, y2 = 0] = view.convertToViewportRectangle(annotation.rect) as number[]
+		const lines = linesShownBy(annotation)
+		const pitch = Math.abs(y2 - y1) / lines.length
+		const height = Math.min(pitch, annotation.defaultAppearanceData?.fontSize || 0.7 * pitch)
+
+		return lines.map((text, index) => {
+			const width = Math.min(Math.abs(x2 - x1), (columnsOf(text) * height) / 2)
+			const left = Math.min(x1, x2) + ((Math.abs(x2 - x1) - width) * (annotation.textAlignment ?? 0)) / 2
+
+			return { text, left, right: left + width, middle: Math.min(y1, y2) + (index + 0.5) * pitch, height, angle: 0, order: MAX_RUNS }
 		})
-	)
+	})
+}
+
+/** The text that a PDF states and shows, laid out like the text recognised in a picture. */
+export async function readTextLayer(page: Page, pdf: PDFPageProxy): Promise<Row[]> {
+	const printed = await printedRuns(pdf)
+	const shown = printed.length > 0 ? printed.filter(await inkDetectorFor(page)) : []
+	const runs = joinRuns([...shown, ...(await filledRuns(pdf))])
+
+	return rowsOf(runs.map(({ text, left, right, middle, height }) => statedPiece(text, { left, right, middle, height })))
 }

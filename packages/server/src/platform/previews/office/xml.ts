@@ -1,4 +1,6 @@
 import sax from "sax"
+import { MAX_XML_DEPTH } from "@/platform/decoder/limits"
+import { UnreadableError } from "@/platform/decoder/unreadable"
 
 /** Names have no namespace prefix, as each program chooses its own. A prefixed `id`, which refers to another part, is `relationId`. */
 export type XmlElement = { name: string; attributes: Record<string, string | undefined>; children: XmlElement[]; text: string }
@@ -24,12 +26,17 @@ export function* elementsNamed(xml: Uint8Array, ...names: string[]): Generator<X
 	const decoder = new TextDecoder()
 	const open: XmlElement[] = []
 	const complete: XmlElement[] = []
+	let depth = 0
 
 	parser.onerror = error => {
 		throw error
 	}
 
 	parser.onopentag = tag => {
+		if (++depth > MAX_XML_DEPTH) {
+			throw new UnreadableError("too_large", "The XML is nested too deeply.")
+		}
+
 		if (open.length > 0 || names.includes(localName(tag.name))) {
 			const element = elementOf(tag as sax.Tag)
 
@@ -48,6 +55,8 @@ export function* elementsNamed(xml: Uint8Array, ...names: string[]): Generator<X
 
 	parser.onclosetag = () => {
 		const element = open.pop()
+
+		depth -= 1
 
 		if (element && open.length === 0) {
 			complete.push(element)
