@@ -30,6 +30,9 @@ test("a voucher's conflict shows the colleague's amount, and is asked about once
 	const voucher = await sendVoucher(member)
 
 	await openAs(page, member, `voucher/${voucher.id}`)
+	await expect(button(page, "Read again")).toBeVisible()
+	await field(page, "Transaction date").fill("2026/11/6")
+	await field(page, "Counterparty").fill("Fuji Taxi")
 	await field(page, "Amount").fill("1200")
 	await saveVoucher(admin, voucher, { amountYen: 3400, memo: "Taxi" })
 	await button(page, "Save").click()

@@ -136,6 +136,7 @@ test("several files become vouchers in one go, and are confirmed one after anoth
 	await expect(button(page, "Read again")).toBeEnabled()
 	await field(page, "Counterparty").fill("Typed by hand")
 	await button(page, "Save and next").click()
+	await dialogButton(page, "Save anyway").click()
 
 	for (const name of ["b.pdf", "a.pdf"]) {
 		await expect(text(page, name)).toBeVisible()

@@ -19,6 +19,7 @@ import { trashHandlers } from "@/features/trash/trash.routes"
 import { tusHandlers } from "@/features/tus/tus.routes"
 import { uploadHandlers } from "@/features/uploads/uploads.routes"
 import { usageHandlers } from "@/features/usage/usage.routes"
+import { counterpartyHandlers } from "@/features/vouchers/counterparties.routes"
 import { voucherHandlers } from "@/features/vouchers/vouchers.routes"
 import type { Handlers } from "@/platform/routing"
 import { healthHandlers } from "./health.routes"
@@ -30,6 +31,7 @@ export const handlers: Handlers<Routes> = {
 	...auditHandlers,
 	...batchHandlers,
 	...cardHandlers,
+	...counterpartyHandlers,
 	...deviceHandlers,
 	...fileHandlers,
 	...grantHandlers,

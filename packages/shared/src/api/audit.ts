@@ -59,6 +59,7 @@ export const auditAction = z.enum([
 	"setting_change",
 	"export",
 	"export_failed",
+	"export_incomplete",
 	"support_request"
 ])
 

@@ -25,6 +25,10 @@ const optionalFields = {
 
 export const createCardBody = cardFields.extend({ ...optionalFields, company: cardFields.shape.company.default("") })
 export const updateCardBody = cardFields.partial().extend({ ...optionalFields, expected: expectedValues(cardFields.keyof().options) })
+
+/** A draft lies in its creator's trash, where they can read it and save it. Saving shows it to the company. */
+export const cardPhotoFields = z.object({ draft: z.stringbool().optional() })
+
 export const cardsQuery = pageQuery.extend({ q: lineOfText(200).optional() })
 
 export const card = z.object({
@@ -39,12 +43,16 @@ export const card = z.object({
 	imageFileId: id.nullable(),
 	imageVersionId: id.nullable(),
 	ocrStatus: z.enum(["none", "queued", "done", "failed"]),
+	/** The fields that recognition filled and no member has set since. */
+	proposed: z.array(cardFields.keyof()),
+	/** True until the first save of a photo that was sent with `draft`. */
+	isDraft: z.boolean(),
 	createdBy: person,
 	createdAt: instant
 })
 
 export const linkNote = linesOfText(500)
-export const linkFileBody = z.object({ fileId: id, note: linkNote.nullish() })
+export const linkFileBody = z.object({ fileId: id, note: linkNote.nullish(), expected: expectedValues(["note"]) })
 export const cardLinkParams = z.object({ id, linkId: id })
 
 /** A link to a file that the caller cannot read tells nothing about the file. */
@@ -54,7 +62,9 @@ export const cardLink = z.object({
 	addedBy: person,
 	fileId: id.optional(),
 	file: fileEntry.optional(),
-	note: z.string().nullish()
+	note: z.string().nullish(),
+	/** Who wrote the note as it now stands. */
+	notedBy: person.optional()
 })
 
 export const cardRoutes = {

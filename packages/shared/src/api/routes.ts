@@ -4,6 +4,7 @@ import { archiveRoutes } from "./archive"
 import { auditRoutes } from "./audit"
 import { batchRoutes } from "./batches"
 import { cardRoutes } from "./cards"
+import { counterpartyRoutes } from "./counterparties"
 import { deviceRoutes } from "./devices"
 import { fileRoutes } from "./files"
 import { grantRoutes } from "./grants"
@@ -29,6 +30,7 @@ export const routes = {
 	...auditRoutes,
 	...batchRoutes,
 	...cardRoutes,
+	...counterpartyRoutes,
 	...deviceRoutes,
 	...fileRoutes,
 	...grantRoutes,

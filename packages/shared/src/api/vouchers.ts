@@ -8,6 +8,7 @@ import { deleteQuery } from "./files"
 import type { RouteTable } from "./route"
 
 export const MAX_VOUCHER_PAGES = 100
+export const MAX_MISSING_LISTED = 10
 export const MAX_CHECKED_AT_ONCE = 500
 
 /** The author of recognition's changes in a voucher's history. */
@@ -49,6 +50,8 @@ export const voucher = z.object({
 	memo: z.string().nullable(),
 	ocrStatus: z.enum(["none", "queued", "done", "failed"]),
 	confirmed: z.boolean(),
+	confirmedBy: person.nullable(),
+	confirmedAt: instant.nullable(),
 	/** By accounting. Any later change clears it. */
 	checked: z.boolean(),
 	/** Another voucher that the caller can see has the same file, or the same date, amount and counterparty. */
@@ -79,18 +82,28 @@ export const duplicate = voucher
 	.pick({ id: true, name: true, savedAt: true, submittedBy: true, inMarkedFolder: true })
 	.extend({ same: z.enum(["file", "attributes"]) })
 
+/**
+ * Where the latest reading disagrees with what the voucher held. Values are text, as in the history. An `applied` one has replaced a
+ * proposal from an earlier file. Any other is only offered, until a save changes its field or dismisses it.
+ */
+export const difference = z.object({
+	field: voucherField,
+	oldValue: z.string().nullable(),
+	newValue: z.string().nullable(),
+	applied: z.boolean()
+})
+
 export const voucherDetail = voucher.extend({
 	alternatives,
 	/** Up to five vouchers that look like this one, among those that the caller can see. */
 	duplicates: z.array(duplicate),
-	confirmedBy: person.nullable(),
-	confirmedAt: instant.nullable()
+	differences: z.array(difference)
 })
 
 export const voucherEdit = z.object({
 	id: z.number(),
-	/** An attribute; "file", whose values are version numbers; or "deleted" or "checked", whose values are "true" and "false". */
-	field: z.enum([...voucherField.options, "file", "deleted", "checked"]),
+	/** An attribute; "file", whose values are version numbers; or "deleted", "confirmed" or "checked", whose values are "true" and "false". */
+	field: z.enum([...voucherField.options, "file", "deleted", "confirmed", "checked"]),
 	oldValue: z.string().nullable(),
 	newValue: z.string().nullable(),
 	reason: z.string().nullable(),
@@ -102,9 +115,13 @@ export const voucherEdit = z.object({
 export const fileAsVoucherBody = z.object({ docType: docType.optional(), source: voucherSource.optional() })
 export const voucherUploadFields = fileAsVoucherBody.extend({ name: itemName.optional(), folderId: id.optional() })
 
-export const saveVoucherBody = voucherAttributes
-	.partial()
-	.extend({ ...withReason.shape, revision: z.int32("required"), expected: expectedValues(voucherField.options) })
+export const saveVoucherBody = voucherAttributes.partial().extend({
+	...withReason.shape,
+	revision: z.int32("required"),
+	expected: expectedValues(voucherField.options),
+	/** The fields whose `differences` the member has seen and declined. */
+	dismiss: z.array(voucherField).max(voucherField.options.length).optional()
+})
 
 export const emptyField = voucherField.exclude(["docType", "source"])
 
@@ -182,6 +199,14 @@ export const voucherTotals = z.object({
 	leavesOutMarked: z.boolean()
 })
 
+/** The versions of a search's vouchers that an export found lost or damaged: how many, and the latest few. */
+export const missingOriginals = z.object({
+	count: z.number(),
+	originals: z.array(
+		voucher.pick({ name: true, txDate: true, counterparty: true, amountYen: true }).extend({ voucherId: id, version: z.number() })
+	)
+})
+
 export const voucherRoutes = {
 	uploadVoucher: { method: "POST", path: "/vouchers", scope: "member", multipart: true, reply: voucherDetail, creates: true },
 	fileAsVoucher: {
@@ -198,6 +223,7 @@ export const voucherRoutes = {
 	exportVouchers: { method: "GET", path: "/vouchers/export.zip", scope: "member", query: voucherList, sends: "application/zip" },
 	exportVoucherList: { method: "GET", path: "/vouchers/export.csv", scope: "member", query: voucherList, sends: "text/csv" },
 	checkVouchers: { method: "POST", path: "/vouchers/check", scope: "member", body: checkVouchersBody },
+	listMissingOriginals: { method: "GET", path: "/vouchers/missing", scope: "member", query: voucherFilter, reply: missingOriginals },
 	getVoucher: { method: "GET", path: "/vouchers/:id", scope: "member", params: idParams, reply: voucherDetail },
 	saveVoucher: { method: "PATCH", path: "/vouchers/:id", scope: "member", params: idParams, body: saveVoucherBody, reply: voucherDetail },
 	deleteVoucher: {
@@ -226,6 +252,8 @@ export type VoucherAttributes = z.infer<typeof voucherAttributes>
 export type VoucherField = z.infer<typeof voucherField>
 export type Voucher = z.infer<typeof voucher>
 export type Alternatives = z.infer<typeof alternatives>
+export type Difference = z.infer<typeof difference>
+export type MissingOriginals = z.infer<typeof missingOriginals>
 export type Duplicate = z.infer<typeof duplicate>
 export type VoucherDetail = z.infer<typeof voucherDetail>
 export type VoucherEdit = z.infer<typeof voucherEdit>

@@ -73,6 +73,7 @@ export const audit = {
 		group_delete: { label: "Group deleted", did: "%{who} deleted the group %{name}" },
 		setting_change: { label: "Setting changed", did: "%{who} changed a company setting" },
 		export: { label: "Export", did: "%{who} made an export" },
+		export_incomplete: { label: "Incomplete export", did: "%{who}'s export of vouchers lacked the original of %{name}" },
 		export_failed: { label: "Failed export", did: "%{who}'s export of %{name} broke off" },
 		support_request: { label: "Support request", did: "%{who} contacted support" }
 	},

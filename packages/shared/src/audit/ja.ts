@@ -75,6 +75,10 @@ export const audit: typeof english = {
 		group_delete: { label: "グループの削除", did: "%{who}がグループ「%{name}」を削除しました" },
 		setting_change: { label: "設定の変更", did: "%{who}が会社の設定を変更しました" },
 		export: { label: "エクスポート", did: "%{who}がデータをエクスポートしました" },
+		export_incomplete: {
+			label: "エクスポートでの原本の欠落",
+			did: "%{who}による証憑のエクスポートで、「%{name}」の原本を読み出せませんでした"
+		},
 		export_failed: { label: "エクスポートの失敗", did: "%{who}による「%{name}」のエクスポートが途中で失敗しました" },
 		support_request: { label: "サポートへの問い合わせ", did: "%{who}がサポートに問い合わせました" }
 	},

@@ -3,6 +3,7 @@ export const voucherErrors = {
 } as const
 
 export const voucherProblems = {
+	file_empty: "This file is empty (0 bytes), so it cannot be kept as a voucher.",
 	date_malformed: "Enter a date such as 2027/1/6.",
 	date_future: "The date cannot be after today.",
 	date_too_early: "The date cannot be before the year 2000.",

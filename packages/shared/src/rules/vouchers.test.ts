@@ -1,4 +1,5 @@
 import { expect, test } from "vitest"
+import { withConfirmation } from "./vouchers"
 import { saveVoucherBody, voucherFilter } from "../api/vouchers"
 import { reasonsToKeepPaper, scanDeadline } from "./keepPaper"
 
@@ -40,4 +41,17 @@ test("a search ignores blank fields, keeps a bound of zero, and refuses a revers
 	expect(voucherFilter.safeParse({ amountFrom: "10,000", amountTo: "9000" }).error?.issues).toMatchObject([
 		{ path: ["amountTo"], message: "range_reversed" }
 	])
+})
+
+test("a confirmation from before they were written down takes its place in the history, once", () => {
+	const voucher = { confirmedBy: { id: "1", displayName: "Hanako" }, confirmedAt: "2026-02-01T00:00:00.000Z" }
+	const edits = [
+		{ field: "memo", at: "2026-03-01T00:00:00.000Z" },
+		{ field: "amountYen", at: voucher.confirmedAt }
+	]
+	const history = withConfirmation(edits, voucher)
+
+	expect(history).toMatchObject([edits[0], { field: "confirmed", user: voucher.confirmedBy, at: voucher.confirmedAt }, edits[1]])
+	expect(withConfirmation(history, voucher)).toEqual(history)
+	expect(withConfirmation(edits, { confirmedBy: null, confirmedAt: null })).toEqual(edits)
 })

@@ -1,3 +1,4 @@
+import { partition } from "es-toolkit/array/partition"
 import { pick } from "es-toolkit/object/pick"
 import {
 	voucherAttributes,
@@ -5,6 +6,7 @@ import {
 	type SaveVoucherBody,
 	type Voucher,
 	type VoucherAttributes,
+	type VoucherEdit,
 	type VoucherField,
 	type VoucherSource
 } from "../api/vouchers"
@@ -84,4 +86,29 @@ export function changesTo(
 /** A picture is taken for a scan, the stricter of the two kinds, until someone says otherwise. */
 export function presumedSource(mime: string): VoucherSource {
 	return mime.startsWith("image/") ? "scan" : "electronic"
+}
+
+/** A voucher is kept for good, so an empty file must never become one. */
+export function requireContent({ size }: { size: number }): void {
+	if (size === 0) {
+		throw invalidField("file", "file_empty")
+	}
+}
+
+/** Why a voucher's file cannot be replaced with this one, if it cannot. */
+export function refusalToReplace({ size }: { size: number }, reason: string | undefined): ApiError | undefined {
+	return size === 0 ? invalidField("file", "file_empty") : reason ? undefined : invalidField("reason", "reason_required")
+}
+
+export const CONFIRMATION = { field: "confirmed", oldValue: "false", newValue: "true" } as const
+
+/** Adds the line of its confirmation to the history, newest first, of a voucher that was confirmed before such lines were written. */
+export function withConfirmation(edits: VoucherEdit[], { confirmedBy: user, confirmedAt: at }: Voucher): VoucherEdit[] {
+	if (!user || !at || edits.some(edit => edit.field === "confirmed")) {
+		return edits
+	}
+
+	const [later, earlier] = partition(edits, edit => edit.at > at)
+
+	return [...later, { ...CONFIRMATION, id: 0, reason: null, user, at }, ...earlier]
 }

@@ -28,7 +28,7 @@ export function createCard(body: CreateCardBody): Promise<Card> {
 }
 
 export function sendCardPhoto(photo: LocalFile): Promise<Card> {
-	return sendForm({ files: [photo] }, "photographCard")
+	return sendForm({ files: [photo], fields: { draft: "true" } }, "photographCard")
 }
 
 export function updateCard(id: string, body: UpdateCardBody): Promise<Card> {

@@ -4,8 +4,8 @@ import { t } from "@/lib/i18n/i18n"
 import { attempt, confirm } from "@/ui/overlay/dialogs"
 import { queueUploads } from "./transfers"
 
-/** A version takes the file's name, so one of another type is asked about first. */
-export async function uploadNewVersion({ id, name }: { id: string; name: string }): Promise<void> {
+/** A version takes the file's name, so one of another type is asked about first. A voucher takes the new file's name instead. */
+export async function uploadNewVersion({ id, name, voucherId }: { id: string; name: string; voucherId?: string | null }): Promise<void> {
 	await attempt(async () => {
 		const [chosen] = await chooseFiles({ multiple: false })
 		const question = {
@@ -14,7 +14,7 @@ export async function uploadNewVersion({ id, name }: { id: string; name: string 
 			confirmLabel: t("files.replace.confirm")
 		}
 
-		if (chosen && (typeOfName(chosen.name) === typeOfName(name) || (await confirm(question)))) {
+		if (chosen && (voucherId || typeOfName(chosen.name) === typeOfName(name) || (await confirm(question)))) {
 			await queueUploads([chosen], { fileId: id })
 		}
 	})

@@ -1,16 +1,21 @@
 import type { FileEntry } from "@bcs/shared/api/files"
 import { type VoucherSource, voucherSource } from "@bcs/shared/api/vouchers"
+import { partition } from "es-toolkit/array/partition"
 import { captureFor } from "@/features/transfers/outbox/interruptedCapture"
 import { sendScan } from "@/features/transfers/outbox/outbox"
 import { createVoucherFromFile } from "@/features/vouchers/vouchers.queries"
+import { conditionsOf } from "@/features/vouchers/voucherSearch"
+import { setVoucherSearch, useVoucherSearch } from "@/features/vouchers/voucherSearch.store"
 import { scanDocument } from "@/lib/device/camera"
 import { chooseFiles } from "@/lib/device/filePicker"
 import type { LocalFile } from "@/lib/device/localFile"
+import { someNames } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
 import { openScreen } from "@/lib/navigation"
 import { Button } from "@/ui/controls/button"
+import { showSnackbar } from "@/ui/feedback/snackbar.store"
 import { Dialog } from "@/ui/overlay/dialog"
-import { attempt, showError } from "@/ui/overlay/dialogs"
+import { attempt, inform, showError } from "@/ui/overlay/dialogs"
 import { openOverlay } from "@/ui/overlay/overlay.store"
 
 type Answer<Value> = { value: Value; label: string }
@@ -47,12 +52,34 @@ function choose<Value>(title: string, message: string, answers: Answer<Value>[],
 	))
 }
 
+/** A new voucher has no date or name yet, so a search would hide it. */
+function leaveSearch(): void {
+	const search = useVoucherSearch.getState()
+
+	if (conditionsOf(search).length > 0) {
+		setVoucherSearch({ ...search, filter: {} })
+		showSnackbar(t("vouchers.add.searchLeft"), { label: t("vouchers.add.searchAgain"), onPress: () => setVoucherSearch(search) })
+	}
+}
+
 /** One document's failure stops no other. */
 async function keep(documents: LocalFile[][], source: VoucherSource): Promise<void> {
+	const [empty, filled] = partition(documents, pages => pages.some(page => page.size === 0))
 	const failures: unknown[] = []
 
-	for (const pages of documents) {
-		await sendScan({ pages, source }).catch(error => failures.push(error))
+	for (const pages of filled) {
+		// A PDF is presumed to be electronic. With its source left open, the server can propose that a scanner made it.
+		const isOpen = source === "electronic" && pages[0]?.mime === "application/pdf"
+
+		await sendScan({ pages, source: isOpen ? undefined : source }).catch(error => failures.push(error))
+	}
+
+	if (filled.length > failures.length) {
+		leaveSearch()
+	}
+
+	if (empty.length > 0) {
+		await inform(t("vouchers.add.empty"), t("vouchers.add.emptyHint", { names: someNames(empty.flat().map(page => page.name)) }))
 	}
 
 	if (failures.length > 0) {

@@ -41,13 +41,13 @@ export function voucherMenu(voucher: VoucherDetail, onDeleted: () => void): Entr
 			needs: { online: true },
 			onPress: () => printVoucher(voucher).catch(showError)
 		},
-		!deleted && !voucher.confirmed && readAgain(voucher),
+		!deleted && readAgain(voucher),
 		!deleted && { label: t("vouchers.showFile"), icon: "document-outline", onPress: () => openScreen("File", { fileId }) },
 		!deleted && {
 			label: t("vouchers.replace"),
 			icon: "cloud-upload-outline",
 			needs,
-			onPress: () => uploadNewVersion({ id: fileId, name: voucher.name })
+			onPress: () => uploadNewVersion({ id: fileId, name: voucher.name, voucherId: voucher.id })
 		},
 		!deleted && {
 			label: t("common.delete"),

@@ -1,4 +1,4 @@
-import type { Duplicate, Voucher, VoucherEdit, VoucherField, VoucherTotals } from "@bcs/shared/api/vouchers"
+import type { Difference, Duplicate, Voucher, VoucherEdit, VoucherField, VoucherTotals } from "@bcs/shared/api/vouchers"
 import { compact } from "es-toolkit/array/compact"
 import { formatDate, formatNumber, formatYen, joinFacts } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
@@ -39,7 +39,14 @@ export function statusOf({ deleted, confirmed, ocrStatus }: Voucher): { label: s
 }
 
 /** A line of history as its heading and, unless that says it all, its old and new values. */
-export function editText({ field, oldValue, newValue }: VoucherEdit): { title: string; change?: string } {
+export function editText({ field, oldValue, newValue }: Pick<VoucherEdit, "field" | "oldValue" | "newValue">): {
+	title: string
+	change?: string
+} {
+	if (field === "confirmed") {
+		return { title: t("vouchers.status.confirmed") }
+	}
+
 	if (field === "deleted") {
 		return { title: t(newValue === "true" ? "vouchers.edits.deleted" : "vouchers.edits.restored") }
 	}
@@ -57,6 +64,10 @@ export function editText({ field, oldValue, newValue }: VoucherEdit): { title: s
 	})
 
 	return { title: t(`vouchers.fields.${field}`), change: t("vouchers.edits.change", { from, to }) }
+}
+
+export function differenceText(difference: Difference): string {
+	return t("vouchers.differs.line", editText(difference))
 }
 
 export function duplicateText([first, second]: Duplicate[]): string {

@@ -1,5 +1,7 @@
+import type { Counterparty, OtherSpelling } from "@bcs/shared/api/counterparties"
 import type { Version } from "@bcs/shared/api/files"
 import type {
+	MissingOriginals,
 	SaveVoucherBody,
 	Voucher,
 	VoucherDetail,
@@ -9,7 +11,6 @@ import type {
 	VoucherTotals
 } from "@bcs/shared/api/vouchers"
 import { MAX_PAGE_SIZE } from "@bcs/shared/rules/limits"
-import { allows } from "@bcs/shared/rules/rights"
 import type { UseQueryResult } from "@tanstack/react-query"
 import { api, urlOf } from "@/lib/api/client"
 import { allItems, apiQuery, findItem, itemsOf, type PagedItems, useApiQuery, usePagedItems } from "@/lib/api/queries"
@@ -17,6 +18,8 @@ import { queryClient } from "@/lib/api/queryClient"
 
 const PAGE_SIZE = 50
 const POLL_MS = 1500
+const SUGGESTIONS = 5
+const UNCONFIRMED = { confirmed: false, deleted: undefined }
 
 export function isBeingRead(voucher: Voucher | undefined): boolean {
 	return voucher?.ocrStatus === "queued"
@@ -39,11 +42,28 @@ export function showVoucher(voucher: VoucherDetail): void {
 	queryClient.setQueryData(apiQuery("getVoucher", { params: { id: voucher.id } }).queryKey, voucher)
 }
 
-/** The latest match that waits for confirmation and that this member may confirm. */
-export function nextToConfirm(filter: VoucherFilter): Promise<Voucher | undefined> {
-	const waiting = itemsOf("listVouchers", { query: { ...filter, confirmed: false, deleted: undefined } })
+/** The matches that wait for confirmation. */
+export function unconfirmedVouchers(filter: VoucherFilter): AsyncGenerator<Voucher> {
+	return itemsOf("listVouchers", { query: { ...filter, ...UNCONFIRMED } })
+}
 
-	return findItem(waiting, voucher => allows(voucher.level, "edit"))
+export async function countUnconfirmed(filter: VoucherFilter): Promise<number> {
+	return (await fetchVoucherTotals({ ...filter, ...UNCONFIRMED })).count
+}
+
+/** Suggestions, so none are given while they load or if they fail. */
+export function useCounterparties(query: { q: string } | { registrationNumber: string } | false): Counterparty[] {
+	const { data } = useApiQuery("listCounterparties", { query: { ...query, limit: SUGGESTIONS } }, { enabled: query !== false })
+
+	return (query && data?.items) || []
+}
+
+export function useOtherSpellings(filter: VoucherFilter): OtherSpelling[] {
+	return useApiQuery("findOtherSpellings", { query: filter }, { enabled: Boolean(filter.counterparty) }).data?.spellings ?? []
+}
+
+export function fetchMissingOriginals(filter: VoucherFilter): Promise<MissingOriginals> {
+	return api.listMissingOriginals({ query: filter })
 }
 
 export function fetchVoucher(id: string): Promise<VoucherDetail> {

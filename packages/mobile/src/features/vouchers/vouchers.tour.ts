@@ -21,7 +21,10 @@ test("vouchers: a receipt scanned offline is filed on reconnect, and then confir
 	await app.press(/^scan_/)
 	await app.type("Counterparty", "Sakura Stationery")
 	await app.type("Amount", "5,500")
+	await app.control("Read again")
 	await app.press("Save")
+	await app.see(/^Empty: Transaction date\./)
+	await app.press("Save anyway")
 	await until(async () =>
 		expect(await admin.list("/vouchers")).toMatchObject([{ counterparty: "Sakura Stationery", amountYen: 5500, confirmed: true }])
 	)

@@ -28,6 +28,7 @@ export const cards = {
 	unlinked: "Unlinked",
 	hiddenFile: "Restricted file",
 	linkedBy: "Linked by %{name}",
+	notedBy: "Note by %{name}",
 	noAccessHint: "The file was deleted, or is in a folder that you cannot open. Ask %{name} or an administrator.",
 	moreLinks: "Show more"
 }

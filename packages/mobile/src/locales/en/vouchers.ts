@@ -38,7 +38,11 @@ export const vouchers = {
 		apart: "As %{count} vouchers",
 		fileAs: "File as voucher",
 		fileAsHint: "A voucher is kept for good: it cannot be erased or made an ordinary file again. How was “%{name}” received?",
-		open: "Open voucher"
+		open: "Open voucher",
+		empty: "Empty files were not saved",
+		emptyHint: "These have no contents (0 bytes). Download or scan them again.%{names}",
+		searchLeft: "The search was cleared to show the new voucher.",
+		searchAgain: "Search again"
 	},
 	search: {
 		title: "Search vouchers",
@@ -84,6 +88,40 @@ export const vouchers = {
 	skip: "Skip",
 	saveAndNext: "Save and next",
 	allConfirmed: "All confirmed",
+	searchConfirmed: "All in this search are confirmed",
+	stillUnconfirmed: { one: "1 voucher is still unconfirmed.", other: "%{count} vouchers are still unconfirmed." },
+	readingAfterSave: "Reading the document. If it differs from what is saved, that will be shown here.",
+	looksScanned:
+		"This file is only pictures of pages, so it is proposed as scanned paper. If it was sent to you as data, change “Received as” below.",
+	ask: {
+		reading: "This voucher is still being read",
+		readingHint: "Saving now confirms it before it has been read. The reading will then be offered beside the fields.",
+		empty: { one: "Save with an empty field?", other: "Save with %{count} empty fields?" },
+		emptyHint: "Empty: %{fields}. The law has vouchers found by date, counterparty and amount.",
+		separator: ", ",
+		differs: "Save without what the document says?",
+		saveAnyway: "Save anyway"
+	},
+	differs: {
+		title: "The document reads differently",
+		applied: "The new file changed these proposals",
+		line: "%{title}: %{change}",
+		read: "Read:",
+		use: "Use the reading",
+		reason: "Corrected to match the document"
+	},
+	spellings: {
+		found: {
+			one: "1 more voucher has the same registration number, %{registrationNumber}, but not this name.%{names}",
+			other: "%{count} more vouchers have the same registration number, %{registrationNumber}, but not this name.%{names}"
+		},
+		show: "Search by this number"
+	},
+	missing: {
+		title: { one: "1 original is missing from the ZIP", other: "%{count} originals are missing from the ZIP" },
+		more: "and %{count} more",
+		hint: "What is named here is lost or damaged on the server, and listed in the ZIP’s MISSING.txt. Everything else was delivered. Ask the operator to restore it from a backup."
+	},
 	changedMeanwhile:
 		"This voucher changed while you were editing. The form now shows that change, with what you typed. Check it and save again.",
 	isDeleted: "This voucher is in the trash. It is kept for good, and can be changed once it is restored.",

@@ -31,6 +31,7 @@ export const cards: Translation<typeof english> = {
 	unlinked: "関連付けを解除しました",
 	hiddenFile: "閲覧できないファイル",
 	linkedBy: "%{name}さんが関連付け",
+	notedBy: "メモは%{name}さんが記入",
 	noAccessHint: "ファイルが削除されたか、フォルダの閲覧権限がありません。%{name}さんまたは管理者にお問い合わせください。",
 	moreLinks: "さらに表示"
 }

@@ -42,7 +42,11 @@ export const vouchers: Translation<typeof english> = {
 		apart: "%{count}件に分ける",
 		fileAs: "証憑として登録",
 		fileAsHint: "証憑に登録すると、完全に削除したり通常のファイルに戻したりできなくなります。「%{name}」の保存区分を選んでください。",
-		open: "証憑を開く"
+		open: "証憑を開く",
+		empty: "空のファイルは保存できません",
+		emptyHint: "次のファイルは中身がありません（0バイト）。ダウンロードまたはスキャンをやり直してください。%{names}",
+		searchLeft: "追加した証憑を表示するため、検索条件を解除しました。",
+		searchAgain: "検索に戻る"
 	},
 	search: {
 		title: "証憑を検索",
@@ -88,6 +92,37 @@ export const vouchers: Translation<typeof english> = {
 	skip: "スキップ",
 	saveAndNext: "保存して次へ",
 	allConfirmed: "すべて確認しました",
+	searchConfirmed: "この検索結果はすべて確認しました",
+	stillUnconfirmed: "未確認の証憑が%{count}件残っています。",
+	readingAfterSave: "書類を読み取っています。保存済みの内容と異なる場合は、ここに表示します。",
+	looksScanned:
+		"このファイルは紙面の画像のみのため、保存区分を「スキャナ保存」にしました。データで受け取った場合は、下の「保存区分」を変更してください。",
+	ask: {
+		reading: "まだ読み取り中です",
+		readingHint: "このまま保存すると、読み取りを待たずに確認済みになります。読み取り結果は、あとで各項目の下に表示されます。",
+		empty: "未入力の項目があります",
+		emptyHint: "%{fields}が未入力です。電子帳簿保存法では、取引日・取引先・金額で検索できることが求められます。",
+		separator: "・",
+		differs: "読み取り結果を反映せずに保存しますか？",
+		saveAnyway: "このまま保存"
+	},
+	differs: {
+		title: "読み取り結果と異なる項目があります",
+		applied: "差し替えにより自動入力の内容が変わりました",
+		line: "%{title}：%{change}",
+		read: "読み取り結果",
+		use: "読み取り結果を反映",
+		reason: "書類の記載に合わせて訂正"
+	},
+	spellings: {
+		found: "登録番号（%{registrationNumber}）が同じで、取引先の表記が異なる証憑が他に%{count}件あります。%{names}",
+		show: "この登録番号で検索"
+	},
+	missing: {
+		title: "原本%{count}件がZIPに含まれていません",
+		more: "他%{count}件",
+		hint: "上記の原本はサーバー上で失われているか破損しています。一覧はZIP内の MISSING.txt にあり、その他の証憑はすべて出力しました。バックアップからの復旧を運用担当者に依頼してください。"
+	},
 	changedMeanwhile:
 		"編集中にこの証憑が更新されました。入力した内容を残したまま最新の状態にしましたので、確認してもう一度保存してください。",
 	isDeleted: "この証憑はゴミ箱にあります。消去されることはなく、復元すると編集できます。",
@@ -130,6 +165,7 @@ export const vouchers: Translation<typeof english> = {
 export const voucherErrorTexts: Sentences<typeof voucherErrors> = { already_voucher: "このファイルはすでに証憑として登録されています。" }
 
 export const voucherProblemTexts: Sentences<typeof voucherProblems> = {
+	file_empty: "空のファイル（0バイト）は証憑として保存できません。",
 	date_malformed: "「2027/1/6」のように入力してください。",
 	date_future: "未来の日付は入力できません。",
 	date_too_early: "2000年以降の日付を入力してください。",

@@ -9,11 +9,14 @@ import { ScrollScreen } from "@/ui/screen/scrollScreen"
 type Props<Input extends FieldValues, Output> = Omit<SubmitProps<Input, Output>, "label"> & { submitLabel?: string; children: ReactNode }
 
 /** Fields, the form's error and its button, with the question about unsaved changes. For a screen that brings its own scrolling. */
-export function FormBody<Input extends FieldValues, Output>({ children, submitLabel, ...submit }: Props<Input, Output>): ReactNode {
+export function FormBody<Input extends FieldValues, Output>(
+	props: Props<Input, Output> & { /** Leaving loses the record itself, so it asks even if nothing was typed. */ isUnsaved?: boolean }
+): ReactNode {
+	const { children, submitLabel, isUnsaved = false, ...submit } = props
 	const { isDirty, isSubmitting } = useFormState({ control: submit.form.control })
 
 	// While saving, `save` itself may leave the screen.
-	useLeaveGuard(isDirty && !isSubmitting)
+	useLeaveGuard((isDirty || isUnsaved) && !isSubmitting)
 
 	return (
 		<>

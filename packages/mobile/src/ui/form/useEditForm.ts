@@ -1,3 +1,4 @@
+import { difference } from "es-toolkit/array/difference"
 import { pick } from "es-toolkit/object/pick"
 import { pickBy } from "es-toolkit/object/pickBy"
 import { useEffect, useEffectEvent, useRef } from "react"
@@ -14,8 +15,8 @@ type Options<Saved, Field extends keyof Saved & string, Draft, Output> = Pick<Ed
 	draftOf: (saved: Saved) => Draft
 	send: (body: Parameters<Edit<Saved, Field, Saved>["send"]>[0], values: Output) => Promise<Saved>
 	onSaved: (saved: Saved) => unknown
-	/** True while the record's next change will be recognition's, which the member may type over without being asked. */
-	isBeingRead?: (saved: Saved) => boolean
+	/** The fields that hold recognition's values and no member's, which may be typed over without a question. */
+	proposedIn?: (saved: Saved) => Field[]
 }
 
 /** A form of text fields over a stored record. Untouched fields follow the server, typed ones stay, and a save sends only those. */
@@ -27,7 +28,7 @@ export function useEditForm<
 >(options: Options<Saved, Field, Draft, Output>): ApiForm<Draft, Output> {
 	"use no memo"
 
-	const { schema, saved, fields, draftOf, send, onSaved, isBeingRead, labelOf, textOf } = options
+	const { schema, saved, fields, draftOf, send, onSaved, proposedIn, labelOf, textOf } = options
 	// For each field, the stored value that the member started from.
 	const basis = useRef(saved)
 	const followed = useRef(saved)
@@ -75,7 +76,7 @@ export function useEditForm<
 	const follow = useEffectEvent(() => {
 		const typed = typedTexts()
 
-		basis.current = isBeingRead?.(followed.current) ? saved : { ...saved, ...pick(basis.current, typedFields()) }
+		basis.current = { ...saved, ...pick(basis.current, difference(typedFields(), proposedIn?.(saved) ?? [])) }
 		followed.current = saved
 		form.reset(draftOf(basis.current), { keepErrors: true, keepIsSubmitted: true })
 		setTexts(typed)

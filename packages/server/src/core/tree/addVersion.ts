@@ -1,4 +1,4 @@
-import { invalidField } from "@bcs/shared/errors"
+import { refusalToReplace } from "@bcs/shared/rules/vouchers"
 import { sql, type Insertable } from "kysely"
 import { v7 as timeOrderedId } from "uuid"
 import type { StoredObject } from "@/platform/blobs/contents"
@@ -43,8 +43,10 @@ export async function addVersion(
 	content: Content,
 	reason?: string
 ): Promise<number> {
-	if (file.voucherId && !reason) {
-		throw invalidField("reason", "reason_required")
+	const refusal = file.voucherId && refusalToReplace(content, reason)
+
+	if (refusal) {
+		throw refusal
 	}
 
 	const id = timeOrderedId()

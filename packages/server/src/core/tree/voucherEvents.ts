@@ -32,7 +32,7 @@ export async function recordReplacements(change: TreeChange, fileIds: string[], 
 
 	const { rows } = await sql<{ voucherId: string }>`
 		with replaced as (
-			update vouchers set sha256 = version.sha256, revision = revision + 1
+			update vouchers set sha256 = version.sha256, revision = revision + 1, replaced = true, differences = '[]', alternatives = null
 			from ${idRows(fileIds)} file, lateral (
 				select sha256, number from file_versions where id = (select current_version_id from items where id = file) ${plannerFence}
 			) version

@@ -1,7 +1,8 @@
 import type { BatchItem, BatchManifest } from "@bcs/shared/api/batches"
-import { ApiError, invalidField } from "@bcs/shared/errors"
+import { ApiError } from "@bcs/shared/errors"
 import { numberedName } from "@bcs/shared/rules/names"
 import { rankOf } from "@bcs/shared/rules/rights"
+import { refusalToReplace } from "@bcs/shared/rules/vouchers"
 import { addFile, replaceFile } from "@/core/tree/addFile"
 import type { Content } from "@/core/tree/addVersion"
 import type { TreeChange } from "@/core/tree/changeTree"
@@ -48,8 +49,10 @@ async function settle(change: TreeChange, file: IncomingFile, namesake: Namesake
 		return keepBoth(change, file)
 	}
 
-	if (namesake.voucherId && !reason) {
-		return invalidField("reason", "reason_required")
+	const refusal = namesake.voucherId && refusalToReplace(file.content, reason)
+
+	if (refusal) {
+		return refusal
 	}
 
 	await replaceFile(change, namesake, file.content, reason)

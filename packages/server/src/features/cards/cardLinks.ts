@@ -1,6 +1,8 @@
 import type { CardLink, LinkFileBody } from "@bcs/shared/api/cards"
-import { id, instant, type Page, type PageQuery } from "@bcs/shared/api/common"
+import { id, instant, type Page, type PageQuery, type Person } from "@bcs/shared/api/common"
 import { ApiError } from "@bcs/shared/errors"
+import { isSameValue, requireNoConflict } from "@bcs/shared/rules/conflicts"
+import { sql } from "kysely"
 import { z } from "zod"
 import { recordAudit } from "@/core/audit/recordAudit"
 import { personWithId } from "@/core/person"
@@ -9,12 +11,15 @@ import { inTransaction, type RequestContext } from "@/platform/context"
 import { beyond, mapPage, readCursor, toPage } from "@/platform/database/paging"
 import { requireCard } from "./cards.queries"
 
+const addedBy = personWithId("cardLinks.addedBy").as("addedBy")
+const notedBy = sql<Person>`coalesce(${personWithId("cardLinks.notedBy")}, ${personWithId("cardLinks.addedBy")})`.as("notedBy")
+
 export async function listLinks(context: RequestContext, cardId: string, { cursor, limit }: PageQuery): Promise<Page<CardLink>> {
 	await requireCard(context, cardId)
 
 	const rows = await context.db
 		.selectFrom("cardLinks")
-		.select(["id", "fileId", "note", "addedAt", personWithId("cardLinks.addedBy").as("addedBy")])
+		.select(["id", "fileId", "note", "addedAt", addedBy, notedBy])
 		.where("cardId", "=", cardId)
 		.where(beyond(["addedAt", "id"], readCursor(cursor, z.tuple([instant, id])), "asc"))
 		.orderBy("addedAt")
@@ -29,26 +34,38 @@ export async function listLinks(context: RequestContext, cardId: string, { curso
 
 	return mapPage(
 		toPage(rows, limit, row => [row.addedAt, row.id]),
-		({ id, addedBy, fileId, note }) => {
+		({ id, addedBy, fileId, note, notedBy }) => {
 			const file = files.get(fileId)
 
-			return { id, addedBy, accessible: file !== undefined, ...(file && { fileId, file, note }) }
+			return { id, addedBy, accessible: file !== undefined, ...(file && { fileId, file, note, notedBy }) }
 		}
 	)
 }
 
 /** Linking a file again replaces its note. */
-export function linkFile(context: RequestContext, cardId: string, { fileId, note }: LinkFileBody): Promise<CardLink> {
+export function linkFile(context: RequestContext, cardId: string, body: LinkFileBody): Promise<CardLink> {
 	return inTransaction(context, async change => {
 		const { db, caller, now } = change
-		const card = await requireCard(change, cardId)
+		const { fileId } = body
+		const card = await requireCard(change, cardId, { lock: true })
 		const file = await requireItem(change, "file", fileId, "view")
+		const before = await db
+			.selectFrom("cardLinks")
+			.select(["note", "notedBy"])
+			.where(eb => eb.and({ cardId, fileId }))
+			.executeTakeFirst()
+
+		requireNoConflict({ note: before?.note ?? null }, body)
+
+		// `expected` with no note is a save in which the member chose to keep a colleague's.
+		const note = (body.expected && body.note === undefined ? before?.note : body.note) || null
+		const changed = { note, notedBy: isSameValue(note, before?.note) ? before?.notedBy : caller.userId }
 
 		const link = await db
 			.insertInto("cardLinks")
-			.values({ orgId: caller.orgId, cardId, fileId, note: note || null, addedBy: caller.userId, addedAt: now() })
-			.onConflict(conflict => conflict.columns(["cardId", "fileId"]).doUpdateSet({ note: note || null }))
-			.returning(["id", "fileId", "note", personWithId("cardLinks.addedBy").as("addedBy")])
+			.values({ orgId: caller.orgId, cardId, fileId, note, addedBy: caller.userId, addedAt: now() })
+			.onConflict(conflict => conflict.columns(["cardId", "fileId"]).doUpdateSet(changed))
+			.returning(["id", "fileId", "note", addedBy, notedBy])
 			.executeTakeFirstOrThrow()
 
 		await recordAudit(change, "card_link", { type: "card", id: cardId }, { name: card.personName, fileId, file: file.name })

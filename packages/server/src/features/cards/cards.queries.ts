@@ -20,14 +20,19 @@ function selectCards({ db, caller }: Context): SelectQueryBuilder<Tables, "cards
 	return db
 		.selectFrom("cards")
 		.select(["id", "personName", "company", "department", "title", "email", "phone", "imageFileId", "ocrStatus", "createdAt"])
+		.select(["proposed", "isDraft"])
 		.select(sql<string | null>`(select current_version_id from items where id = cards.image_file_id)`.as("imageVersionId"))
 		.select(personWithId("cards.createdBy").as("createdBy"))
 		.where("orgId", "=", caller.orgId)
-		.where("deletedAt", "is", null)
 }
 
+/** A draft opens for its creator, and for recognition, which runs as no member. */
 export function requireCard(context: Context, cardId: string, { lock = false } = {}): Promise<Card> {
-	const query = selectCards(context).where("id", "=", cardId)
+	const { userId } = context.caller
+
+	const query = selectCards(context)
+		.where("id", "=", cardId)
+		.where(eb => eb.or([eb("deletedAt", "is", null), eb.and({ isDraft: true, ...(userId && { createdBy: userId }) })]))
 
 	return (lock ? query.forNoKeyUpdate() : query).executeTakeFirstOrThrow(() => new ApiError("not_found"))
 }
@@ -35,6 +40,7 @@ export function requireCard(context: Context, cardId: string, { lock = false } =
 /** Newest first. Each word typed must be in the name or the company. */
 export async function listCards(context: Context, { q = "", cursor, limit }: CardsQuery): Promise<Page<Card>> {
 	const rows = await selectCards(context)
+		.where("deletedAt", "is", null)
 		.where(containsText("searchText", q))
 		.where(beyond(["createdAt", "id"], readCursor(cursor, z.tuple([instant, id])), "desc"))
 		.orderBy("createdAt", "desc")

@@ -64,13 +64,22 @@ export async function writeCard(change: Context, before: Card, wanted: UpdateCar
 	return { ...before, ...after }
 }
 
+/** Saving a draft takes it out of the trash. The tree's lock keeps a purge from taking a draft while it is saved. */
 export function updateCard(context: RequestContext, id: string, wanted: UpdateCardBody): Promise<Card> {
-	return inTransaction(context, async change => {
+	return changeTree(context, "shared", async change => {
 		const card = await requireCard(change, id, { lock: true })
 
 		requireNoConflict(card, wanted)
 
-		return writeCard(change, card, wanted)
+		const proposed = card.proposed.filter(field => wanted[field] === undefined)
+
+		await change.db
+			.updateTable("cards")
+			.set({ proposed, isDraft: false, deletedAt: null, deletedBy: null, purgeAt: null })
+			.where("id", "=", id)
+			.execute()
+
+		return writeCard(change, { ...card, proposed, isDraft: false }, wanted)
 	})
 }
 
@@ -82,7 +91,11 @@ export function deleteCard(context: RequestContext, id: string): Promise<void> {
 			throw new ApiError("forbidden")
 		}
 
-		await change.db.updateTable("cards").set(deletionColumns(change)).where("id", "=", id).execute()
+		await change.db
+			.updateTable("cards")
+			.set({ ...deletionColumns(change), isDraft: false })
+			.where("id", "=", id)
+			.execute()
 		await recordAudit(change, "delete", { type: "card", id }, { name: card.personName })
 	})
 }

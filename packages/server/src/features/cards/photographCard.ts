@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto"
-import { cardFields, type Card } from "@bcs/shared/api/cards"
+import { cardFields, cardPhotoFields, type Card } from "@bcs/shared/api/cards"
 import { ApiError } from "@bcs/shared/errors"
 import { splitExtension } from "@bcs/shared/rules/names"
 import type { FastifyRequest } from "fastify"
-import { z } from "zod"
 import { organisationOf } from "@/core/organisation"
 import { addFile } from "@/core/tree/addFile"
+import { deletionColumns } from "@/core/tree/deleteItem"
 import { receiveFiles } from "@/features/uploads/receiveFiles"
 import { uploadName } from "@/features/uploads/uploadFile"
 import { asOperator, inTransaction, type Context, type RequestContext } from "@/platform/context"
@@ -24,17 +24,16 @@ function applyReading(context: Context, id: string, reading: Reading | null): Pr
 			.updateTable("cards")
 			.set({ ocrStatus: reading ? "done" : "failed" })
 			.where(eb => eb.and({ id, ocrStatus: "queued" }))
-			.returning("deletedAt")
+			.returning(["deletedAt", "isDraft"])
 			.executeTakeFirst()
 
-		if (reading && card?.deletedAt === null) {
+		if (reading && card && (card.isDraft || card.deletedAt === null)) {
 			const before = await requireCard(change, id)
-			const proposals = CARD_FIELDS.filter(field => !before[field]).map(field => [
-				field,
-				cardFields.shape[field].safeParse(reading[field]).data
-			])
+			const valueOf = (field: keyof Reading): string | undefined => cardFields.shape[field].safeParse(reading[field]).data
+			const proposed = CARD_FIELDS.filter(field => !before[field] && valueOf(field))
 
-			await writeCard(change, before, Object.fromEntries(proposals.filter(([, value]) => value)))
+			await writeCard(change, before, Object.fromEntries(proposed.map(field => [field, valueOf(field)])))
+			await change.db.updateTable("cards").set({ proposed }).where("id", "=", id).execute()
 		}
 	})
 }
@@ -73,13 +72,21 @@ export const readCardJob: Job<{ cardId: string }> = {
 /** A card that is only its photo until recognition or a member fills it in. */
 export async function photographCard(request: FastifyRequest): Promise<Card> {
 	const id = await receiveFiles(request, {
-		fields: z.object({}),
+		fields: cardPhotoFields,
 		maxFileBytes: MAX_DECODE_BYTES,
-		async commit(change, { files: [content] }) {
+		async commit(change, { fields, files: [content] }) {
 			const { cardsFolderId } = await organisationOf(change)
 			const name = `card-${randomUUID()}${splitExtension(uploadName(undefined, content.filename)).extension}`
 			const image = await addFile(change, { folderId: cardsFolderId, name, content })
 			const cardId = await insertCard(change, { personName: "", company: "" }, image.id)
+
+			if (fields.draft) {
+				await change.db
+					.updateTable("cards")
+					.set({ ...deletionColumns(change), isDraft: true })
+					.where("id", "=", cardId)
+					.execute()
+			}
 
 			await enqueue(change.db, readCardJob, { cardId })
 

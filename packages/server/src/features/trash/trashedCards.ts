@@ -55,7 +55,11 @@ export async function restoreCard(change: TreeChange, id: string): Promise<Resto
 		.executeTakeFirstOrThrow(() => new ApiError("not_found"))
 
 	if (deletedAt) {
-		await change.db.updateTable("cards").set({ deletedAt: null, deletedBy: null, purgeAt: null }).where("id", "=", id).execute()
+		await change.db
+			.updateTable("cards")
+			.set({ deletedAt: null, deletedBy: null, purgeAt: null, isDraft: false })
+			.where("id", "=", id)
+			.execute()
 		await recordAudit(change, "restore", { type: "card", id }, { name })
 	}
 

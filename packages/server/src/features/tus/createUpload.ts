@@ -1,6 +1,7 @@
 import type { UploadMetadata } from "@bcs/shared/api/tus"
-import { ApiError, invalidField } from "@bcs/shared/errors"
+import { ApiError } from "@bcs/shared/errors"
 import { rankOf } from "@bcs/shared/rules/rights"
+import { refusalToReplace } from "@bcs/shared/rules/vouchers"
 import type { FastifyRequest } from "fastify"
 import { visibleItems } from "@/core/access/access"
 import { selectEntries } from "@/core/tree/items.queries"
@@ -10,7 +11,7 @@ import { finishUpload } from "./finishUpload"
 import { metadataOf, nextExpiry, requireTarget, type Upload } from "./tus.queries"
 
 /** Refuses now what the commit would refuse after the last byte. */
-async function checkTarget(context: RequestContext, metadata: UploadMetadata): Promise<void> {
+async function checkTarget(context: RequestContext, metadata: UploadMetadata, size: number): Promise<void> {
 	const target = await requireTarget(context, metadata)
 
 	const replaced =
@@ -24,8 +25,10 @@ async function checkTarget(context: RequestContext, metadata: UploadMetadata): P
 		throw new ApiError("name_taken")
 	}
 
-	if (replaced?.voucherId && replaced.rank >= rankOf("edit") && !metadata.reason) {
-		throw invalidField("reason", "reason_required")
+	const refusal = replaced?.voucherId && replaced.rank >= rankOf("edit") && refusalToReplace({ size }, metadata.reason)
+
+	if (refusal) {
+		throw refusal
 	}
 }
 
@@ -37,7 +40,7 @@ export async function createUpload(request: FastifyRequest, size: number, metada
 		throw new ApiError("too_large")
 	}
 
-	await checkTarget(context, metadataOf(metadata))
+	await checkTarget(context, metadataOf(metadata), size)
 	await requireRoom(context, size)
 
 	const upload = await context.db

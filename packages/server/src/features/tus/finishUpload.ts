@@ -5,6 +5,7 @@ import { addFileOrVersion, replaceFile } from "@/core/tree/addFile"
 import type { TreeChange } from "@/core/tree/changeTree"
 import { commitUpload, removeObjects } from "@/features/uploads/commitUpload"
 import { mimeOf } from "@/features/uploads/multipart"
+import { takeUploadedName } from "@/features/uploads/takeUploadedName"
 import type { ObjectRef, StoredObject } from "@/platform/blobs/contents"
 import { DamagedObjectError } from "@/platform/blobs/damage"
 import type { RequestContext } from "@/platform/context"
@@ -91,7 +92,13 @@ export async function finishUpload(request: FastifyRequest, upload: Upload, last
 			return { ...advanced, fileId }
 		})
 
+		const metadata = metadataOf(upload.metadata)
+
 		parts.forEach(part => spare.add(part))
+
+		if ("fileId" in metadata) {
+			await takeUploadedName(context, metadata.fileId, metadata.filename)
+		}
 
 		return finished
 	} finally {

@@ -10,6 +10,7 @@ import { requireItem } from "@/core/tree/items.queries"
 import { joinScan, nameOfJoined } from "./joinScan"
 import { parseOrRefuse } from "./multipart"
 import { receiveFiles } from "./receiveFiles"
+import { takeUploadedName } from "./takeUploadedName"
 
 const named = z.object({ name: itemName })
 
@@ -44,16 +45,20 @@ export async function uploadToFolder(request: FastifyRequest, folderId: string, 
 }
 
 export async function uploadVersion(request: FastifyRequest, fileId: string): Promise<StoredFile> {
+	let filename: string | undefined
+
 	await requireItem(request.context, "file", fileId, "edit")
 
 	await receiveFiles(request, {
 		fields: uploadFields,
 		async commit(change, { fields, files: [content] }) {
 			await replaceFile(change, await requireItem(change, "file", fileId, "edit"), content, fields.reason)
+			filename = fields.name ?? content.filename
 
 			return fileId
 		}
 	})
+	await takeUploadedName(request.context, fileId, filename)
 
 	return describeFile(request.context, fileId)
 }

@@ -1,55 +1,68 @@
-import { voucherAttributes, type Alternatives, type VoucherAttributes } from "@bcs/shared/api/vouchers"
+import { voucherAttributes, type Alternatives, type VoucherSource } from "@bcs/shared/api/vouchers"
 import { dateInJapan } from "@bcs/shared/rules/japanTime"
-import { changesBetween, isAcceptable } from "@bcs/shared/rules/vouchers"
-import { union, uniq } from "es-toolkit"
+import { effectOfReading, READ_FIELDS, type ReadValues } from "@bcs/shared/rules/readings"
+import { isAcceptable, presumedSource } from "@bcs/shared/rules/vouchers"
+import { pick, uniq } from "es-toolkit"
 import type { Selectable } from "kysely"
 import { viewerOf } from "@/core/access/viewerOf"
 import type { Context } from "@/platform/context"
 import type { Tables } from "@/platform/database/db"
-import type { VoucherReading } from "@/platform/decoder/results"
+import type { ScanQuality, VoucherReading } from "@/platform/decoder/results"
 import { learnedCounterparty } from "./learnedCounterparty"
 import { writeAttributes } from "./writeAttributes"
 
-const READ_FIELDS = ["txDate", "counterparty", "amountYen", "docType", "registrationNumber"] as const
+/** Either is missing where the file could not be read that far. */
+export type Outcome = { quality?: ScanQuality; reading?: VoucherReading }
+
+type LockedVoucher = Selectable<Tables["vouchers"]> & { name: string; mime: string }
+
 const MAX_CHOICES = 4
 
-/** Fills the fields that are still empty on a locked voucher that is still unconfirmed. */
-export async function applyReading(
-	context: Context,
-	voucher: Selectable<Tables["vouchers"]> & { name: string },
-	reading: VoucherReading
-): Promise<void> {
-	if (voucher.confirmed) {
-		return
+/** A PDF that is only pictures of pages came from a scanner. Any other picture may be a screenshot, so it casts no doubt on a member's choice. */
+function sourceOf(voucher: LockedVoucher, quality: ScanQuality | undefined): VoucherSource | null {
+	if (quality?.bornDigital === false && !voucher.mime.startsWith("image/")) {
+		return "scan"
 	}
 
-	const today = dateInJapan(context.now())
+	return voucher.sourceChosen || voucher.confirmed ? null : presumedSource(voucher.mime)
+}
+
+async function usualCounterparty(context: Context, voucher: LockedVoucher, reading: VoucherReading): Promise<string | null> {
 	// A name learned in a marked folder must not be written where any network can read it.
 	const submitter = {
 		db: context.db,
 		caller: { ...(await viewerOf(context, voucher.submittedBy)), marksLocked: !voucher.inMarkedFolder }
 	}
-	const learned = await learnedCounterparty(submitter, reading.registrationNumber, reading.phoneNumbers[0] ?? null)
-	const best = { ...reading, counterparty: learned ?? reading.counterparty }
-	const isEmpty = (field: keyof VoucherAttributes): boolean => (field === "docType" ? !voucher.typeChosen : voucher[field] === null)
-	const filled = READ_FIELDS.filter(field => isEmpty(field) && isAcceptable(field, best[field], today))
-	const values = voucherAttributes.partial().parse(Object.fromEntries(filled.map(field => [field, best[field]])))
-	const changes = changesBetween(voucher, values)
+
+	return (await learnedCounterparty(submitter, reading.registrationNumber, reading.phoneNumbers[0] ?? null)) ?? reading.counterparty
+}
+
+/** Proposes what was read where no member has spoken, and keeps the rest to be offered. */
+export async function applyReading(context: Context, voucher: LockedVoucher, { quality, reading }: Outcome): Promise<void> {
+	const today = dateInJapan(context.now())
+	const best = {
+		...reading,
+		counterparty: reading && (await usualCounterparty(context, voucher, reading)),
+		source: sourceOf(voucher, quality)
+	}
+	const accepts = (field: keyof ReadValues, value: unknown): boolean => isAcceptable(field, value ?? null, today)
+	const found = READ_FIELDS.filter(field => accepts(field, best[field]))
+	const read = voucherAttributes.partial().parse(pick(best, found))
+	const { values, changes, differences, ...marks } = effectOfReading(voucher, read)
 
 	function choices<Field extends keyof Alternatives>(field: Field): Alternatives[Field] {
-		const readings = uniq([best[field], reading[field], ...reading.alternatives[field]])
-		const held = values[field] ?? voucher[field]
+		const readings = uniq([best[field], reading?.[field], ...(reading?.alternatives[field] ?? [])])
+		const held = { ...voucher, ...values }[field]
+		const isSettled = voucher.confirmed && !differences.some(difference => difference.field === field)
 
-		return readings.filter(value => value !== held && isAcceptable(field, value, today)).slice(0, MAX_CHOICES) as Alternatives[Field]
+		return readings.filter(value => !isSettled && value !== held && accepts(field, value)).slice(0, MAX_CHOICES) as Alternatives[Field]
 	}
 
 	const also = {
-		alternatives: JSON.stringify({ txDate: choices("txDate"), counterparty: choices("counterparty"), amountYen: choices("amountYen") }),
-		proposed: union(
-			voucher.proposed,
-			changes.map(change => change.field)
-		),
-		typeChosen: voucher.typeChosen || changes.some(change => change.field === "docType")
+		...marks,
+		replaced: false,
+		differences: JSON.stringify(differences),
+		alternatives: JSON.stringify({ txDate: choices("txDate"), counterparty: choices("counterparty"), amountYen: choices("amountYen") })
 	}
 
 	if (changes.length > 0) {

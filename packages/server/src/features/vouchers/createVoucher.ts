@@ -1,6 +1,6 @@
 import { MAX_VOUCHER_PAGES, voucherUploadFields, type FileAsVoucherBody, type VoucherDetail } from "@bcs/shared/api/vouchers"
 import { ApiError } from "@bcs/shared/errors"
-import { presumedSource } from "@bcs/shared/rules/vouchers"
+import { presumedSource, requireContent } from "@bcs/shared/rules/vouchers"
 import type { FastifyRequest } from "fastify"
 import { v7 as timeOrderedId } from "uuid"
 import { recordAudit } from "@/core/audit/recordAudit"
@@ -33,6 +33,7 @@ async function insertVoucher(change: TreeChange, id: string, file: VoucherFile, 
 			docType,
 			typeChosen: given.docType !== undefined,
 			source,
+			sourceChosen: given.source !== undefined,
 			ocrStatus: "none"
 		})
 		.execute()
@@ -57,6 +58,7 @@ export async function uploadVoucher(request: FastifyRequest): Promise<VoucherDet
 		maxFiles: MAX_VOUCHER_PAGES,
 		check: fields => requireDestination(request.context, fields.folderId),
 		async merge(pages) {
+			pages.forEach(requireContent)
 			joined = pages.length > 1
 
 			return joined ? joinScan(request.context, pages) : pages[0]
@@ -94,6 +96,8 @@ export function fileAsVoucher(context: RequestContext, fileId: string, given: Fi
 		if (file.voucherId) {
 			throw new ApiError("already_voucher", { voucherId: file.voucherId })
 		}
+
+		requireContent(file)
 
 		const { sha256, mime } = await selectVersions(change.db).where("version.id", "=", file.currentVersionId).executeTakeFirstOrThrow()
 		const voucherId = timeOrderedId()

@@ -30,10 +30,7 @@ export async function describeVoucher(reader: Reader, id: string): Promise<Vouch
 		...toVoucher(row),
 		alternatives: row.alternatives ?? { txDate: [], counterparty: [], amountYen: [] },
 		duplicates: await duplicatesOf(reader, row),
-		confirmedAt: row.confirmedAt,
-		confirmedBy: row.confirmedBy
-			? await reader.db.selectFrom("users").select(["id", "displayName"]).where("id", "=", row.confirmedBy).executeTakeFirstOrThrow()
-			: null
+		differences: row.differences
 	}
 }
 

@@ -17,6 +17,7 @@ const FIELDS: Record<VoucherEdit["field"], string> = {
 	registrationNumber: "登録番号",
 	ledgerRef: "伝票番号",
 	file: "ファイルの版",
+	confirmed: "確認",
 	checked: "経理チェック",
 	deleted: "削除"
 }
@@ -24,6 +25,7 @@ const FIELDS: Record<VoucherEdit["field"], string> = {
 const WORDS: Partial<Record<VoucherEdit["field"], Record<string, string>>> = {
 	docType: { invoice: "請求書", receipt: "領収書", quote: "見積書", contract: "契約書", other: "その他" },
 	source: { scan: "スキャナ保存", electronic: "電子取引" },
+	confirmed: { true: "確認済み", false: "未確認" },
 	checked: { true: "チェック済み", false: "未チェック" },
 	deleted: { true: "削除済み", false: "有効" }
 }
@@ -54,7 +56,7 @@ const ATTRIBUTES = [
 export const INDEX_HEADER = [
 	"連番",
 	...ATTRIBUTES.map(field => FIELDS[field]),
-	"確認",
+	FIELDS.confirmed,
 	"原本保管が必要な理由",
 	"保存日時（JST）",
 	"提出者",
@@ -64,14 +66,16 @@ export const INDEX_HEADER = [
 	"SHA-256",
 	"証憑ID",
 	FIELDS.checked,
-	"重複の可能性"
+	"重複の可能性",
+	"確認者",
+	"確認日時（JST）"
 ]
 
 export function indexRow(serial: number, voucher: Voucher, version: number, file: ExportedFile): CsvCell[] {
 	return [
 		serial,
 		...ATTRIBUTES.map(field => inWords(field, voucher[field]?.toString() ?? null)),
-		voucher.confirmed ? "確認済み" : "未確認",
+		inWords("confirmed", String(voucher.confirmed)),
 		voucher.keepPaper.map(reason => KEEP_PAPER[reason]).join("、"),
 		inJapan(voucher.savedAt),
 		voucher.submittedBy.displayName,
@@ -81,7 +85,9 @@ export function indexRow(serial: number, voucher: Voucher, version: number, file
 		file.sha256,
 		voucher.id,
 		inWords("checked", String(voucher.checked)),
-		voucher.duplicate ? "あり" : null
+		voucher.duplicate ? "あり" : null,
+		voucher.confirmedBy?.displayName ?? null,
+		voucher.confirmedAt && inJapan(voucher.confirmedAt)
 	]
 }
 
@@ -120,4 +126,20 @@ export const PARTIAL_NOTICE = {
 		"This export covers only the vouchers that the person who made it can see. For all of the company's vouchers, ask an administrator.",
 		""
 	].join("\r\n")
+}
+
+export const MISSING = {
+	name: "MISSING.txt",
+	/** Stands in the tables where the file's name would. */
+	path: "（原本なし：MISSING.txt を参照）",
+	heading: [
+		"\ufeff次の原本は、サーバー上で失われているか破損しているため、このZIPに含まれていません。バックアップからの復旧を運用担当者に依頼してください。",
+		"These originals are lost or damaged on the server, and are not in this ZIP. Ask the operator to restore them from a backup.",
+		"",
+		""
+	].join("\r\n")
+}
+
+export function missingLine(voucher: Voucher, version: number, file: ExportedFile): string {
+	return `${file.path}  元のファイル名：${voucher.name}  版：${version}  証憑ID：${voucher.id}  SHA-256：${file.sha256}\r\n`
 }

@@ -1,5 +1,6 @@
 import type { Voucher, VoucherFilter, VoucherTotals } from "@bcs/shared/api/vouchers"
 import { splitExtension } from "@bcs/shared/rules/names"
+import { withConfirmation } from "@bcs/shared/rules/vouchers"
 import { windowsName } from "@bcs/shared/rules/windowsNames"
 import { groupBy } from "es-toolkit"
 import mimeTypes from "mime"
@@ -10,8 +11,8 @@ import { csvLines, type CsvCell } from "@/platform/csv"
 import { eachPage } from "@/platform/database/paging"
 import { createSpool, type Spool } from "@/platform/spool"
 import type { ZipEntry } from "@/platform/zip"
-import { withBytes, type StoredEntry } from "@/platform/zipEntries"
-import { HISTORY_HEADER, historyRow, INDEX_HEADER, indexRow, PARTIAL_NOTICE, type ExportedFile } from "./exportTables"
+import { HISTORY_HEADER, historyRow, INDEX_HEADER, indexRow, MISSING, missingLine, PARTIAL_NOTICE, type ExportedFile } from "./exportTables"
+import { readableOriginals } from "./missingOriginals"
 import { searchVouchers, totalVouchers } from "./searchVouchers"
 import { selectEdits, toEdit } from "./voucherHistory"
 
@@ -50,60 +51,96 @@ function readBatch(context: RequestContext, filter: VoucherFilter, cursor: strin
 
 			const edits = await selectEdits(db)
 				.where(eb => eb("edit.voucherId", "=", eb.fn.any(eb.val(page.items.map(voucher => voucher.id)))))
-				.orderBy("edit.id")
+				.orderBy("edit.id", "desc")
 				.execute()
 
 			return { ...page, versions: groupBy(versions, version => version.fileId), edits: groupBy(edits, edit => edit.voucherId) }
 		})
 }
 
-/** Yields the original files, and adds their lines to the index and history tables. */
-async function* originals(context: RequestContext, filter: VoucherFilter, index: Spool, history: Spool): AsyncGenerator<StoredEntry> {
-	let serial = 0
+type Spools = Record<"index" | "history" | "missing", Spool>
 
-	for await (const batch of eachPage(cursor => readBatch(context, filter, cursor))) {
+/** Yields the original files that can be read, and adds their lines to the tables. Returns how many could not. */
+async function* originals(context: RequestContext, filter: VoucherFilter, spools: Spools): AsyncGenerator<ZipEntry, number> {
+	let [counted, missingCount] = [0, 0]
+
+	for await (const { items, versions, edits } of eachPage(cursor => readBatch(context, filter, cursor))) {
+		const listed = items.map(voucher => {
+			const serial = ++counted
+			const files = (versions[voucher.fileId] ?? []).map(version => ({
+				name: pathOf(serial, voucher, version),
+				savedAt: version.createdAt,
+				voucherId: voucher.id,
+				object: version
+			}))
+
+			return { voucher, serial, files }
+		})
+
+		const missing = yield* readableOriginals(
+			context,
+			listed.flatMap(({ files }) => files)
+		)
 		const [indexRows, historyRows]: [CsvCell[][], CsvCell[][]] = [[], []]
 
-		for (const voucher of batch.items) {
-			const files = new Map<string | null, ExportedFile>()
+		for (const { voucher, serial, files } of listed) {
+			const byNumber = new Map<string | null, ExportedFile>()
 
-			serial++
+			for (const original of files) {
+				const { id, number, sha256 } = original.object
+				const file = { path: original.name, sha256 }
 
-			for (const version of batch.versions[voucher.fileId] ?? []) {
-				const file = { path: pathOf(serial, voucher, version), sha256: version.sha256 }
-
-				files.set(String(version.number), file)
-
-				if (version.id === voucher.currentVersionId) {
-					indexRows.push(indexRow(serial, voucher, version.number, file))
+				if (missing.has(original)) {
+					await spools.missing.add(Buffer.from(missingLine(voucher, number, file)))
+					await recordAudit(
+						context,
+						"export_incomplete",
+						{ type: "voucher", id: voucher.id },
+						{ name: voucher.name, version: number }
+					)
+					file.path = MISSING.path
 				}
 
-				yield { name: file.path, savedAt: version.createdAt, object: version }
+				byNumber.set(String(number), file)
+
+				if (id === voucher.currentVersionId) {
+					indexRows.push(indexRow(serial, voucher, number, file))
+				}
 			}
 
-			for (const edit of batch.edits[voucher.id] ?? []) {
-				historyRows.push(historyRow(serial, voucher, toEdit(edit), edit.field === "file" ? files.get(edit.oldValue) : undefined))
+			for (const edit of withConfirmation((edits[voucher.id] ?? []).map(toEdit), voucher).toReversed()) {
+				historyRows.push(historyRow(serial, voucher, edit, edit.field === "file" ? byNumber.get(edit.oldValue) : undefined))
 			}
 		}
 
-		await index.add(csvLines(indexRows))
-		await history.add(csvLines(historyRows))
+		missingCount += missing.size
+
+		await spools.index.add(csvLines(indexRows))
+		await spools.history.add(csvLines(historyRows))
 	}
+
+	return missingCount
 }
 
 /** The tables come last, so that they describe exactly the files that went before. */
 async function* entriesOf(context: RequestContext, filter: VoucherFilter, totals: VoucherTotals): AsyncGenerator<ZipEntry> {
-	const [index, history] = [createSpool(), createSpool()]
+	const spools = { index: createSpool(), history: createSpool(), missing: createSpool() }
 
 	try {
-		await index.add(csvLines([INDEX_HEADER], { isHeader: true }))
-		await history.add(csvLines([HISTORY_HEADER], { isHeader: true }))
+		await spools.index.add(csvLines([INDEX_HEADER], { isHeader: true }))
+		await spools.history.add(csvLines([HISTORY_HEADER], { isHeader: true }))
+		await spools.missing.add(Buffer.from(MISSING.heading))
 
-		yield* withBytes(context, originals(context, filter, index, history))
-		yield { name: "index.csv", savedAt: context.now(), body: index.read() }
-		yield { name: "history.csv", savedAt: context.now(), body: history.read() }
+		const missingCount = yield* originals(context, filter, spools)
+
+		yield { name: "index.csv", savedAt: context.now(), body: spools.index.read() }
+		yield { name: "history.csv", savedAt: context.now(), body: spools.history.read() }
+
+		if (missingCount > 0) {
+			yield { name: MISSING.name, savedAt: context.now(), body: spools.missing.read() }
+		}
 	} finally {
-		await Promise.all([index.close(), history.close()])
+		await Promise.all(Object.values(spools).map(spool => spool.close()))
 	}
 
 	if (!totals.complete) {

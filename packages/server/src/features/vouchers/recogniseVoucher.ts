@@ -3,13 +3,10 @@ import { recogniseVoucher, type VoucherToRead } from "@/core/tree/queueRecogniti
 import { asOperator, inTransaction, type Context } from "@/platform/context"
 import type { ObjectRef } from "@/platform/blobs/contents"
 import { MAX_DECODE_BYTES } from "@/platform/decoder/limits"
-import type { ScanQuality, VoucherReading } from "@/platform/decoder/results"
 import { UnreadableError } from "@/platform/decoder/unreadable"
 import type { Job } from "@/platform/jobs/job"
-import { applyReading } from "./applyReading"
+import { applyReading, type Outcome } from "./applyReading"
 import { lockVoucher } from "./vouchers.queries"
-
-type Outcome = { quality?: ScanQuality; reading?: VoucherReading }
 
 /** A file that cannot be read is an outcome. Any other failure is thrown for the queue to try again, until the last attempt. */
 async function decode(context: Context, object: ObjectRef, isLast: boolean): Promise<Outcome> {
@@ -45,7 +42,7 @@ export const recogniseVoucherJob: Job<VoucherToRead> = {
 			.selectFrom("vouchers")
 			.innerJoin("items", "items.id", "vouchers.fileId")
 			.innerJoin("fileVersions as version", "version.id", "items.currentVersionId")
-			.select(["items.name", "version.objectKey", "version.size", "version.sha256"])
+			.select(["items.name", "version.mime", "version.objectKey", "version.size", "version.sha256"])
 			.where("vouchers.id", "=", voucherId)
 			.where("vouchers.ocrStatus", "=", "queued")
 			.executeTakeFirst()
@@ -64,9 +61,7 @@ export const recogniseVoucherJob: Job<VoucherToRead> = {
 				return
 			}
 
-			if (reading) {
-				await applyReading(transaction, { ...voucher, name: file.name }, reading)
-			}
+			await applyReading(transaction, { ...voucher, name: file.name, mime: file.mime }, { quality, reading })
 
 			await transaction.db
 				.updateTable("vouchers")

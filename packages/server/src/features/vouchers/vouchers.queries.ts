@@ -6,6 +6,7 @@ import { sql, type Selectable, type SelectQueryBuilder, type SqlBool } from "kys
 import { demand, visibleItems, type Reader } from "@/core/access/access"
 import { holds, rankIn } from "@/core/access/accessRule"
 import { asInOffice, openItem } from "@/core/access/markedFolders"
+import { personWithId } from "@/core/person"
 import { refuseIfDeleted } from "@/core/tree/versions.queries"
 import type { Tables } from "@/platform/database/db"
 import { plannerFence } from "@/platform/database/plannerFence"
@@ -14,13 +15,17 @@ import { prepared } from "@/platform/database/prepared"
 export type VoucherQuery<Row = object> = SelectQueryBuilder<Tables & { voucher: Tables["vouchers"] }, "voucher", Row>
 
 export type VoucherRow = Selectable<Tables["vouchers"]> &
-	Pick<Voucher, "name" | "folderId" | "currentVersionId" | "mime" | "size" | "duplicate"> & { rank: number; submitterName: string }
+	Pick<Voucher, "name" | "folderId" | "currentVersionId" | "mime" | "size" | "duplicate"> & {
+		rank: number
+		submitterName: string
+		confirmer: Voucher["confirmedBy"]
+	}
 
 /** Every column but the search tokens (`marks`), which take longer to parse than all the others. */
 const COLUMNS = sql`
 	id, org_id, file_id, submitted_by, saved_at, scope_id, in_marked_folder, deleted, confirmed, checked, had_duplicate, sort_counterparty, tx_date, amount_yen, received_date, doc_type, source,
 	search_counterparty, search_ledger_ref, search_memo, registration_number, counterparty, ledger_ref, memo, sha256, revision,
-	confirmed_at, confirmed_by, ocr_status, type_chosen, proposed, alternatives, phone, low_resolution, not_colour`
+	confirmed_at, confirmed_by, ocr_status, type_chosen, proposed, alternatives, differences, phone, low_resolution, not_colour`
 
 /** The access check on the voucher's copy of its scope and mark. "is true" makes it one hashed look-up that leaves an index's order intact. */
 export function mayView({ caller }: Reader, alias: string = "voucher"): ReturnType<typeof sql<SqlBool>> {
@@ -85,7 +90,7 @@ export async function loadVouchers(reader: Reader, ids: string[]): Promise<Vouch
 
 	const { rows } = await sql<VoucherRow>`
 		select voucher.*, file.*, ${hasDuplicate(reader)} as duplicate,
-			(select display_name from users where users.id = voucher.submitted_by) as submitter_name
+			(select display_name from users where users.id = voucher.submitted_by) as submitter_name, ${personWithId("voucher.confirmedBy")} as confirmer
 		from unnest(${ids}::uuid[]) with ordinality as wanted (id, place),
 			lateral (select ${COLUMNS} from vouchers where id = wanted.id ${plannerFence}) voucher,
 			lateral ${file.modifyEnd(plannerFence)} file
@@ -128,6 +133,7 @@ export function toVoucher(row: VoucherRow): Voucher {
 	return {
 		...row,
 		submittedBy: { id: row.submittedBy, displayName: row.submitterName },
+		confirmedBy: row.confirmer,
 		level: levelOf(row.rank),
 		keepPaper: reasonsToKeepPaper(row)
 	}

@@ -11,6 +11,7 @@ import { fileAsVoucher, uploadVoucher } from "./createVoucher"
 import { describeVoucher, viewVoucher } from "./describeVoucher"
 import { exportList } from "./exportList"
 import { exportVouchers } from "./exportVouchers"
+import { listMissingOriginals } from "./missingOriginals"
 import { saveVoucher } from "./saveVoucher"
 import { searchVouchers, totalVouchers } from "./searchVouchers"
 import { listEdits } from "./voucherHistory"
@@ -34,6 +35,7 @@ export const voucherHandlers: Handlers<typeof voucherRoutes> = {
 		return sendExport(reply, name, "text/csv; charset=utf-8", body)
 	},
 	checkVouchers: ({ context, body }) => checkVouchers(context, body),
+	listMissingOriginals: ({ context, query }) => listMissingOriginals(context, query),
 	getVoucher: ({ context, params }) => viewVoucher(context, params.id),
 	saveVoucher: ({ context, params, body }) => saveVoucher(context, params.id, body),
 	deleteVoucher: async ({ context, params, query, body }) => {

@@ -1,6 +1,6 @@
 import type { VoucherAttributes } from "@bcs/shared/api/vouchers"
 import { foldForSearch } from "@bcs/shared/rules/text"
-import type { AttributeChange } from "@bcs/shared/rules/vouchers"
+import { type AttributeChange, CONFIRMATION } from "@bcs/shared/rules/vouchers"
 import { pick } from "es-toolkit"
 import { sql, type Updateable } from "kysely"
 import { recordAudit } from "@/core/audit/recordAudit"
@@ -36,12 +36,14 @@ export async function writeAttributes(context: Context, { voucher, values, chang
 		.where("id", "=", voucher.id)
 		.execute()
 
-	if (changes.length > 0) {
+	const lines = also.confirmedAt ? [...changes, CONFIRMATION] : changes
+
+	if (lines.length > 0) {
 		await db
 			.insertInto("voucherEdits")
 			.values(
-				changes.map(change => ({
-					...change,
+				lines.map(line => ({
+					...line,
 					orgId: caller.orgId,
 					voucherId: voucher.id,
 					reason: reason || null,

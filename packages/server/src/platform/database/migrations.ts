@@ -20,6 +20,8 @@ import seenShares from "./migrations/0019_seen_shares"
 import redrawPreviews from "./migrations/0020_redraw_previews"
 import monthEnd from "./migrations/0021_month_end"
 import finding from "./migrations/0022_finding"
+import cardDrafts from "./migrations/0023_card_drafts"
+import voucherReadings from "./migrations/0024_voucher_readings"
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, string> = {
@@ -44,5 +46,7 @@ export const migrations: Record<string, string> = {
 	"0019_seen_shares": seenShares,
 	"0020_redraw_previews": redrawPreviews,
 	"0021_month_end": monthEnd,
-	"0022_finding": finding
+	"0022_finding": finding,
+	"0023_card_drafts": cardDrafts,
+	"0024_voucher_readings": voucherReadings
 }

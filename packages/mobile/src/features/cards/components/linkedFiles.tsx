@@ -5,6 +5,7 @@ import { View } from "react-native"
 import { pickFile } from "@/features/browse/pickers/pickFile"
 import { addCardLink, removeCardLink, useCardLinks } from "@/features/cards/cards.queries"
 import { errorText } from "@/lib/api/errorText"
+import { joinFacts } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
 import { openScreen } from "@/lib/navigation"
 import { useMe } from "@/lib/session/me"
@@ -12,6 +13,7 @@ import { Button } from "@/ui/controls/button"
 import { ItemIcon } from "@/ui/display/itemIcon"
 import { Text } from "@/ui/display/text"
 import { Notice } from "@/ui/feedback/notice"
+import { saveChanges } from "@/ui/form/saveChanges"
 import { SectionTitle } from "@/ui/lists/facts"
 import { ItemRow } from "@/ui/lists/itemRow"
 import { askForText } from "@/ui/overlay/askForText"
@@ -25,13 +27,19 @@ function linkWithNote(cardId: string, file: FileEntry, initial?: string | null):
 		initial: initial ?? "",
 		confirmLabel: initial === undefined ? t("cards.confirmLink") : undefined,
 		schema: linkNote,
-		save: note => addCardLink(cardId, { fileId: file.id, note })
+		save: note =>
+			saveChanges({
+				before: { note: initial ?? "" },
+				changes: { note },
+				labelOf: () => t("cards.note"),
+				send: body => addCardLink(cardId, { fileId: file.id, ...body })
+			})
 	})
 }
 
 function LinkRow({ cardId, link }: { cardId: string; link: CardLink }): ReactNode {
 	const { user } = useMe()
-	const { file, note, addedBy } = link
+	const { file, note, addedBy, notedBy = addedBy } = link
 	const title = file?.name ?? t("cards.hiddenFile")
 	const canUnlink = file !== undefined || user.role === "admin" || user.id === addedBy.id
 
@@ -66,7 +74,10 @@ function LinkRow({ cardId, link }: { cardId: string; link: CardLink }): ReactNod
 					/>
 				)
 			}
-			subtitle={t("cards.linkedBy", { name: addedBy.displayName })}
+			subtitle={joinFacts(
+				t("cards.linkedBy", { name: addedBy.displayName }),
+				note && notedBy.id !== addedBy.id && t("cards.notedBy", { name: notedBy.displayName })
+			)}
 			onMenu={canUnlink ? openLinkMenu : undefined}
 			onPress={() =>
 				file

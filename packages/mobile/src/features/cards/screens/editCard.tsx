@@ -20,9 +20,12 @@ function fieldsOf(card?: Card): CardFields {
 	return mapValues(cardFields.shape, (_schema, field) => card?.[field] ?? "")
 }
 
-function CardFieldList({ form }: { form: ApiForm<CardFields> }): ReactNode {
+function CardFieldList({ form, isUnsaved }: { form: ApiForm<CardFields>; isUnsaved?: boolean }): ReactNode {
 	return (
-		<FormBody form={form}>
+		<FormBody
+			form={form}
+			isUnsaved={isUnsaved}
+		>
 			{FIELDS.map(field => (
 				<FormText
 					key={field}
@@ -58,7 +61,7 @@ function EditCard({ card }: { card: Card }): ReactNode {
 		fields: FIELDS,
 		draftOf: fieldsOf,
 		labelOf: field => t(`cards.fields.${field}`),
-		isBeingRead: ({ ocrStatus }) => ocrStatus === "queued",
+		proposedIn: ({ proposed }) => proposed,
 		send: body => updateCard(card.id, body),
 		onSaved() {
 			showToast(t("common.saved"))
@@ -68,7 +71,10 @@ function EditCard({ card }: { card: Card }): ReactNode {
 
 	return (
 		<CardLayout card={card}>
-			<CardFieldList form={form} />
+			<CardFieldList
+				form={form}
+				isUnsaved={card.isDraft}
+			/>
 		</CardLayout>
 	)
 }

@@ -1,4 +1,5 @@
 import type { VoucherDetail, VoucherEdit } from "@bcs/shared/api/vouchers"
+import { withConfirmation } from "@bcs/shared/rules/vouchers"
 import { type ReactNode, useEffect, useEffectEvent } from "react"
 import { View } from "react-native"
 import { DownloadControl } from "@/features/transfers/components/downloadControl"
@@ -119,7 +120,7 @@ export function EditHistory({ voucher }: { voucher: VoucherDetail }): ReactNode 
 				role="list"
 				className="-mt-2"
 			>
-				{items.map(edit => (
+				{(hasMore ? items : withConfirmation(items, voucher)).map(edit => (
 					<EditLine
 						key={edit.id}
 						voucher={voucher}

@@ -2,22 +2,15 @@ import type { VoucherFilter } from "@bcs/shared/api/vouchers"
 import { type ReactNode, useEffect, useRef } from "react"
 import { ScrollView, View } from "react-native"
 import { Chip } from "@/features/vouchers/components/chip"
-import { nextToConfirm, useVoucherTotals } from "@/features/vouchers/vouchers.queries"
+import { startReview } from "@/features/vouchers/review"
+import { useVoucherTotals } from "@/features/vouchers/vouchers.queries"
 import type { Condition } from "@/features/vouchers/voucherSearch"
 import { setVoucherSearch } from "@/features/vouchers/voucherSearch.store"
 import { totalsText } from "@/features/vouchers/voucherText"
 import { t } from "@/lib/i18n/i18n"
-import { openScreen } from "@/lib/navigation"
 import { Button } from "@/ui/controls/button"
 import { Text } from "@/ui/display/text"
-import { showSnackbar } from "@/ui/feedback/snackbar.store"
 import { showError } from "@/ui/overlay/dialogs"
-
-async function review(filter: VoucherFilter): Promise<void> {
-	const next = await nextToConfirm(filter)
-
-	return next ? openScreen("Voucher", { voucherId: next.id }) : showSnackbar(t("common.needsLevel.edit"))
-}
 
 type Props = { filter: VoucherFilter; conditions: Condition[]; beingRead: number }
 
@@ -73,7 +66,7 @@ export function ListSummary({ filter, conditions, beingRead }: Props): ReactNode
 							variant="plain"
 							label={t("vouchers.review", { count: totals.unconfirmed })}
 							needs={{ online: true }}
-							onPress={() => review(filter).catch(showError)}
+							onPress={() => startReview(filter).catch(showError)}
 						/>
 					)}
 				</View>

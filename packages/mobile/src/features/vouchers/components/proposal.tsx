@@ -1,25 +1,26 @@
-import type { Alternatives, VoucherDetail, VoucherField } from "@bcs/shared/api/vouchers"
+import type { Alternatives, VoucherField } from "@bcs/shared/api/vouchers"
 import { uniq } from "es-toolkit/array/uniq"
 import type { ReactNode } from "react"
-import { View } from "react-native"
+import { ScrollView, View } from "react-native"
 import { Chip } from "@/features/vouchers/components/chip"
-import { draftText, type VoucherForm } from "@/features/vouchers/hooks/useVoucherForm"
+import type { VoucherEditor } from "@/features/vouchers/hooks/useVoucherEditor"
+import { draftText, readValueOf } from "@/features/vouchers/hooks/useVoucherForm"
 import { valueText } from "@/features/vouchers/voucherText"
 import { t } from "@/lib/i18n/i18n"
-import { needsEdit } from "@/ui/controls/actions"
 import { Icon } from "@/ui/display/icon"
 import { Text } from "@/ui/display/text"
 import { useField } from "@/ui/form/fields"
 
-type Props = { form: VoucherForm; voucher: VoucherDetail; field: VoucherField; children: ReactNode }
+type Props = { editor: VoucherEditor; field: VoucherField; suggested?: string[]; children: ReactNode }
 
-/** Marks a field while it holds what recognition proposed, and offers the other readings under it. */
-export function Proposal({ form, voucher, field, children }: Props): ReactNode {
+/** Marks a field while it holds what recognition proposed, and offers other values under it, on one line. */
+export function Proposal({ editor: { form, voucher, availability }, field, suggested = [], children }: Props): ReactNode {
 	const { value, onChange } = useField(form, field)
 	const stored = voucher[field]
 	const proposed = voucher.proposed.includes(field) && stored !== null ? [stored] : []
-	const others = voucher.alternatives[field as keyof Alternatives] as (string | number)[] | undefined
-	const readings = others ? uniq([...proposed, ...others]).filter(reading => draftText(reading) !== value) : []
+	const read = voucher.differences.filter(difference => difference.field === field && !difference.applied).map(readValueOf)
+	const others = voucher.confirmed && read.length === 0 ? [] : (voucher.alternatives[field as keyof Alternatives] ?? [])
+	const choices = uniq([...read, ...suggested, ...proposed, ...others]).filter(choice => draftText(choice) !== value)
 
 	return (
 		<View>
@@ -43,24 +44,29 @@ export function Proposal({ form, voucher, field, children }: Props): ReactNode {
 					</Text>
 				</View>
 			)}
-			{readings.length > 0 && (
-				<View className="-mb-2 flex-row flex-wrap items-center gap-x-2 px-1">
+			{choices.length > 0 && (
+				<ScrollView
+					horizontal
+					keyboardShouldPersistTaps="handled"
+					className="-mb-3"
+					contentContainerClassName="items-center gap-2 px-1"
+				>
 					<Text
 						variant="caption"
-						tone="muted"
+						tone={choices[0] === read[0] ? "warning" : "muted"}
 					>
-						{t("vouchers.or")}
+						{t(choices[0] === read[0] ? "vouchers.differs.read" : "vouchers.or")}
 					</Text>
-					{readings.map(reading => (
+					{choices.map(choice => (
 						<Chip
-							key={reading}
-							text={valueText(field, reading)}
-							label={t("vouchers.useReading", { value: valueText(field, reading), field: t(`vouchers.fields.${field}`) })}
-							needs={needsEdit(voucher.level)}
-							onPress={() => onChange(draftText(reading))}
+							key={choice}
+							text={valueText(field, choice)}
+							label={t("vouchers.useReading", { value: valueText(field, choice), field: t(`vouchers.fields.${field}`) })}
+							needs={availability.needs}
+							onPress={() => onChange(draftText(choice))}
 						/>
 					))}
-				</View>
+				</ScrollView>
 			)}
 		</View>
 	)

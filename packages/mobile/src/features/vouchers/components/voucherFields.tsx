@@ -4,6 +4,7 @@ import type { ComponentProps, ReactNode } from "react"
 import { useFormState, useWatch } from "react-hook-form"
 import { Fold } from "@/features/vouchers/components/fold"
 import { Proposal } from "@/features/vouchers/components/proposal"
+import { useNameSuggestions } from "@/features/vouchers/hooks/useNameSuggestions"
 import type { VoucherEditor } from "@/features/vouchers/hooks/useVoucherEditor"
 import { attributeText, choicesOf } from "@/features/vouchers/voucherText"
 import { joinFacts } from "@/lib/i18n/format"
@@ -16,18 +17,23 @@ import { useWideLayout } from "@/ui/theme"
 
 const FOLDED = ["source", "receivedDate", "registrationNumber", "ledgerRef", "memo"] as const
 
-type ReadFieldProps = Pick<ComponentProps<typeof FormText>, "as" | "kind" | "trailing"> & { editor: VoucherEditor; field: VoucherField }
+type ReadFieldProps = Pick<ComponentProps<typeof FormText>, "as" | "kind" | "trailing"> & {
+	editor: VoucherEditor
+	field: VoucherField
+	suggested?: string[]
+}
 
 /** A field that recognition fills. On a PC, Enter in it saves and moves on. */
-function ReadField({ editor: { form, voucher, availability, saveAndNext }, field, ...input }: ReadFieldProps): ReactNode {
+function ReadField({ editor, field, suggested, ...input }: ReadFieldProps): ReactNode {
+	const { form, availability, saveAndNext } = editor
 	const readOnly = useWhyUnavailable(availability) !== null
 	const savesOnEnter = useWideLayout() && !readOnly
 
 	return (
 		<Proposal
-			form={form}
-			voucher={voucher}
+			editor={editor}
 			field={field}
+			suggested={suggested}
 		>
 			<FormText
 				{...input}
@@ -63,6 +69,7 @@ export function KeyFields(editor: VoucherEditor): ReactNode {
 			<ReadField
 				editor={editor}
 				field="counterparty"
+				suggested={useNameSuggestions(editor)}
 			/>
 			<ReadField
 				editor={editor}
@@ -77,7 +84,7 @@ export function KeyFields(editor: VoucherEditor): ReactNode {
 export function OtherFields(editor: VoucherEditor): ReactNode {
 	const { form, voucher, availability } = editor
 	const readOnly = useWhyUnavailable(availability) !== null
-	const { errors } = useFormState({ control: form.control })
+	const { errors, dirtyFields } = useFormState({ control: form.control })
 	const registration = parseRegistrationNumber(useWatch({ control: form.control, name: "registrationNumber" }))
 	const isDoubtful = "value" in registration && !hasValidCheckDigit(registration.value)
 	const named = (name: VoucherField) => ({ form, name, label: t(`vouchers.fields.${name}`) })
@@ -85,8 +92,7 @@ export function OtherFields(editor: VoucherEditor): ReactNode {
 	return (
 		<>
 			<Proposal
-				form={form}
-				voucher={voucher}
+				editor={editor}
 				field="docType"
 			>
 				<FormChoice
@@ -98,13 +104,18 @@ export function OtherFields(editor: VoucherEditor): ReactNode {
 			<Fold
 				label={t("vouchers.moreFields")}
 				summary={joinFacts(...FOLDED.map(field => attributeText(voucher, field)))}
-				reveal={isDoubtful || FOLDED.some(field => errors[field])}
+				reveal={isDoubtful || voucher.proposed.includes("source") || FOLDED.some(field => errors[field] || dirtyFields[field])}
 			>
-				<FormChoice
-					{...named("source")}
-					{...availability}
-					options={choicesOf("source", voucherSource.options)}
-				/>
+				<Proposal
+					editor={editor}
+					field="source"
+				>
+					<FormChoice
+						{...named("source")}
+						{...availability}
+						options={choicesOf("source", voucherSource.options)}
+					/>
+				</Proposal>
 				<FormText
 					{...named("receivedDate")}
 					as="date"

@@ -20,13 +20,13 @@ export function readAgain({ id, level }: VoucherDetail): Action {
 }
 
 function Recognition({ voucher }: { voucher: VoucherDetail }): ReactNode {
-	const { ocrStatus, proposed } = voucher
+	const { ocrStatus, confirmed, proposed } = voucher
 
 	if (ocrStatus === "queued") {
-		return <Notice message={t("vouchers.reading")} />
+		return <Notice message={t(confirmed ? "vouchers.readingAfterSave" : "vouchers.reading")} />
 	}
 
-	if (ocrStatus === "failed") {
+	if (ocrStatus === "failed" && !confirmed) {
 		return (
 			<Notice
 				kind="warning"
@@ -50,7 +50,7 @@ function Recognition({ voucher }: { voucher: VoucherDetail }): ReactNode {
 }
 
 export function VoucherNotices({ voucher }: { voucher: VoucherDetail }): ReactNode {
-	const { deleted, confirmed, keepPaper, receivedDate, duplicates } = voucher
+	const { deleted, keepPaper, receivedDate, duplicates } = voucher
 	const [duplicate] = duplicates
 	const paperReasons = compact([...keepPaper, keepPaper.includes("late") && !receivedDate && ("presumed" as const)])
 
@@ -72,7 +72,8 @@ export function VoucherNotices({ voucher }: { voucher: VoucherDetail }): ReactNo
 					message={paperReasons.map(reason => t(`vouchers.keepPaper.${reason}`)).join("\n")}
 				/>
 			)}
-			{!confirmed && !deleted && <Recognition voucher={voucher} />}
+			{voucher.proposed.includes("source") && voucher.source === "scan" && <Notice message={t("vouchers.looksScanned")} />}
+			{!deleted && <Recognition voucher={voucher} />}
 		</>
 	)
 }

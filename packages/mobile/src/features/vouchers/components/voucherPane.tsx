@@ -1,6 +1,7 @@
 import type { VoucherDetail } from "@bcs/shared/api/vouchers"
 import { type ReactNode, type Ref, useImperativeHandle } from "react"
 import { useWindowDimensions, View } from "react-native"
+import { ReadingDifferences } from "@/features/vouchers/components/readingDifferences"
 import { KeyFields, OtherFields } from "@/features/vouchers/components/voucherFields"
 import { VoucherNotices } from "@/features/vouchers/components/voucherNotices"
 import { VoucherRecord } from "@/features/vouchers/components/voucherRecord"
@@ -43,6 +44,7 @@ function LoadedPane({ voucher, pictureBeside, onSaved, bar, ref }: Props & { vou
 				<ScrollScreen>
 					{!pictureBeside && <View style={{ height: height * PICTURE_SHARE }}>{picture}</View>}
 					<KeyFields {...editor} />
+					<ReadingDifferences {...editor} />
 					<VoucherNotices voucher={voucher} />
 					<OtherFields {...editor} />
 					<VoucherRecord voucher={voucher} />

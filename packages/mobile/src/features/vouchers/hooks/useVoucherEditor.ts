@@ -1,6 +1,7 @@
 import type { VoucherDetail } from "@bcs/shared/api/vouchers"
 import { useRef } from "react"
 import { useFormState } from "react-hook-form"
+import { askBeforeSaving } from "@/features/vouchers/askBeforeSaving"
 import { useVoucherForm, type VoucherForm } from "@/features/vouchers/hooks/useVoucherForm"
 import { duplicateText } from "@/features/vouchers/voucherText"
 import { showToast } from "@/lib/device/toast"
@@ -10,6 +11,7 @@ import { useLeaveGuard } from "@/ui/form/useLeaveGuard"
 import { confirmDiscard, inform } from "@/ui/overlay/dialogs"
 
 export type VoucherEditor = {
+	/** Its `submit` first asks about empty fields and about a reading that has not been seen. */
 	form: VoucherForm
 	voucher: VoucherDetail
 	availability: Availability
@@ -35,6 +37,7 @@ function newWarning(before: VoucherDetail, saved: VoucherDetail): [title: string
 /** The form, with what follows a save. */
 export function useVoucherEditor(voucher: VoucherDetail, moveOn: (saved: VoucherDetail) => unknown): VoucherEditor {
 	const movingOn = useRef(false)
+	const isSaving = useRef(false)
 	const availability = { needs: needsEdit(voucher.level), blockedBecause: voucher.deleted && t("vouchers.isDeleted") }
 
 	const form = useVoucherForm(voucher, async saved => {
@@ -56,20 +59,32 @@ export function useVoucherEditor(voucher: VoucherDetail, moveOn: (saved: Voucher
 	// A save may itself leave the screen.
 	useLeaveGuard(isDirty && !isSubmitting)
 
-	async function saveAndNext(): Promise<void> {
-		if (voucher.confirmed && !isDirty) {
-			return void (await moveOn(voucher))
+	async function save(andMoveOn: boolean): Promise<void> {
+		if (isSaving.current) {
+			return
 		}
 
-		movingOn.current = true
+		isSaving.current = true
+		movingOn.current = andMoveOn
 
-		return form.submit().finally(() => {
-			movingOn.current = false
+		await submitIfSure().finally(() => {
+			isSaving.current = false
 		})
 	}
 
+	// This is the form as it was before the question. If a reading arrives meanwhile, the save is refused as stale, and the member sees it.
+	async function submitIfSure(): Promise<void> {
+		if (!(await form.trigger()) || (await askBeforeSaving(voucher, form.getValues()))) {
+			await form.submit()
+		}
+	}
+
+	async function saveAndNext(): Promise<void> {
+		await (voucher.confirmed && !isDirty && voucher.differences.length === 0 ? moveOn(voucher) : save(true))
+	}
+
 	return {
-		form,
+		form: { ...form, submit: () => save(false) },
 		voucher,
 		availability,
 		isDirty,

@@ -1,5 +1,5 @@
 import { withReason } from "@bcs/shared/api/common"
-import { voucherAttributes, type VoucherDetail, voucherField, type VoucherField } from "@bcs/shared/api/vouchers"
+import { type Difference, voucherAttributes, type VoucherDetail, voucherField, type VoucherField } from "@bcs/shared/api/vouchers"
 import { mapValues } from "es-toolkit/object/mapValues"
 import { z } from "zod"
 import { fetchVoucher, saveVoucher, showVoucher } from "@/features/vouchers/vouchers.queries"
@@ -26,12 +26,23 @@ export function draftText(value: string | number | null): string {
 	return typeof value === "number" ? formatNumber(value) : (value ?? "")
 }
 
+export function readValueOf({ field, newValue }: Difference): string | number {
+	return field === "amountYen" ? Number(newValue) : (newValue ?? "")
+}
+
+/** The differences that are offered, in fields that the member has not changed. */
+export function differencesOpenIn(voucher: VoucherDetail, draft: Partial<VoucherDraft>): Difference[] {
+	return voucher.differences.filter(({ field, applied }) => !applied && draft[field] === draftText(voucher[field]))
+}
+
 function draftOf(voucher: VoucherDetail): VoucherDraft {
 	return { ...mapValues(voucherAttributes.shape, (_, field) => draftText(voucher[field])), reason: "" }
 }
 
 export function useVoucherForm(voucher: VoucherDetail, onSaved: (saved: VoucherDetail) => Promise<unknown>): VoucherForm {
 	const { id, revision } = voucher
+	// The member is asked about these before a save.
+	const dismiss = voucher.differences.map(difference => difference.field)
 
 	async function explainRefusal(error: unknown): Promise<never> {
 		// A colleague may just have confirmed it, after which the form has to ask for a reason.
@@ -47,9 +58,10 @@ export function useVoucherForm(voucher: VoucherDetail, onSaved: (saved: VoucherD
 		saved: voucher,
 		fields: voucherField.options,
 		draftOf,
+		proposedIn: ({ proposed }) => proposed,
 		labelOf: field => t(`vouchers.fields.${field}`),
 		textOf: (field, values) => attributeText(values, field),
-		send: (body, { reason }) => saveVoucher(id, { ...body, reason, revision }).catch(explainRefusal),
+		send: (body, { reason }) => saveVoucher(id, { ...body, reason, revision, dismiss }).catch(explainRefusal),
 		onSaved(saved) {
 			showVoucher(saved)
 

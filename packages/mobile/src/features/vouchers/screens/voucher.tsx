@@ -1,24 +1,14 @@
 import type { ReactNode } from "react"
 import { SaveBar } from "@/features/vouchers/components/saveBar"
 import { VoucherPane } from "@/features/vouchers/components/voucherPane"
+import { moveOnFrom } from "@/features/vouchers/review"
 import { voucherMenu } from "@/features/vouchers/voucherMenu"
-import { nextToConfirm, useVoucher } from "@/features/vouchers/vouchers.queries"
-import { useVoucherSearch } from "@/features/vouchers/voucherSearch.store"
+import { useVoucher } from "@/features/vouchers/vouchers.queries"
 import { isWithdrawn } from "@/lib/api/http"
-import { showToast } from "@/lib/device/toast"
-import { t } from "@/lib/i18n/i18n"
-import { goBack, replaceScreen, type ScreenProps } from "@/lib/navigation"
+import { goBack, type ScreenProps } from "@/lib/navigation"
 import { showError } from "@/ui/overlay/dialogs"
 import { ScreenHeader } from "@/ui/screen/screenHeader"
 import { useWideLayout } from "@/ui/theme"
-
-async function openNext(): Promise<void> {
-	const next = await nextToConfirm(useVoucherSearch.getState().filter)
-
-	showToast(t(next ? "common.saved" : "vouchers.allConfirmed"))
-
-	return next ? replaceScreen("Voucher", { voucherId: next.id }) : goBack()
-}
 
 export function VoucherScreen({ route }: ScreenProps<"Voucher">): ReactNode {
 	const { voucherId } = route.params
@@ -30,8 +20,13 @@ export function VoucherScreen({ route }: ScreenProps<"Voucher">): ReactNode {
 			<VoucherPane
 				voucherId={voucherId}
 				pictureBeside={useWideLayout()}
-				onSaved={() => openNext().catch(showError)}
-				bar={editor => <SaveBar {...editor} />}
+				onSaved={() => moveOnFrom(voucherId, "saved").catch(showError)}
+				bar={editor => (
+					<SaveBar
+						{...editor}
+						onSkip={() => moveOnFrom(voucherId, "skipped").catch(showError)}
+					/>
+				)}
 			/>
 		</>
 	)

@@ -4,9 +4,11 @@ import { WaitingScans } from "@/features/transfers/components/waitingScans"
 import { saveExport } from "@/features/transfers/saveExport"
 import { scanVouchers, uploadVouchers } from "@/features/vouchers/addVouchers"
 import { ListSummary } from "@/features/vouchers/components/listSummary"
+import { OtherSpellings } from "@/features/vouchers/components/otherSpellings"
 import { openSearchPanel } from "@/features/vouchers/components/searchPanel"
 import { VoucherRow } from "@/features/vouchers/components/voucherRow"
 import { printList } from "@/features/vouchers/printVouchers"
+import { reportMissingOriginals } from "@/features/vouchers/reportMissingOriginals"
 import { isBeingRead, useVouchers, voucherExportUrl } from "@/features/vouchers/vouchers.queries"
 import { conditionsOf } from "@/features/vouchers/voucherSearch"
 import { NO_SEARCH, setVoucherSearch, useVoucherSearch } from "@/features/vouchers/voucherSearch.store"
@@ -31,7 +33,9 @@ export function VouchersScreen(): ReactNode {
 	function download(): Promise<void> {
 		const name = `vouchers-${formatInJapan(new Date(), "yyyyMMdd-HHmm")}.zip`
 
-		return saveExport({ path: voucherExportUrl(search.filter), name, mime: "application/zip" }).catch(showError)
+		return saveExport({ path: voucherExportUrl(search.filter), name, mime: "application/zip" })
+			.then(() => reportMissingOriginals(search.filter))
+			.catch(showError)
 	}
 
 	return (
@@ -80,6 +84,7 @@ export function VouchersScreen(): ReactNode {
 				conditions={conditions}
 				beingRead={vouchers.items?.filter(isBeingRead).length ?? 0}
 			/>
+			<OtherSpellings />
 			<PagedList
 				list={vouchers}
 				keyOf={voucher => voucher.id}

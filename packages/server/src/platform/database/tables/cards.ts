@@ -1,3 +1,4 @@
+import type { Card } from "@bcs/shared/api/cards"
 import type { Generated } from "kysely"
 import type { Instant, OptionalInstant } from "./columns"
 
@@ -14,6 +15,8 @@ export type CardTables = {
 		phone: string | null
 		searchText: string
 		ocrStatus: "none" | "queued" | "done" | "failed"
+		proposed: Generated<Card["proposed"]>
+		isDraft: Generated<boolean>
 		createdBy: string
 		createdAt: Instant
 		deletedAt: OptionalInstant
@@ -26,6 +29,7 @@ export type CardTables = {
 		cardId: string
 		fileId: string
 		note: string | null
+		notedBy: string | null
 		addedBy: string
 		addedAt: Instant
 	}

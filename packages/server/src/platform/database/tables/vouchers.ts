@@ -1,4 +1,4 @@
-import type { Alternatives, Voucher, VoucherAttributes, VoucherEdit, VoucherField } from "@bcs/shared/api/vouchers"
+import type { Alternatives, Difference, Voucher, VoucherAttributes, VoucherEdit, VoucherField } from "@bcs/shared/api/vouchers"
 import type { ColumnType, Generated, GeneratedAlways } from "kysely"
 import type { Instant, OptionalInstant } from "./columns"
 
@@ -23,12 +23,16 @@ export type VoucherTables = {
 		confirmedBy: string | null
 		ocrStatus: Voucher["ocrStatus"]
 		typeChosen: boolean
+		sourceChosen: Generated<boolean>
+		replaced: Generated<boolean>
+		differences: ColumnType<Difference[], never, string>
 		proposed: Generated<VoucherField[]>
 		alternatives: ColumnType<Alternatives | null, never, string | null>
 		phone: string | null
 		lowResolution: Generated<boolean>
 		notColour: Generated<boolean>
 	}
+	missingOriginals: { versionId: string; orgId: string; voucherId: string; number: number }
 	voucherEdits: {
 		id: GeneratedAlways<number>
 		orgId: string
