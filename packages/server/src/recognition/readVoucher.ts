@@ -12,7 +12,8 @@ async function readAttachment(bytes: Buffer, options: ReadingOptions): Promise<V
 	try {
 		const format = formatOf(bytes)
 
-		return format === "mail" ? null : await READERS[format](bytes, options)
+		// A forwarded mail is read without its own attachments, which bounds the work.
+		return await (format === "mail" ? readMail(bytes, options, async () => null) : READERS[format](bytes, options))
 	} catch {
 		return null
 	}

@@ -8,6 +8,7 @@ import { afterAll, expect, onTestFinished, test, vi } from "vitest"
 import { createDecoder } from "@/platform/decoder/decoder"
 import { distPath } from "@/platform/distPath"
 import { cardLines, invoiceLines, pdfOf, pictureOf, receiptLines } from "@/testing/documents"
+import { scannedPdfOf } from "@/testing/scannedPdf"
 
 const decoder = createDecoder()
 const options = { today: "2027-01-06" }
@@ -34,6 +35,12 @@ test("a scanned PDF is read from its pictures, down to the total on its last pag
 		pictureOf(SHORT.slice(0, 2), { width: 560 }),
 		pictureOf(SHORT.slice(2), { width: 560, format: "png" })
 	])
+
+	expect(await decoder.readVoucher(scan, options)).toMatchObject(READ)
+})
+
+test("a scanned PDF is read from its picture, whatever text another program put under it", async () => {
+	const scan = await scannedPdfOf(pictureOf(SHORT, { width: 560 }), "under the picture")
 
 	expect(await decoder.readVoucher(scan, options)).toMatchObject(READ)
 })

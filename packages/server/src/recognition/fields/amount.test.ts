@@ -30,6 +30,22 @@ test.each([
 		55_000
 	],
 	["合計 before tax", "合計  1,000,000円 / 消費税  100,000円 / 税込合計  1,100,000円", 1_100_000],
+	["a comma read as a full stop", "合計  ¥1。 718 / お預り  ¥10,018 / お釣り  ¥8,300", 1718],
+	["a bracket read as a digit", "領収書 / ¥1,5000消費税等込み)", 1500],
+	["万 and 千", "ご請求金額 12万5千円", 125_000],
+	["a fraction of 万", "合計 1.5万円", 15_000],
+	["億", "契約金額 金1億2,000万円", 120_000_000],
+	["formal numerals", "領収証 / 金参拾萬円也 / 5万円以上は収入印紙", 300_000],
+	["kanji digits", "領収証 / 金一二、八〇〇円也", 12_800],
+	["digit boxes under their units", "      百  十  万  千  百  十  円 / 金額      ¥  6   8   2   0   0", 68_200],
+	["digits a space apart", "合計金額  6 8 2 0 0", 68_200],
+	["its tax in brackets", "合計(うち消費税 ¥760)  ¥8,360", 8360],
+	["a column of items headed 合計", "品名    単価    合計 / 保守料  9,000   9,000 / 配送料  800     800 / 合計            9,800", 9800],
+	["a sum under its items", "ボールペン  ¥330 / ノート  ¥550 / ¥880", 880],
+	["a bank's slip", "お振込金額  ¥50,000 / 手数料  ¥440 / お取引後残高  ¥812,000", 50_000],
+	["one fee", "受講料  8,800円 / (内消費税  800円)", 8800],
+	["nothing left to pay", "Total  ¥2,200 / Amount due  ¥0", 2200],
+	["dollars also stated in yen", "Compute  $10.00 / Storage  $2.00 / Tax  $1.20 / Total  $13.20 / Amount due  JPY 1,980", 1980],
 	["English", "Subtotal  ¥2,000 / Tax (10%)  ¥200 / Total  ¥2,200 / Amount due  ¥2,200 JPY", 2200]
 ])("the total is found with %s", (_, text, total) => {
 	expect(findAmount(rowsIn(text)).value).toBe(total)
@@ -38,6 +54,11 @@ test.each([
 test.each([
 	["dollars", "Subtotal  $20.00 / Tax  $2.00 / Total  $22.00"],
 	["whole dollars", "Total  USD 1,200"],
+	["yuan", "发票 / 合计  ¥128.00 / Total  ¥128.00"],
+	["a total that lost a digit", "合計  ¥4,00"],
+	["a total that its tax does not fit", "合計  ¥830 / (内消費税  ¥30)"],
+	["a total one digit from what was paid", "合計  ¥7,900 / クレジット  ¥1,900"],
+	["a price before tax", "月額  ¥800,000(税抜)"],
 	["only items", "コーヒー  ¥480 / サンドイッチ  ¥620"],
 	["only what was handed over", "お預り  ¥5,000"],
 	["a total that lost its sign and has nothing to bear it out", "コーヒー  ¥480 / ケーキ  ¥620 / 合計  41,100"],

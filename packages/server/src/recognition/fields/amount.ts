@@ -7,6 +7,7 @@ import { containsItsTax, isBeforeTax, isFollowedByCash, isSumOfItems, totalsFrom
 import { choose, type Choice } from "./choice"
 import { isInYuan, isMostlyForeign } from "./currency"
 import { figuresIn, type Figure } from "./figures"
+import { isLikelyMisread, mendYenSigns } from "./misreadings"
 
 const WEIGHTS: Record<Role, number> = {
 	billed: 7,
@@ -25,25 +26,15 @@ const WEIGHTS: Record<Role, number> = {
 
 const MAX_FIGURES = 400
 
-/** A yen sign is often read as a digit, usually 4. If other figures confirm the number only without its first digit, drop that digit. */
-function mendYenSigns(figures: Figure[]): Figure[] {
-	const known = [...figures.map(figure => figure.value), ...totalsFromCash(figures), ...totalsFromSubtotals(figures)]
-	const usesSigns = figures.filter(figure => figure.hasYenSign).length >= 2
-
-	return figures.map(figure => {
-		const rest = Number(/^[12479]([1-9]\d+)$/.exec(String(figure.value))?.[1])
-		const isBorneOut = known.filter(value => value === figure.value).length > 1 || containsItsTax(figures, figure.value)
-		const isRestBorneOut = known.includes(rest) || containsItsTax(figures, rest)
-
-		return usesSigns && !figure.hasYenSign && !isBorneOut && isRestBorneOut ? { ...figure, value: rest } : figure
-	})
-}
-
 /** Tills print the total double size, in width or in height. */
 function prominenceOf({ piece, hasYenSign }: Figure, usual: { pitch: number; height: number }): number {
 	const isLarge = pitchOf(piece) > 1.5 * usual.pitch || piece.height > 1.5 * usual.height
 
 	return isLarge && hasYenSign ? 1.5 : 0
+}
+
+function isMarked({ hasYenSign, role, piece }: Figure): boolean {
+	return hasYenSign || role !== "item" || /\d[,.]\d{3}/.test(piece.text)
 }
 
 function pitchOf({ left, right, text }: Figure["piece"]): number {
@@ -88,10 +79,11 @@ export function findAmount(rows: Row[]): Choice<number> & { label: "billed" | "t
 			fromSubtotals.includes(value) && (isTaxed || seen.some(figure => figure.role !== "item")) ? 2 : 0,
 			isSum && !isLabelled ? 2.5 : 0,
 			seen.length > 1 ? 0.5 : 0,
-			signed.length > 0 && signed.every(figure => figure.value <= value) && !lacksSign && counted.length > 0 ? 1 : 0,
+			signed.length > 0 && signed.every(figure => figure.value <= value) && !lacksSign && counted.some(isMarked) ? 1 : 0,
 			isTicket && !isFaint && counted.some(figure => figure.hasYenSign && figure.role !== "subtotal") ? 2 : 0,
 			!isBorneOut && (lacksSign || isFaint) ? -2.5 : 0,
 			!isBorneOut && largestTendered > 0 && value > largestTendered ? -2 : 0,
+			!isSum && !fromCash.includes(value) && !fromSubtotals.includes(value) && isLikelyMisread(figures, value) ? -3.5 : 0,
 			// What is billed differs from 合計 by tax withheld or a balance carried over.
 			billed.length > 0 && !billed.includes(value) ? -3 : 0,
 			isBeforeTax(figures, value) ? -7 : 0,

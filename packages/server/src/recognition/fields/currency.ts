@@ -7,7 +7,7 @@ const CODES = "USD|EUR|GBP|CNY|RMB|KRW|TWD|HKD|SGD|AUD|CAD|CHF|THB|INR|VND"
 export const FOREIGN_BEFORE = new RegExp(`([$€£₩₹]|${CODES}) ?$`)
 export const FOREIGN_AFTER = new RegExp(`^ ?(€|元|米?ドル|ユーロ|ウォン|(${CODES})(?! ?\\d))`)
 
-const FOREIGN = new RegExp(String.raw`[$€£₩₹] ?\d|\d ?(€|元|ドル|ユーロ)|\b(${CODES})\b|\d\.(?!00)\d\d$`, "g")
+const FOREIGN = new RegExp(String.raw`[$€£₩₹] ?\d|\d ?(€|元|ドル|ユーロ)|\b(${CODES})\b|(?<![\d.])\d+\.(?!00)\d\d$`, "g")
 
 function count(rows: Row[], pattern: RegExp): number {
 	return sumBy(rows, row => row.text.match(pattern)?.length ?? 0)

@@ -65,7 +65,8 @@ function rankOf({ row, rowIndex, start, before, after }: Found, rows: Row[], for
 	}
 
 	const isInSentence = /\p{L}[^ ]* ?$/u.test(before) || /^[ぁ-ん]/.test(after)
-	const headed = isInSentence ? undefined : rankOfLabel(labelNear(rows, rowIndex, pieceAt(row, start)), form)
+	const isUnderAnother = mentionsOfDates(rows[rowIndex - 1]?.text ?? "").length > 0
+	const headed = isInSentence || isUnderAnother ? undefined : rankOfLabel(labelNear(rows, rowIndex, pieceAt(row, start)), form)
 	const isLineItem = row.pieces.length >= 3 && /\d,\d{3}|¥|\d円/.test(after) && !/^.{0,6}\d:\d\d/.test(after)
 	const rank = headed ?? (isInSentence ? IN_A_SENTENCE : UNLABELLED)
 
@@ -74,7 +75,7 @@ function rankOf({ row, rowIndex, start, before, after }: Found, rows: Row[], for
 }
 
 /** What speaks for or against the digits having been read right. */
-function reliabilityOf(date: string, { row, start, after, isLoose }: Found): number {
+function reliabilityOf(date: string, { row, start, after, isLoose, isCut }: Found): number {
 	const weekday = /^\(?([日月火水木金土士±])[)曜]/.exec(compact(after))?.[1]?.replace(/[士±]/, "土")
 	const piece = pieceAt(row, start)
 
@@ -86,19 +87,23 @@ function reliabilityOf(date: string, { row, start, after, isLoose }: Found): num
 		return 0
 	}
 
-	return weekday ? 1 : piece.confidence < 0.7 ? DOUBTED : isLoose ? -1 : 0
+	return weekday ? 1 : isCut || piece.confidence < 0.7 ? DOUBTED : isLoose ? -1 : 0
 }
 
 /** The day of the transaction: the day that a receipt was paid, or an invoice's date of issue. Never a due date or the day of printing. */
 export function findDate(rows: Row[], today: string): Choice<string> {
 	const form = findForm(rows)
 
-	const readings = settleOrder(mentionsIn(rows).slice(0, MAX_MENTIONS), rows).flatMap(mention => {
-		const rank = rankOf(mention, rows, form)
+	const mentions = settleOrder(mentionsIn(rows).slice(0, MAX_MENTIONS), rows)
+	const ranked = mentions.map(mention => ({ ...mention, rank: rankOf(mention, rows, form) }))
+
+	const readings = ranked.flatMap(mention => {
+		const { rank, rowIndex } = mention
+		const rowsBelowFirst = rowIndex - (ranked.find(other => other.rank === rank)?.rowIndex ?? 0)
 		const isTimed = /^.{0,5}\d[:時]\d\d/.test(compact(mention.after))
 
-		// A till prints the time with the sale's date. Without one, the date nearer the head is likelier the document's own.
-		const place = isTimed && (form ?? "receipt") === "receipt" ? 0.5 : (-0.6 * mention.rowIndex) / rows.length
+		// A till prints the time with the sale's date. Of other dates of one rank, the first wins if the rest are well below it.
+		const place = isTimed && (form ?? "receipt") === "receipt" ? 0.5 : rank > LINE_ITEM ? -Math.min(0.6, 0.12 * rowsBelowFirst) : 0
 		const possible = mention.dates.filter(date => date >= "2000-01-01" && date <= today)
 
 		// A document that is dated ahead must not be given one of its lesser dates instead.
@@ -106,7 +111,7 @@ export function findDate(rows: Row[], today: string): Choice<string> {
 
 		return dates.map((value, index) => ({
 			value,
-			score: rank + place + reliabilityOf(value, mention) - (mention.orders ? 0 : 1.5 * index)
+			score: rank + place + reliabilityOf(value, mention) + (mention.orders || index === 0 ? 0 : DOUBTED)
 		}))
 	})
 

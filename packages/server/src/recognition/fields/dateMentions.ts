@@ -6,7 +6,16 @@ import { KANJI_DIGITS, valueOfNumerals } from "./numerals"
 type Parts = Record<string, string | undefined>
 
 /** Where a line names a day. `dates` are its readings, the likeliest first; those of 03/04/2026 are in the order of `orders`. */
-export type Mention = { dates: string[]; start: number; end: number; isLoose?: boolean; orders?: ("month first" | "day first")[] }
+export type Mention = {
+	dates: string[]
+	start: number
+	end: number
+	/** Only digits and marks, as in 26.03.04, which a code could be too. */
+	isLoose?: boolean
+	/** The day seems to have lost a digit, as in 2026/03/4. */
+	isCut?: boolean
+	orders?: ("month first" | "day first")[]
+}
 
 // A day that runs into the time, as in 1/513:15, has one digit.
 const DAY = String.raw`(?<day>[0-3] ?\d(?!\d?:)|[0-3]\d(?=\d\d?:)|\d(?=\d\d:)|\d(?!\d))(?<dayMark> *[日曰])?`
@@ -78,10 +87,10 @@ function yearFirstMentions(text: string): Mention[] {
 			? datesOfShortYear(Number(shortYear), Number(month), Number(day))
 			: datesOf(`${era.replace(/.和/, "令和")}${eraYear ?? year}/${month}/${day}`)
 
-		// Without its 日, a one-digit day may be half of a day or the start of the time.
-		const isLoose = isWorded ? second === "月" && !dayMark && day?.length === 1 : Boolean(shortYear)
+		const isLoose = Boolean(shortYear) && !isWorded
+		const isCut = day?.length === 1 && (month?.startsWith("0") || (second === "月" && !dayMark))
 
-		return isWorded || looksLikeDate(parts, text.slice(span.end)) ? [{ dates, isLoose, ...span }] : []
+		return isWorded || looksLikeDate(parts, text.slice(span.end)) ? [{ dates, isLoose, isCut, ...span }] : []
 	})
 }
 

@@ -36,7 +36,8 @@ function joined(pages: ReadPage[]): Row[] {
 function needsMore(pages: ReadPage[], today: string): boolean {
 	const rows = joined(pages)
 	const { label } = findAmount(rows)
-	const isTotalOfPage = label === "total" && pages.at(-1)?.rows.some(row => CONTINUED.test(row.text))
+	const withTotal = label === "total" ? pages.findLast(page => findAmount(page.rows).label !== null) : undefined
+	const isTotalOfPage = withTotal?.rows.some(row => CONTINUED.test(row.text))
 
 	return label === null || isTotalOfPage || findDate(rows, today).value === null
 }

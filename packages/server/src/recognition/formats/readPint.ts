@@ -6,6 +6,7 @@ import { MAX_XML_INVOICE_BYTES } from "@/platform/decoder/limits"
 import type { ReadingOptions, VoucherReading } from "@/platform/decoder/results"
 import { UnreadableError } from "@/platform/decoder/unreadable"
 import { childNamed, elementsNamed, type XmlElement } from "@/platform/previews/office/xml"
+import { phoneNumbersIn } from "@/recognition/fields/identifiers"
 
 const CREDIT_NOTE_CODE = "381"
 
@@ -55,7 +56,6 @@ export async function readPint(bytes: Buffer, options: ReadingOptions): Promise<
 	}
 
 	const issued = parseDate(textAt(invoice, "IssueDate")?.slice(0, 10) ?? "")
-	const phone = textAt(seller, "Contact/Telephone")?.replace(/^\+81[ -]?(\(0\)|0)?/, "0")
 	const [amountYen = null, ...otherAmounts] = amountsOf(invoice)
 
 	return {
@@ -64,7 +64,7 @@ export async function readPint(bytes: Buffer, options: ReadingOptions): Promise<
 		counterparty: nameOf(seller),
 		docType: "invoice",
 		registrationNumber: registrationNumberOf(seller),
-		phoneNumbers: phone?.replace(/\D/g, "").match(/^0\d{9,10}$/) ?? [],
+		phoneNumbers: phoneNumbersIn(`TEL ${textAt(seller, "Contact/Telephone")}`).map(number => number.replaceAll("-", "")),
 		alternatives: { txDate: [], amountYen: otherAmounts, counterparty: [] }
 	}
 }
