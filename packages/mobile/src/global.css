@@ -58,3 +58,8 @@
 	display: flex !important;
 	visibility: hidden;
 }
+
+/* Rows and their headings both leave room for a scroll bar, so that the columns line up whether the list scrolls or not. */
+#screens [data-under-table-header] {
+	scrollbar-gutter: stable;
+}

@@ -1,3 +1,4 @@
+import type { Me } from "@bcs/shared/api/accounts"
 import type { FunctionComponent } from "react"
 import { type AlertsParams, alertsRoutes } from "@/features/alerts/alerts.routes"
 import { type AuditParams, auditRoutes } from "@/features/audit/audit.routes"
@@ -78,4 +79,9 @@ export const tabs: Record<string, Tab> = {
 	},
 	Cards: { icon: "id-card-outline", activeIcon: "id-card", home: { screen: CardsScreen, path: "cards", title: "cards.title" } },
 	More: { icon: "menu-outline", activeIcon: "menu", home: { screen: MoreScreen, path: "more", title: "settings.more" } }
+}
+
+/** How many things wait for the member behind a tab. */
+export function badgeOf(tab: string, { pendingDevices, openAlerts, networkRequests, newShares }: Me): number {
+	return tab === "More" ? pendingDevices + openAlerts + networkRequests + newShares : 0
 }

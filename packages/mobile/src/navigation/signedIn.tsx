@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type NavigationState, type Theme } from "@react-navigation/native"
 import { useQuery } from "@tanstack/react-query"
 import { type ReactNode, useRef } from "react"
-import { useColorScheme } from "react-native"
+import { useColorScheme, View } from "react-native"
 import { signOutUnlessUploading } from "@/features/accounts/signOut"
 import { errorText } from "@/lib/api/errorText"
 import { t, useLanguage } from "@/lib/i18n/i18n"
@@ -11,12 +11,13 @@ import { MeContext, meQuery } from "@/lib/session/me"
 import { useSession } from "@/lib/session/session.store"
 import { linking } from "@/navigation/linking"
 import { routes } from "@/navigation/routes"
+import { SideNavigation } from "@/navigation/sideNavigation"
 import { Stack } from "@/navigation/stack"
 import { Tabs } from "@/navigation/tabs"
 import { Button } from "@/ui/controls/button"
 import { LoadingState } from "@/ui/display/spinner"
 import { GateScreen } from "@/ui/screen/gateScreen"
-import { useColor } from "@/ui/theme"
+import { useColor, useWideLayout } from "@/ui/theme"
 
 // An alert or a changed role must also show on a screen that nobody touches.
 const CHECK_EVERY_MS = 15_000
@@ -37,6 +38,15 @@ function useNavigationTheme(): Theme {
 			notification: useColor("danger-fill")
 		}
 	}
+}
+
+function Frame({ children }: { children: ReactNode }): ReactNode {
+	return (
+		<View className="flex-1 flex-row">
+			{useWideLayout() && <SideNavigation />}
+			<View className="flex-1">{children}</View>
+		</View>
+	)
 }
 
 function Screens(): ReactNode {
@@ -60,10 +70,12 @@ function Screens(): ReactNode {
 			linking={linking}
 			documentTitle={{ formatter: options => [!isBlocked && options?.title, t("common.appName")].filter(Boolean).join(" – ") }}
 		>
-			<Stack
-				tabs={Tabs}
-				routes={routes}
-			/>
+			<Frame>
+				<Stack
+					tabs={Tabs}
+					routes={routes}
+				/>
+			</Frame>
 		</NavigationContainer>
 	)
 }

@@ -5,7 +5,7 @@ import { MovePills } from "@/features/moveIn/components/movePills"
 import { TransfersPill } from "@/features/transfers/components/transfersPill"
 import { t } from "@/lib/i18n/i18n"
 import { useMe } from "@/lib/session/me"
-import { tabs } from "@/navigation/routes"
+import { badgeOf, tabs } from "@/navigation/routes"
 import { Stack } from "@/navigation/stack"
 import { Icon } from "@/ui/display/icon"
 import { useColor, useWideLayout } from "@/ui/theme"
@@ -13,17 +13,16 @@ import { useColor, useWideLayout } from "@/ui/theme"
 const Bottom = createBottomTabNavigator()
 
 export function Tabs(): ReactNode {
-	const { pendingDevices, openAlerts, networkRequests, newShares } = useMe()
+	const me = useMe()
 	const wide = useWideLayout()
 
 	return (
 		<Bottom.Navigator
+			tabBar={wide ? () => null : undefined}
 			screenOptions={{
 				headerShown: false,
 				tabBarActiveTintColor: useColor("ink"),
 				tabBarInactiveTintColor: useColor("muted"),
-				tabBarPosition: wide ? "left" : "bottom",
-				tabBarVariant: wide ? "material" : "uikit",
 				tabBarLabelPosition: "below-icon",
 				// Japanese fonts are taller, and would be cut off at the bottom.
 				tabBarLabelStyle: { fontSize: 11, lineHeight: 13, flexShrink: 0 }
@@ -35,7 +34,7 @@ export function Tabs(): ReactNode {
 					name={`${name}Tab`}
 					options={{
 						title: t(home.title),
-						tabBarBadge: (name === "More" && pendingDevices + openAlerts + networkRequests + newShares) || undefined,
+						tabBarBadge: badgeOf(name, me) || undefined,
 						tabBarIcon: ({ focused }) => (
 							<Icon
 								name={focused ? activeIcon : icon}

@@ -16,8 +16,11 @@ export function useFolder(folderId: string): UseQueryResult<Folder> {
 	return useApiQuery("getFolder", { params: { id: folderId } })
 }
 
+/** An entry that comes from a search or from Recent has its path. */
+export type ListedEntry = Entry & { path?: Crumb[] }
+
 /** `isPartial`: offline, and more lies in the folder than was ever read. */
-type Entries = PagedItems<Entry> & { isPartial?: boolean }
+type Entries = PagedItems<ListedEntry> & { isPartial?: boolean }
 
 const BY_NAME: Order = { sort: "name", direction: "asc" }
 const SUBFOLDERS = { kind: "folder" } as const
@@ -35,16 +38,25 @@ function fromCache(list: Entries, id: string, wanted: Order, kind?: ItemKind): E
 	return best ? { ...list, items: best.items, error: null, hasMore: false, isPartial: best.hasMore } : list
 }
 
-/** What is in a folder, or, while there is a search text, whatever has such a name in any folder. */
-export function useEntries(folderId: string, search = "", kind?: ItemKind): Entries {
+/** `search` looks in every folder, or with `within` in this one and those below it. */
+type Listing = { search?: string; within?: boolean; kind?: ItemKind }
+
+/** What is in a folder, or, while there is a search text, whatever has such a name. */
+export function useEntries(folderId: string, { search, within, kind }: Listing = {}): Entries {
 	const order = useSort()
 	const online = useOnline()
 	const list = usePagedItems(
 		search ? "search" : "listChildren",
-		search ? { query: { q: search, kind } } : { params: { id: folderId }, query: { ...order, kind } }
+		search
+			? { query: { ...order, q: search, kind, folderId: within ? folderId : undefined } }
+			: { params: { id: folderId }, query: { ...order, kind } }
 	)
 
 	return online || search ? list : fromCache(list, folderId, order, kind)
+}
+
+export function useRecents(): PagedItems<ListedEntry> {
+	return usePagedItems("listRecents", { query: {} })
 }
 
 export function useSubfolders(folderId: string): PagedItems<FolderEntry> {

@@ -13,6 +13,7 @@ import { uploadNewVersion } from "@/features/transfers/uploadNewVersion"
 import { trashItemEntries } from "@/features/trash/trash.menus"
 import { vouchersItemEntries } from "@/features/vouchers/vouchers.menus"
 import { t } from "@/lib/i18n/i18n"
+import { openScreen } from "@/lib/navigation"
 import { type Entries, needsEdit } from "@/ui/controls/actions"
 import { showError } from "@/ui/overlay/dialogs"
 import type { MenuEntry } from "@/ui/overlay/menu"
@@ -49,7 +50,7 @@ export function downloadEntries(items: Entry[]): Entries<MenuEntry> {
 }
 
 /** Move and Delete, for one item or a selection. The lowest level among them decides. */
-export function moveAndDeleteEntries(items: Entry[], { folderId, onMoved, onDeleted }: Context): MenuEntry[] {
+function moveAndDeleteEntries(items: Entry[], { folderId, onMoved, onDeleted }: Context): MenuEntry[] {
 	const availability = {
 		needs: needsEdit(minBy(items, item => rankOf(item.level))?.level),
 		blockedBecause: items.some(item => item.kind === "folder" && item.builtIn) && t("errors.built_in")
@@ -70,6 +71,10 @@ export function moveAndDeleteEntries(items: Entry[], { folderId, onMoved, onDele
 			onPress: async () => (await deleteItems(items)).length && onDeleted?.()
 		}
 	]
+}
+
+export function selectionEntries(items: Entry[], folderId: string | undefined, onDone: () => void): Entries<MenuEntry> {
+	return [...downloadEntries(items), ...moveAndDeleteEntries(items, { folderId, onMoved: onDone, onDeleted: onDone })]
 }
 
 /** What other features offer on a file or folder. */
@@ -97,4 +102,8 @@ export function itemEntries(item: Entry, context: Context): Entries<MenuEntry> {
 		...moveAndDeleteEntries([item], context),
 		...featureEntries(item)
 	]
+}
+
+export function recentEntry(): MenuEntry {
+	return { label: t("files.recent.title"), icon: "time-outline", onPress: () => openScreen("Recent") }
 }

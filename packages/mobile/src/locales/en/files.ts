@@ -64,6 +64,10 @@ export const files = {
 		size: { desc: "Largest first", asc: "Smallest first" }
 	},
 	searchAll: "Search all folders by name",
+	searchHere: "Search this folder by name",
+	scopes: { all: "All folders", folder: "In this folder" },
+	openPlace: "Open its folder",
+	recent: { title: "Recent", short: "Recent", empty: "No recent files", emptyHint: "Files that you open or change appear here." },
 	tree: "Folder tree",
 	treeShort: "Tree",
 	fold: "Collapse %{name}",

@@ -67,6 +67,15 @@ export const files: Translation<typeof english> = {
 		size: { desc: "サイズの大きい順", asc: "サイズの小さい順" }
 	},
 	searchAll: "すべてのフォルダから名前で検索",
+	searchHere: "このフォルダ内から名前で検索",
+	scopes: { all: "すべてのフォルダ", folder: "このフォルダ内" },
+	openPlace: "保存先のフォルダを開く",
+	recent: {
+		title: "最近使用したファイル",
+		short: "最近",
+		empty: "最近使用したファイルはありません",
+		emptyHint: "開いたファイルや変更したファイルがここに表示されます。"
+	},
 	tree: "フォルダツリー",
 	treeShort: "ツリー",
 	fold: "%{name}を折りたたむ",

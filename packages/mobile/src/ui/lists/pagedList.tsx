@@ -29,8 +29,8 @@ const SCREENS_LOADED_AHEAD = 3
 /** By default the list draws and measures its first rows two at a time. */
 const FIRST_SCREENFUL = { initialDrawBatchSize: 16 }
 
-/** A short list keeps a scroll bar's room too, as the headings do. */
-const UNDER_TABLE_HEADER = { ...FIRST_SCREENFUL, style: { scrollbarGutter: "stable" } }
+/** For the rule in global.css. */
+const UNDER_TABLE_HEADER = { ...FIRST_SCREENFUL, dataSet: { underTableHeader: true } }
 
 export function PagedList<Item>({ list, renderItem, keyOf, empty, header, footer, tableHeader }: Props<Item>): ReactNode {
 	const { items, error, hasMore, loadMore, refetch } = list

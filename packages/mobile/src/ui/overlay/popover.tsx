@@ -2,13 +2,14 @@ import { clamp } from "es-toolkit/math/clamp"
 import { type MouseEvent, type ReactNode, use, useState } from "react"
 import { ScrollView, useWindowDimensions, View } from "react-native"
 import type { TapPoint } from "@/ui/controls/secondTap"
+import { Text } from "@/ui/display/text"
 import { Snackbar } from "@/ui/feedback/snackbar"
 import { Layer } from "@/ui/overlay/layer"
 import { IsSetAside } from "@/ui/overlay/overlay.store"
 
 type Props = { title: string; at: TapPoint; onClose: () => void; children: ReactNode }
 
-const WIDTH = 300
+const WIDTH = 320
 const MARGIN = 8
 
 /** Opens at the pointer, and moves as far as it must to stay inside the window. */
@@ -48,6 +49,14 @@ export function Popover({ title, at, onClose, children }: Props): ReactNode {
 				}}
 				onLayout={event => setHeight(event.nativeEvent.layout.height)}
 			>
+				<Text
+					variant="caption"
+					tone="muted"
+					numberOfLines={1}
+					className="shrink-0 px-4 py-1.5"
+				>
+					{title}
+				</Text>
 				<ScrollView>{children}</ScrollView>
 			</View>
 			<Snackbar />

@@ -25,7 +25,7 @@ function FilePicker({ title, close }: { title: string; close: Close<FileEntry> }
 	const [folderId, setFolderId] = useState(useMe().rootFolderId)
 	const [search, setSearch] = useState("")
 	const { data: folder } = useFolder(folderId)
-	const entries = useEntries(folderId, search, search ? "file" : undefined)
+	const entries = useEntries(folderId, { search, kind: search ? "file" : undefined })
 
 	function open(entry: Entry): void {
 		return entry.kind === "file" ? close(entry) : setFolderId(entry.id)

@@ -5,10 +5,9 @@ import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 import { useEntries, useFolder } from "@/features/browse/browse.queries"
 import { Breadcrumbs } from "@/features/browse/components/breadcrumbs"
-import { EntryRow } from "@/features/browse/components/entryRow"
+import { EntryList } from "@/features/files/components/entryList"
 import { FolderHeader, uploadAction } from "@/features/files/components/folderHeader"
 import { FolderTree, TreeButton } from "@/features/files/components/folderTree"
-import { downloadEntries, itemEntries } from "@/features/files/files.menus"
 import { AdminWelcome } from "@/features/members/components/adminWelcome"
 import { DropTarget } from "@/features/moveIn/components/dropTarget"
 import { WaitingScans } from "@/features/transfers/components/waitingScans"
@@ -16,11 +15,10 @@ import { isWithdrawn } from "@/lib/api/http"
 import { t } from "@/lib/i18n/i18n"
 import { openScreen } from "@/lib/navigation"
 import { useMe } from "@/lib/session/me"
+import { Segments } from "@/ui/controls/segments"
 import { noResults } from "@/ui/feedback/emptyState"
 import { Notice } from "@/ui/feedback/notice"
-import { PagedList } from "@/ui/lists/pagedList"
 import { useSelection } from "@/ui/lists/useSelection"
-import { openMenu } from "@/ui/overlay/menu"
 import { openOverlay } from "@/ui/overlay/overlay.store"
 import { Sheet } from "@/ui/overlay/sheet"
 import { useWideLayout } from "@/ui/theme"
@@ -54,7 +52,7 @@ export function FolderScreen({ route }: { route: { params?: FolderParams } }): R
 	return (
 		<View className="flex-1 flex-row">
 			{wide && (
-				<View className="w-72 border-r border-separator/60">
+				<View className="w-48 border-r border-separator/60 xl:w-64">
 					<FolderTree
 						currentId={folderId}
 						onOpen={jumpTo}
@@ -91,25 +89,26 @@ async function chooseFromTree({ folderId, jumpTo }: ContentsProps): Promise<void
 
 function Contents({ folderId, jumpTo }: ContentsProps): ReactNode {
 	const [search, setSearch] = useState("")
+	const [scope, setScope] = useState<"all" | "folder">("all")
 	const navigation = useNavigation()
 	const selection = useSelection()
 	const wide = useWideLayout()
-	const entries = useEntries(folderId, search)
+	const entries = useEntries(folderId, { search, within: scope === "folder" })
 	const { data, error } = useFolder(folderId)
 	const folder = isWithdrawn(error) ? undefined : data
 
+	function openFolder(id: string): void {
+		navigation.dispatch(StackActions.push("Folder", { folderId: id }))
+	}
+
 	function open(entry: Entry): void {
 		if (entry.kind === "folder") {
-			return navigation.dispatch(StackActions.push("Folder", { folderId: entry.id }))
+			return openFolder(entry.id)
 		}
 
 		return previewKindOf(entry.mime) === "image"
-			? openScreen("Viewer", { fileId: entry.id, folderId, ...(search && { search }) })
+			? openScreen("Viewer", { fileId: entry.id, folderId, ...(search && { search, scope }) })
 			: openScreen("File", { fileId: entry.id })
-	}
-
-	function showMenu(entry: Entry): void {
-		openMenu(entry.name, [...downloadEntries([entry]), ...itemEntries(entry, { folderId })])
 	}
 
 	return (
@@ -119,8 +118,16 @@ function Contents({ folderId, jumpTo }: ContentsProps): ReactNode {
 				folder={folder}
 				list={entries}
 				selection={selection}
-				onSearch={setSearch}
+				search={{ label: t(scope === "all" ? "files.searchAll" : "files.searchHere"), onSearch: setSearch }}
 			/>
+			{search !== "" && folder?.builtIn !== "root" && (
+				<Segments
+					className="mx-4 mb-2 max-w-sm"
+					options={(["all", "folder"] as const).map(value => ({ value, label: t(`files.scopes.${value}`) }))}
+					value={scope}
+					onChange={setScope}
+				/>
+			)}
 			{!search && (
 				<Breadcrumbs
 					path={folder ? [...folder.path, folder] : []}
@@ -128,9 +135,13 @@ function Contents({ folderId, jumpTo }: ContentsProps): ReactNode {
 					trailing={!wide && <TreeButton onPress={() => chooseFromTree({ folderId, jumpTo })} />}
 				/>
 			)}
-			<PagedList
+			<EntryList
+				sorted
 				list={entries}
-				keyOf={entry => entry.id}
+				selection={selection}
+				folderId={folderId}
+				onOpen={open}
+				onOpenFolder={openFolder}
 				header={
 					<>
 						{!search && folder?.builtIn === "root" && <AdminWelcome />}
@@ -149,15 +160,6 @@ function Contents({ folderId, jumpTo }: ContentsProps): ReactNode {
 						)}
 					</>
 				}
-				renderItem={entry => (
-					<EntryRow
-						entry={entry}
-						selected={selection.ids?.has(entry.id)}
-						onPress={selection.ids ? selection.toggle : open}
-						onLongPress={selection.toggle}
-						onMenu={showMenu}
-					/>
-				)}
 				empty={
 					search
 						? noResults()

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { archiveMoreRows } from "@/features/archive/archive.menus"
+import { recentEntry } from "@/features/files/files.menus"
 import { networksMoreRows } from "@/features/networks/networks.menus"
 import { adminMoreRows } from "@/features/settings/settings.menus"
 import { transfersMoreRows } from "@/features/transfers/transfers.menus"
@@ -62,6 +63,7 @@ export function MoreScreen(): ReactNode {
 			<StorageWarning withLink />
 			<RowGroup
 				rows={[
+					recentEntry(),
 					{
 						label: t("files.share.withMe"),
 						icon: "people-outline",

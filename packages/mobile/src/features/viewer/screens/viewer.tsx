@@ -20,22 +20,23 @@ import { classes } from "@/ui/theme"
 type ViewerProps = Pick<FullScreen, "onPreviousFile" | "onNextFile"> & { file: FileEntry; folderId?: string }
 
 export function ViewerScreen({ route }: ScreenProps<"Viewer">): ReactNode {
-	const { fileId, folderId, search } = route.params
+	const { fileId, folderId, search, scope } = route.params
 
 	return folderId ? (
 		<FileInList
 			fileId={fileId}
 			folderId={folderId}
 			search={search}
+			within={scope === "folder"}
 		/>
 	) : (
 		<FileAlone fileId={fileId} />
 	)
 }
 
-function FileInList({ fileId, folderId, search }: { fileId: string; folderId: string; search?: string }): ReactNode {
+function FileInList({ fileId, folderId, ...listing }: { fileId: string; folderId: string; search?: string; within: boolean }): ReactNode {
 	const navigation = useNavigation()
-	const { items, error, hasMore, loadMore } = useEntries(folderId, search)
+	const { items, error, hasMore, loadMore } = useEntries(folderId, listing)
 	const files = items?.filter((item): item is FileEntry => item.kind === "file" && previewKindOf(item.mime) === "image") ?? []
 	const index = files.findIndex(({ id }) => id === fileId)
 	const file = files[index]
