@@ -13,10 +13,12 @@ import { BottomBar } from "@/ui/screen/bottomBar"
 /** Always in reach, so that a voucher whose proposals are right takes one tap. */
 export function SaveBar({ form, voucher, availability, saveAndNext, onSkip }: VoucherEditor & { onSkip?: () => unknown }): ReactNode {
 	const { isSubmitting } = useFormState({ control: form.control })
-	const { confirmed, duplicates, keepPaper } = voucher
+	const { confirmed, duplicates, keepPaper, proposed, source } = voucher
 	// The notices that explain these may lie below the fold.
 	const marks = joinFacts(
 		isBeingRead(voucher) && t("vouchers.status.queued"),
+		proposed.includes("source") &&
+			t("vouchers.differs.line", { title: t("vouchers.proposed"), change: t(`vouchers.source.${source}`) }),
 		duplicates.length > 0 && t("vouchers.duplicate.title"),
 		keepPaper.length > 0 && t("vouchers.keepPaper.title")
 	)
