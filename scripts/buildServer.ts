@@ -1,6 +1,7 @@
 import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, writeFileSync } from "node:fs"
 import { basename, join } from "node:path"
 import { build } from "esbuild"
+import { brandList } from "./brandList"
 
 const root = join(import.meta.dirname, "..")
 const source = join(root, "packages/server/src")
@@ -24,8 +25,10 @@ const { outputFiles } = await build({
 
 mkdirSync(join(root, "dist"), { recursive: true })
 
+const files = [...outputFiles, { path: join(root, "dist/brands.json"), text: brandList() }]
+
 // A running server starts its helpers from these files, so each is replaced in one step.
-for (const { path, text } of outputFiles.filter(file => !existsSync(file.path) || readFileSync(file.path, "utf8") !== file.text)) {
+for (const { path, text } of files.filter(file => !existsSync(file.path) || readFileSync(file.path, "utf8") !== file.text)) {
 	writeFileSync(`${path}.${process.pid}`, text, { mode: 0o755 })
 	renameSync(`${path}.${process.pid}`, path)
 }

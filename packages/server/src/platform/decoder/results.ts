@@ -5,6 +5,11 @@ export type VoucherReading = {
 	txDate: string | null
 	amountYen: number | null
 	counterparty: string | null
+	/**
+	 * When the counterparty is not simply the holder of the registration number: a chain's brand, whose shop may be a franchisee's,
+	 * or the addressee of a document that the company itself issued.
+	 */
+	counterpartyRole?: "brand" | "addressee"
 	docType: DocumentType | null
 	registrationNumber: string | null
 	/** The issuer's, in digits only. */
@@ -13,8 +18,8 @@ export type VoucherReading = {
 	alternatives: { txDate: string[]; amountYen: number[]; counterparty: string[] }
 }
 
-/** `today` is the day in Japan. */
-export type ReadingOptions = { today: string }
+/** `today` is the day in Japan. `ownNames` are those of the company that keeps the voucher. */
+export type ReadingOptions = { today: string; ownNames?: string[] }
 
 export type CardReading = Record<"personName" | "company" | "department" | "title" | "email" | "phone", string | null>
 

@@ -8,8 +8,8 @@ import type { Engines } from "./engines"
 
 type Look = { model: string; height: number; blur: number }
 
-const USUAL: Look = { model: "4.0.0_best_int", height: 36, blur: 0.3 }
-const LOOKS: Look[] = [USUAL, { model: "4.0.0", height: 36, blur: 0.3 }, { model: "4.0.0_best_int", height: 48, blur: 1 }]
+const USUAL: Look = { model: "4.0.0", height: 36, blur: 0.3 }
+const LOOKS: Look[] = [USUAL, { model: "4.0.0_best_int", height: 36, blur: 0.3 }, { model: "4.0.0_best_int", height: 48, blur: 1 }]
 
 const MARGIN = 12
 

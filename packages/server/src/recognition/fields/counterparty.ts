@@ -1,140 +1,134 @@
-import { clamp, maxBy, median } from "es-toolkit"
-import type { DocumentType } from "@/platform/decoder/results"
-import type { Piece, Row } from "@/recognition/layout/rows"
-import { choose, type Candidate, type Choice } from "./choice"
-import { mentionsOfDates } from "./dateMentions"
-import { ADDRESSEE, isBesideAddressee, phoneNumbersIn } from "./identifiers"
+import { clamp, orderBy, sumBy } from "es-toolkit"
+import type { DocumentType, VoucherReading } from "@/platform/decoder/results"
+import type { Row } from "@/recognition/layout/rows"
+import { agreedIn, choose, type Choice } from "./choice"
 import { compact } from "./labels"
-import { ADDRESS, LEGAL_FORM, LEGAL_FORM_HINT, spellingIn, tidyName } from "./names"
+import { nameLinesIn, type NameLine } from "./nameLines"
+import { coreOf, LEGAL_FORM, spellingIn } from "./names"
+import { endsInBranch, isBranchAlone } from "./nameWords"
+import { isMarkedAsAddressee, isOwnCompany } from "./parties"
+import { readName, spellingOf, type Name } from "./readName"
 
-type Line = { piece: Piece; row: Row; index: number }
-type Name = Line & { name: string; confidence: number }
-type Rated = Candidate<string> & { sources: Name[] }
+export type Counterparty = Choice<string> & { role: VoucherReading["counterpartyRole"] }
 
-const HEADING_ROWS = 7
-const MAX_CLOSE_READINGS = 12
+type Scene = { lines: NameLine[]; names: Name[]; isTill: boolean; isAddressed: boolean }
 
-const NOT_A_NAME =
-	/領.?収|請求|見積|納品|契約書|レシート|明細|証明|売上票|買上|控え?\)?$|ありがと|有難|ござい|ください|下さい|ます|です|いらっしゃ|毎度|ご?来店|利用|営業時間|定休|年中無休|[番香]号|(?<![A-Z\d])\d{5}|\d[時:]\d|年月日|^[ぁ-ん]{2}$|収[書証]|#|担当|責任|取引|伝票|印紙|税|合計|小計|金額|但し|上記|下記|件名|発行日|日付|時刻|募集|クーポン|ポイント|キャンペーン|[。!]$|No[.:]|¥|http|www|@|\.jp|\.com|^(?:receipt|invoice|thank|welcome|tel|fax)/i
+const BAR = { propose: 1.5, lead: 0, offer: 1 }
+const MAX_CLOSE_READINGS = 3
 
-const THIRD_PARTY = /カード会社|振込|口座|名義|銀行.*支店|信用金庫|提供|商標|powered/i
+const isLogo = (line: NameLine): boolean => line.isInHeading && line.size > 1.3
 
-function isAddressee(rows: Row[], { piece, row }: Line): boolean {
-	const next = row.pieces[row.pieces.indexOf(piece) + 1]
-
-	return ADDRESSEE.test(piece.text) || /^(御中|様|殿)$/.test(compact(next?.text ?? "")) || isBesideAddressee(rows, piece)
+/** Another line that has the same name in it. */
+function echoOf(found: Name, names: Name[]): Name | undefined {
+	return names.find(other => other !== found && other.name.length >= found.name.length - 1 && spellingIn(other.name, found.name))
 }
 
-/** A letter to a person has their company on the line above 様. */
-function isAbovePerson(rows: Row[], piece: Piece): boolean {
-	const isJustBelow = (other: Piece): boolean => other.middle > piece.middle && other.middle < piece.middle + 4 * piece.height
+/** What speaks for a line being the issuer's name, and what against. */
+const SIGNS: ((found: Name, scene: Scene) => number | false)[] = [
+	({ name }, { isTill }) => LEGAL_FORM.test(name) && (isTill ? 2.5 : 6),
+	({ isInHeading, index, size }, { isTill }) => isTill && isInHeading && 2.5 - 0.3 * index + 2 * clamp(Math.log2(size), -0.5, 1),
+	({ contact }, { isTill }) => (isTill ? Math.min(contact, 1.5) : 1.5 * contact),
+	// A letter is signed above its sender's address. What a till prints above a phone number at its foot is seldom the shop.
+	({ contact, isInHeading }, { isTill, isAddressed }) => contact > 0 && (!isTill || (isAddressed && !isInHeading)) && 1,
+	({ isBrand, isInHeading, contact }, { isTill }) => isTill && isBrand && (isInHeading || contact > 0) && 3,
+	(found, { names }) => echoOf(found, names) !== undefined && 2,
+	// A slogan stands over the logo.
+	(found, { lines }) => !isLogo(found) && !found.isBrand && lines.some(line => isLogo(line) && line.index > found.index) && -2,
+	({ name }) => isBranchAlone(name) && -6,
+	// Under a logo, a branch is often named without its chain.
+	({ name, index }, { lines }) => endsInBranch(name) && !name.includes(" ") && lines.some(line => line.index < index) && -1,
+	({ name }) => !LEGAL_FORM.test(name) && /[,、]|[.・].*[.・]/.test(name) && -2,
+	({ name, isBrand }) => !isBrand && compact(coreOf(name)).length < 3 && -1.5
+]
 
-	return rows.some(row =>
-		row.pieces.some(other => ADDRESSEE.test(other.text) && isJustBelow(other) && other.left < piece.right && other.right > piece.left)
-	)
+/** A logo's lettering misleads recognition. The same name in plain print is spelled better. */
+function respelled(found: Name, names: Name[]): Name {
+	const echo = found.looks && isLogo(found) && !found.isBrand ? echoOf(found, names) : undefined
+	const name = echo && echo.size < found.size && spellingIn(echo.name, found.name)
+	const spelling = name && (echo.isBrand ? "sure" : spellingOf(name, [...(echo.looks ?? []), ...(found.looks ?? [])]))
+
+	return name && spelling === "sure" ? { ...found, name, spelling } : found
 }
 
-function isWorthReading({ text }: Piece): boolean {
-	const rest = tidyName(text)
+function ranked(scene: Scene): (Name & { score: number; source: Name })[] {
+	const rated = scene.names.map(source => ({
+		...respelled(source, scene.names),
+		source,
+		score: sumBy(SIGNS, sign => sign(source, scene) || 0)
+	}))
 
-	return (
-		!NOT_A_NAME.test(compact(rest)) &&
-		!ADDRESS.test(rest) &&
-		mentionsOfDates(text).length === 0 &&
-		!(/\d{4}/.test(text) && !/\p{L}{2}/u.test(rest))
-	)
+	return orderBy(rated, ["score"], ["desc"])
 }
 
-/** The lines that may name the issuer: the heading, any with a legal form, and those just above a phone or registration number. */
-function linesToRead(rows: Row[]): Line[] {
-	const lines = rows.flatMap((row, index) => row.pieces.map(piece => ({ piece, row, index })))
-	const firstSale = rows.findIndex(row => row.text.includes("¥") || (mentionsOfDates(row.text).length > 0 && /\d[:時]\d/.test(row.text)))
-	const headingEnd = Math.min(HEADING_ROWS, firstSale < 0 ? HEADING_ROWS : firstSale)
+/** Close reading is slow. It goes down the ranks until it comes to a name that is sure. */
+async function readLeaders(scene: Scene, isCandidate: (name: Name) => boolean): Promise<Scene> {
+	const done = new Set<Name["piece"]>()
 
-	return [
-		...new Set([
-			...lines.filter(({ piece }) => LEGAL_FORM_HINT.test(piece.text)).slice(0, 5),
-			...lines.filter(({ piece, index }) => index < headingEnd && isWorthReading(piece)),
-			...lines.filter(line => isAboveContact(rows, line) && isWorthReading(line.piece))
-		])
-	]
-		.filter(line => !isAddressee(rows, line) && !THIRD_PARTY.test(line.row.text))
-		.slice(0, MAX_CLOSE_READINGS)
-}
+	let { names } = scene
 
-function isAboveContact(rows: Row[], { piece, index }: Line): boolean {
-	return rows
-		.slice(index, index + 3)
-		.flatMap(row => row.pieces)
-		.filter(other => other.left < piece.right && other.right > piece.left && Math.abs(other.middle - piece.middle) < 4 * piece.height)
-		.some(({ text }) => phoneNumbersIn(text).length > 0 || /登.番号/.test(text) || ADDRESS.test(text))
-}
+	for (let round = 0; round < MAX_CLOSE_READINGS; round++) {
+		const leader = ranked({ ...scene, names }).find(({ piece, spelling }) => !done.has(piece) || spelling === "sure")
 
-async function nameOn(line: Line, looks: 1 | 3): Promise<Name[]> {
-	const { text, confidence } = await line.piece.readClosely(looks)
-	const name = tidyName(text)
-	const isName = LEGAL_FORM.test(name)
-		? compact(name.replace(LEGAL_FORM, "")).length > 1 && !/ます|ください/.test(name)
-		: !NOT_A_NAME.test(compact(name)) && !ADDRESS.test(name)
+		if (!leader || done.has(leader.piece) || leader.score < BAR.propose) {
+			break
+		}
 
-	return isName && name.length <= 50 && /\p{L}.*\p{L}/u.test(name) && !ADDRESSEE.test(name) ? [{ ...line, name, confidence }] : []
-}
+		for (const name of [leader.source, echoOf(leader.source, names)].filter(name => name !== undefined)) {
+			const closer = await readName(name, 3)
 
-/** A branch's name alone, such as 新宿駅前店, does not say whose branch it is. */
-function branchPenalty({ name, index }: Name, all: Name[]): number {
-	if (!/^\S{1,14}[店所]$/.test(name) || /[商書酒肉花茶理門食物貨]店$|(製作|事務|研究|製麺)所$/.test(name)) {
-		return 0
+			done.add(name.piece)
+			names = names.flatMap(other => (other !== name ? [other] : closer && isCandidate(closer) ? [closer] : []))
+		}
 	}
 
-	return /^[\p{Script=Han}\d]{2,7}店$/u.test(name) && !name.endsWith("本店") ? 3.5 : all.some(other => other.index < index) ? 1.5 : 0
+	return { ...scene, names }
 }
 
-function rate(found: Name, all: Name[], rows: Row[], isTill: boolean): Rated {
-	const { name, piece, index, confidence } = found
-	const size = piece.height / median(rows.map(row => row.height))
-	const isInHeading = isTill && index < HEADING_ROWS
-	const echo = all.find(other => other !== found && other.name.length >= name.length - 1 && spellingIn(other.name, name))
-	const isLogo = isInHeading && size > 1.3
+async function counterpartyIn(rows: Row[], isTill: boolean, ownNames?: string[]): Promise<Counterparty> {
+	const lines = nameLinesIn(rows)
+	const glanced = (await Promise.all(lines.map(line => readName(line, 1)))).filter(name => name !== undefined)
+	const isOwn = ({ name }: Name): boolean => isOwnCompany(name, ownNames)
+	const scene = { lines, isTill, isAddressed: rows.some(row => row.pieces.some(({ text }) => isMarkedAsAddressee(text))) }
+	const issuers = ranked({ ...scene, names: glanced.filter(name => !name.isAddressee) })
+	const isIssuedByUs = issuers[0] !== undefined && isOwn(issuers[0]) && issuers[0].contact > 0
 
-	const score =
-		(LEGAL_FORM.test(name) ? (isTill ? 3 : 6) + 0.05 * Math.min(name.length, 14) : 0) +
-		(isInHeading ? 2.5 - 0.3 * index + 2 * clamp(Math.log2(size), -1, 1) : 0) +
-		(isAboveContact(rows, found) ? 1 : 0) +
-		(echo ? 2 : 0) -
-		branchPenalty(found, all) -
-		(/[,、]|\..*\./.test(name) && !LEGAL_FORM.test(name) ? 1 : 0) -
-		(!isTill && isAbovePerson(rows, piece) ? 3 : 0) -
-		(compact(name).length < 3 ? 1 : 0) -
-		(echo ? 3 : 10) * Math.max(0, 0.92 - confidence) -
-		(1 - confidence)
+	// On the company's own document the other party is the addressee, with an honorific or without.
+	const isCandidate = (name: Name): boolean =>
+		!isOwn(name) && (isIssuedByUs ? name.isAddressee || LEGAL_FORM.test(name.name) : !name.isAddressee)
 
-	// A logo's lettering misleads recognition. The same name in plain print is spelled better.
-	const spelling =
-		isLogo && echo && echo.piece.height < piece.height && echo.confidence > confidence - 0.1 ? spellingIn(echo.name, name) : undefined
+	const names = ranked(await readLeaders({ ...scene, names: glanced.filter(isCandidate), isTill: isTill && !isIssuedByUs }, isCandidate))
 
-	return { value: spelling ?? name, score, sources: spelling && echo ? [found, echo] : [found] }
-}
+	const { value, alternatives } = choose(
+		names
+			.filter(({ spelling }) => spelling !== "garbled")
+			.map(({ name, score, spelling, isAddressee }) => ({
+				value: name,
+				score: Math.min(score + (isAddressee ? 4 : 0), spelling === "sure" ? Infinity : BAR.propose - 0.1)
+			})),
+		BAR
+	)
 
-async function candidatesIn(rows: Row[], isTill: boolean): Promise<Rated[]> {
-	const rated = (names: Name[]): Rated[] => names.map(name => rate(name, names, rows, isTill))
-	const glanced = (await Promise.all(linesToRead(rows).map(line => nameOn(line, 1)))).flat()
-	const leaders = maxBy(rated(glanced), ({ score }) => score)?.sources ?? []
-	const names: Name[] = []
+	const isBrand = names.some(({ name, isBrand }) => name === value && isBrand && !LEGAL_FORM.test(name))
+	const firms = names.filter(({ name, isBrand }) => isBrand || LEGAL_FORM.test(name)).map(({ name }) => name)
+	const logos = names.filter(isLogo).map(({ name }) => name)
 
-	for (const name of glanced) {
-		names.push(...(leaders.includes(name) ? await nameOn(name, 3) : [name]))
+	// Beside a name that is proposed, the rest of a heading is its branch or its slogan.
+	return {
+		value,
+		alternatives: alternatives.filter(name => value === null || firms.includes(name) || logos.includes(name)),
+		role: isIssuedByUs ? "addressee" : isBrand ? "brand" : undefined
 	}
-
-	return rated(names)
 }
 
-/** Who issued the document: a shop's heading on a till receipt, and otherwise the company that is not its addressee. */
-export async function findCounterparty(readings: Row[][], type: DocumentType | null): Promise<Choice<string>> {
-	const candidates: Rated[] = []
+/** The other party: a shop's heading on a till receipt, the issuer of any other document, or the addressee of the company's own. */
+export async function findCounterparty(readings: Row[][], type: DocumentType | null, ownNames?: string[]): Promise<Counterparty> {
+	const tried: Counterparty[] = []
 
 	for (const rows of readings) {
-		candidates.push(...(await candidatesIn(rows, type === "receipt" || type === null)))
+		if (tried.every(({ value }) => value === null)) {
+			tried.push(await counterpartyIn(rows, type === "receipt" || type === null, ownNames))
+		}
 	}
 
-	return choose(candidates, { propose: 0.5, lead: 0, offer: -0.5 })
+	return { ...agreedIn(tried), role: tried.findLast(({ role }) => role)?.role }
 }

@@ -2,8 +2,7 @@ import { hasValidCheckDigit } from "@bcs/shared/rules/registrationNumber"
 import { uniq } from "es-toolkit"
 import type { Piece, Row } from "@/recognition/layout/rows"
 import { compact } from "./labels"
-
-export const ADDRESSEE = /御中|(?<![客皆名仕同])[様殿]\)?$/
+import { isUnder } from "./parties"
 
 const PHONE =
 	/(?<![\d-])(?:\+81[ -]?(?:\(0\))?|\(?0)(\d{1,4}) ?[-()] ?(\d{1,4}) ?[-)] ?(\d{3,4})(?![\d-])|(?<=(?:TEL|電話|携帯|Mobile)\D{0,4})0(\d{9,10})(?!\d)/gi
@@ -16,23 +15,13 @@ export function phoneNumbersIn(text: string): string[] {
 		.filter(number => /^\d{10,11}$/.test(number.replaceAll("-", "")))
 }
 
-/** Whether a piece stands in the addressee's block: the few lines above and below 御中, in its column. */
-export function isBesideAddressee(rows: Row[], piece: Piece): boolean {
-	return rows.some(row =>
-		row.pieces.some(
-			other =>
-				other.text.includes("御中") &&
-				Math.abs(other.middle - piece.middle) < 4 * other.height &&
-				piece.left < other.right &&
-				piece.right > other.left
-		)
-	)
+/** The addressee's own number stands in the few lines under 御中. */
+function isUnderAddressee(rows: Row[], piece: Piece): boolean {
+	return rows.some(row => row.pieces.some(other => other.text.includes("御中") && isUnder(other, piece, 4)))
 }
 
 export function findIssuerPhones(rows: Row[]): string[] {
-	const numbers = rows.flatMap(row =>
-		row.pieces.filter(piece => phoneNumbersIn(piece.text).length > 0 && !isBesideAddressee(rows, piece))
-	)
+	const numbers = rows.flatMap(row => row.pieces.filter(piece => phoneNumbersIn(piece.text).length > 0 && !isUnderAddressee(rows, piece)))
 
 	// Further down come the help lines of card and points companies, which other shops print too.
 	return uniq(numbers.flatMap(piece => phoneNumbersIn(piece.text)).map(number => number.replaceAll("-", ""))).slice(0, 1)

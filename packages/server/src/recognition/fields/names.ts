@@ -11,12 +11,18 @@ export const LEGAL_FORM = new RegExp(String.raw`${FORMS}|\b(?:Co\.?,? ?Ltd|Inc|L
 export const LEGAL_FORM_HINT = /株|[式限同]会|会社|法人|組合|\(有\)|Ltd|Inc\b|LLC|Corp|K\.K/i
 
 export const ADDRESS =
-	/〒|丁目\d|^\d{3}-\d{4}(?!-)|^(?:東京都|北海道|京都府|大阪府|.{2,3}県).{1,6}[市区郡町村]|[市区郡町村].*\d+(?:丁[目自](?!店)|番|号(?!店)|-\d)|^\D{1,4}[市区]\D{1,6}[区町]\D*\d|\d ?(?:階|F)$/
+	/〒|丁目\d|番地|^T?\d{3}-\d{4}(?!-)|\d[-ー]\d+[-ー]\d|-(?:ku|shi|cho)\b|^\p{Script=Han}{2,7}[市郡]\p{Script=Han}{1,4}[区町村](?!店|役)|^(?:東京都|北海道|京都府|大阪府|.{2,3}県).{1,6}[市区郡町村]|[市区郡町村].*\d+(?:丁[目自](?!店)|番|号(?!店)|-\d)|^\D{1,4}[市区]\D{1,6}[区町]\D*\d|\d ?(?:階|F)$/u
 
 const JAPANESE = String.raw`[\p{Script=Han}ぁ-ヿ]`
 
 const MENDS: [RegExp, string][] = [
-	[/^.*?(?:(?:事業者|会社|店舗|加盟店)名称?[^\p{L}(]*|(?:事業者|発行[元者]|販売[元者]|運営(?:会社)?|店名|請求[元者])[ :]+)/u, ""],
+	[
+		/^.*?(?:(?:事業者|会社|店舗|加盟店)名称?[^\p{L}(]*|(?:事業者|発行[元者]|販売[元者]|運営(?:会社)?|店名|請求[元者]|差出人)(?:[ :;]+|(?=[株有合(])))/u,
+		""
+	],
+	[/^(?:(?:from|seller|supplier|vendor|issued by|sold by) ?:|\(?[甲乙]\)?[ :]|\([甲乙]\))/i, ""],
+	[/^\p{Script=Han}{2,5}[:!;] ?(?=[株有合(])/u, ""],
+	[/\(以下.*$|<?[\w.+-]+@.*$/, ""],
 	[/(?:TEL|電話|Tel|登録番号|\(?0\d{1,4}[-()]\d|お客(?:様|さま)(?:相談|セン|窓口)|コールセンター).*$/, ""],
 	[/\p{Script=Han}式会社|株\p{Script=Han}会社|株式\p{Script=Han}社|株式会[^社]?$/u, "株式会社"],
 	[/^.(?=\([株有]\).{2})/, ""],
@@ -38,8 +44,13 @@ export function tidyName(text: string): string {
 	return /^(\w )+\w$/.test(name) ? compact(name) : name
 }
 
+/** The name without its legal form, which is spelled and placed in many ways. */
+export function coreOf(name: string): string {
+	return name.replace(new RegExp(LEGAL_FORM, "gi"), " ").replace(/^[ .,]+|[ .,]+$/g, "")
+}
+
 /** Recognition drops and swaps the marks that part ヒ, ビ and ピ. */
-function unmarked(text: string): string {
+export function unmarked(text: string): string {
 	return foldLetters(text)
 		.normalize("NFD")
 		.replace(/[\u3099\u309a]/g, "")

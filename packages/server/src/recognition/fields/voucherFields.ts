@@ -9,17 +9,18 @@ import { findDocumentType } from "./documentType"
 import { findIssuerPhones, findRegistrationNumber } from "./identifiers"
 
 /** From one reading of the document, or from several, each of which fills what the earlier ones left. */
-export async function voucherFieldsIn(readings: Row[][], { today }: ReadingOptions): Promise<VoucherReading> {
+export async function voucherFieldsIn(readings: Row[][], { today, ownNames }: ReadingOptions): Promise<VoucherReading> {
 	const rows = maxBy(readings, legibilityOf) ?? []
 	const docType = findDocumentType(rows)
 	const date = agreedIn(readings.map(reading => findDate(reading, today)))
 	const amount = agreedIn(readings.map(findAmount))
-	const counterparty = await findCounterparty(readings, docType)
+	const counterparty = await findCounterparty(readings, docType, ownNames)
 
 	return {
 		txDate: date.value,
 		amountYen: amount.value,
 		counterparty: counterparty.value,
+		counterpartyRole: counterparty.role,
 		docType,
 		registrationNumber: findRegistrationNumber(readings.flat()),
 		phoneNumbers: findIssuerPhones(rows),

@@ -7,6 +7,7 @@ import type { ReadingOptions, VoucherReading } from "@/platform/decoder/results"
 import { UnreadableError } from "@/platform/decoder/unreadable"
 import { childNamed, elementsNamed, type XmlElement } from "@/platform/previews/office/xml"
 import { phoneNumbersIn } from "@/recognition/fields/identifiers"
+import { isOwnCompany } from "@/recognition/fields/parties"
 
 const CREDIT_NOTE_CODE = "381"
 
@@ -57,11 +58,13 @@ export async function readPint(bytes: Buffer, options: ReadingOptions): Promise<
 
 	const issued = parseDate(textAt(invoice, "IssueDate")?.slice(0, 10) ?? "")
 	const [amountYen = null, ...otherAmounts] = amountsOf(invoice)
+	const isIssuedByUs = isOwnCompany(nameOf(seller) ?? "", options.ownNames)
 
 	return {
 		txDate: "value" in issued && issued.value <= options.today ? issued.value : null,
 		amountYen,
-		counterparty: nameOf(seller),
+		counterparty: nameOf(isIssuedByUs ? elementAt(invoice, "AccountingCustomerParty/Party") : seller),
+		counterpartyRole: isIssuedByUs ? "addressee" : undefined,
 		docType: "invoice",
 		registrationNumber: registrationNumberOf(seller),
 		phoneNumbers: phoneNumbersIn(`TEL ${textAt(seller, "Contact/Telephone")}`).map(number => number.replaceAll("-", "")),

@@ -13,6 +13,10 @@ export type Treatment = "plain" | "restored"
 const READING_PIXELS = 3_000_000
 const FINDING_PIXELS: Record<Treatment, number> = { plain: 500_000, restored: 900_000 }
 
+// A receipt that fills its picture has print large enough to be found at half the pixels, in half the time.
+const COARSE_PIXELS = 250_000
+const SMALLEST_COARSE_PRINT = 17
+
 // Time grows with the text. A page with more than this is a contract or a statement, whose heading and foot are what matter.
 const MAX_PIECES = 240
 
@@ -25,6 +29,14 @@ async function findQuads(engines: Engines, picture: Image, pixels: number): Prom
 	return (await engines.findText(small)).map(
 		quad => quad.map(({ x, y }) => ({ x: (x * width) / small.width, y: (y * height) / small.height })) as Quad
 	)
+}
+
+async function findText(engines: Engines, picture: Image, treatment: Treatment): Promise<Quad[]> {
+	const coarse = treatment === "plain" ? await findQuads(engines, picture, COARSE_PIXELS) : []
+	const scale = Math.sqrt(COARSE_PIXELS / (picture.width * picture.height))
+	const large = coarse.filter(quad => scale * Math.min(widthOf(quad), heightOf(quad)) >= SMALLEST_COARSE_PRINT)
+
+	return large.length > 0.7 * coarse.length ? coarse : findQuads(engines, picture, FINDING_PIXELS[treatment])
 }
 
 /** Text that runs one way. A till prints a formal receipt sideways above its itemised one, so a page can have two such blocks. */
@@ -79,7 +91,7 @@ export async function readPicture(engines: Engines, page: Page, treatment: Treat
 	const picture = treatment === "restored" ? await restored(drawn) : drawn
 	const rows: Row[] = []
 
-	for (const block of blocksOf(await findQuads(engines, picture, FINDING_PIXELS[treatment]))) {
+	for (const block of blocksOf(await findText(engines, picture, treatment))) {
 		rows.push(...(await readBlock(engines, picture, await turnUpright(engines, picture, block))))
 	}
 

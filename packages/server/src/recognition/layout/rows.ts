@@ -3,6 +3,9 @@ import { maxBy, meanBy, sortBy, sumBy } from "es-toolkit"
 /** `confidence` runs from 0 to 1. */
 export type Reading = { text: string; confidence: number }
 
+/** `looks` are the engines' own readings, of which the text is the vote. Text that a document states has none. */
+export type CloseReading = Reading & { looks?: Reading[] }
+
 /** A stretch of text, placed on the page as it would be if held upright. */
 export type Piece = Reading & {
 	left: number
@@ -10,7 +13,7 @@ export type Piece = Reading & {
 	middle: number
 	height: number
 	/** A costly reading that includes kana. Three looks spell better than one. */
-	readClosely: (looks: 1 | 3) => Promise<Reading>
+	readClosely: (looks: 1 | 3) => Promise<CloseReading>
 }
 
 /** The pieces that stand side by side, from left to right. */

@@ -1,0 +1,114 @@
+import { median } from "es-toolkit"
+import type { CloseReading, Piece, Row } from "@/recognition/layout/rows"
+import { mentionsOfDates } from "./dateMentions"
+import { phoneNumbersIn } from "./identifiers"
+import { compact } from "./labels"
+import { ADDRESS, coreOf, LEGAL_FORM_HINT, tidyName } from "./names"
+import { isOtherText, THIRD_PARTY } from "./nameWords"
+import { isAddressee, isUnder } from "./parties"
+
+/** `size` is the height of its print against the document's usual. `contact` grows with what stands just under it. */
+export type NameLine = { piece: Piece; index: number; size: number; isInHeading: boolean; isAddressee: boolean; contact: number }
+
+const HEADING_ROWS = 7
+const MAX_LINES = 12
+const MAX_COMPANIES = 6
+
+/** Only an issuer prints its registration number. An addressee has an address too, and now and then a phone number. */
+const CONTACTS: [(text: string) => boolean, number][] = [
+	[text => /[登番香].?号.?[T17]?[\d-]{13}|T[\d-]{13}|登.番号/.test(compact(text)), 1],
+	[text => phoneNumbersIn(text).length > 0, 0.7],
+	[text => ADDRESS.test(text), 0.5]
+]
+
+const ISSUER_LABEL =
+	/^(?:事業者|加盟店|店舗?|会社)名|^(?:発行[元者]|販売[元者]|請求[元者]|差出人)|^(?:from|seller|supplier|vendor|issued by|sold by) ?:/i
+
+function joinReadings(parts: CloseReading[]): CloseReading {
+	const join = (readings: CloseReading[]): CloseReading => ({
+		text: readings.map(({ text }) => text).join(" "),
+		confidence: Math.min(...readings.map(({ confidence }) => confidence))
+	})
+
+	const surestOf = (part: CloseReading): CloseReading => part.looks?.find(look => compact(look.text) === compact(part.text)) ?? part
+	const isSeen = parts.every(part => surestOf(part) !== part)
+
+	return { ...join(parts), looks: parts[0]?.looks && (isSeen ? [join(parts.map(surestOf))] : []) }
+}
+
+function joined(first: Piece, second: Piece): Piece {
+	return {
+		...first,
+		text: `${first.text} ${second.text}`.trim(),
+		right: Math.max(first.right, second.right),
+		readClosely: async looks => joinReadings([await first.readClosely(looks), await second.readClosely(looks)])
+	}
+}
+
+/** A logo's spaced letters, and a legal form set apart from its name, are found as pieces of their own. */
+function withNamesWhole(row: Row): Row {
+	const pieces: Piece[] = []
+
+	for (const piece of row.pieces) {
+		const last = pieces.at(-1)
+		const isNext = last && piece.left - last.right < 0.9 * piece.height && Math.abs(piece.height / last.height - 1) < 0.35
+
+		pieces.push(isNext && !/\d{2}/.test(last.text + piece.text) ? joined(pieces.pop() ?? last, piece) : piece)
+	}
+
+	return { ...row, pieces }
+}
+
+function contactUnder(rows: Row[], piece: Piece, index: number): number {
+	const near = rows.slice(index, index + 6).flatMap(row => row.pieces)
+	const nextCompany = near.find(other => isUnder(piece, other, 9) && LEGAL_FORM_HINT.test(other.text))
+	const own = near.filter(
+		other => other === piece || isUnder(piece, other, 4) || (isUnder(piece, other, 9) && CONTACTS.some(([is]) => is(other.text)))
+	)
+	const block = own.filter(other => !nextCompany || other.middle < nextCompany.middle)
+	const isAdjacent = block.some(
+		other => isUnder(piece, other, 4) && rows[index + 3]?.pieces.includes(other) !== true && CONTACTS.some(([is]) => is(other.text))
+	)
+
+	return isAdjacent ? CONTACTS.reduce((sum, [is, weight]) => sum + (block.some(({ text }) => is(text)) ? weight : 0), 0) : 0
+}
+
+function isWorthReading({ text }: Piece): boolean {
+	const rest = tidyName(text)
+
+	return !isOtherText(rest) && mentionsOfDates(text).length === 0 && !(/\d{4}/.test(text) && !/\p{L}{2}/u.test(rest))
+}
+
+/** The lines that may name a party: any with a legal form or an issuer's label, the heading, and those above contact details. */
+export function nameLinesIn(found: Row[]): NameLine[] {
+	const rows = found.map(withNamesWhole)
+	const usual = median(rows.map(row => row.height))
+	const isSale = ({ text }: Row): boolean => /¥ ?\d|\d円/.test(text) || (mentionsOfDates(text).length > 0 && /\d[:時]\d/.test(text))
+	const headingEnd = Math.min(HEADING_ROWS, ...rows.slice(0, HEADING_ROWS).flatMap((row, index) => (isSale(row) ? [index] : [])))
+
+	const lines = rows.flatMap((row, index) =>
+		row.pieces.map(piece => ({ piece, row, index, contact: ISSUER_LABEL.test(piece.text) ? 2.5 : contactUnder(rows, piece, index) }))
+	)
+
+	const isThirdParty = ({ piece, row }: (typeof lines)[number]): boolean =>
+		THIRD_PARTY.test(row.pieces.flatMap(other => (other.left <= piece.left ? [other.text] : [])).join(""))
+
+	const chosen = new Set([
+		...lines.filter(({ piece }) => LEGAL_FORM_HINT.test(piece.text)).slice(0, MAX_COMPANIES),
+		...lines.filter(({ piece, index }) => index < headingEnd && isWorthReading(piece)),
+		...lines.filter(({ piece, row, contact }) => contact > 0 && isWorthReading(piece) && !(isSale(row) && piece === row.pieces[0])),
+		...lines.filter(({ piece }) => /御中|[^客名]様$/.test(piece.text) && coreOf(piece.text).length > 3)
+	])
+
+	return [...chosen]
+		.filter(line => line.contact > 1 || !isThirdParty(line))
+		.slice(0, MAX_LINES)
+		.map(({ piece, row, index, contact }) => ({
+			piece,
+			index,
+			contact,
+			size: piece.height / usual,
+			isInHeading: index < headingEnd,
+			isAddressee: isAddressee(rows, row, piece)
+		}))
+}
