@@ -32,7 +32,7 @@ async function pick(page: Page, open: () => Promise<unknown>, files: Record<stri
 }
 
 /** The page goes on getting the replies that `rewrite` makes of the server's. */
-function rewriteReplies(page: Page, address: RegExp, rewrite: (reply: any) => unknown) {
+function rewriteReplies(page: Page, address: RegExp, rewrite) {
 	return page.route(address, async route => {
 		const response = await route.fetch()
 
