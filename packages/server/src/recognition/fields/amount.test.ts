@@ -46,6 +46,14 @@ test.each([
 	["one fee", "受講料  8,800円 / (内消費税  800円)", 8800],
 	["nothing left to pay", "Total  ¥2,200 / Amount due  ¥0", 2200],
 	["dollars also stated in yen", "Compute  $10.00 / Storage  $2.00 / Tax  $1.20 / Total  $13.20 / Amount due  JPY 1,980", 1980],
+	["a month in its label", "ご請求金額(2026年3月分)  ¥5,500 / 前回ご請求額  ¥8,800", 5500],
+	["another column's word after it", "合計  5,500  件名  保守", 5500],
+	[
+		"withholding tax taken off last",
+		"小計  100,000 / 消費税  10,000 / 合計  110,000 / 源泉徴収税  10,210 / 差引お支払額  99,790",
+		99_790
+	],
+	["a cheque writer's star", "領収証 / ★12,000-", 12_000],
 	["English", "Subtotal  ¥2,000 / Tax (10%)  ¥200 / Total  ¥2,200 / Amount due  ¥2,200 JPY", 2200]
 ])("the total is found with %s", (_, text, total) => {
 	expect(findAmount(rowsIn(text)).value).toBe(total)
@@ -59,6 +67,7 @@ test.each([
 	["a total that its tax does not fit", "合計  ¥830 / (内消費税  ¥30)"],
 	["a total one digit from what was paid", "合計  ¥7,900 / クレジット  ¥1,900"],
 	["a price before tax", "月額  ¥800,000(税抜)"],
+	["thousands of yen", "(単位:千円) / 合計  3,300"],
 	["only items", "コーヒー  ¥480 / サンドイッチ  ¥620"],
 	["only what was handed over", "お預り  ¥5,000"],
 	["a total that lost its sign and has nothing to bear it out", "コーヒー  ¥480 / ケーキ  ¥620 / 合計  41,100"],

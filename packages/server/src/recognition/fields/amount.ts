@@ -5,7 +5,7 @@ import { isStated } from "@/recognition/layout/statedText"
 import type { Role } from "./amountLabels"
 import { containsItsTax, isBeforeTax, isFollowedByCash, isSumOfItems, totalsFromCash, totalsFromSubtotals, valuesOf } from "./arithmetic"
 import { choose, type Choice } from "./choice"
-import { isInYuan, isMostlyForeign } from "./currency"
+import { isInThousands, isInYuan, isMostlyForeign } from "./currency"
 import { figuresIn, type Figure } from "./figures"
 import { isLikelyMisread, mendYenSigns } from "./misreadings"
 
@@ -102,8 +102,8 @@ export function findAmount(rows: Row[]): Choice<number> & { label: "billed" | "t
 	const chosen = figures.filter(({ value }) => value === choice.value)
 	const label = (["billed", "total"] as const).find(role => chosen.some(figure => figure.role === role)) ?? null
 
-	// An invoice in dollars may also state its total in yen.
-	const isYen = !isMostlyForeign(rows) || chosen.some(figure => figure.role === label && figure.hasYenSign)
+	// A document in dollars, or in thousands of yen, may also state its total in yen.
+	const isYen = !(isMostlyForeign(rows) || isInThousands(rows)) || chosen.some(figure => figure.role === label && figure.hasYenSign)
 
 	return isYen && !isInYuan(rows) ? { ...choice, label } : { value: null, alternatives: [], label }
 }

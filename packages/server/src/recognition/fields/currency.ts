@@ -18,6 +18,10 @@ export function isInYuan(rows: Row[]): boolean {
 	return count(rows, /\b(CNY|RMB)\b|人民[币幣元]|[发発]票/g) > count(rows, /\d ?円|JPY/g)
 }
 
+export function isInThousands(rows: Row[]): boolean {
+	return count(rows, /単位[ :]*(千|万|百万)円/g) > 0
+}
+
 export function isMostlyForeign(rows: Row[]): boolean {
 	const yen = count(rows, /¥ ?\d|円|JPY|\byen\b/gi)
 

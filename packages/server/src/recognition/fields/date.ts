@@ -1,25 +1,24 @@
-import { groupBy, sumBy, uniq } from "es-toolkit"
+import { groupBy, uniq } from "es-toolkit"
 import type { Row } from "@/recognition/layout/rows"
 import { isStated } from "@/recognition/layout/statedText"
 import { choose, type Choice } from "./choice"
-import { labelAfter, NEVER, rankOfLabel, UNLABELLED } from "./dateLabels"
-import { mentionsOfDates, type Mention } from "./dateMentions"
-import { findForm, type Form } from "./documentType"
-import { compact, isInEnglish, labelNear, pieceAt } from "./labels"
+import { RANKS } from "./dateLabels"
+import { mentionsOfDates } from "./dateMentions"
+import { isTimed, rankOf, type PlacedMention } from "./dateRank"
+import { findForm } from "./documentType"
+import { compact, isInEnglish, pieceAt } from "./labels"
 
-/** A mention with the text on either side of it. */
-type Found = Mention & { row: Row; rowIndex: number; before: string; after: string }
+/** `claim` is how well the date stands for the transaction, if it was read right. `value` is null for a day that cannot be. */
+type DateReading = { value: string | null; claim: number; check: keyof typeof CHECKS }
 
 const BAR = { propose: 1.5, lead: 0.45, offer: -4.5 }
-const LINE_ITEM = 2.5
-const IN_A_SENTENCE = 3.25
-const DOUBTED = -8
+const CHECKS = { confirmed: 1, plain: 0, doubted: -8 }
 const MAX_MENTIONS = 400
 
 const WEEKDAYS = "日月火水木金土"
 const STATED_ORDERS = { "month first": /mm?[/.-]dd?[/.-]yy/i, "day first": /dd?[/.-]mm?[/.-]yy/i }
 
-function mentionsIn(rows: Row[]): Found[] {
+function mentionsIn(rows: Row[]): PlacedMention[] {
 	const isEnglish = isInEnglish(rows)
 
 	return rows.flatMap((row, rowIndex) =>
@@ -38,7 +37,7 @@ function mentionsIn(rows: Row[]): Found[] {
 }
 
 /** 03/04/2026 is in March or in April. Another date that can be read only one way, or a note of the order, settles it. */
-function settleOrder(mentions: Found[], rows: Row[]): Found[] {
+function settleOrder(mentions: PlacedMention[], rows: Row[]): PlacedMention[] {
 	const stated = Object.entries(STATED_ORDERS).flatMap(([order, note]) => (rows.some(row => note.test(row.text)) ? order : []))
 	const [order, otherOrder] = uniq([...stated, ...mentions.flatMap(({ orders }) => (orders?.length === 1 ? orders : []))])
 
@@ -49,82 +48,58 @@ function settleOrder(mentions: Found[], rows: Row[]): Found[] {
 	)
 }
 
-function rankOf({ row, rowIndex, start, before, after }: Found, rows: Row[], form: Form | null): number {
-	// A number or a wide gap ends the label before: it belongs to another value. Letter-spaced labels have only single characters apart.
-	const label = compact(before.replace(/^.*(\d\d|\S\S {2}(?=\S{2,}.*[日e]))/, "")).slice(-20)
-	const following = labelAfter(compact(after))
-
-	if (/[~〜]$/.test(label)) {
-		return NEVER
-	}
-
-	const [own, trailing] = [label, following].map(text => rankOfLabel(text, form))
-
-	if (own !== undefined || trailing !== undefined) {
-		return trailing === NEVER ? NEVER : (own ?? trailing ?? NEVER)
-	}
-
-	const isInSentence = /\p{L}[^ ]* ?$/u.test(before) || /^[ぁ-ん]/.test(after)
-	const isUnderAnother = mentionsOfDates(rows[rowIndex - 1]?.text ?? "").length > 0
-	const headed = isInSentence || isUnderAnother ? undefined : rankOfLabel(labelNear(rows, rowIndex, pieceAt(row, start)), form)
-	const isLineItem = row.pieces.length >= 3 && /\d,\d{3}|¥|\d円/.test(after) && !/^.{0,6}\d:\d\d/.test(after)
-	const rank = headed ?? (isInSentence ? IN_A_SENTENCE : UNLABELLED)
-
-	// A summary box has its date beside the total too, but under the form's own label.
-	return isLineItem && rank <= 8 && rank !== rankOfLabel("発行", form) ? Math.min(rank, LINE_ITEM) : rank
-}
-
-/** What speaks for or against the digits having been read right. */
-function reliabilityOf(date: string, { row, start, after, isLoose, isCut }: Found): number {
+/** Whether the digits can be trusted. A printed weekday settles it. */
+function checkOf(date: string, { row, start, after, isCut }: PlacedMention): DateReading["check"] {
 	const weekday = /^\(?([日月火水木金土士±])[)曜]/.exec(compact(after))?.[1]?.replace(/[士±]/, "土")
 	const piece = pieceAt(row, start)
 
 	if (weekday && weekday !== WEEKDAYS[new Date(date).getUTCDay()]) {
-		return DOUBTED
+		return "doubted"
 	}
 
 	if (!piece || isStated(piece)) {
-		return 0
+		return "plain"
 	}
 
-	return weekday ? 1 : isCut || piece.confidence < 0.7 ? DOUBTED : isLoose ? -1 : 0
+	return weekday ? "confirmed" : isCut || piece.confidence < 0.7 ? "doubted" : "plain"
 }
 
 /** The day of the transaction: the day that a receipt was paid, or an invoice's date of issue. Never a due date or the day of printing. */
 export function findDate(rows: Row[], today: string): Choice<string> {
 	const form = findForm(rows)
-
+	const isPossible = (date: string): boolean => date >= "2000-01-01" && date <= today
 	const mentions = settleOrder(mentionsIn(rows).slice(0, MAX_MENTIONS), rows)
 	const ranked = mentions.map(mention => ({ ...mention, rank: rankOf(mention, rows, form) }))
 
-	const readings = ranked.flatMap(mention => {
-		const { rank, rowIndex } = mention
-		const rowsBelowFirst = rowIndex - (ranked.find(other => other.rank === rank)?.rowIndex ?? 0)
-		const isTimed = /^.{0,5}\d[:時]\d\d/.test(compact(mention.after))
+	const readings = ranked.flatMap((mention): DateReading[] => {
+		const { rank, rowIndex, dates, orders, isLoose } = mention
+		const rowsBelowFirst = rank > RANKS.lineItem ? rowIndex - (ranked.find(other => other.rank === rank)?.rowIndex ?? 0) : 0
 
 		// A till prints the time with the sale's date. Of other dates of one rank, the first wins if the rest are well below it.
-		const place = isTimed && (form ?? "receipt") === "receipt" ? 0.5 : rank > LINE_ITEM ? -Math.min(0.6, 0.12 * rowsBelowFirst) : 0
-		const possible = mention.dates.filter(date => date >= "2000-01-01" && date <= today)
+		const place = isTimed(mention) && (form ?? "receipt") === "receipt" ? 0.5 : -Math.min(0.6, 0.12 * rowsBelowFirst)
+		const claim = rank + place - (isLoose && !isStated(pieceAt(mention.row, mention.start)) ? 1 : 0)
+		const possible = dates.filter(isPossible)
 
-		// A document that is dated ahead must not be given one of its lesser dates instead.
-		const dates = possible.length === 0 && rank > UNLABELLED ? mention.dates.slice(0, 1) : possible
-
-		return dates.map((value, index) => ({
-			value,
-			score: rank + place + reliabilityOf(value, mention) + (mention.orders || index === 0 ? 0 : DOUBTED)
-		}))
+		return possible.length === 0
+			? [{ value: null, claim, check: "doubted" }]
+			: possible.map((value, index) => ({ value, claim, check: orders || index === 0 ? checkOf(value, mention) : "doubted" }))
 	})
 
-	const candidates = Object.entries(groupBy(readings, reading => reading.value)).map(([value, same]) => {
+	const candidates = Object.entries(groupBy(readings, reading => reading.value ?? "")).flatMap(([value, same]) => {
 		// Tills repeat the date inside barcodes and slip numbers.
 		const isEchoed = rows.some(row => row.text.includes(value.replaceAll("-", "")))
-		const isRepeated = sumBy(same, reading => (reading.score >= IN_A_SENTENCE ? 1 : 0)) > 1
+		const isRepeated = same.filter(({ claim }) => claim >= RANKS.inSentence).length > 1
+		const score = Math.max(...same.map(({ claim, check }) => claim + CHECKS[check])) + (isEchoed || isRepeated ? 0.5 : 0)
 
-		return { value, score: Math.max(...same.map(reading => reading.score)) + (isEchoed || isRepeated ? 0.5 : 0) }
+		return value === "" ? [] : [{ value, score }]
 	})
 
-	const { value, alternatives } = choose(candidates, BAR)
-	const isPossible = (date: string): boolean => date >= "2000-01-01" && date <= today
+	const choice = choose(candidates, BAR)
+	const claimOf = (some: DateReading[]): number => Math.max(...some.map(({ claim }) => claim))
+	const best = claimOf(readings.filter(({ value, claim }) => value !== null || claim > RANKS.unlabelled))
 
-	return { value: value && isPossible(value) ? value : null, alternatives: alternatives.filter(isPossible) }
+	// When the document's own date is misread or lies ahead, a lesser one does not take its place.
+	return choice.value && claimOf(readings.filter(({ value }) => value === choice.value)) < best - 1
+		? { value: null, alternatives: [choice.value, ...choice.alternatives.slice(0, 2)] }
+		: choice
 }

@@ -16,10 +16,13 @@ const TITLES: [Form, RegExp, number][] = [
 	["contract", /契約書|覚書|合意書|agreement|contract/i, 1],
 	// Receipts and invoices also call themselves by these names.
 	["invoice", /^適格請求書$/, 0.5],
-	["receipt", /利用(証明|明細|控)|簡易請求書/, 0.5],
+	["receipt", /利用証明|簡易請求書/, 0.5],
 	["delivery", /納品(明細)?書|deliverynote|packingslip/i, 0.5],
 	["order", /[発受]注書|注文請?書|purchaseorder/i, 0.5]
 ]
+
+/** The number after a title, or the order that it is for, as in 注文番号123の領収書. */
+const AROUND_TITLE = /(No\.?|#)[\w-]*\d$|^.*\dの(?=..書$)/i
 
 /** 請求書番号 and 領収書は発行しません name a document without being its title. */
 const MENTION = /(書|invoice|receipt)[^\p{L}]?(番号|[はのをにがと]|発行|日|no|#|number|date|total|amount)|。/iu
@@ -29,14 +32,14 @@ const WORDINGS: [Form, RegExp][] = [
 	["receipt", /(領収|受領)(いた|致)?しました|正に?(領収|受領)|(領収|受領)(金額|日)|釣|預(?!金)|現計|amountpaid/i],
 	["invoice", /請求(金額|額|申|いた|し)|(amount|balance|total)due/i],
 	["quote", /見積(金額|申|有効)/],
-	["receipt", /\d時\d+分|印紙税|レジ|現金|買上|領収|[内外]税|\d\d:\d\d/]
+	["receipt", /\d時\d+分|利用(明細|控)|印紙税|レジ|現金|買上|領収|[内外]税|\d\d:\d\d/]
 ]
 
 /** The largest title decides, since an invoice may mention a receipt or a quote in its small print. */
 export function findForm(rows: Row[]): Form | null {
 	const titles = rows.flatMap((row, index) =>
 		[row, ...row.pieces].flatMap(({ text, height }) => {
-			const line = compact(text).replace(/(No\.?|#)[\w-]*\d$/i, "")
+			const line = compact(text).replace(AROUND_TITLE, "")
 			const title = line.length <= MAX_TITLE_LENGTH && !MENTION.test(line) && TITLES.find(([, pattern]) => pattern.test(line))
 			const isLabel = /(No\.?|#) ?[\w-]*\d$/i.test(text)
 

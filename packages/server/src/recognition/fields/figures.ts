@@ -18,8 +18,9 @@ export type Figure = {
 
 const NUMBER =
 	/(?<![\d/]|\d[-.:]|\d,(?=\d))(?:([-▲△]) ?)?([¥半羊夫Y] *)?([-▲△])?(\d{1,3}(?: ?[,.、。'] {0,2}\d{3})+(?!\d)|(?<=¥ *)\d{1,3}(?: \d{3})+(?![\d,.])|(?<=¥ *)\d(?: \d){2,}(?![\d,.])|\d+)/g
-const NOT_MONEY =
-	/^(?: *(?:[%点個名枚人件本回泊階号番年時分秒]|[kK]m|[pP](?![a-z])|ポイント|円? ?(?:以[上下]|未満))|[:/]|,\d|[.-] ?\d|\.? ?\d+ ?%)/
+const NOT_MONEY = /^(?: ?(?:%|[kK]m|[pP](?![a-z])|ポイント|円? ?(?:以[上下]|未満))|[:/]|,\d|[.-] ?\d|\.? ?\d+ ?%)/
+const COUNTER = /^ *[%点個名枚人件本回泊階号番年時分秒]/
+const MONTH_OR_DAY = /^\d\d? ?[月日]/
 
 const YEN_AFTER = /^ *(円|[巴丹月門円H](?![\p{L}\d]))/u
 const BEFORE_TAX = /^ *円?-? *(\(?(消費)?税[抜別技](?!金?額|価)[^\d¥]*$|\+ ?(消費)?税)/
@@ -32,6 +33,11 @@ function withoutDates(text: string): string {
 /** Numbers that begin with a zero or run long without commas are codes. */
 function isCode(written: string, hasSign: boolean): boolean {
 	return /^0\d/.test(written) || (/^\d{8}/.test(written) && !hasSign)
+}
+
+/** A word in the next column, such as 件名, does not make a count of 5,500. */
+function isCounting(written: string, after: string): boolean {
+	return MONTH_OR_DAY.test(written + after) || (COUNTER.test(after) && !(written.includes(",") && after.startsWith(" ")))
 }
 
 /** The role that the words before a figure give it. Words far to the left, in a column of their own, come last. */
@@ -64,7 +70,7 @@ function figuresInRow(rows: Row[], rowIndex: number): Figure[] {
 		const after = text.slice(end)
 		const piece = pieceAt(row, end - 1)
 
-		if (!piece || isCode(written, Boolean(sign)) || NOT_MONEY.test(after)) {
+		if (!piece || isCode(written, Boolean(sign)) || NOT_MONEY.test(after) || (!sign && isCounting(written, after))) {
 			continue
 		}
 

@@ -1,6 +1,6 @@
 import { distance } from "fastest-levenshtein"
 import { isStated } from "@/recognition/layout/statedText"
-import { containsItsTax, totalsFromCash, totalsFromSubtotals, valuesOf } from "./arithmetic"
+import { containsItsTax, totalsFromCash, totalsFromSubtotals } from "./arithmetic"
 import type { Figure } from "./figures"
 
 /** A yen sign is often read as a digit, usually 4. If other figures confirm the number only without its first digit, drop that digit. */
@@ -17,6 +17,11 @@ export function mendYenSigns(figures: Figure[]): Figure[] {
 			? { ...figure, value: rest }
 			: figure
 	})
+}
+
+/** A small number after 消費税 may be the rate without its %. */
+function isTaxInYen({ role, value, hasYenSign }: Figure): boolean {
+	return role === "tax" && value > (hasYenSign ? 0 : 10)
 }
 
 /**
@@ -37,5 +42,5 @@ export function isLikelyMisread(figures: Figure[], value: number): boolean {
 
 	return isTaxed
 		? twins.some(twin => containsItsTax(figures, twin.value))
-		: valuesOf(figures, "tax").some(Boolean) || twins.some(twin => twin.role !== "item")
+		: figures.some(isTaxInYen) || twins.some(twin => twin.role !== "item")
 }

@@ -18,6 +18,8 @@ const REWRITES: [RegExp, string][] = [
 	[/(?<![A-Z])(?:JPY ?¥?|JP¥) ?(?=\d)/g, "¥"],
 	[/(?<=\d) ?(?:JPY|yen)(?![a-z])/gi, "円"],
 	[/(?<=\d{3}|¥ ?\d\d(?=\.00))\.00?(?![\d.]| ?%)/g, ""],
+	// A cheque writer puts a star where the yen sign would be.
+	[/[★☆※*]+(?=\d{1,3}(,\d{3})+[-也★☆※*])/g, "¥"],
 	[/,,/g, ","],
 	// An opening bracket that touches the figure is read as a digit.
 	[/(?<=\d,\d{3})\d(?=[消税内])/g, "("]
