@@ -5,6 +5,7 @@ import { foldForSearch, matcherFor, searchWords } from "./text"
 
 test.each([
 	["セブンイレブン", "セブン-イレブン", "セブンーイレブン", "ｾﾌﾞﾝ‐ｲﾚﾌﾞﾝ", "セブン・イレブン", "せぶん − いれぶん", "セブン―イレブン"],
+	[`McDonald's "A"`, "McDonald’s “A”"],
 	["コーヒー", "ｺ-ﾋ-"],
 	["高橋", "髙橋"],
 	["吉野家", "𠮷野家"],

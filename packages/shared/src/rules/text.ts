@@ -49,12 +49,14 @@ const MAYBE_KANJI = /[\u2e80-\u2eff\u3400-\u{3ffff}]/gu
 /** The long vowel mark counts too: it is typed for a dash, and a dash for it. */
 const DASHES = /[\p{Pd}−ー─━~・·•]+/gu
 
-/** Width, case, kana, spaces, variant kanji and abbreviated company forms make no difference. */
+/** Width, case, kana, spaces, curly quotes, variant kanji and abbreviated company forms make no difference. */
 export function foldLetters(text: string): string {
 	return text
 		.normalize("NFKC")
 		.toLowerCase()
 		.replace(UNSEEN, "")
+		.replace(/[‘’]/g, "'")
+		.replace(/[“”]/g, '"')
 		.replace(/[ァ-ヶ]/g, kana => String.fromCharCode(kana.charCodeAt(0) - 0x60))
 		.replace(MAYBE_KANJI, kanji => STANDARD_KANJI.get(kanji) ?? kanji)
 		.replaceAll("(株)", "株式会社")
