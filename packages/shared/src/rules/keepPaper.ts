@@ -10,10 +10,13 @@ import { startOfJapanDay } from "./japanTime"
 
 export const CYCLE_MONTHS = 2
 export const BUSINESS_DAYS = 7
-export const HOLIDAYS = Object.keys(holidayCalendar.holidays)
 
 function toPlainDate(day: Date): string {
 	return formatISO(day, { representation: "date" })
+}
+
+export function isBusinessDay(day: Date): boolean {
+	return !isWeekend(day) && !(toPlainDate(day) in holidayCalendar.holidays)
 }
 
 /** The last day on which paper received on a date may be saved as a scan: two months, then seven business days. */
@@ -26,7 +29,7 @@ export function scanDeadline(receivedDate: string): string {
 	for (let left = BUSINESS_DAYS; left > 0;) {
 		day = addDays(day, 1)
 
-		if (!isWeekend(day) && !(toPlainDate(day) in holidayCalendar.holidays)) {
+		if (isBusinessDay(day)) {
 			left--
 		}
 	}

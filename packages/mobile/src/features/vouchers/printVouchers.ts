@@ -24,7 +24,7 @@ export async function printList(search: VoucherSearch): Promise<void> {
 		throw new ExplainedError(t("vouchers.tooManyToPrint", { number: formatNumber(MAX_PRINTED_ROWS) }))
 	}
 
-	const vouchers = await fetchAllVouchers(search.filter)
+	const vouchers = await fetchAllVouchers({ ...search.filter, ...search.order })
 	const { figures, caveats } = totalsText(totals)
 
 	await print({

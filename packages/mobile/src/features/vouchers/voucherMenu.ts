@@ -3,11 +3,14 @@ import type { VoucherDetail } from "@bcs/shared/api/vouchers"
 import { uploadNewVersion } from "@/features/transfers/uploadNewVersion"
 import { offerUndo } from "@/features/trash/offerUndo"
 import { readAgain } from "@/features/vouchers/components/voucherNotices"
+import { checkEntries } from "@/features/vouchers/list/checking"
 import { printVoucher } from "@/features/vouchers/printVouchers"
 import { deleteVoucher } from "@/features/vouchers/vouchers.queries"
+import { queryClient } from "@/lib/api/queryClient"
 import { canPrint } from "@/lib/device/print"
 import { t } from "@/lib/i18n/i18n"
 import { openScreen } from "@/lib/navigation"
+import { meQuery } from "@/lib/session/me"
 import { type Entries, needsEdit } from "@/ui/controls/actions"
 import { askForText } from "@/ui/overlay/askForText"
 import { showError } from "@/ui/overlay/dialogs"
@@ -35,6 +38,7 @@ export function voucherMenu(voucher: VoucherDetail, onDeleted: () => void): Entr
 	const needs = needsEdit(level)
 
 	return [
+		...(queryClient.getQueryData(meQuery.queryKey)?.mayCheckVouchers && !deleted ? checkEntries([voucher]) : []),
 		canPrint && {
 			label: t("vouchers.print"),
 			icon: "print-outline",

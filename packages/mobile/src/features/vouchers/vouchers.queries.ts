@@ -1,18 +1,21 @@
 import type { Counterparty, OtherSpelling } from "@bcs/shared/api/counterparties"
 import type { Version } from "@bcs/shared/api/files"
 import type {
+	CheckVouchersBody,
 	MissingOriginals,
 	SaveVoucherBody,
 	Voucher,
 	VoucherDetail,
 	VoucherEdit,
 	VoucherFilter,
+	VoucherList,
 	VoucherSource,
 	VoucherTotals
 } from "@bcs/shared/api/vouchers"
 import { MAX_PAGE_SIZE } from "@bcs/shared/rules/limits"
 import type { UseQueryResult } from "@tanstack/react-query"
-import { api, urlOf } from "@/lib/api/client"
+import { api, pathOf, urlOf } from "@/lib/api/client"
+import { prefetchPicture } from "@/lib/api/previews"
 import { allItems, apiQuery, findItem, itemsOf, type PagedItems, useApiQuery, usePagedItems } from "@/lib/api/queries"
 import { queryClient } from "@/lib/api/queryClient"
 
@@ -25,16 +28,22 @@ export function isBeingRead(voucher: Voucher | undefined): boolean {
 	return voucher?.ocrStatus === "queued"
 }
 
-export function useVouchers(filter: VoucherFilter): PagedItems<Voucher> {
+export function useVouchers(list: VoucherList): PagedItems<Voucher> {
 	// Each poll reads every page that has been loaded.
 	const pollEvery = (vouchers: Voucher[]): number | false =>
 		vouchers.some(isBeingRead) && POLL_MS * Math.ceil(vouchers.length / PAGE_SIZE)
 
-	return usePagedItems("listVouchers", { query: { ...filter, limit: PAGE_SIZE } }, { pollEvery })
+	return usePagedItems("listVouchers", { query: { ...list, limit: PAGE_SIZE } }, { pollEvery })
 }
 
 export function useVoucher(id: string): UseQueryResult<VoucherDetail> {
 	return useApiQuery("getVoucher", { params: { id } }, { refetchInterval: ({ state }) => isBeingRead(state.data) && POLL_MS })
+}
+
+/** The audit log shows it as viewed, so this is only for the one that the next key will show. */
+export function prefetchVoucher({ id, currentVersionId, mime }: Voucher): void {
+	void queryClient.prefetchQuery(apiQuery("getVoucher", { params: { id } }))
+	prefetchPicture(currentVersionId, mime)
 }
 
 /** Puts a voucher that the server has just sent where `useVoucher` reads it. */
@@ -70,12 +79,16 @@ export function fetchVoucher(id: string): Promise<VoucherDetail> {
 	return api.getVoucher({ params: { id } })
 }
 
-export function fetchAllVouchers(filter: VoucherFilter): Promise<Voucher[]> {
-	return allItems(itemsOf("listVouchers", { query: { ...filter, limit: MAX_PAGE_SIZE } }))
+export function fetchAllVouchers(list: VoucherList): Promise<Voucher[]> {
+	return allItems(itemsOf("listVouchers", { query: { ...list, limit: MAX_PAGE_SIZE } }))
 }
 
 export function useVoucherTotals(filter: VoucherFilter): UseQueryResult<VoucherTotals> {
 	return useApiQuery("totalVouchers", { query: filter })
+}
+
+export function refreshVoucherTotals(): Promise<void> {
+	return queryClient.invalidateQueries({ queryKey: [pathOf("totalVouchers")] })
 }
 
 export function fetchVoucherTotals(filter: VoucherFilter): Promise<VoucherTotals> {
@@ -84,6 +97,18 @@ export function fetchVoucherTotals(filter: VoucherFilter): Promise<VoucherTotals
 
 export function voucherExportUrl(filter: VoucherFilter): string {
 	return urlOf("exportVouchers", { query: filter })
+}
+
+export function voucherListUrl(list: VoucherList): string {
+	return urlOf("exportVoucherList", { query: list })
+}
+
+export function checkVouchers(body: CheckVouchersBody): Promise<unknown> {
+	return api.checkVouchers({ body })
+}
+
+export function setFiscalYearStart(fiscalYearStartMonth: number): Promise<unknown> {
+	return api.updateOrganisation({ body: { fiscalYearStartMonth } })
 }
 
 export function useVoucherEdits(id: string): PagedItems<VoucherEdit> {

@@ -1,7 +1,8 @@
 import { previewKindOf, type PreviewSize, type TextPreview } from "@bcs/shared/api/previews"
-import { useQuery, type UseQueryResult } from "@tanstack/react-query"
+import { queryOptions, useQuery, type UseQueryResult } from "@tanstack/react-query"
 import { chunk } from "es-toolkit/array/chunk"
 import { api } from "@/lib/api/client"
+import { queryClient } from "@/lib/api/queryClient"
 import { fetchOrKept } from "@/lib/storage/keptPreviews"
 
 export type PreviewImage = { uri: string; pageCount: number }
@@ -19,20 +20,44 @@ export async function fetchPreview(versionId: string, page: number, size: Previe
 	return { uri: `data:${headers["content-type"]};base64,${btoa(binary.join(""))}`, pageCount: Number(headers["x-page-count"] ?? 1) }
 }
 
-export function usePreviewImage(versionId: string, page = 1, size: PreviewSize = "page"): UseQueryResult<PreviewImage> {
-	return useQuery({
+function imageQuery(versionId: string, page = 1, size: PreviewSize = "page") {
+	return queryOptions({
 		...PREVIEW_CACHING,
 		queryKey: ["preview", versionId, page, size],
 		queryFn: ({ signal }) => fetchOrKept(versionId, `${size}${page}`, () => fetchPreview(versionId, page, size, signal))
 	})
 }
 
-export function usePreviewText(versionId: string): UseQueryResult<TextPreview> {
-	return useQuery({
+function textQuery(versionId: string) {
+	return queryOptions({
 		...PREVIEW_CACHING,
 		queryKey: ["previewText", versionId],
 		queryFn: ({ signal }) => fetchOrKept(versionId, "text", () => api.previewText({ params: { id: versionId } }, { signal }))
 	})
+}
+
+export function usePreviewImage(versionId: string, page?: number, size?: PreviewSize): UseQueryResult<PreviewImage> {
+	return useQuery(imageQuery(versionId, page, size))
+}
+
+export function usePreviewText(versionId: string): UseQueryResult<TextPreview> {
+	return useQuery(textQuery(versionId))
+}
+
+/** Whether a `VersionPreview` on screen shows the file by now, or why it cannot. */
+export function useIsPreviewSettled(versionId: string, mime: string): boolean {
+	const image = useQuery({ ...imageQuery(versionId), enabled: false })
+	const text = useQuery({ ...textQuery(versionId), enabled: false })
+	const kind = previewKindOf(mime)
+
+	return kind === null || !{ image, text }[kind].isPending
+}
+
+/** The audit log shows the file as viewed. */
+export function prefetchPicture(versionId: string, mime: string): void {
+	if (previewKindOf(mime) === "image") {
+		void queryClient.prefetchQuery(imageQuery(versionId))
+	}
 }
 
 /** What the hooks above read of a version, one part after another, each under the name that they look for offline. */

@@ -1,7 +1,7 @@
 export const monthEnd = {
 	periods: { thisMonth: "This month", lastMonth: "Last month", thisYear: "This fiscal year", lastYear: "Last fiscal year" },
 	marks: {
-		unconfirmed: "Unconfirmed",
+		unconfirmed: "To confirm",
 		unchecked: "Unchecked",
 		incomplete: "A field empty",
 		duplicate: "Possible duplicate",
@@ -10,12 +10,13 @@ export const monthEnd = {
 	counted: "%{label} %{number}",
 	undated: "No date, in no period",
 	checked: "Checked",
+	notYet: "Not checked",
 	checkedBy: "Accounting check",
+	dateColumn: "Date",
 	checkColumn: "Check",
 	check: "Mark as checked",
 	uncheck: "Clear the check",
 	checkAndNext: "Check and next",
-	confirmAndNext: "Confirm and next",
 	next: "Next",
 	doneChecking: "%{count} checked",
 	doneClearing: "%{count} no longer checked",
@@ -28,28 +29,15 @@ export const monthEnd = {
 	allChecked: "Every voucher in this list is checked",
 	leftToCheck: "%{count} left to check",
 	keys: {
-		move: "↑ ↓ Previous, next",
-		accept: "Enter %{action}",
+		move: "↑↓ Move",
+		accept: "Enter Accept",
 		edit: "E Edit",
-		leave: "Esc Leave the field",
+		leave: "Esc Leave field",
 		select: "X Select"
 	},
 	exportList: "Download the list as CSV",
 	exportListHint: "Without the originals, in the order shown.",
 	fiscalYear: "First month of the fiscal year",
-	months: {
-		1: "January",
-		2: "February",
-		3: "March",
-		4: "April",
-		5: "May",
-		6: "June",
-		7: "July",
-		8: "August",
-		9: "September",
-		10: "October",
-		11: "November",
-		12: "December"
-	},
+	monthPattern: "MMMM",
 	edits: { checked: "Checked by accounting", cleared: "Accounting check cleared" }
 }

@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list"
-import { type ReactElement, type ReactNode, useState } from "react"
+import { FlashList, type FlashListRef } from "@shopify/flash-list"
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react"
 import { Platform, ScrollView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { useOnline } from "@/lib/api/connection.store"
@@ -21,6 +21,8 @@ type Props<Item> = {
 	footer?: ReactElement | null
 	/** A `TableHeader`, which stays in view above the rows. */
 	tableHeader?: ReactNode
+	/** The index of a row that the keyboard is on. The list scrolls when it nears an edge. */
+	keepInView?: number
 }
 
 const ROOM_FOR_TRANSFERS_PILL = 64
@@ -32,11 +34,24 @@ const FIRST_SCREENFUL = { initialDrawBatchSize: 16 }
 /** For the rule in global.css. */
 const UNDER_TABLE_HEADER = { ...FIRST_SCREENFUL, dataSet: { underTableHeader: true } }
 
-export function PagedList<Item>({ list, renderItem, keyOf, empty, header, footer, tableHeader }: Props<Item>): ReactNode {
+export function PagedList<Item>({ list, renderItem, keyOf, empty, header, footer, tableHeader, keepInView }: Props<Item>): ReactNode {
 	const { items, error, hasMore, loadMore, refetch } = list
 	const [pulled, setPulled] = useState(false)
 	const { bottom } = useSafeAreaInsets()
 	const online = useOnline()
+	const rows = useRef<FlashListRef<Item>>(null)
+
+	useEffect(() => {
+		if (keepInView === undefined || !rows.current) {
+			return
+		}
+
+		const { startIndex, endIndex } = rows.current.computeVisibleIndices()
+
+		if (keepInView <= startIndex || keepInView >= endIndex) {
+			void rows.current.scrollToIndex({ index: keepInView, viewPosition: 0.5, animated: false })
+		}
+	}, [keepInView])
 
 	function refresh(): void {
 		setPulled(true)
@@ -74,6 +89,7 @@ export function PagedList<Item>({ list, renderItem, keyOf, empty, header, footer
 			)}
 			{items.length > 0 && tableHeader}
 			<FlashList
+				ref={rows}
 				data={items}
 				renderItem={({ item, index }) => renderItem(item, index)}
 				keyExtractor={keyOf}

@@ -1,15 +1,13 @@
 import type { ReactNode } from "react"
 import { Modal } from "react-native"
+import { isComposing } from "@/lib/device/keyboard.web"
 import { SecondTapShield } from "@/ui/controls/secondTap"
 import type { LayerProps } from "@/ui/overlay/layer"
-
-/** Safari ends the composition before the key's event, which then has only this code to show for it. */
-const TAKEN_BY_INPUT_METHOD = 229
 
 // Escape also cancels a conversion in Japanese input. The Modal acts on the key's release, which no longer tells that.
 let keyWasComposing = false
 
-document.addEventListener("keydown", event => (keyWasComposing = event.isComposing || event.keyCode === TAKEN_BY_INPUT_METHOD), true)
+document.addEventListener("keydown", event => (keyWasComposing = isComposing(event)), true)
 
 // A browser has no BackHandler. Its Modal closes on Escape and keeps the keyboard's focus inside.
 export function Layer({ label, onClose, children }: LayerProps): ReactNode {

@@ -3,7 +3,7 @@ import type { Reader } from "@/core/access/access"
 import { beyond } from "@/platform/database/paging"
 import { plannerFence } from "@/platform/database/plannerFence"
 import { prepared } from "@/platform/database/prepared"
-import type { ListOrder } from "./listOrders"
+import { usualOrder, type ListOrder } from "./listOrders"
 import { hasTokens, candidatesByTokens, scopeTokens } from "./searchTokens"
 import { boundsOf, matches, type Search } from "./voucherConditions"
 
@@ -17,6 +17,9 @@ type Extent = { first: number; scanned: number | null; last: number }
 
 /** Each stretch is this much longer than the matches so far suggest is needed. */
 const MARGIN = 1.5
+
+/** A sorted list's first rows can differ from the rest: the latest dates are few, and never late. So the first stretch is at most this many scans long. */
+const MAX_SCANS = 8
 
 /**
  * The first `limit + 1` matches that have a value to be ordered by, at a cost that depends on the page size, not the archive's. A short scan
@@ -40,7 +43,14 @@ export async function findHits(reader: Reader, search: Search, wanted: Wanted): 
 		return rows
 	}
 
-	let hits = await hitsAmong(sql`select * ${listed} ${inOrder} limit ${scanLength}`, search)
+	const scan = (length: number): Promise<Hit[]> => hitsAmong(sql`select * ${listed} ${inOrder} limit ${length}`, search)
+	let hits = await scan(scanLength)
+	const scansNeeded = (MARGIN * (limit + 1)) / hits.length
+
+	// One name or amount can fill a step with far more rows than a longer scan reads.
+	if (!range && hits.length <= limit && scansNeeded <= MAX_SCANS) {
+		hits = await scan(Math.ceil(scanLength * scansNeeded))
+	}
 
 	if (hits.length > limit) {
 		return hits
@@ -66,19 +76,25 @@ export async function findHits(reader: Reader, search: Search, wanted: Wanted): 
 	const wholeLength = Math.abs(last - first)
 	let length = Math.max(Math.abs(scanned - first), 1)
 
-	do {
-		// With no filter but rights, an empty scan means that other members filed these vouchers, not that matches are rare.
-		const seen = hits.length || (hasTokens(search) || (search.amountFrom ?? search.amountTo) !== undefined ? 0 : 1)
+	// With no filter but rights, an empty scan means that other members filed these vouchers, not that matches are rare.
+	const seenIfNone = hasTokens(search) || (search.amountFrom ?? search.amountTo) !== undefined ? 0 : 1
+	const growthAfter = (seen: number): number => (MARGIN * (limit + 1)) / (seen || seenIfNone)
+	let growth = Math.min(growthAfter(hits.length), order === usualOrder(search) || search.lacking ? Infinity : MAX_SCANS)
 
-		length = Math.min(seen > 0 ? Math.ceil((length * MARGIN * (limit + 1)) / seen) : wholeLength, wholeLength)
+	do {
+		length = Math.min(Math.ceil(length * growth), wholeLength)
 
 		const low = direction === "asc" ? first : first - length
 		const stretch = length === wholeLength && needsNoSteps ? search : order.within(search, low, low + length)
 
+		// Sorted first, duplicates are looked up only until the page is full.
+		const sorted = search.duplicate ? inOrder : sql``
+
 		hits = await hitsAmong(
-			sql`select * from (${candidatesByTokens(reader, stretch, scopes)}) candidatesByTokens ${plannerFence}`,
+			sql`select * from (${candidatesByTokens(reader, stretch, scopes)}) voucher ${sorted} ${plannerFence}`,
 			stretch
 		)
+		growth = growthAfter(hits.length)
 	} while (hits.length <= limit && length < wholeLength)
 
 	return hits

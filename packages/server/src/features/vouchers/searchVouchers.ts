@@ -64,7 +64,7 @@ export async function totalVouchers(reader: Reader, filter: VoucherFilter): Prom
 			sql<number>`count(*) filter (where not checked)`.as("unchecked"),
 			sql<number>`count(*) filter (where ${isIncomplete})`.as("incomplete"),
 			sql<number>`count(*) filter (where ${hasDuplicate(reader)})`.as("duplicate"),
-			sql<number>`count(*) filter (where ${mustKeepPaper})`.as("keepPaper")
+			sql<number>`count(*) filter (where ${mustKeepPaper()})`.as("keepPaper")
 		])
 		.where(matches(reader, filter))
 		.executeTakeFirstOrThrow()

@@ -16,7 +16,7 @@ import { searchVouchers } from "./searchVouchers"
 const VALUES = {
 	txDate: ["2024-01-01", "2026-08-01", "2026-10-02", "2026-10-03"],
 	amountYen: [0, 99, 100, 101, 5500, 1_000_000_000_000],
-	counterparty: ["ABC", "株式会社アオキ", "イトウ", "㈲ウエダ", "富士", "富士山", "𠮷田"]
+	counterparty: ["ABC", "株式会社アオキ", "イトウ", "㈲ウエダ", "富士", "富士山", "𩸽屋"]
 }
 
 const MARKS = {
@@ -95,7 +95,7 @@ test("the search finds a scan late from the very day that its voucher says so, w
 				select tx_date as received_date, 'scan' as source, false as low_resolution, false as not_colour,
 					(deadline + 1 - interval '1 second' * (not late)::int) at time zone 'Asia/Tokyo' as saved_at
 			) scan
-		where (select ${mustKeepPaper} from (select scan.*, paper.tx_date) voucher) <> late`.execute(server.services.db)
+		where (select ${mustKeepPaper()} from (select scan.*, paper.tx_date) voucher) <> late`.execute(server.services.db)
 
 	expect(rows).toEqual([])
 })

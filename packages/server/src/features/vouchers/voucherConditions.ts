@@ -23,8 +23,8 @@ function compare(column: string, operator: "=" | ">=" | "<=" | "<", value: unkno
 	return value === undefined ? undefined : sql`${sql.ref(`voucher.${column}`)} ${sql.raw(operator)} ${value}`
 }
 
-function whether(condition: Condition, wanted: boolean | undefined): Condition | undefined {
-	return wanted === undefined ? undefined : wanted ? condition : sql`not ${condition}`
+function whether(condition: () => Condition, wanted: boolean | undefined): Condition | undefined {
+	return wanted === undefined ? undefined : wanted ? condition() : sql`not ${condition()}`
 }
 
 function contains(column: string, typed: string | undefined): Condition | undefined {
@@ -63,8 +63,8 @@ export function matches(reader: Reader, filter: Search): Condition {
 		compare("submittedBy", "=", filter.submittedBy),
 		compare("confirmed", "=", filter.confirmed),
 		compare("checked", "=", filter.checked),
-		whether(isIncomplete, filter.incomplete),
-		whether(hasDuplicate(reader), filter.duplicate),
+		whether(() => isIncomplete, filter.incomplete),
+		whether(() => hasDuplicate(reader), filter.duplicate),
 		whether(mustKeepPaper, filter.keepPaper),
 		compare("registrationNumber", "=", filter.registrationNumber),
 		compare("searchLedgerRef", "=", filter.ledgerRef && foldForSearch(filter.ledgerRef)),

@@ -67,7 +67,7 @@ test("no route lets a voucher reader change anything in a member's voucher folde
 	}
 
 	const before = await stored()
-	const changing = Object.entries(routes).filter(([name, { method, scope }]) => !/GET|HEAD/.test(method) && /member|admin/.test(scope))
+	const changing = Object.entries(routes).filter(([, { method, scope }]) => !/GET|HEAD/.test(method) && /member|admin/.test(scope))
 	const forbidden = new Set()
 
 	for (const [folders, files] of [

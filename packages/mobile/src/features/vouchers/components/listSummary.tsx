@@ -1,67 +1,62 @@
 import type { VoucherFilter } from "@bcs/shared/api/vouchers"
 import { type ReactNode, useEffect, useRef } from "react"
-import { ScrollView, View } from "react-native"
-import { Chip } from "@/features/vouchers/components/chip"
+import { View } from "react-native"
+import { SearchChips, WorkChips } from "@/features/vouchers/list/quickFilters"
 import { startReview } from "@/features/vouchers/review"
-import { useVoucherTotals } from "@/features/vouchers/vouchers.queries"
+import { refreshVoucherTotals, useVoucherTotals } from "@/features/vouchers/vouchers.queries"
 import type { Condition } from "@/features/vouchers/voucherSearch"
-import { setVoucherSearch } from "@/features/vouchers/voucherSearch.store"
 import { totalsText } from "@/features/vouchers/voucherText"
+import { joinFacts } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
 import { Button } from "@/ui/controls/button"
 import { Text } from "@/ui/display/text"
 import { showError } from "@/ui/overlay/dialogs"
+import { useWideLayout } from "@/ui/theme"
 
-type Props = { filter: VoucherFilter; conditions: Condition[]; beingRead: number }
+type Props = { filter: VoucherFilter; conditions: Condition[]; hasRows: boolean; beingRead: number }
 
 /** The search's conditions, and its count and total. Those are fetched apart from the list, which need not wait for them. */
-export function ListSummary({ filter, conditions, beingRead }: Props): ReactNode {
-	const { data: totals, refetch } = useVoucherTotals(filter)
+export function ListSummary({ filter, conditions, hasRows, beingRead }: Props): ReactNode {
+	const totals = useVoucherTotals(filter).data
+	const wide = useWideLayout()
 	const wereBeingRead = useRef(beingRead)
 	const text = totals && totalsText(totals)
+	const caption = joinFacts(wide && conditions.find(({ kind }) => kind === "date")?.label, text?.caveats)
 
-	// Each voucher that has been read may have brought an amount.
+	// Each voucher that has been read may have brought an amount, a date or a duplicate.
 	useEffect(() => {
 		if (beingRead < wereBeingRead.current) {
-			void refetch()
+			void refreshVoucherTotals()
 		}
 
 		wereBeingRead.current = beingRead
-	}, [beingRead, refetch])
+	}, [beingRead])
 
 	return (
 		<View>
-			{conditions.length > 0 && (
-				<ScrollView
-					horizontal
-					showsHorizontalScrollIndicator={false}
-					contentContainerClassName="gap-2 px-4"
-				>
-					{conditions.map(({ label, without }) => (
-						<Chip
-							key={label}
-							text={label}
-							icon="close"
-							label={t("vouchers.search.remove", { condition: label })}
-							onPress={() => setVoucherSearch(without)}
-						/>
-					))}
-				</ScrollView>
+			{(conditions.length > 0 || hasRows) && (
+				<>
+					<SearchChips
+						filter={filter}
+						conditions={conditions}
+					/>
+					<WorkChips filter={filter} />
+				</>
 			)}
 			{text && totals.count > 0 && (
 				<View className="min-h-11 flex-row items-center border-b border-separator/60 py-1 pl-4">
-					<View className="flex-1 gap-0.5">
+					<View className="flex-1 gap-0.5 pr-2">
 						<Text variant="label">{text.figures}</Text>
-						{text.caveats !== "" && (
+						{caption !== "" && (
 							<Text
 								variant="caption"
 								tone="muted"
 							>
-								{text.caveats}
+								{caption}
 							</Text>
 						)}
 					</View>
-					{totals.unconfirmed > 0 && filter.deleted !== "only" && (
+					{!wide && totals.unconfirmed > 0 && filter.deleted !== "only" && (
 						<Button
 							variant="plain"
 							label={t("vouchers.review", { count: totals.unconfirmed })}

@@ -122,6 +122,15 @@ function SearchPanel({ search, isAdmin, close }: { search: VoucherSearch; isAdmi
 				/>
 				<FormChoice
 					form={form}
+					name="checked"
+					label={t("monthEnd.checkedBy")}
+					options={orAny([
+						{ value: "false", label: t("monthEnd.notYet") },
+						{ value: "true", label: t("monthEnd.checked") }
+					])}
+				/>
+				<FormChoice
+					form={form}
 					name="empty"
 					label={t("vouchers.search.empty")}
 					options={orAny(emptyField.options.map(value => ({ value, label: t(`vouchers.fields.${value}`) })))}

@@ -31,6 +31,7 @@ export function VoucherRecord({ voucher }: { voucher: VoucherDetail }): ReactNod
 								label: t("vouchers.confirmedBy"),
 								value: joinFacts(confirmedBy?.displayName, confirmedAt && formatDateTime(confirmedAt))
 							},
+							{ label: t("monthEnd.checkedBy"), value: t(voucher.checked ? "monthEnd.checked" : "monthEnd.notYet") },
 							{ label: t("vouchers.fileName"), value: name }
 						]}
 					/>

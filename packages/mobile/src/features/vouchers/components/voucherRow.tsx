@@ -1,6 +1,7 @@
 import type { Voucher } from "@bcs/shared/api/vouchers"
 import type { ReactNode } from "react"
 import { View } from "react-native"
+import { warningsOf } from "@/features/vouchers/list/workMarks"
 import { attributeText, statusOf } from "@/features/vouchers/voucherText"
 import { joinFacts } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
@@ -8,16 +9,21 @@ import { openScreen } from "@/lib/navigation"
 import { Badge } from "@/ui/display/badge"
 import { Text } from "@/ui/display/text"
 import { ItemRow } from "@/ui/lists/itemRow"
+import type { Selection } from "@/ui/lists/useSelection"
 
-export function VoucherRow({ voucher }: { voucher: Voucher }): ReactNode {
-	const { id, counterparty, name, amountYen, confirmed, deleted, keepPaper } = voucher
+/** With `selection`, a long press starts one. */
+export function VoucherRow({ voucher, selection }: { voucher: Voucher; selection?: Selection }): ReactNode {
+	const { id, counterparty, name, amountYen, confirmed, deleted, checked } = voucher
+	const warnings = warningsOf(voucher)
 
 	return (
 		<ItemRow
 			title={counterparty ?? name}
 			isFileName={counterparty === null}
 			subtitle={joinFacts(attributeText(voucher, "txDate") || t("vouchers.noDate"), attributeText(voucher, "docType"))}
-			onPress={() => openScreen("Voucher", { voucherId: id })}
+			selected={selection?.ids?.has(id)}
+			onPress={() => (selection?.ids ? selection.toggle(voucher) : openScreen("Voucher", { voucherId: id }))}
+			onLongPress={selection && (() => selection.toggle(voucher))}
 			trailing={
 				<View className="items-end gap-1">
 					<Text
@@ -28,15 +34,21 @@ export function VoucherRow({ voucher }: { voucher: Voucher }): ReactNode {
 						{attributeText(voucher, "amountYen") || t("vouchers.noAmount")}
 					</Text>
 					{(deleted || !confirmed) && <Badge {...statusOf(voucher)} />}
+					{checked && (
+						<Badge
+							label={t("monthEnd.checked")}
+							tone="success"
+						/>
+					)}
 				</View>
 			}
 		>
-			{keepPaper.length > 0 && (
+			{warnings !== "" && (
 				<Text
 					variant="caption"
 					tone="warning"
 				>
-					{t("vouchers.keepPaper.title")}
+					{warnings}
 				</Text>
 			)}
 		</ItemRow>

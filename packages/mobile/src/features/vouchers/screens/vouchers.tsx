@@ -1,105 +1,85 @@
-import { formatInJapan } from "@bcs/shared/rules/japanTime"
-import type { ReactNode } from "react"
+import { type ReactNode, useEffect } from "react"
 import { WaitingScans } from "@/features/transfers/components/waitingScans"
-import { saveExport } from "@/features/transfers/saveExport"
-import { scanVouchers, uploadVouchers } from "@/features/vouchers/addVouchers"
 import { ListSummary } from "@/features/vouchers/components/listSummary"
 import { OtherSpellings } from "@/features/vouchers/components/otherSpellings"
-import { openSearchPanel } from "@/features/vouchers/components/searchPanel"
 import { VoucherRow } from "@/features/vouchers/components/voucherRow"
-import { printList } from "@/features/vouchers/printVouchers"
-import { reportMissingOriginals } from "@/features/vouchers/reportMissingOriginals"
-import { isBeingRead, useVouchers, voucherExportUrl } from "@/features/vouchers/vouchers.queries"
+import { ListHeader, scanAction, SelectionHeader } from "@/features/vouchers/list/listHeader"
+import { VoucherDesk } from "@/features/vouchers/list/voucherDesk"
+import { isBeingRead, useVouchers } from "@/features/vouchers/vouchers.queries"
 import { conditionsOf } from "@/features/vouchers/voucherSearch"
 import { NO_SEARCH, setVoucherSearch, useVoucherSearch } from "@/features/vouchers/voucherSearch.store"
-import { canPrint } from "@/lib/device/print"
 import { t } from "@/lib/i18n/i18n"
 import { useMe } from "@/lib/session/me"
-import type { Action } from "@/ui/controls/actions"
-import { noResults } from "@/ui/feedback/emptyState"
+import { type EmptyStateProps, noResults } from "@/ui/feedback/emptyState"
 import { PagedList } from "@/ui/lists/pagedList"
-import { showError } from "@/ui/overlay/dialogs"
-import { ScreenHeader } from "@/ui/screen/screenHeader"
+import { useSelection } from "@/ui/lists/useSelection"
+import { useWideLayout } from "@/ui/theme"
 
-const ONLINE = { online: true }
+function emptyList(isSearch: boolean): EmptyStateProps {
+	const clear = { label: t("vouchers.search.clear"), onPress: () => setVoucherSearch(NO_SEARCH) }
+
+	return isSearch
+		? { ...noResults(), message: t("vouchers.search.noResultsHint"), action: clear }
+		: { icon: "receipt-outline", title: t("vouchers.emptyTitle"), message: t("vouchers.emptyHint"), action: scanAction() }
+}
 
 export function VouchersScreen(): ReactNode {
-	const { user } = useMe()
+	const { mayCheckVouchers } = useMe()
 	const search = useVoucherSearch()
-	const vouchers = useVouchers(search.filter)
+	const list = useVouchers({ ...search.filter, ...search.order })
+	const selection = useSelection()
+	const wide = useWideLayout()
 	const conditions = conditionsOf(search)
-	const scan: Action = { label: t("vouchers.add.scan"), icon: "camera-outline", onPress: scanVouchers }
+	const empty = emptyList(conditions.length > 0)
+	const { stop: stopSelecting } = selection
 
-	function download(): Promise<void> {
-		const name = `vouchers-${formatInJapan(new Date(), "yyyyMMdd-HHmm")}.zip`
+	// Another search or order loads other rows, and what was selected would be out of sight.
+	useEffect(() => stopSelecting, [search, stopSelecting])
 
-		return saveExport({ path: voucherExportUrl(search.filter), name, mime: "application/zip" })
-			.then(() => reportMissingOriginals(search.filter))
-			.catch(showError)
-	}
-
-	return (
+	const summary = (
 		<>
-			<ScreenHeader
-				actions={[
-					{
-						label: t("vouchers.search.title"),
-						icon: "search-outline",
-						onPress: () => openSearchPanel(search, user.role === "admin")
-					},
-					scan
-				]}
-				menu={[
-					{
-						label: t("vouchers.add.electronic"),
-						hint: t("vouchers.add.electronicHint"),
-						icon: "mail-outline",
-						needs: ONLINE,
-						onPress: () => uploadVouchers("electronic")
-					},
-					{
-						label: t("vouchers.add.scanned"),
-						hint: t("vouchers.add.scannedHint"),
-						icon: "documents-outline",
-						needs: ONLINE,
-						onPress: () => uploadVouchers("scan")
-					},
-					{
-						label: t("vouchers.export"),
-						hint: t("vouchers.exportHint"),
-						icon: "download-outline",
-						needs: ONLINE,
-						onPress: download
-					},
-					canPrint && {
-						label: t("vouchers.printList"),
-						icon: "print-outline",
-						needs: ONLINE,
-						onPress: () => printList(search).catch(showError)
-					}
-				]}
-			/>
 			<ListSummary
 				filter={search.filter}
 				conditions={conditions}
-				beingRead={vouchers.items?.filter(isBeingRead).length ?? 0}
+				hasRows={Boolean(list.items?.length)}
+				beingRead={list.items?.filter(isBeingRead).length ?? 0}
 			/>
 			<OtherSpellings />
-			<PagedList
-				list={vouchers}
-				keyOf={voucher => voucher.id}
-				renderItem={voucher => <VoucherRow voucher={voucher} />}
-				header={<WaitingScans />}
-				empty={
-					conditions.length > 0
-						? {
-								...noResults(),
-								message: t("vouchers.search.noResultsHint"),
-								action: { label: t("vouchers.search.clear"), onPress: () => setVoucherSearch(NO_SEARCH) }
-							}
-						: { icon: "receipt-outline", title: t("vouchers.emptyTitle"), message: t("vouchers.emptyHint"), action: scan }
-				}
-			/>
+		</>
+	)
+
+	return (
+		<>
+			{(wide ? selection.ids?.size || selection.loading : selection.ids) ? (
+				<SelectionHeader
+					list={list}
+					selection={selection}
+				/>
+			) : (
+				<ListHeader selection={selection} />
+			)}
+			{!wide && summary}
+			{wide ? (
+				<VoucherDesk
+					list={list}
+					selection={selection}
+					summary={summary}
+					empty={empty}
+				/>
+			) : (
+				<PagedList
+					list={list}
+					keyOf={voucher => voucher.id}
+					renderItem={voucher => (
+						<VoucherRow
+							voucher={voucher}
+							selection={mayCheckVouchers ? selection : undefined}
+						/>
+					)}
+					header={<WaitingScans />}
+					empty={empty}
+				/>
+			)}
 		</>
 	)
 }

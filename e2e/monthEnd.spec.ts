@@ -1,0 +1,90 @@
+import { readFile } from "node:fs/promises"
+import { fileVoucher, saveVoucher } from "../packages/server/src/testing/vouchers"
+import { button, dialogButton, expectAccessible, field, menuItem, openAs, row, text } from "./support/app"
+import { expect, test } from "./support/fixtures"
+import { closeMonth, expectClosed, readyBar, seedMonth } from "./support/monthEnd"
+
+test.use({ viewport: { width: 1280, height: 800 }, hasTouch: false, serviceWorkers: "block" })
+
+const amountsIn = page => page.getByRole("button").filter({ hasText: /¥\d/ })
+
+test("a month with a duplicate and gaps is closed by keyboard alone, and its list is downloaded", async ({ page, admin }) => {
+	const { accountant, papers } = await seedMonth(admin, { vouchers: 8, members: 2 })
+
+	await openAs(page, accountant, "vouchers")
+	await expect(page.getByRole("switch")).toContainText(["To confirm 4", "Unchecked 8", "A field empty 2", "Possible duplicate 2"])
+
+	await closeMonth(page, papers)
+	await expectClosed(accountant, papers)
+
+	await page.getByRole("switch", { name: "Last month" }).click()
+	await button(page, "Sort by Amount").click()
+	await expect(amountsIn(page).first()).toContainText("¥1,870")
+	await page.getByRole("switch", { name: "Unchecked 1" }).click()
+	await expect(amountsIn(page)).toHaveText([/Possible duplicate.*¥1,430/])
+	await amountsIn(page).click()
+	await expect(field(page, "Amount")).toHaveValue("1,430")
+	await expectAccessible(page)
+
+	await button(page, "More actions").click()
+
+	const [download] = await Promise.all([page.waitForEvent("download"), menuItem(page, /^Download the list as CSV/).click()])
+
+	expect((await readFile(await download.path(), "utf8")).trim().split("\r\n")).toEqual([
+		expect.stringContaining("連番"),
+		expect.stringContaining("receipt-4.pdf")
+	])
+})
+
+test("no key checks a voucher that has not been shown, or has changed since", async ({ page, admin, member }) => {
+	const vouchers = []
+
+	for (const counterparty of ["Fourth", "Third", "Second", "First"]) {
+		vouchers.unshift(await fileVoucher(member, { counterparty, amountYen: 100 }, { name: `${counterparty}.jpg` }))
+	}
+
+	const checked = async () => (await admin.list("/vouchers?checked=true")).map(voucher => voucher.counterparty)
+	const showing = name => expect(readyBar(page)).toHaveAttribute("aria-label", `${name}.jpg`)
+	let releasePicture
+	const pictureHeld = new Promise(resolve => (releasePicture = resolve))
+
+	await page.route(`**/versions/${vouchers[2].currentVersionId}/preview*`, route => pictureHeld.then(() => route.continue()))
+	await openAs(page, admin, "vouchers")
+	await row(page, "First").click()
+	await showing("First")
+
+	// Held down, however long.
+	await page.keyboard.down("Enter")
+	await showing("Second")
+	await page.keyboard.down("Enter")
+	await page.keyboard.up("Enter")
+	await expect.poll(checked).toEqual(["First"])
+	await showing("Second")
+
+	// Pressed again before the next picture has come.
+	await page.keyboard.press("Enter")
+	await expect(field(page, "Counterparty")).toHaveValue("Third")
+	await page.keyboard.press("Enter")
+	releasePicture()
+	await showing("Third")
+	await expect.poll(checked).toEqual(["First", "Second"])
+
+	// Changed by a colleague between the key and the server.
+	await page.route(
+		"**/vouchers/check",
+		async route => {
+			await saveVoucher(member, vouchers[2], { amountYen: 99_000, reason: "Typo" })
+			await route.continue()
+		},
+		{ times: 1 }
+	)
+	await page.keyboard.press("Enter")
+	await expect(text(page, "“Third” was not checked")).toBeVisible()
+	await dialogButton(page, "OK").click()
+	expect(await checked()).toEqual(["First", "Second"])
+
+	await expect(row(page, "Third")).toContainText("¥99,000")
+	await page.getByRole("checkbox", { name: "Select all" }).click()
+	await button(page, "Mark as checked").click()
+	await expect(page.getByRole("switch", { name: "Unchecked 0" })).toBeVisible()
+})
