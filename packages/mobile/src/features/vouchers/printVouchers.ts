@@ -1,4 +1,5 @@
 import { previewKindOf } from "@bcs/shared/api/previews"
+import { withConfirmation } from "@bcs/shared/rules/vouchers"
 import { type Voucher, voucherField } from "@bcs/shared/api/vouchers"
 import { compact } from "es-toolkit/array/compact"
 import { fetchAllVoucherEdits, fetchAllVouchers, fetchVoucherTotals } from "@/features/vouchers/vouchers.queries"
@@ -54,7 +55,7 @@ async function everyPage({ currentVersionId, mime }: Voucher): Promise<string[]>
 }
 
 export async function printVoucher(voucher: Voucher): Promise<void> {
-	const edits = await fetchAllVoucherEdits(voucher.id)
+	const edits = withConfirmation(await fetchAllVoucherEdits(voucher.id), voucher)
 
 	const facts = [
 		...voucherField.options.map(field => [t(`vouchers.fields.${field}`), attributeText(voucher, field)]),
