@@ -4,6 +4,7 @@ import { Command } from "commander"
 import { OperatorError } from "@/platform/operatorError"
 import { backupCommand } from "./backup"
 import { databaseCommand } from "./database"
+import { issuersCommand } from "./issuers"
 import { keyCommand } from "./key"
 import { orgCommand } from "./org"
 import { purgeCommand } from "./purge"
@@ -20,6 +21,7 @@ for (const command of [
 	orgCommand,
 	recoverCommand,
 	supportCommand,
+	issuersCommand,
 	backupCommand,
 	restoreCommand,
 	verifyCommand,

@@ -5,6 +5,7 @@ import { lineOfText, linesOfText } from "../rules/text"
 import { typedAmount, typedDate, typedRegistrationNumber } from "../rules/typedValues"
 import { id, idParams, instant, level, pageOf, pageQuery, person, plainDate, withReason } from "./common"
 import { deleteQuery } from "./files"
+import { issuer } from "./issuers"
 import type { RouteTable } from "./route"
 
 export const MAX_VOUCHER_PAGES = 100
@@ -95,6 +96,8 @@ export const difference = z.object({
 
 export const voucherDetail = voucher.extend({
 	alternatives,
+	/** Null without a registration number, and while the operator has loaded no register. */
+	issuer: issuer.nullable(),
 	/** Up to five vouchers that look like this one, among those that the caller can see. */
 	duplicates: z.array(duplicate),
 	differences: z.array(difference)

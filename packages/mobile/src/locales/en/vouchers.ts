@@ -132,6 +132,16 @@ export const vouchers = {
 		late: "It was saved more than two months and seven business days after it was received.",
 		presumed: "If it arrived after its transaction date, enter the date received under More details."
 	},
+	issuer: {
+		not_found: "This number is not in the tax agency's register",
+		cancelled: "This registration was cancelled",
+		expired: "This registration has ended",
+		asOf: "%{number}, in the register as of %{date}.",
+		endedOn: "%{number} is not valid from %{date}.",
+		checkNumber: "Compare it with the document. If it is the same, ask the issuer.",
+		datedBefore: "This transaction is dated before that.",
+		checkCredit: "This may not be a qualified invoice. Check before claiming the input tax credit."
+	},
 	duplicate: {
 		title: "This may be a duplicate",
 		file: "%{person} saved the same file on %{date}.",

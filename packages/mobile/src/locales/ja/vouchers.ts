@@ -133,6 +133,16 @@ export const vouchers: Translation<typeof english> = {
 		late: "受領から2か月と7営業日を過ぎて保存されました。",
 		presumed: "取引日より後に受け取った場合は、「その他の項目」に受領日を入力してください。"
 	},
+	issuer: {
+		not_found: "国税庁の公表情報にない登録番号です",
+		cancelled: "登録が取り消されています",
+		expired: "登録が失効しています",
+		asOf: "%{number}を%{date}時点の公表情報と照合しました。",
+		endedOn: "%{number}は%{date}以降、無効です。",
+		checkNumber: "書類の番号と見比べ、誤りがなければ発行元にご確認ください。",
+		datedBefore: "この証憑の取引日は、それより前です。",
+		checkCredit: "適格請求書に該当しない可能性があります。仕入税額控除の扱いをご確認ください。"
+	},
 	duplicate: {
 		title: "重複している可能性があります",
 		file: "同じファイルを%{person}さんが%{date}に保存しています。",

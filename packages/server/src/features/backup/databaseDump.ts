@@ -16,8 +16,10 @@ import { runClient } from "./postgresClient"
 /** The dump is an object like a file's. This name stands where an organisation's id would, so it lies in the folder of that name. */
 const OWNER = "database"
 
-// Previews are made again on demand, so neither their rows nor their bytes are kept.
-const DUMP_FLAGS = ["--no-owner", "--no-privileges", "--clean", "--if-exists", "--encoding=UTF8", "--exclude-table-data=previews"]
+// Previews are made again on demand, so neither their rows nor their bytes are kept. The register of issuers is public, and large.
+const LEFT_EMPTY = ["previews", "invoice_issuers", "issuer_imports"].map(table => `--exclude-table-data=${table}`)
+
+const DUMP_FLAGS = ["--no-owner", "--no-privileges", "--clean", "--if-exists", "--encoding=UTF8", ...LEFT_EMPTY]
 
 async function withContents<Result>(
 	folder: string,

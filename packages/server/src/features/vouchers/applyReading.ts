@@ -8,13 +8,13 @@ import { viewerOf } from "@/core/access/viewerOf"
 import type { Context } from "@/platform/context"
 import type { Tables } from "@/platform/database/db"
 import type { ScanQuality, VoucherReading } from "@/platform/decoder/results"
-import { learnedCounterparty } from "./learnedCounterparty"
+import { likelyCounterparties } from "./likelyCounterparties"
 import { writeAttributes } from "./writeAttributes"
 
 /** Either is missing where the file could not be read that far. */
 export type Outcome = { quality?: ScanQuality; reading?: VoucherReading }
 
-type LockedVoucher = Selectable<Tables["vouchers"]> & { name: string; mime: string }
+type LockedVoucher = Selectable<Tables["vouchers"]> & { name: string; mime: string; ownName: string }
 
 const MAX_CHOICES = 4
 
@@ -27,31 +27,28 @@ function sourceOf(voucher: LockedVoucher, quality: ScanQuality | undefined): Vou
 	return voucher.sourceChosen || voucher.confirmed ? null : presumedSource(voucher.mime)
 }
 
-async function usualCounterparty(context: Context, voucher: LockedVoucher, reading: VoucherReading): Promise<string | null> {
+async function counterpartiesOf(context: Context, voucher: LockedVoucher, reading: VoucherReading): Promise<(string | null)[]> {
 	// A name learned in a marked folder must not be written where any network can read it.
 	const submitter = {
 		db: context.db,
 		caller: { ...(await viewerOf(context, voucher.submittedBy)), marksLocked: !voucher.inMarkedFolder }
 	}
 
-	return (await learnedCounterparty(submitter, reading.registrationNumber, reading.phoneNumbers[0] ?? null)) ?? reading.counterparty
+	return likelyCounterparties(submitter, reading, voucher.ownName)
 }
 
 /** Proposes what was read where no member has spoken, and keeps the rest to be offered. */
 export async function applyReading(context: Context, voucher: LockedVoucher, { quality, reading }: Outcome): Promise<void> {
 	const today = dateInJapan(context.now())
-	const best = {
-		...reading,
-		counterparty: reading && (await usualCounterparty(context, voucher, reading)),
-		source: sourceOf(voucher, quality)
-	}
+	const [counterparty, ...otherNames] = reading ? await counterpartiesOf(context, voucher, reading) : []
+	const best = { ...reading, counterparty, source: sourceOf(voucher, quality) }
 	const accepts = (field: keyof ReadValues, value: unknown): boolean => isAcceptable(field, value ?? null, today)
 	const found = READ_FIELDS.filter(field => accepts(field, best[field]))
 	const read = voucherAttributes.partial().parse(pick(best, found))
 	const { values, changes, differences, ...marks } = effectOfReading(voucher, read)
 
 	function choices<Field extends keyof Alternatives>(field: Field): Alternatives[Field] {
-		const readings = uniq([best[field], reading?.[field], ...(reading?.alternatives[field] ?? [])])
+		const readings = uniq([best[field], ...(field === "counterparty" ? otherNames : []), ...(reading?.alternatives[field] ?? [])])
 		const held = { ...voucher, ...values }[field]
 		const isSettled = voucher.confirmed && !differences.some(difference => difference.field === field)
 

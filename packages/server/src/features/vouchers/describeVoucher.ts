@@ -2,6 +2,7 @@ import type { Duplicate, VoucherDetail } from "@bcs/shared/api/vouchers"
 import { uniqBy } from "es-toolkit"
 import type { Reader } from "@/core/access/access"
 import { recordView } from "@/core/audit/recordAudit"
+import { lookUpIssuer } from "@/features/issuers/issuers.queries"
 import type { RequestContext } from "@/platform/context"
 import { liveVouchers, loadVouchers, requireVoucher, toVoucher, type VoucherRow } from "./vouchers.queries"
 
@@ -29,6 +30,7 @@ export async function describeVoucher(reader: Reader, id: string): Promise<Vouch
 	return {
 		...toVoucher(row),
 		alternatives: row.alternatives ?? { txDate: [], counterparty: [], amountYen: [] },
+		issuer: await lookUpIssuer(reader.db, row.registrationNumber),
 		duplicates: await duplicatesOf(reader, row),
 		differences: row.differences
 	}

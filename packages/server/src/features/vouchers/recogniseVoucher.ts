@@ -9,18 +9,18 @@ import { applyReading, type Outcome } from "./applyReading"
 import { lockVoucher } from "./vouchers.queries"
 
 /** A file that cannot be read is an outcome. Any other failure is thrown for the queue to try again, until the last attempt. */
-async function decode(context: Context, object: ObjectRef, isLast: boolean): Promise<Outcome> {
+async function decode(context: Context, file: ObjectRef & { ownName: string }, isLast: boolean): Promise<Outcome> {
 	const outcome: Outcome = {}
 
-	if (object.size > MAX_DECODE_BYTES) {
+	if (file.size > MAX_DECODE_BYTES) {
 		return outcome
 	}
 
 	try {
-		const bytes = await context.contents.readAll(context.caller.orgId, object)
+		const bytes = await context.contents.readAll(context.caller.orgId, file)
 
 		outcome.quality = await context.decoder.inspectScan(bytes)
-		outcome.reading = await context.decoder.readVoucher(bytes, { today: dateInJapan(context.now()) })
+		outcome.reading = await context.decoder.readVoucher(bytes, { today: dateInJapan(context.now()), ownNames: [file.ownName] })
 	} catch (error) {
 		if (!(error instanceof UnreadableError) && !isLast) {
 			throw error
@@ -42,6 +42,8 @@ export const recogniseVoucherJob: Job<VoucherToRead> = {
 			.selectFrom("vouchers")
 			.innerJoin("items", "items.id", "vouchers.fileId")
 			.innerJoin("fileVersions as version", "version.id", "items.currentVersionId")
+			.innerJoin("organisations", "organisations.id", "vouchers.orgId")
+			.select("organisations.name as ownName")
 			.select(["items.name", "version.mime", "version.objectKey", "version.size", "version.sha256"])
 			.where("vouchers.id", "=", voucherId)
 			.where("vouchers.ocrStatus", "=", "queued")
@@ -61,7 +63,7 @@ export const recogniseVoucherJob: Job<VoucherToRead> = {
 				return
 			}
 
-			await applyReading(transaction, { ...voucher, name: file.name, mime: file.mime }, { quality, reading })
+			await applyReading(transaction, { ...voucher, name: file.name, mime: file.mime, ownName: file.ownName }, { quality, reading })
 
 			await transaction.db
 				.updateTable("vouchers")

@@ -3,6 +3,7 @@ import type { AccountTables } from "./tables/accounts"
 import type { AlertTables } from "./tables/alerts"
 import type { CardTables } from "./tables/cards"
 import type { FileTables } from "./tables/files"
+import type { IssuerTables } from "./tables/issuers"
 import type { NetworkTables } from "./tables/networks"
 import type { OperationTables } from "./tables/operation"
 import type { PreviewTables } from "./tables/previews"
@@ -13,6 +14,7 @@ import type { VoucherTables } from "./tables/vouchers"
 export type Tables = AccountTables &
 	AlertTables &
 	FileTables &
+	IssuerTables &
 	NetworkTables &
 	VoucherTables &
 	CardTables &

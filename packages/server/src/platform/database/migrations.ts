@@ -22,6 +22,7 @@ import monthEnd from "./migrations/0021_month_end"
 import finding from "./migrations/0022_finding"
 import cardDrafts from "./migrations/0023_card_drafts"
 import voucherReadings from "./migrations/0024_voucher_readings"
+import invoiceIssuers from "./migrations/0025_invoice_issuers"
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, string> = {
@@ -48,5 +49,6 @@ export const migrations: Record<string, string> = {
 	"0021_month_end": monthEnd,
 	"0022_finding": finding,
 	"0023_card_drafts": cardDrafts,
-	"0024_voucher_readings": voucherReadings
+	"0024_voucher_readings": voucherReadings,
+	"0025_invoice_issuers": invoiceIssuers
 }

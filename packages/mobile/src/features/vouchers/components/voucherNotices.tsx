@@ -1,6 +1,7 @@
 import type { VoucherDetail } from "@bcs/shared/api/vouchers"
 import { compact } from "es-toolkit/array/compact"
 import type { ReactNode } from "react"
+import { issuerNoticeOf } from "@/features/vouchers/issuerNotice"
 import { readVoucherAgain } from "@/features/vouchers/vouchers.queries"
 import { duplicateText } from "@/features/vouchers/voucherText"
 import { t } from "@/lib/i18n/i18n"
@@ -52,6 +53,7 @@ function Recognition({ voucher }: { voucher: VoucherDetail }): ReactNode {
 export function VoucherNotices({ voucher }: { voucher: VoucherDetail }): ReactNode {
 	const { deleted, keepPaper, receivedDate, duplicates } = voucher
 	const [duplicate] = duplicates
+	const issuerNotice = issuerNoticeOf(voucher)
 	const paperReasons = compact([...keepPaper, keepPaper.includes("late") && !receivedDate && ("presumed" as const)])
 
 	return (
@@ -65,6 +67,7 @@ export function VoucherNotices({ voucher }: { voucher: VoucherDetail }): ReactNo
 					action={{ label: t("vouchers.duplicate.open"), onPress: () => openScreen("Voucher", { voucherId: duplicate.id }) }}
 				/>
 			)}
+			{issuerNotice && !deleted && <Notice {...issuerNotice} />}
 			{keepPaper.length > 0 && (
 				<Notice
 					kind="warning"
