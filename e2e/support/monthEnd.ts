@@ -19,7 +19,7 @@ const FLAWS: Record<number, Paper["flaw"]> = { 2: "amountYen", 4: "copy", 6: "tx
 
 /** Last month's receipts, of which three in thirty have a flaw. Their senders have confirmed half of the others. */
 export async function seedMonth(admin: Client, { vouchers, members }: { vouchers: number; members: number }) {
-	const month = datesOf("lastMonth", dateInJapan(new Date()), 4).dateFrom.slice(0, 7)
+	const month = datesOf("lastMonth", dateInJapan(new Date())).dateFrom.slice(0, 7)
 	const accountant = await admin.addMember("経理 太郎")
 	const staff: Client[] = []
 	const papers: Paper[] = []
