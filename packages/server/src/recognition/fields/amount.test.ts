@@ -54,6 +54,7 @@ test.each([
 		99_790
 	],
 	["a cheque writer's star", "領収証 / ★12,000-", 12_000],
+	["a part that is not taxed", "消費税  ¥2,750 / 非課税計  ¥52,250 / 合計  ¥82,500", 82_500],
 	["English", "Subtotal  ¥2,000 / Tax (10%)  ¥200 / Total  ¥2,200 / Amount due  ¥2,200 JPY", 2200]
 ])("the total is found with %s", (_, text, total) => {
 	expect(findAmount(rowsIn(text)).value).toBe(total)

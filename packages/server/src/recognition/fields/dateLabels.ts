@@ -17,7 +17,7 @@ const LABELS: [RegExp, Ranks][] = [
 	[/請求書?(年月)?日|(invoice|bill(ing)?|statement)date|dateofinvoice/i, { invoice: OWN, other: 5 }],
 	[/見積書?(年月)?日|(quot(e|ation)|estimate)date/i, { quote: OWN, other: NEVER }],
 	[/(契約|締結)(年月)?日/, { contract: OWN, other: NEVER }],
-	[/(収|受領)(年月)?日|receiptdate/i, { invoice: 3, other: OWN }],
+	[/((?<!検)収|受領)(年月)?日|receiptdate/i, { invoice: 3, other: OWN }],
 	[
 		/(支.?|決済|入金.?.?|振.|振替|引き?落と?し?|納付)(年月)?日|paid|paymentdate|dateofpayment|charged/i,
 		{ receipt: 8.5, invoice: NEVER, other: 3 }

@@ -1,6 +1,6 @@
 import { distance } from "fastest-levenshtein"
 import { isStated } from "@/recognition/layout/statedText"
-import { containsItsTax, totalsFromCash, totalsFromSubtotals } from "./arithmetic"
+import { containsItsTax, totalsFromCash, totalsFromSubtotals, valuesOf } from "./arithmetic"
 import type { Figure } from "./figures"
 
 /** A yen sign is often read as a digit, usually 4. If other figures confirm the number only without its first digit, drop that digit. */
@@ -26,7 +26,7 @@ function isTaxInYen({ role, value, hasYenSign }: Figure): boolean {
 
 /**
  * A till prints its total several times, with the tax inside it. A value that was recognised only once is doubted
- * when the tax does not fit it, or when a value one digit away fits as well.
+ * when the tax does not fit it, even less a part that is not taxed, or when a value one digit away fits as well.
  */
 export function isLikelyMisread(figures: Figure[], value: number): boolean {
 	const [figure, repeat] = figures.filter(other => other.value === value)
@@ -35,7 +35,8 @@ export function isLikelyMisread(figures: Figure[], value: number): boolean {
 		return false
 	}
 
-	const isTaxed = containsItsTax(figures, value)
+	const untaxed = [0, ...valuesOf(figures, "taxable", "tax")]
+	const isTaxed = untaxed.some(part => containsItsTax(figures, value - part))
 	const twins = figures.filter(
 		other => !["tendered", "change", "tax"].includes(other.role) && distance(`${other.value}`, `${value}`) === 1
 	)

@@ -1,4 +1,4 @@
-import { PDFDocument, rgb, type PDFPage } from "pdf-lib"
+import { degrees, PDFDocument, rgb, type PDFPage } from "pdf-lib"
 import { expect, test } from "vitest"
 import { invoiceLines, pdfOf } from "@/testing/documents"
 import { statedPiece } from "@/recognition/layout/statedText"
@@ -49,6 +49,16 @@ test("text that is white, or was painted over, gives way to what shows", async (
 	})
 
 	expect(await read(pdf)).toMatchObject({ amountYen: 88_000, alternatives: { amountYen: [] } })
+})
+
+test("digits that each lean their own way are one figure", async () => {
+	const pdf = await invoiceWith(page => {
+		for (const [index, digit] of Array.from("¥15,950").entries()) {
+			page.drawText(digit, { x: 300 + 7 * index, y: 650, rotate: degrees(index % 2 ? 4 : -3) })
+		}
+	})
+
+	expect(await read(pdf)).toMatchObject({ amountYen: 15_950 })
 })
 
 test("the total is found on a middle page, past a page's own sum and before the terms", async () => {

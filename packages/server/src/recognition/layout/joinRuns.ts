@@ -1,7 +1,7 @@
 import { minBy, range, sortBy } from "es-toolkit"
 import { columnsOf, type Place } from "./statedText"
 
-/** Characters that a PDF places in one go. `angle` is in whole degrees, and `order` is the order of painting. */
+/** Characters that a PDF places in one go. `angle` is in degrees, and `order` is the order of painting. */
 export type Run = Place & { text: string; angle: number; order: number }
 
 const MAX_OVERPRINTED_CHARACTERS = 200

@@ -1,4 +1,4 @@
-import { clamp } from "es-toolkit"
+import { clamp, median } from "es-toolkit"
 import type { PDFPageProxy } from "pdfjs-dist"
 import { loadPdfJs } from "@/platform/previews/openPdf"
 import { scaleFor, type Page } from "@/platform/previews/pages"
@@ -21,6 +21,11 @@ type Annotation = {
 const MAX_RUNS = 20_000
 const SAMPLE_PIXELS = 700_000
 const FAINTEST_INK = 24
+const MAX_LEAN = 10
+
+function directionOf(degrees: number): [number, number] {
+	return [Math.cos((degrees * Math.PI) / 180), Math.sin((degrees * Math.PI) / 180)]
+}
 
 /** Tells whether anything is drawn in a run's place. Nothing is where text is invisible, white, or under a blank patch. */
 async function inkDetectorFor(page: Page): Promise<(run: Run) => boolean> {
@@ -28,7 +33,7 @@ async function inkDetectorFor(page: Page): Promise<(run: Run) => boolean> {
 	const { data, info } = await (await page.draw(scale)).greyscale().raw().toBuffer({ resolveWithObject: true })
 
 	return ({ left, right, middle, height, angle }) => {
-		const [cos, sin] = [Math.cos((angle * Math.PI) / 180), Math.sin((angle * Math.PI) / 180)]
+		const [cos, sin] = directionOf(angle)
 		const length = clamp((right - left) * scale, 1, info.width + info.height)
 		let [darkest, lightest] = [255, 0]
 
@@ -52,18 +57,26 @@ async function printedRuns(pdf: PDFPageProxy): Promise<Run[]> {
 	const { items } = await pdf.getTextContent()
 	const view = pdf.getViewport({ scale: 1 }).transform
 
-	return items.slice(0, MAX_RUNS).flatMap((item, order): Run[] => {
+	const placed = items.slice(0, MAX_RUNS).flatMap(item => {
 		if (!("str" in item) || item.str.trim() === "") {
 			return []
 		}
 
 		const [a = 1, b = 0, c = 0, d = 1, x = 0, y = 0] = Util.transform(view, item.transform) as number[]
-		const [alongX, alongY, height] = [a / Math.hypot(a, b), b / Math.hypot(a, b), Math.hypot(c, d)]
-		const left = x * alongX + y * alongY
-		const middle = y * alongX - x * alongY - height / 3
-		const angle = Math.round((Math.atan2(b, a) * 180) / Math.PI)
 
-		return [{ text: item.str, left, right: left + item.width, middle, height, angle, order }]
+		return [{ text: item.str, width: item.width, height: Math.hypot(c, d), x, y, tilt: (Math.atan2(b, a) * 180) / Math.PI }]
+	})
+
+	const pageTilt = median(placed.map(({ tilt }) => tilt - 90 * Math.round(tilt / 90)))
+
+	return placed.map(({ text, width, height, x, y, tilt }, order) => {
+		// Lettering that imitates a hand leans a little, each character its own way, and still runs along its line.
+		const square = pageTilt + 90 * Math.round((tilt - pageTilt) / 90)
+		const angle = Math.abs(tilt - square) < MAX_LEAN ? square : tilt
+		const [cos, sin] = directionOf(angle)
+		const left = x * cos + y * sin
+
+		return { text, left, right: left + width, middle: y * cos - x * sin - height / 3, height, angle, order }
 	})
 }
 

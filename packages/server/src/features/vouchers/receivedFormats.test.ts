@@ -1,0 +1,29 @@
+import { expect, test } from "vitest"
+import { startCompany, startServer } from "@/testing/server"
+import { excelOfLines, htmlMailOfLines, wordOfLines } from "@/testing/voucherFiles"
+import { sendVoucher, whenRead } from "@/testing/vouchers"
+
+const LINES = [
+	["請求書"],
+	["請求日", "2026年6月15日"],
+	["みなと工業株式会社 御中"],
+	["株式会社あおば商事"],
+	["ご請求金額", "¥170,500"]
+].map(cells => ({ cells }))
+
+test("an invoice received as Excel, Word or mail gets its fields, and is not judged as a scan", async () => {
+	const { member, server } = await startCompany(await startServer())
+
+	await server.startWorkers()
+
+	for (const content of [excelOfLines(LINES), wordOfLines(LINES), await htmlMailOfLines(LINES)]) {
+		expect(await whenRead(member, await sendVoucher(member, {}, content, "application/octet-stream"))).toMatchObject({
+			ocrStatus: "done",
+			source: "electronic",
+			txDate: "2026-06-15",
+			amountYen: 170_500,
+			counterparty: "株式会社あおば商事",
+			docType: "invoice"
+		})
+	}
+})
