@@ -1,7 +1,7 @@
 import { MAX_AMOUNT_YEN } from "@bcs/shared/rules/amounts"
 import { groupBy, median, sumBy, uniq, uniqBy } from "es-toolkit"
 import type { Row } from "@/recognition/layout/rows"
-import { isStated } from "@/recognition/layout/statedText"
+import { columnsOf, isStated } from "@/recognition/layout/statedText"
 import type { Role } from "./amountLabels"
 import { containsItsTax, isBeforeTax, isFollowedByCash, isSumOfItems, totalsFromCash, totalsFromSubtotals, valuesOf } from "./arithmetic"
 import { choose, type Choice } from "./choice"
@@ -38,7 +38,7 @@ function isMarked({ hasYenSign, role, piece }: Figure): boolean {
 }
 
 function pitchOf({ left, right, text }: Figure["piece"]): number {
-	return (right - left) / sumBy(Array.from(text), character => (character > "\u2000" ? 2 : 1))
+	return (right - left) / columnsOf(text)
 }
 
 /** The total paid or billed. Labels, print size and the document's arithmetic are scored, and a low or close score proposes nothing. */

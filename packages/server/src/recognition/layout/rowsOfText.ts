@@ -8,7 +8,8 @@ const LINE_PITCH = 32
 const CELL_WIDTH = 120
 
 // The head and the foot of a long document are what matter.
-const MAX_LINES = 600
+const MAX_LINES = 400
+const MAX_CELLS_IN_LINE = 20
 const MAX_LINE_LENGTH = 1000
 
 const ENDS_AN_ADDRESS = /(御中|様|殿)\s*$/
@@ -35,7 +36,9 @@ function cellsOfLine(line: string): Cell[] {
 }
 
 function rowsOfCells(lines: Cell[][]): Row[] {
-	const written = lines.map(cells => cells.filter(({ text }) => text.trim() !== "")).filter(cells => cells.length > 0)
+	const written = lines
+		.map(cells => cells.filter(({ text }) => text.trim() !== "").slice(0, MAX_CELLS_IN_LINE))
+		.filter(cells => cells.length > 0)
 	const pieces: Piece[] = []
 	let middle = 0
 
