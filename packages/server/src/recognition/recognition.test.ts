@@ -3,6 +3,7 @@ import { once } from "node:events"
 import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs"
 import { tmpdir } from "node:os"
 import { join } from "node:path"
+import { PDFDocument } from "pdf-lib"
 import sharp from "sharp"
 import { afterAll, expect, onTestFinished, test, vi } from "vitest"
 import { createDecoder } from "@/platform/decoder/decoder"
@@ -43,6 +44,17 @@ test("a scanned PDF is read from its picture, whatever text another program put 
 	const scan = await scannedPdfOf(pictureOf(SHORT, { width: 560 }), "under the picture")
 
 	expect(await decoder.readVoucher(scan, options)).toMatchObject(READ)
+})
+
+test("a PDF whose text lacks the fields is recognised, when that text lies on a picture", async () => {
+	const document = await PDFDocument.load(await scannedPdfOf(pictureOf([...SHORT, "", ""], { width: 560 })))
+
+	document.getPage(0).drawText("Keep the slip for the office.\n".repeat(3), { x: 12, y: 30, size: 6, lineHeight: 7 })
+
+	const form = Buffer.from(await document.save())
+
+	expect(await decoder.inspectScan(form)).toMatchObject({ bornDigital: true })
+	expect(await decoder.readVoucher(form, options)).toMatchObject({ txDate: READ.txDate, amountYen: READ.amountYen })
 })
 
 test("an invoice's text gives its issuer and date of issue", async () => {

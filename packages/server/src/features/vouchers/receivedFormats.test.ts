@@ -16,8 +16,10 @@ test("an invoice received as Excel, Word or mail gets its fields, and is not jud
 
 	await server.startWorkers()
 
-	for (const content of [excelOfLines(LINES), wordOfLines(LINES), await htmlMailOfLines(LINES)]) {
-		const { id } = await sendVoucher(member, {}, content, "application/octet-stream")
+	const files = { "a.xlsx": excelOfLines(LINES), "a.docx": wordOfLines(LINES), "a.eml": await htmlMailOfLines(LINES) }
+
+	for (const [name, content] of Object.entries(files)) {
+		const { id } = await sendVoucher(member, { name }, content, "application/octet-stream")
 
 		await expect
 			.poll(() => member.get(`/vouchers/${id}`), { timeout: 50_000, interval: 200 })
