@@ -11,6 +11,7 @@ import { nameColumns } from "./itemNames"
 export type Addition = { parentId: string; name: string; modifiedAt?: string; content?: Content }
 
 // In the order of their names, so that two transactions do not each wait for a name that the other has taken.
+// "is true" makes PostgreSQL hash the added ids. As a join, it would scan them all again for each file.
 const insertUnlessTaken = precompiled(
 	(_db, { orgId, userId, at, rows }: { orgId: string; userId: string; at: Date; rows: string }) => sql<{ id: string }>`
 		with wanted as (
@@ -26,7 +27,7 @@ const insertUnlessTaken = precompiled(
 		), versions as (
 			insert into file_versions (id, org_id, file_id, number, object_key, size, mime, sha256, created_by, created_at, modified_at)
 			select "versionId", ${orgId}, id, 1, "objectKey", size, mime, sha256, ${userId}, ${at}, "modifiedAt"
-			from wanted where kind = 'file' and id in (select id from added)
+			from wanted where kind = 'file' and (id in (select id from added)) is true
 		)
 		select id from added`
 )
