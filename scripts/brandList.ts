@@ -6,11 +6,11 @@ type Item = { locationSet: { include?: unknown[] }; tags: Record<string, string>
 
 const SOURCE = join(import.meta.dirname, "../node_modules/name-suggestion-index")
 
-/** Those who sell at a till or a ticket machine. A mall or a drink is named on receipts that others issue. */
+/** Shops, carriers and utilities. A mall or a drink is named on receipts that others issue. */
 const SELLERS =
-	/^(?:brands\/(?!shop\/mall|amenity\/(?:atm|vending_machine)|advertising)|transit\/|operators\/(?:route\/railway|amenity\/(?:parking|post_office|car_sharing)))/
+	/^(?:brands\/(?!shop\/mall|amenity\/(?:atm|vending_machine)|advertising)|transit\/|operators\/(?:route|power|amenity\/(?:parking|post_office|car_sharing)))/
 
-const NAME_TAG = /^(?:name|brand|official_name|operator)(?::ja|:en)?$/
+const NAME_TAG = /^(?:name|brand|official_name|operator|network)(?::ja|:en)?$/
 
 function isInJapan({ locationSet, tags }: Item): boolean {
 	return Boolean(locationSet.include?.some(place => /^jp\b/i.test(String(place))) || tags["brand:ja"])

@@ -91,3 +91,10 @@ export function asBrand(readings: string[]): Branded | undefined {
 
 	return { name: LEGAL_FORM.test(reading) ? reading.replace(core, () => corrected) : corrected, isExact: misreads === 0 }
 }
+
+/** The emblem before a logo is read as a character or two. What follows them has to be a brand exactly. */
+export function brandAfterEmblem(readings: string[]): Branded | undefined {
+	const rests = readings.flatMap(reading => [reading.slice(1), reading.slice(2)]).filter(rest => rest.length > 3)
+
+	return rests.map(rest => asBrand([rest])).find(brand => brand?.isExact)
+}

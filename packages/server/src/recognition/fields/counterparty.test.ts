@@ -54,6 +54,8 @@ test.each([
 	"大阪府大阪市港区弁天1-2-3",
 	"福岡空港国際線ターミナル店",
 	"あきる野雨間店",
+	"収友書",
+	"ねこハイツ309号室",
 	"事業者",
 	"カード会社",
 	"COFFEE & BAKERY",
@@ -63,6 +65,12 @@ test.each([
 	"プロの品質とプロの価格"
 ])("%s is neither proposed nor offered", async line => {
 	expect(await read(pictured(`${line} / ${TEL} / ${SALE}`))).toMatchObject({ counterparty: null, alternatives: { counterparty: [] } })
+})
+
+test("an emblem before a brand's logo is dropped", async () => {
+	const receipt = pictured(`#4人スシロー / ${SALE}`, { "4人スシロー": [["4人スシロー", 0.7]] })
+
+	expect((await read(receipt)).counterparty).toBe("スシロー")
 })
 
 test("a logo is spelled as the plain print under it spells it", async () => {
@@ -116,6 +124,12 @@ test.each([
 		expect(reading, title).toMatchObject({ counterparty, counterpartyRole })
 		expect(reading.alternatives.counterparty).not.toContain(OURS)
 	}
+})
+
+test("a firm is proposed before the person named under it", async () => {
+	const invoice = `#請求書 / ${OURS} 御中 / ${RIGHT}こむぎ工房 / ${RIGHT}青木 花子 / ${RIGHT}${TEL} / ${BILL} / LLC交換  ¥2,500`
+
+	expect(await read(rowsIn(invoice))).toMatchObject({ counterparty: "こむぎ工房" })
 })
 
 test("of a contract's two parties, the other one is proposed", async () => {

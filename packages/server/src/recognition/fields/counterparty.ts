@@ -6,7 +6,7 @@ import { compact } from "./labels"
 import { nameLinesIn, type NameLine } from "./nameLines"
 import { coreOf, LEGAL_FORM, spellingIn } from "./names"
 import { endsInBranch, isBranchAlone } from "./nameWords"
-import { isMarkedAsAddressee, isOwnCompany } from "./parties"
+import { isMarkedAsAddressee, isOwnCompany, isUnder } from "./parties"
 import { readName, spellingOf, type Name } from "./readName"
 
 export type Counterparty = Choice<string> & { role: VoucherReading["counterpartyRole"] }
@@ -33,7 +33,12 @@ const SIGNS: ((found: Name, scene: Scene) => number | false)[] = [
 	({ isBrand, isInHeading, contact }, { isTill }) => isTill && isBrand && (isInHeading || contact > 0) && 3,
 	(found, { names }) => echoOf(found, names) !== undefined && 2,
 	// A slogan stands over the logo.
-	(found, { lines }) => !isLogo(found) && !found.isBrand && lines.some(line => isLogo(line) && line.index > found.index) && -2,
+	(found, { lines }) =>
+		!isLogo(found) && !found.isBrand && lines.some(line => isLogo(line) && line.size > 1.5 && line.index > found.index) && -2,
+	// A till goes on from its address to the building, and a letter from its sender to a department or a person.
+	({ name, isUnderAddress }, { isTill, isAddressed }) => isTill && !isAddressed && isUnderAddress && !LEGAL_FORM.test(name) && -1.5,
+	({ name, piece }, { names, isTill }) =>
+		!isTill && !LEGAL_FORM.test(name) && names.some(other => isUnder(other.piece, piece, 2)) && -1.5,
 	({ name }) => isBranchAlone(name) && -6,
 	// Under a logo, a branch is often named without its chain.
 	({ name, index }, { lines }) => endsInBranch(name) && !name.includes(" ") && lines.some(line => line.index < index) && -1,
@@ -110,7 +115,7 @@ async function counterpartyIn(rows: Row[], isTill: boolean, ownNames?: string[])
 
 	const isBrand = names.some(({ name, isBrand }) => name === value && isBrand && !LEGAL_FORM.test(name))
 	const firms = names.filter(({ name, isBrand }) => isBrand || LEGAL_FORM.test(name)).map(({ name }) => name)
-	const logos = names.filter(isLogo).map(({ name }) => name)
+	const logos = names.filter(name => isLogo(name) && name.spelling === "sure").map(({ name }) => name)
 
 	// Beside a name that is proposed, the rest of a heading is its branch or its slogan.
 	return {

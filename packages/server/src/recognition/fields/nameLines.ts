@@ -8,7 +8,15 @@ import { isOtherText, THIRD_PARTY } from "./nameWords"
 import { isAddressee, isUnder } from "./parties"
 
 /** `size` is the height of its print against the document's usual. `contact` grows with what stands just under it. */
-export type NameLine = { piece: Piece; index: number; size: number; isInHeading: boolean; isAddressee: boolean; contact: number }
+export type NameLine = {
+	piece: Piece
+	index: number
+	size: number
+	isInHeading: boolean
+	isUnderAddress: boolean
+	isAddressee: boolean
+	contact: number
+}
 
 const HEADING_ROWS = 7
 const MAX_LINES = 12
@@ -52,8 +60,9 @@ function withNamesWhole(row: Row): Row {
 	for (const piece of row.pieces) {
 		const last = pieces.at(-1)
 		const isNext = last && piece.left - last.right < 0.9 * piece.height && Math.abs(piece.height / last.height - 1) < 0.35
+		const isEmblem = last?.text.length === 1 && piece.text.length > 2
 
-		pieces.push(isNext && !/\d{2}/.test(last.text + piece.text) ? joined(pieces.pop() ?? last, piece) : piece)
+		pieces.push(isNext && !isEmblem && !/\d{2}/.test(last.text + piece.text) ? joined(pieces.pop() ?? last, piece) : piece)
 	}
 
 	return { ...row, pieces }
@@ -109,6 +118,7 @@ export function nameLinesIn(found: Row[]): NameLine[] {
 			contact,
 			size: piece.height / usual,
 			isInHeading: index < headingEnd,
+			isUnderAddress: ADDRESS.test(rows[index - 1]?.text ?? ""),
 			isAddressee: isAddressee(rows, row, piece)
 		}))
 }

@@ -5,13 +5,13 @@ import { compact } from "./labels"
 
 const FORMS = String.raw`株式会社|有限会社|合同会社|合資会社|合名会社|\([株有同]\)|(?:一般|公益)[社財]団法人|(?:医療|学校|宗教|社会福祉|独立行政|特定非営利活動|NPO|税理士|弁護士|司法書士|監査)法人|協同組合`
 
-export const LEGAL_FORM = new RegExp(String.raw`${FORMS}|\b(?:Co\.?,? ?Ltd|Inc|LLC|Ltd|Corp|Corporation|K\.K|G\.K)\b`, "i")
+export const LEGAL_FORM = new RegExp(String.raw`${FORMS}|(?<=\S[ ,.]*)\b(?:Co\.?,? ?Ltd|Inc|LLC|Ltd|Corp|Corporation|K\.K|G\.K)\b`, "i")
 
 /** How the fast engine misreads a legal form such as 株式会社. A match has the line read again by the Japanese engine. */
 export const LEGAL_FORM_HINT = /株|[式限同]会|会社|法人|組合|\(有\)|Ltd|Inc\b|LLC|Corp|K\.K/i
 
 export const ADDRESS =
-	/〒|丁目\d|番地|^T?\d{3}-\d{4}(?!-)|\d[-ー]\d+[-ー]\d|-(?:ku|shi|cho)\b|^\p{Script=Han}{2,7}[市郡]\p{Script=Han}{1,4}[区町村](?!店|役)|^(?:東京都|北海道|京都府|大阪府|.{2,3}県).{1,6}[市区郡町村]|[市区郡町村].*\d+(?:丁[目自](?!店)|番|号(?!店)|-\d)|^\D{1,4}[市区]\D{1,6}[区町]\D*\d|\d ?(?:階|F)$/u
+	/〒|丁目\d|番地|号室|(?:ビル|ハイツ|マンション|コーポ)[\dA-Z ]*$|^T?\d{3}-\d{4}(?!-)|\d[-ー]\d+[-ー]\d|-(?:ku|shi|cho)\b|^\p{Script=Han}{2,7}[市郡]\p{Script=Han}{1,4}[区町村](?!店|役)|^(?:東京都|北海道|京都府|大阪府|.{2,3}県).{1,6}[市区郡町村]|[市区郡町村].*\d+(?:丁[目自](?!店)|番|号(?!店)|-\d)|^\D{1,4}[市区]\D{1,6}[区町]\D*\d|\d ?(?:階|F)$/u
 
 const JAPANESE = String.raw`[\p{Script=Han}ぁ-ヿ]`
 
@@ -24,7 +24,7 @@ const MENDS: [RegExp, string][] = [
 	[/^\p{Script=Han}{2,5}[:!;] ?(?=[株有合(])/u, ""],
 	[/\(以下.*$|<?[\w.+-]+@.*$/, ""],
 	[/(?:TEL|電話|Tel|登録番号|\(?0\d{1,4}[-()]\d|お客(?:様|さま)(?:相談|セン|窓口)|コールセンター).*$/, ""],
-	[/\p{Script=Han}式会社|株\p{Script=Han}会社|株式\p{Script=Han}社|株式会[^社]?$/u, "株式会社"],
+	[/[株林抹殊珠朱棟様妹休味床秣栋]?式会社|株\p{Script=Han}会社|株式\p{Script=Han}社|株式会[^社]?$/u, "株式会社"],
 	[/^.(?=\([株有]\).{2})/, ""],
 	[/(?<=[ァ-ヶ])[一-](?=[ァ-ヶ ]|$)/g, "ー"],
 	[/(?<=[A-Z]{2})0(?=[A-Z]|20\d\d$)/g, "O"],

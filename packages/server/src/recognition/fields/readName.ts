@@ -1,7 +1,7 @@
 import { foldLetters } from "@bcs/shared/rules/text"
 import { orderBy, sum } from "es-toolkit"
 import type { Reading } from "@/recognition/layout/rows"
-import { asBrand } from "./brands"
+import { asBrand, brandAfterEmblem } from "./brands"
 import type { NameLine } from "./nameLines"
 import { coreOf, tidyName } from "./names"
 import { mayBeName } from "./nameWords"
@@ -47,7 +47,8 @@ export async function readName(line: NameLine, closeness: 1 | 3): Promise<Name |
 	const name = tidyName(withoutAddresseeMarks(text))
 	const spelling = spellingOf(name, looks)
 	const others = orderBy(looks ?? [], ["confidence"], ["desc"]).filter(look => look.confidence > FAIR_LOOK)
-	const brand = looks && mayBeName(name) ? asBrand([name, ...others.map(look => tidyName(look.text))]) : undefined
+	const readings = looks ? [name, ...others.map(look => tidyName(look.text))] : []
+	const brand = asBrand(readings) ?? (line.size > 1.3 && spelling !== "sure" ? brandAfterEmblem(readings) : undefined)
 
 	// Plain print that every look agrees on is another name, however near to a brand.
 	const isUnanimous = line.size < 1.3 && others.filter(look => lettersOf(look.text) === lettersOf(name)).length > 2

@@ -72,18 +72,17 @@ export async function readStrip(engines: Engines, strip: Image): Promise<Pick<Pi
 	const inJapanese = memoize((look: number) => engines.readJapanese(strip, look))
 
 	async function readClosely(looks: number): Promise<CloseReading> {
-		const firsts = looks > 1 ? [await inFull(), quick] : [quick]
-		const first = maxBy(firsts, sureLengthOf) ?? quick
+		const first = maxBy(looks > 1 ? [await inFull(), quick] : [quick], sureLengthOf) ?? quick
 		const letters = readingOf(first)
 
 		// Tesseract makes kana of a logo's letters, so it has a vote only where it is sure of what lies in a gap.
 		if (isLatin(letters) && (fills(first, strip) || readingOf(await inJapanese(0)).confidence < 0.8)) {
-			return { ...letters, looks: firsts.map(readingOf) }
+			return { ...letters, looks: [letters] }
 		}
 
 		const japanese = await Promise.all(range(looks).map(inJapanese))
 
-		return { ...voteOn(first, japanese), looks: [...firsts, ...japanese].map(readingOf) }
+		return { ...voteOn(first, japanese), looks: [first, ...japanese].map(readingOf) }
 	}
 
 	return { ...readingOf(quick), readClosely }
