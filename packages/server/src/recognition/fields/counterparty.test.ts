@@ -114,6 +114,7 @@ test.each([
 	[`株式会社あおば 御中 / ${RIGHT}${OURS} / ${RIGHT}${TEL}`, "株式会社あおば", "addressee"],
 	[`株式会社あおば 経理部 御中 / ${RIGHT}㈱さくら商事 大阪支店 / ${RIGHT}${TEL}`, "株式会社あおば", "addressee"],
 	[`株式会社あおば / 山田 太郎 様 / ${RIGHT}${OURS} / ${RIGHT}${TEL}`, "株式会社あおば", "addressee"],
+	[`株式会社あおば 御中 / ${RIGHT}${OURS}`, "株式会社あおば", "addressee"],
 	[`請求先 / 株式会社あおば / ${RIGHT}${OURS} / ${RIGHT}${TEL}`, "株式会社あおば", "addressee"],
 	[`山川商店 様 / ${RIGHT}${OURS} / ${RIGHT}${TEL}`, "山川商店", "addressee"],
 	[`${RIGHT}${OURS} / ${RIGHT}${TEL}`, null, "addressee"]
@@ -124,6 +125,17 @@ test.each([
 		expect(reading, title).toMatchObject({ counterparty, counterpartyRole })
 		expect(reading.alternatives.counterparty).not.toContain(OURS)
 	}
+})
+
+test("two companies with nothing to tell them apart are both offered, and an issuer that is doubtful gives way to no other", async () => {
+	const invoice = `#請求書 / 山川電機株式会社 / ${RIGHT}株式会社あおば`
+	const doubtful = pictured(`${invoice} / ${RIGHT}${TEL} / ${BILL}`, { 株式会社あおば: [["株式会社あおば", 0.7]] })
+
+	expect(await read(rowsIn(`${invoice} / ${BILL}`))).toMatchObject({
+		counterparty: null,
+		alternatives: { counterparty: ["山川電機株式会社", "株式会社あおば"] }
+	})
+	expect((await read(doubtful)).counterparty).toBeNull()
 })
 
 test("a firm is proposed before the person named under it", async () => {

@@ -1,10 +1,10 @@
-import { clamp, orderBy, sumBy } from "es-toolkit"
+import { clamp, orderBy, sumBy, uniqBy } from "es-toolkit"
 import type { DocumentType, VoucherReading } from "@/platform/decoder/results"
 import type { Row } from "@/recognition/layout/rows"
 import { agreedIn, choose, type Choice } from "./choice"
 import { compact } from "./labels"
 import { nameLinesIn, type NameLine } from "./nameLines"
-import { coreOf, LEGAL_FORM, spellingIn } from "./names"
+import { coreOf, LEGAL_FORM, spellingIn, unmarked } from "./names"
 import { endsInBranch, isBranchAlone } from "./nameWords"
 import { isMarkedAsAddressee, isOwnCompany, isUnder } from "./parties"
 import { readName, spellingOf, type Name } from "./readName"
@@ -13,7 +13,11 @@ export type Counterparty = Choice<string> & { role: VoucherReading["counterparty
 
 type Scene = { lines: NameLine[]; names: Name[]; isTill: boolean; isAddressed: boolean }
 
-const BAR = { propose: 1.5, lead: 0, offer: 1 }
+/** `source` is the name before it was respelled. */
+type Rated = Name & { score: number; source: Name }
+
+const PROPOSE = 1.5
+const OFFER = 1
 const MAX_CLOSE_READINGS = 3
 
 const isLogo = (line: NameLine): boolean => line.isInHeading && line.size > 1.3
@@ -23,10 +27,12 @@ function echoOf(found: Name, names: Name[]): Name | undefined {
 	return names.find(other => other !== found && other.name.length >= found.name.length - 1 && spellingIn(other.name, found.name))
 }
 
-/** What speaks for a line being the issuer's name, and what against. */
+/** What speaks for a line being the other party's name, and what against. */
 const SIGNS: ((found: Name, scene: Scene) => number | false)[] = [
 	({ name }, { isTill }) => LEGAL_FORM.test(name) && (isTill ? 2.5 : 6),
 	({ isInHeading, index, size }, { isTill }) => isTill && isInHeading && 2.5 - 0.3 * index + 2 * clamp(Math.log2(size), -0.5, 1),
+	// Addressees are candidates only on the company's own documents.
+	({ isAddressee }) => isAddressee && 4,
 	({ contact }, { isTill }) => (isTill ? Math.min(contact, 1.5) : 1.5 * contact),
 	// A letter is signed above its sender's address. What a till prints above a phone number at its foot is seldom the shop.
 	({ contact, isInHeading }, { isTill, isAddressed }) => contact > 0 && (!isTill || (isAddressed && !isInHeading)) && 1,
@@ -38,7 +44,7 @@ const SIGNS: ((found: Name, scene: Scene) => number | false)[] = [
 	// A till goes on from its address to the building, and a letter from its sender to a department or a person.
 	({ name, isUnderAddress }, { isTill, isAddressed }) => isTill && !isAddressed && isUnderAddress && !LEGAL_FORM.test(name) && -1.5,
 	({ name, piece }, { names, isTill }) =>
-		!isTill && !LEGAL_FORM.test(name) && names.some(other => isUnder(other.piece, piece, 2)) && -1.5,
+		!isTill && !LEGAL_FORM.test(name) && names.some(other => isUnder(other.piece, piece, 2)) && -2.5,
 	({ name }) => isBranchAlone(name) && -6,
 	// Under a logo, a branch is often named without its chain.
 	({ name, index }, { lines }) => endsInBranch(name) && !name.includes(" ") && lines.some(line => line.index < index) && -1,
@@ -55,7 +61,7 @@ function respelled(found: Name, names: Name[]): Name {
 	return name && spelling === "sure" ? { ...found, name, spelling } : found
 }
 
-function ranked(scene: Scene): (Name & { score: number; source: Name })[] {
+function ranked(scene: Scene): Rated[] {
 	const rated = scene.names.map(source => ({
 		...respelled(source, scene.names),
 		source,
@@ -74,7 +80,7 @@ async function readLeaders(scene: Scene, isCandidate: (name: Name) => boolean): 
 	for (let round = 0; round < MAX_CLOSE_READINGS; round++) {
 		const leader = ranked({ ...scene, names }).find(({ piece, spelling }) => !done.has(piece) || spelling === "sure")
 
-		if (!leader || done.has(leader.piece) || leader.score < BAR.propose) {
+		if (!leader || done.has(leader.piece) || leader.score < PROPOSE) {
 			break
 		}
 
@@ -89,40 +95,42 @@ async function readLeaders(scene: Scene, isCandidate: (name: Name) => boolean): 
 	return { ...scene, names }
 }
 
-async function counterpartyIn(rows: Row[], isTill: boolean, ownNames?: string[]): Promise<Counterparty> {
+/** A till prints its name in several places, and any that is sure will do. Elsewhere the runner-up is another party. */
+function chooseAmong(names: Rated[], isTill: boolean): Choice<string> {
+	const legible = uniqBy(
+		names.filter(({ spelling }) => spelling !== "garbled"),
+		({ name, spelling }) => `${spelling} ${isTill ? name : unmarked(coreOf(name))}`
+	)
+
+	const mayPropose = ({ spelling }: Rated): boolean => spelling === "sure" && (isTill || names[0]?.spelling === "sure")
+	const candidates = legible.map(found => ({ value: found.name, score: mayPropose(found) ? found.score : Math.min(found.score, OFFER) }))
+	const { value, alternatives } = choose(candidates, { propose: PROPOSE, lead: isTill ? 0 : 0.5, offer: OFFER })
+
+	// Beside a name that is proposed, the rest of a heading is its branch or its slogan.
+	const rivals = legible.filter(found => found.isBrand || LEGAL_FORM.test(found.name) || (isLogo(found) && found.spelling === "sure"))
+
+	return { value, alternatives: alternatives.filter(name => value === null || rivals.some(rival => rival.name === name)) }
+}
+
+async function counterpartyIn(rows: Row[], isReceipt: boolean, ownNames?: string[]): Promise<Counterparty> {
 	const lines = nameLinesIn(rows)
 	const glanced = (await Promise.all(lines.map(line => readName(line, 1)))).filter(name => name !== undefined)
 	const isOwn = ({ name }: Name): boolean => isOwnCompany(name, ownNames)
-	const scene = { lines, isTill, isAddressed: rows.some(row => row.pieces.some(({ text }) => isMarkedAsAddressee(text))) }
-	const issuers = ranked({ ...scene, names: glanced.filter(name => !name.isAddressee) })
-	const isIssuedByUs = issuers[0] !== undefined && isOwn(issuers[0]) && issuers[0].contact > 0
+	const page = { lines, isAddressed: rows.some(row => row.pieces.some(({ text }) => isMarkedAsAddressee(text))) }
+	const [issuer] = ranked({ ...page, isTill: isReceipt, names: glanced.filter(name => !name.isAddressee) })
+	const isToAnotherCompany = glanced.some(found => found.isAddressee && LEGAL_FORM.test(found.name) && !isOwn(found))
+	const isIssuedByUs = issuer !== undefined && isOwn(issuer) && (issuer.contact > 0 || isToAnotherCompany)
+	const isTill = isReceipt && !isIssuedByUs
 
 	// On the company's own document the other party is the addressee, with an honorific or without.
 	const isCandidate = (name: Name): boolean =>
 		!isOwn(name) && (isIssuedByUs ? name.isAddressee || LEGAL_FORM.test(name.name) : !name.isAddressee)
 
-	const names = ranked(await readLeaders({ ...scene, names: glanced.filter(isCandidate), isTill: isTill && !isIssuedByUs }, isCandidate))
+	const names = ranked(await readLeaders({ ...page, isTill, names: glanced.filter(isCandidate) }, isCandidate))
+	const choice = chooseAmong(names, isTill)
+	const isBrand = names.some(({ name, isBrand }) => name === choice.value && isBrand && !LEGAL_FORM.test(name))
 
-	const { value, alternatives } = choose(
-		names
-			.filter(({ spelling }) => spelling !== "garbled")
-			.map(({ name, score, spelling, isAddressee }) => ({
-				value: name,
-				score: Math.min(score + (isAddressee ? 4 : 0), spelling === "sure" ? Infinity : BAR.propose - 0.1)
-			})),
-		BAR
-	)
-
-	const isBrand = names.some(({ name, isBrand }) => name === value && isBrand && !LEGAL_FORM.test(name))
-	const firms = names.filter(({ name, isBrand }) => isBrand || LEGAL_FORM.test(name)).map(({ name }) => name)
-	const logos = names.filter(name => isLogo(name) && name.spelling === "sure").map(({ name }) => name)
-
-	// Beside a name that is proposed, the rest of a heading is its branch or its slogan.
-	return {
-		value,
-		alternatives: alternatives.filter(name => value === null || firms.includes(name) || logos.includes(name)),
-		role: isIssuedByUs ? "addressee" : isBrand ? "brand" : undefined
-	}
+	return { ...choice, role: isIssuedByUs ? "addressee" : isBrand ? "brand" : undefined }
 }
 
 /** The other party: a shop's heading on a till receipt, the issuer of any other document, or the addressee of the company's own. */

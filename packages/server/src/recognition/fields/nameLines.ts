@@ -1,4 +1,4 @@
-import { median } from "es-toolkit"
+import { median, sumBy, takeWhile } from "es-toolkit"
 import type { CloseReading, Piece, Row } from "@/recognition/layout/rows"
 import { mentionsOfDates } from "./dateMentions"
 import { phoneNumbersIn } from "./identifiers"
@@ -21,6 +21,10 @@ export type NameLine = {
 const HEADING_ROWS = 7
 const MAX_LINES = 12
 const MAX_COMPANIES = 6
+
+// The parties stand at the head or the foot. The middle of a long statement names others, and costs time.
+const ROWS_AT_EACH_END = 80
+const MAX_PIECES_IN_ROW = 30
 
 /** Only an issuer prints its registration number. An addressee has an address too, and now and then a phone number. */
 const CONTACTS: [(text: string) => boolean, number][] = [
@@ -57,7 +61,7 @@ function joined(first: Piece, second: Piece): Piece {
 function withNamesWhole(row: Row): Row {
 	const pieces: Piece[] = []
 
-	for (const piece of row.pieces) {
+	for (const piece of row.pieces.slice(0, MAX_PIECES_IN_ROW)) {
 		const last = pieces.at(-1)
 		const isNext = last && piece.left - last.right < 0.9 * piece.height && Math.abs(piece.height / last.height - 1) < 0.35
 		const isEmblem = last?.text.length === 1 && piece.text.length > 2
@@ -68,18 +72,16 @@ function withNamesWhole(row: Row): Row {
 	return { ...row, pieces }
 }
 
+/** Contact details count when they begin within two rows, and down to the next company's name. */
 function contactUnder(rows: Row[], piece: Piece, index: number): number {
-	const near = rows.slice(index, index + 6).flatMap(row => row.pieces)
-	const nextCompany = near.find(other => isUnder(piece, other, 9) && LEGAL_FORM_HINT.test(other.text))
-	const own = near.filter(
-		other => other === piece || isUnder(piece, other, 4) || (isUnder(piece, other, 9) && CONTACTS.some(([is]) => is(other.text)))
-	)
-	const block = own.filter(other => !nextCompany || other.middle < nextCompany.middle)
-	const isAdjacent = block.some(
-		other => isUnder(piece, other, 4) && rows[index + 3]?.pieces.includes(other) !== true && CONTACTS.some(([is]) => is(other.text))
-	)
+	const column = rows.slice(index, index + 6).flatMap(row => row.pieces.filter(other => other === piece || isUnder(piece, other, 9)))
+	const block = takeWhile(column, other => other === piece || !LEGAL_FORM_HINT.test(other.text))
+	const isContact = ({ text }: Piece): boolean => CONTACTS.some(([is]) => is(text))
+	const isClose = (other: Piece): boolean => isUnder(piece, other, 4) && !rows[index + 3]?.pieces.includes(other)
 
-	return isAdjacent ? CONTACTS.reduce((sum, [is, weight]) => sum + (block.some(({ text }) => is(text)) ? weight : 0), 0) : 0
+	return block.some(other => isContact(other) && isClose(other))
+		? sumBy(CONTACTS, ([is, weight]) => (block.some(({ text }) => is(text)) ? weight : 0))
+		: 0
 }
 
 function isWorthReading({ text }: Piece): boolean {
@@ -90,7 +92,7 @@ function isWorthReading({ text }: Piece): boolean {
 
 /** The lines that may name a party: any with a legal form or an issuer's label, the heading, and those above contact details. */
 export function nameLinesIn(found: Row[]): NameLine[] {
-	const rows = found.map(withNamesWhole)
+	const rows = found.filter((_, index) => index < ROWS_AT_EACH_END || index >= found.length - ROWS_AT_EACH_END).map(withNamesWhole)
 	const usual = median(rows.map(row => row.height))
 	const isSale = ({ text }: Row): boolean => /¥ ?\d|\d円/.test(text) || (mentionsOfDates(text).length > 0 && /\d[:時]\d/.test(text))
 	const headingEnd = Math.min(HEADING_ROWS, ...rows.slice(0, HEADING_ROWS).flatMap((row, index) => (isSale(row) ? [index] : [])))

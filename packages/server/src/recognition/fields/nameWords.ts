@@ -15,7 +15,7 @@ const LABELS = String.raw`営業時間 定休 年中無休 [番香]号 年月日
 const SENTENCES = String.raw`ありがと 有難 ござい ください 下さい ます ませ です いらっしゃ ようこそ 毎度 またの ご?来店 利用 上記 下記 問い?合 募集 クーポン ポイント
 	キャンペーン アプリ 実施中 受付中 。 [!]$ を [のとで]\P{Script=Hiragana}{2,}[のとで]\P{Script=Hiragana}{2,}[のとで] ^(?:thank|welcome|please)`
 
-const CODES = String.raw`(?<![A-Z\d])\d{5} \d[時:]\d 金\d{3} ^[ぁ-ん]{2}$ # ¥ http www @ \.jp \.com`
+const CODES = String.raw`(?<![A-Z\d])\d{5} \d[時:]\d \d{3}-\d{3} 金\d{3} ^[ぁ-ん]{2}$ # ¥ http www @ \.jp \.com`
 
 /** A line of nothing but these says what is sold or where, and not by whom. */
 const TRADES = String.raw`coffee caf[eé] bar restaurant dining kitchen bakery ramen sushi grill tea foods? sweets shop store market drug books? hotel

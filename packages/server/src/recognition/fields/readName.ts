@@ -1,5 +1,5 @@
 import { foldLetters } from "@bcs/shared/rules/text"
-import { orderBy, sum } from "es-toolkit"
+import { orderBy } from "es-toolkit"
 import type { Reading } from "@/recognition/layout/rows"
 import { asBrand, brandAfterEmblem } from "./brands"
 import type { NameLine } from "./nameLines"
@@ -13,7 +13,7 @@ export type Spelling = "sure" | "likely" | "garbled"
 /** `looks` is undefined for text that the document states, which is never corrected. */
 export type Name = NameLine & { name: string; spelling: Spelling; isBrand: boolean; looks?: Reading[] }
 
-const SURE_LOOK = 0.8
+const SURE_LOOK = 0.78
 const FAIR_LOOK = 0.6
 
 /** Signs that no name has, or a sign where a Latin word's first letter should be. */
@@ -23,7 +23,7 @@ function lettersOf(text: string): string {
 	return foldLetters(coreOf(tidyName(text))).replace(/[^\p{L}\d]|[ー一]/gu, "")
 }
 
-/** The vote can spell what no engine saw. So each kanji, and each run of other letters, needs one sure look or two fair ones. */
+/** The vote can spell what no engine saw. So each kanji, and each run of other letters, needs a look that was sure of it. */
 export function spellingOf(name: string, looks: Reading[] | undefined): Spelling {
 	const clean = looks?.filter(look => !DEBRIS.test(look.text))
 
@@ -32,9 +32,7 @@ export function spellingOf(name: string, looks: Reading[] | undefined): Spelling
 	}
 
 	const supports = (lettersOf(name).match(/\p{Script=Han}|[ぁ-ゖ]+|[^\p{Script=Han}ぁ-ゖ]+/gu) ?? []).map(part => {
-		const backers = clean.filter(look => lettersOf(look.text).includes(part)).map(look => look.confidence)
-
-		return Math.max(0, ...backers, sum(backers.filter(confidence => confidence > FAIR_LOOK)) - FAIR_LOOK)
+		return Math.max(0, ...clean.filter(look => lettersOf(look.text).includes(part)).map(look => look.confidence))
 	})
 
 	const weakest = DEBRIS.test(name) ? 0 : Math.min(...supports)
