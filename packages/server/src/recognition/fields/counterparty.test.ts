@@ -87,6 +87,7 @@ test("a doubtful logo is only offered, a garbled one is dropped, and the company
 		alternatives: { counterparty: ["こむざ堂"] }
 	})
 	expect(await read(pictured(`#人いなは / ${SALE}`, doubtful))).toMatchObject({ counterparty: null, alternatives: { counterparty: [] } })
+	expect((await read(pictured(`#人いなは / グランフロント大阪店 / ${TEL} / ${SALE}`, doubtful))).counterparty).toBeNull()
 	expect((await read(pictured(`#人いなは / ${SALE} / 株式会社みなと`, doubtful))).counterparty).toBe("株式会社みなと")
 })
 

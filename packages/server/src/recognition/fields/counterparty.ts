@@ -20,7 +20,7 @@ const PROPOSE = 1.5
 const OFFER = 1
 const MAX_CLOSE_READINGS = 3
 
-const isLogo = (line: NameLine): boolean => line.isInHeading && line.size > 1.3
+const isLogo = (line: NameLine): boolean => line.isInHeading && line.isLarge
 
 /** Another line that has the same name in it. */
 function echoOf(found: Name, names: Name[]): Name | undefined {
@@ -46,8 +46,9 @@ const SIGNS: ((found: Name, scene: Scene) => number | false)[] = [
 	({ name, piece }, { names, isTill }) =>
 		!isTill && !LEGAL_FORM.test(name) && names.some(other => isUnder(other.piece, piece, 2)) && -2.5,
 	({ name }) => isBranchAlone(name) && -6,
-	// Under a logo, a branch is often named without its chain.
-	({ name, index }, { lines }) => endsInBranch(name) && !name.includes(" ") && lines.some(line => line.index < index) && -1,
+	// Under a logo, a branch is often named without its chain. Only a long line has room for both.
+	({ name, index, isBrand }, { lines }) =>
+		!isBrand && endsInBranch(name) && !name.includes(" ") && lines.some(line => line.index < index) && (name.length < 12 ? -3 : -1),
 	({ name }) => !LEGAL_FORM.test(name) && /[,、]|[.・].*[.・]/.test(name) && -2,
 	({ name, isBrand }) => !isBrand && compact(coreOf(name)).length < 3 && -1.5
 ]
@@ -56,7 +57,7 @@ const SIGNS: ((found: Name, scene: Scene) => number | false)[] = [
 function respelled(found: Name, names: Name[]): Name {
 	const echo = found.looks && isLogo(found) && !found.isBrand ? echoOf(found, names) : undefined
 	const name = echo && echo.size < found.size && spellingIn(echo.name, found.name)
-	const spelling = name && (echo.isBrand ? "sure" : spellingOf(name, [...(echo.looks ?? []), ...(found.looks ?? [])]))
+	const spelling = name && (echo.isBrand ? "sure" : spellingOf(name, echo.looks, "plain"))
 
 	return name && spelling === "sure" ? { ...found, name, spelling } : found
 }

@@ -12,6 +12,7 @@ export type NameLine = {
 	piece: Piece
 	index: number
 	size: number
+	isLarge: boolean
 	isInHeading: boolean
 	isUnderAddress: boolean
 	isAddressee: boolean
@@ -119,6 +120,7 @@ export function nameLinesIn(found: Row[]): NameLine[] {
 			index,
 			contact,
 			size: piece.height / usual,
+			isLarge: piece.height > 1.3 * usual,
 			isInHeading: index < headingEnd,
 			isUnderAddress: ADDRESS.test(rows[index - 1]?.text ?? ""),
 			isAddressee: isAddressee(rows, row, piece)

@@ -8,7 +8,7 @@ function anyOf(...tables: string[]): string {
 const TITLES = String.raw`^領 領.?収 収[書証] ^\p{Script=Han}{1,3}[書証票]$ 請求 見積 納品 受領[書証] 注文 発注 契約書 計算書 レシート 明細 証明 売上票 買上 控え?\)?$
 	^(?:e?receipt|eipt$|(?:tax)?invoice|quot(?:e|ation)$|estimate$)`
 
-const LABELS = String.raw`営業時間 定休 年中無休 [番香]号 年月日 担当 責任 取[引扱] 伝票 印紙 税(?!理士) 合計 小計 金額 但し 件名 発行 日付 時刻 事業者 カード会社 加盟店
+const LABELS = String.raw`営業時間 定休 年中無休 [番香]号 年月日 ^\p{Script=Han}{2,5}[日額]$ 担当 責任 取[引扱] 伝票 印紙 税(?!理士) 合計 小計 金額 但し 件名 発行 日付 時刻 事業者 カード会社 加盟店
 	^(?:会社|店舗?|氏|品|商品)名?$ ^(?:住所|所在地|電話|レジ|端末|内容|摘要|備考|数量|単価|現金|以上|拝啓|敬具|様) 代表(?:取締|者|社員) テーブル 精算機 券売機 人数 点数 曜日 会員 支払
 	No[.:] ^(?:tel|fax|date|total|subtotal|description|registration|terms|order|page\d)`
 

@@ -13,7 +13,8 @@ export type Spelling = "sure" | "likely" | "garbled"
 /** `looks` is undefined for text that the document states, which is never corrected. */
 export type Name = NameLine & { name: string; spelling: Spelling; isBrand: boolean; looks?: Reading[] }
 
-const SURE_LOOK = 0.78
+// A logo's lettering is misread with more confidence than plain print.
+const SURE_LOOK = { plain: 0.78, large: 0.85 }
 const FAIR_LOOK = 0.6
 
 /** Signs that no name has, or a sign where a Latin word's first letter should be. */
@@ -24,7 +25,7 @@ function lettersOf(text: string): string {
 }
 
 /** The vote can spell what no engine saw. So each kanji, and each run of other letters, needs a look that was sure of it. */
-export function spellingOf(name: string, looks: Reading[] | undefined): Spelling {
+export function spellingOf(name: string, looks: Reading[] | undefined, print: keyof typeof SURE_LOOK): Spelling {
 	const clean = looks?.filter(look => !DEBRIS.test(look.text))
 
 	if (!clean) {
@@ -37,19 +38,19 @@ export function spellingOf(name: string, looks: Reading[] | undefined): Spelling
 
 	const weakest = DEBRIS.test(name) ? 0 : Math.min(...supports)
 
-	return weakest >= SURE_LOOK ? "sure" : weakest > FAIR_LOOK ? "likely" : "garbled"
+	return weakest >= SURE_LOOK[print] ? "sure" : weakest > FAIR_LOOK ? "likely" : "garbled"
 }
 
 export async function readName(line: NameLine, closeness: 1 | 3): Promise<Name | undefined> {
 	const { text, looks } = await line.piece.readClosely(closeness)
 	const name = tidyName(withoutAddresseeMarks(text))
-	const spelling = spellingOf(name, looks)
+	const spelling = spellingOf(name, looks, line.isLarge ? "large" : "plain")
 	const others = orderBy(looks ?? [], ["confidence"], ["desc"]).filter(look => look.confidence > FAIR_LOOK)
 	const readings = looks ? [name, ...others.map(look => tidyName(look.text))] : []
-	const brand = asBrand(readings) ?? (line.size > 1.3 && spelling !== "sure" ? brandAfterEmblem(readings) : undefined)
+	const brand = asBrand(readings) ?? (line.isLarge && spelling !== "sure" ? brandAfterEmblem(readings) : undefined)
 
 	// Plain print that every look agrees on is another name, however near to a brand.
-	const isUnanimous = line.size < 1.3 && others.filter(look => lettersOf(look.text) === lettersOf(name)).length > 2
+	const isUnanimous = !line.isLarge && others.filter(look => lettersOf(look.text) === lettersOf(name)).length > 2
 	const isBrand = brand !== undefined && (brand.isExact || !isUnanimous)
 	const isAddressee = line.isAddressee || isMarkedAsAddressee(text)
 
