@@ -1,4 +1,4 @@
-import { orderBy, partition, sumBy } from "es-toolkit"
+import { memoize, orderBy, partition, sumBy } from "es-toolkit"
 import type { Image } from "paddleocr"
 import { scaleFor, sizeAt, type Page } from "@/platform/previews/pages"
 import type { Engines, Quad } from "@/recognition/engines/engines"
@@ -9,6 +9,8 @@ import { rowsOf, type Piece, type Row } from "./rows"
 
 /** "restored" is slower, and is for print that could not be read as it is. */
 export type Treatment = "plain" | "restored"
+
+type CutOut = (quad: Quad) => Image
 
 const READING_PIXELS = 3_000_000
 const FINDING_PIXELS: Record<Treatment, number> = { plain: 500_000, restored: 900_000 }
@@ -49,11 +51,11 @@ function blocksOf(quads: Quad[]): Quad[][] {
 	return side.length >= 3 ? [main, side] : [main]
 }
 
-async function turnUpright(engines: Engines, picture: Image, block: Quad[]): Promise<Quad[]> {
+async function turnUpright(engines: Engines, cutOut: CutOut, block: Quad[]): Promise<Quad[]> {
 	let lead = 0
 
 	for (const quad of orderBy(block, [aspectOf], ["desc"]).slice(0, 24)) {
-		lead += 2 * (await engines.isUpsideDown(picture.cropRotated(quad))) - 1
+		lead += 2 * (await engines.isUpsideDown(cutOut(quad))) - 1
 
 		if (Math.abs(lead) > 5) {
 			break
@@ -63,7 +65,7 @@ async function turnUpright(engines: Engines, picture: Image, block: Quad[]): Pro
 	return lead > 0 ? block.map(quad => turned(turned(quad))) : block
 }
 
-async function readBlock(engines: Engines, picture: Image, block: Quad[]): Promise<Row[]> {
+async function readBlock(engines: Engines, cutOut: CutOut, block: Quad[]): Promise<Row[]> {
 	const direction = directionOf(block)
 
 	const placed = block.map(quad => {
@@ -79,7 +81,7 @@ async function readBlock(engines: Engines, picture: Image, block: Quad[]): Promi
 	downThePage.splice(MAX_PIECES / 2, Math.max(0, placed.length - MAX_PIECES))
 
 	for (const { quad, ...place } of downThePage) {
-		pieces.push({ ...place, ...(await readStrip(engines, picture.cropRotated(quad))), height: heightOf(quad) })
+		pieces.push({ ...place, ...(await readStrip(engines, cutOut(quad))), height: heightOf(quad) })
 	}
 
 	return rowsOf(pieces)
@@ -89,10 +91,11 @@ async function readBlock(engines: Engines, picture: Image, block: Quad[]): Promi
 export async function readPicture(engines: Engines, page: Page, treatment: Treatment): Promise<Row[]> {
 	const drawn = await pixelsOf(await page.draw(scaleFor(page, READING_PIXELS)))
 	const picture = treatment === "restored" ? await restored(drawn) : drawn
+	const cutOut = memoize((quad: Quad) => picture.cropRotated(quad))
 	const rows: Row[] = []
 
 	for (const block of blocksOf(await findText(engines, picture, treatment))) {
-		rows.push(...(await readBlock(engines, picture, await turnUpright(engines, picture, block))))
+		rows.push(...(await readBlock(engines, cutOut, await turnUpright(engines, cutOut, block))))
 	}
 
 	return rows

@@ -5,15 +5,16 @@ import { condense } from "./condense"
 import { mergeReadings } from "./mergeReadings"
 import { tidy, type CloseReading, type Piece, type Reading } from "./rows"
 
-// With the coarse search for text, narrowing takes a third off a receipt's processor time.
-const NARROWING = 0.7
+// With the coarse search for text, narrowing takes about a quarter off a receipt's processor time.
+const NARROWING = 0.65
 const NARROWEST_ASPECT = 2
 
 const SURE_DIGIT = 0.8
 const SURE_JAPANESE = 0.9
 
-/** No sum or check digit would show that one of these has lost a digit. */
-const DATE_LIKE = /\d ?[年/.-] ?\d\d? ?[月/.-]|\d年|\d月 ?\d/
+// No sum or check digit would show that a date has lost a digit, but one with all eight has lost none.
+const DATE_LIKE = /(?<!\d)20\d\d? ?[/.-] ?\d|\d年|\d月 ?\d|(?<!\d)2\d([/.-]) ?\d\d?\1 ?\d/
+const WHOLE_DATE = /20\d\d ?[年/.-] ?\d\d ?[月/.-] ?\d\d(?:日|(?![\d:]))/
 
 function readingOf(glyphs: Glyph[]): Reading {
 	const inked = glyphs.filter(glyph => glyph.character !== " ")
@@ -42,8 +43,10 @@ function fills(glyphs: Glyph[], strip: Image): boolean {
 /** Digits run together in a narrowed strip. */
 function mayLackDigits(glyphs: Glyph[]): boolean {
 	const digits = glyphs.filter(glyph => /\d/.test(glyph.character))
+	const { text } = readingOf(glyphs)
+	const isDoubtful = digits.some(digit => digit.confidence < SURE_DIGIT) && (digits.length > 2 || /[¥円]/.test(text))
 
-	return (digits.length > 1 && digits.some(digit => digit.confidence < SURE_DIGIT)) || DATE_LIKE.test(readingOf(glyphs).text)
+	return isDoubtful || (DATE_LIKE.test(text) && !WHOLE_DATE.test(text))
 }
 
 async function readQuickly(engines: Engines, strip: Image): Promise<Glyph[]> {
