@@ -5,6 +5,7 @@ import { plannerFence } from "@/platform/database/plannerFence"
 import { prepared } from "@/platform/database/prepared"
 import { idRows } from "./candidates"
 import type { TreeChange } from "./changeTree"
+import { lockDuplicates } from "./lockDuplicates"
 import { queueRecognition } from "./queueRecognition"
 
 /** A file or folder, or several files. */
@@ -29,6 +30,8 @@ export function liveVouchersIn({ kind, id }: Items): RawBuilder<unknown> {
 /** Follows new versions of these vouchers' files. Their contents are read afresh, and a form that still shows the old ones is stale. */
 export async function recordReplacements(change: TreeChange, fileIds: string[], reason: string): Promise<void> {
 	const { db, caller, now } = change
+
+	await lockDuplicates(change)
 
 	const { rows } = await sql<{ voucherId: string }>`
 		with replaced as (

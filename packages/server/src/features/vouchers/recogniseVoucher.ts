@@ -1,6 +1,7 @@
 import { dateInJapan } from "@bcs/shared/rules/japanTime"
+import { changeTree } from "@/core/tree/changeTree"
 import { recogniseVoucher, type VoucherToRead } from "@/core/tree/queueRecognition"
-import { asOperator, inTransaction, type Context } from "@/platform/context"
+import { asOperator, type Context } from "@/platform/context"
 import type { ObjectRef } from "@/platform/blobs/contents"
 import { MAX_DECODE_BYTES } from "@/platform/decoder/limits"
 import { UnreadableError } from "@/platform/decoder/unreadable"
@@ -55,8 +56,8 @@ export const recogniseVoucherJob: Job<VoucherToRead> = {
 
 		const { quality, reading } = await decode(context, file, isLast)
 
-		await inTransaction(context, async transaction => {
-			const voucher = await lockVoucher(transaction, orgId, voucherId)
+		await changeTree(context, "shared", async transaction => {
+			const voucher = await lockVoucher(transaction, voucherId)
 
 			// Another run got here first, or the file was replaced and has a job of its own.
 			if (voucher.ocrStatus !== "queued" || voucher.sha256 !== file.sha256) {

@@ -11,7 +11,7 @@ import { writeAttributes } from "./writeAttributes"
 /** Saving confirms, with or without a change. */
 export function saveVoucher(context: RequestContext, id: string, save: SaveVoucherBody): Promise<VoucherDetail> {
 	return changeTree(context, "shared", async change => {
-		await lockVoucher(change, change.caller.orgId, id)
+		await lockVoucher(change, id)
 
 		const voucher = await requireVoucher(change, id, "edit")
 		const changes = changesTo(voucher, save, dateInJapan(change.now()))

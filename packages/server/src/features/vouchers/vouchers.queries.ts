@@ -7,7 +7,10 @@ import { demand, visibleItems, type Reader } from "@/core/access/access"
 import { holds, rankIn } from "@/core/access/accessRule"
 import { asInOffice, openItem } from "@/core/access/markedFolders"
 import { personWithId } from "@/core/person"
+import type { TreeChange } from "@/core/tree/changeTree"
+import { lockDuplicates } from "@/core/tree/lockDuplicates"
 import { refuseIfDeleted } from "@/core/tree/versions.queries"
+import type { Context } from "@/platform/context"
 import type { Tables } from "@/platform/database/db"
 import { plannerFence } from "@/platform/database/plannerFence"
 import { prepared } from "@/platform/database/prepared"
@@ -118,12 +121,14 @@ export async function requireVoucher(reader: Reader, id: string, level: Level): 
 	return row
 }
 
-/** Serialises saves and recognition on one voucher. Call it inside a transaction, before reading. */
-export async function lockVoucher({ db }: Pick<Reader, "db">, orgId: string, id: string): Promise<Selectable<Tables["vouchers"]>> {
-	return db
+/** Serialises saves and recognition on one voucher. Call it before reading. */
+export async function lockVoucher(change: TreeChange<Context["caller"]>, id: string): Promise<Selectable<Tables["vouchers"]>> {
+	await lockDuplicates(change)
+
+	return change.db
 		.selectFrom("vouchers")
 		.selectAll()
-		.where(eb => eb.and({ orgId, id }))
+		.where(eb => eb.and({ orgId: change.caller.orgId, id }))
 		.forNoKeyUpdate()
 		.executeTakeFirstOrThrow(() => new ApiError("not_found"))
 }
