@@ -145,7 +145,7 @@ test("names are suggested, a search offers other spellings, and what is added du
 	expect(await member.list("/vouchers")).toHaveLength(5)
 })
 
-test("the screen names the originals that a ZIP lacks", async ({ page, member }) => {
+test("the screen names the originals that a ZIP lacks, also when it is retried from Transfers", async ({ page, member }) => {
 	const originals = [{ ...(await unreadable(member, "lost.txt")), amountYen: 5500, version: 1 }]
 
 	await rewriteReplies(page, /\/vouchers\/missing/, () => ({ count: 3, originals }))
@@ -153,6 +153,15 @@ test("the screen names the originals that a ZIP lacks", async ({ page, member })
 	await button(page, "More actions").click()
 	await Promise.all([page.waitForEvent("download"), menuItem(page, /^Download as ZIP/).click()])
 	await expect(dialog(page)).toContainText(/3 originals are missing.*lost\.txt • Version 1 • ¥5,500.*and 2 more/s)
+	await dialogButton(page, "OK").click()
+
+	await page.route(/export\.zip/, route => route.fulfill({ status: 409, json: { code: "wrong_state" } }), { times: 1 })
+	await button(page, "More actions").click()
+	await menuItem(page, /^Download as ZIP/).click()
+	await dialogButton(page, "OK").click()
+	await openAs(page, member, "transfers")
+	await Promise.all([page.waitForEvent("download"), button(page, /^(Retry|Try again)/).click()])
+	await expect(dialog(page)).toContainText("3 originals are missing")
 })
 
 test("a card discarded at its review is shown to nobody", async ({ page, admin, member }) => {

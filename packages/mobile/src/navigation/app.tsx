@@ -12,6 +12,7 @@ import { LinkScreen } from "@/features/accounts/screens/link"
 import { SignInScreen } from "@/features/accounts/screens/signIn"
 import { BlockedScreen } from "@/features/networks/screens/blocked"
 import { TransfersHost } from "@/features/transfers/components/transfersHost"
+import { watchVoucherExports } from "@/features/vouchers/reportMissingOriginals"
 import { queryClient } from "@/lib/api/queryClient"
 import { ToastHost } from "@/lib/device/toastHost"
 import { useLanguage } from "@/lib/i18n/i18n"
@@ -95,6 +96,7 @@ export function App(): ReactNode {
 	const language = useLanguage(state => state.language)
 
 	useEffect(() => watchLinks(), [])
+	useEffect(() => watchVoucherExports(), [])
 
 	useEffect(() => {
 		if (Platform.OS === "web") {

@@ -21,7 +21,7 @@ export async function launch({ openedBy = null as string | null, as = null as Cl
 	startProcess()
 
 	const library: typeof import("@testing-library/react-native") = require("@testing-library/react-native/pure")
-	const { Alert, Linking }: typeof import("react-native") = require("react-native")
+	const { Alert, Dimensions, Linking }: typeof import("react-native") = require("react-native")
 	const { createElement }: typeof import("react") = require("react")
 	const navigation: typeof import("@/lib/navigation") = require("@/lib/navigation")
 	const alert = jest.spyOn(Alert, "alert")
@@ -120,6 +120,8 @@ export async function launch({ openedBy = null as string | null, as = null as Cl
 		openTab: (title: string) => press(new RegExp(`^${title}(, tab|$)`)),
 		/** The system's own back button, which is not drawn here. */
 		goBack: async () => void library.act(navigation.goBack),
+		/** As when a tablet is turned on its side. */
+		widen: async (width: number) => void library.act(() => Dimensions.set({ window: { ...Dimensions.get("window"), width } })),
 		/** Waits for a control that can be pressed. */
 		control: (name: Name) => withLast(name, () => controls(name)),
 		see: (text: Name) => withLast(text, () => screen.queryAllByText(text)),

@@ -1,14 +1,14 @@
 import { UnreachableError } from "@/lib/api/http"
 import { mayKeepExports } from "@/lib/storage/markedReplies"
 import { enqueue, mayTransfer, onTransferEnd } from "./queue/queue"
-import { findTransfer, useTransfers } from "./queue/transfers.store"
+import { type Export, findTransfer, useTransfers } from "./queue/transfers.store"
 import { newTask } from "./transfers"
 
 /** `path` comes from `urlOf`. */
-type ExportRequest = { path: string; name: string; mime: string; estimatedSize?: number }
+type ExportRequest = Pick<Export, "path" | "name" | "mime" | "vouchers"> & { estimatedSize?: number }
 
 /** Streams an export to the device through the queue, which hands it over. Resolves when that ends or is cancelled. */
-export async function saveExport({ path, name, mime, estimatedSize }: ExportRequest): Promise<void> {
+export async function saveExport({ estimatedSize, ...request }: ExportRequest): Promise<void> {
 	if (!mayTransfer()) {
 		throw new UnreachableError()
 	}
@@ -22,6 +22,6 @@ export async function saveExport({ path, name, mime, estimatedSize }: ExportRequ
 			useTransfers.subscribe(() => (findTransfer(task.id)?.status ?? "cancelled") === "cancelled" && resolve())
 		)
 
-		enqueue([{ ...task, kind: "export", temporary: !mayKeepExports(), path, name, mime, bytesTotal: estimatedSize ?? null }])
+		enqueue([{ ...task, ...request, kind: "export", temporary: !mayKeepExports(), bytesTotal: estimatedSize ?? null }])
 	}).finally(() => stops.forEach(stop => stop()))
 }

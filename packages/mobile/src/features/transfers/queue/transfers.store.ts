@@ -1,3 +1,4 @@
+import type { VoucherFilter } from "@bcs/shared/api/vouchers"
 import { keyBy } from "es-toolkit/array/keyBy"
 import { omit } from "es-toolkit/object/omit"
 import { attempt } from "es-toolkit/util/attempt"
@@ -26,7 +27,11 @@ type Task = {
 }
 
 export type Download = Task & { kind: "download"; sha256: string; checking?: boolean }
-export type Export = Task & { kind: "export" }
+export type Export = Task & {
+	kind: "export"
+	/** For a ZIP of vouchers, its search. */
+	vouchers?: VoucherFilter
+}
 export type Upload = Task & {
 	kind: "upload"
 	reason?: string

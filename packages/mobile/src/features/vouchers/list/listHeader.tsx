@@ -7,7 +7,6 @@ import { openSearchPanel } from "@/features/vouchers/components/searchPanel"
 import { checkEntries } from "@/features/vouchers/list/checking"
 import { monthEndEntries } from "@/features/vouchers/list/listMenu"
 import { printList } from "@/features/vouchers/printVouchers"
-import { reportMissingOriginals } from "@/features/vouchers/reportMissingOriginals"
 import { voucherExportUrl } from "@/features/vouchers/vouchers.queries"
 import { useVoucherSearch } from "@/features/vouchers/voucherSearch.store"
 import type { PagedItems } from "@/lib/api/queries"
@@ -34,9 +33,9 @@ export function ListHeader({ selection }: { selection: Selection }): ReactNode {
 	function download(): Promise<void> {
 		const name = `vouchers-${formatInJapan(new Date(), "yyyyMMdd-HHmm")}.zip`
 
-		return saveExport({ path: voucherExportUrl(search.filter), name, mime: "application/zip" })
-			.then(() => reportMissingOriginals(search.filter))
-			.catch(showError)
+		return saveExport({ path: voucherExportUrl(search.filter), name, mime: "application/zip", vouchers: search.filter }).catch(
+			showError
+		)
 	}
 
 	return (
