@@ -144,7 +144,7 @@ test("no way of filing or replacing makes an empty file a voucher's", async () =
 test("a scanner's PDF is proposed as a scan and judged like one, and a member's own choice is questioned but stays", async () => {
 	const { member, server, orgId } = await startCompany()
 	const scanned = await scannedPdfOf(pictureOf(receiptLines()), "fax header")
-	const readVoucher = vi.fn().mockResolvedValue({ txDate: "2020-01-06", phoneNumbers: [], alternatives: {} })
+	const readVoucher = vi.fn().mockResolvedValue({ txDate: "2020-01-06", registrationNumber: null, phoneNumbers: [], alternatives: {} })
 
 	async function read(voucher) {
 		const services = { ...server.services, decoder: { ...server.services.decoder, readVoucher } }
