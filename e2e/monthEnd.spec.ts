@@ -1,5 +1,5 @@
 import { readFile } from "node:fs/promises"
-import { fileVoucher, saveVoucher } from "../packages/server/src/testing/vouchers"
+import { fileVoucher, saveVoucher, sendVoucher } from "../packages/server/src/testing/vouchers"
 import { button, dialogButton, expectAccessible, field, menuItem, openAs, row, text } from "./support/app"
 import { expect, test } from "./support/fixtures"
 import { closeMonth, expectClosed, readyBar, seedMonth } from "./support/monthEnd"
@@ -87,4 +87,58 @@ test("no key checks a voucher that has not been shown, or has changed since", as
 	await page.getByRole("checkbox", { name: "Select all" }).click()
 	await button(page, "Mark as checked").click()
 	await expect(page.getByRole("switch", { name: "Unchecked 0" })).toBeVisible()
+})
+
+test("another search, order or width closes the voucher beside the table, unless something has been typed in it", async ({
+	page,
+	admin
+}) => {
+	await fileVoucher(admin, { counterparty: "Sakura", amountYen: 100 })
+	await openAs(page, admin, "vouchers")
+
+	for (const change of [button(page, "Sort by Amount"), page.getByRole("switch", { name: "Unchecked 1" })]) {
+		await row(page, "Sakura").click()
+		await expect(field(page, "Amount")).toHaveValue("100")
+		await change.click()
+		await expect(button(page, "Open the first voucher")).toBeVisible()
+	}
+
+	await row(page, "Sakura").click()
+	await field(page, "Counterparty").fill("Fuji")
+	await page.getByRole("switch", { name: "Last month" }).click()
+	await expect(row(page, "Sakura")).toBeHidden()
+	await expect(field(page, "Counterparty")).toHaveValue("Fuji")
+
+	await page.getByRole("switch", { name: "Last month" }).click()
+	await page.setViewportSize({ width: 800, height: 1280 })
+	await expect(button(page, "Cancel")).toBeVisible()
+	await expect(field(page, "Counterparty")).toHaveValue("Fuji")
+	await page.setViewportSize({ width: 1280, height: 800 })
+	await expect(button(page, "Search vouchers")).toBeVisible()
+	await expect(field(page, "Counterparty")).toHaveValue("Fuji")
+
+	await page.setViewportSize({ width: 800, height: 1280 })
+	await button(page, "Cancel").click()
+	await dialogButton(page, "Discard").click()
+	await expect(row(page, "Sakura")).toBeVisible()
+	await expect(button(page, "Search vouchers")).toBeVisible()
+})
+
+test("a voucher reader is not asked to confirm, on a phone or a PC", async ({ page, admin, member }) => {
+	const readers = (await admin.list("/groups")).find(group => group.builtIn === "voucher_readers")
+
+	await admin.patch(`/groups/${readers.id}`, { memberIds: [member.id] })
+	await sendVoucher(admin, { name: "paper.txt" }, "paper", "text/plain")
+	await openAs(page, member, "vouchers")
+	await row(page, "paper.txt").click()
+	await expect(readyBar(page).getByRole("button").first()).toHaveText("Next")
+	await expect(field(page, "Amount")).not.toBeEditable()
+
+	await page.setViewportSize({ width: 390, height: 844 })
+	await expect(readyBar(page)).toBeHidden()
+	await expect(text(page, /^1 voucher/)).toBeVisible()
+	await expect(button(page, "Confirm 1")).toBeHidden()
+	await row(page, "paper.txt").click()
+	await expect(field(page, "Amount")).not.toBeEditable()
+	await expect(button(page, "Skip")).toBeHidden()
 })

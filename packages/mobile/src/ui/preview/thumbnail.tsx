@@ -29,6 +29,7 @@ export function Thumbnail({ versionId, name }: { versionId: string; name: string
 				recyclingKey={versionId}
 				cachePolicy="none"
 				contentFit="cover"
+				contentPosition="top"
 				style={{ flex: 1 }}
 			/>
 		</View>

@@ -39,14 +39,16 @@ export function Chip({ label, text = label, icon, checked, onPress, needs }: Act
 }
 
 /** One line that scrolls sideways on a phone. With a mouse that is awkward, so a wide screen wraps it. */
-export function ChipRow({ children }: { children: ReactNode }): ReactNode {
+export function ChipRow({ className, children }: { className?: string; children: ReactNode }): ReactNode {
 	return useWideLayout() ? (
-		<View className="flex-row flex-wrap gap-x-2 px-4">{children}</View>
+		<View className={classes("flex-row flex-wrap items-center gap-x-2 px-4", className)}>{children}</View>
 	) : (
 		<ScrollView
 			horizontal
 			showsHorizontalScrollIndicator={false}
-			contentContainerClassName="gap-2 px-4"
+			keyboardShouldPersistTaps="handled"
+			className={className}
+			contentContainerClassName="items-center gap-2 px-4"
 		>
 			{children}
 		</ScrollView>

@@ -13,10 +13,10 @@ import { Text } from "@/ui/display/text"
 import { showError } from "@/ui/overlay/dialogs"
 import { useWideLayout } from "@/ui/theme"
 
-type Props = { filter: VoucherFilter; conditions: Condition[]; hasRows: boolean; beingRead: number }
+type Props = { filter: VoucherFilter; conditions: Condition[]; hasRows: boolean; mayConfirm: boolean; beingRead: number }
 
 /** The search's conditions, and its count and total. Those are fetched apart from the list, which need not wait for them. */
-export function ListSummary({ filter, conditions, hasRows, beingRead }: Props): ReactNode {
+export function ListSummary({ filter, conditions, hasRows, mayConfirm, beingRead }: Props): ReactNode {
 	const totals = useVoucherTotals(filter).data
 	const wide = useWideLayout()
 	const wereBeingRead = useRef(beingRead)
@@ -56,7 +56,7 @@ export function ListSummary({ filter, conditions, hasRows, beingRead }: Props): 
 							</Text>
 						)}
 					</View>
-					{!wide && totals.unconfirmed > 0 && filter.deleted !== "only" && (
+					{!wide && totals.unconfirmed > 0 && mayConfirm && (
 						<Button
 							variant="plain"
 							label={t("vouchers.review", { count: totals.unconfirmed })}

@@ -1,8 +1,8 @@
 import type { Alternatives, VoucherField } from "@bcs/shared/api/vouchers"
 import { uniq } from "es-toolkit/array/uniq"
 import type { ReactNode } from "react"
-import { ScrollView, View } from "react-native"
-import { Chip } from "@/features/vouchers/components/chip"
+import { View } from "react-native"
+import { Chip, ChipRow } from "@/features/vouchers/components/chip"
 import type { VoucherEditor } from "@/features/vouchers/hooks/useVoucherEditor"
 import { draftText, readValueOf } from "@/features/vouchers/hooks/useVoucherForm"
 import { valueText } from "@/features/vouchers/voucherText"
@@ -13,7 +13,7 @@ import { useField } from "@/ui/form/fields"
 
 type Props = { editor: VoucherEditor; field: VoucherField; suggested?: string[]; children: ReactNode }
 
-/** Marks a field while it holds what recognition proposed, and offers other values under it, on one line. */
+/** Marks a field while it holds what recognition proposed, and offers other values under it. */
 export function Proposal({ editor: { form, voucher, availability }, field, suggested = [], children }: Props): ReactNode {
 	const { value, onChange } = useField(form, field)
 	const stored = voucher[field]
@@ -45,12 +45,7 @@ export function Proposal({ editor: { form, voucher, availability }, field, sugge
 				</View>
 			)}
 			{choices.length > 0 && (
-				<ScrollView
-					horizontal
-					keyboardShouldPersistTaps="handled"
-					className="-mb-3"
-					contentContainerClassName="items-center gap-2 px-1"
-				>
+				<ChipRow className="-mx-3 -mb-3">
 					<Text
 						variant="caption"
 						tone={choices[0] === read[0] ? "warning" : "muted"}
@@ -66,7 +61,7 @@ export function Proposal({ editor: { form, voucher, availability }, field, sugge
 							onPress={() => onChange(draftText(choice))}
 						/>
 					))}
-				</ScrollView>
+				</ChipRow>
 			)}
 		</View>
 	)

@@ -2,6 +2,7 @@ import type { ReactNode } from "react"
 import { useFormState } from "react-hook-form"
 import { View } from "react-native"
 import type { VoucherEditor } from "@/features/vouchers/hooks/useVoucherEditor"
+import { isEditable } from "@/features/vouchers/list/checking"
 import { isBeingRead } from "@/features/vouchers/vouchers.queries"
 import { joinFacts } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
@@ -38,7 +39,7 @@ export function SaveBar({ form, voucher, availability, saveAndNext, onSkip }: Vo
 				</Text>
 			)}
 			<View className="flex-row flex-wrap gap-2">
-				{onSkip && !confirmed && (
+				{onSkip && !confirmed && isEditable(voucher) && (
 					<Button
 						variant="plain"
 						label={t("vouchers.skip")}

@@ -14,7 +14,7 @@ import type { Selection } from "@/ui/lists/useSelection"
 /** With `selection`, a long press starts one. */
 export function VoucherRow({ voucher, selection }: { voucher: Voucher; selection?: Selection }): ReactNode {
 	const { id, counterparty, name, amountYen, confirmed, deleted, checked } = voucher
-	const warnings = warningsOf(voucher)
+	const warnings = joinFacts(...warningsOf(voucher))
 
 	return (
 		<ItemRow

@@ -13,6 +13,14 @@ import { Text } from "@/ui/display/text"
 import { FormError } from "@/ui/form/submit"
 import { openMenu } from "@/ui/overlay/menu"
 import { BottomBar } from "@/ui/screen/bottomBar"
+import { useWideLayout } from "@/ui/theme"
+
+type Props = {
+	editor: VoucherEditor
+	onNext: () => void
+	/** Whether the form holds typing. In a narrow window the answer stands until the voucher is closed. */
+	onEdited: (isEdited: boolean) => void
+}
 
 /** Longer than lies between the two presses of a doubled key, and shorter than anyone needs to read a voucher. */
 const MIN_LOOK_MS = 300
@@ -34,15 +42,19 @@ function useSeenAt({ voucher: { revision, currentVersionId, mime } }: VoucherEdi
 }
 
 /** Under the form beside the table. One press confirms the voucher and, for accounting, checks it. */
-export function AcceptBar({ editor, onNext }: { editor: VoucherEditor; onNext: () => void }): ReactNode {
+export function AcceptBar({ editor, onNext, onEdited }: Props): ReactNode {
 	const { form, voucher, availability, isDirty, saveAndNext, focus } = editor
 	const { isSubmitting } = useFormState({ control: form.control })
 	const { mayCheckVouchers } = useMe()
+	const wide = useWideLayout()
 	const seenAt = useSeenAt(editor)
 	const editable = isEditable(voucher)
 	const checks = editable && mayCheckVouchers && (isDirty || !voucher.checked)
 	const saves = editable && (isDirty || !voucher.confirmed)
 	const label = t(checks ? "monthEnd.checkAndNext" : saves ? "vouchers.saveAndNext" : "monthEnd.next")
+
+	useEffect(() => void (wide && onEdited(isDirty)), [wide, isDirty, onEdited])
+	useEffect(() => () => onEdited(false), [onEdited])
 
 	function accept(pressedAt: number): unknown {
 		if (!editable) {

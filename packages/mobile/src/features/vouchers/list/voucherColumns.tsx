@@ -1,34 +1,38 @@
 import type { Voucher, VoucherSort } from "@bcs/shared/api/vouchers"
+import { compact } from "es-toolkit/array/compact"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { warningsOf } from "@/features/vouchers/list/workMarks"
 import { attributeText, statusOf } from "@/features/vouchers/voucherText"
-import { joinFacts } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
 import { Icon } from "@/ui/display/icon"
 import { Text } from "@/ui/display/text"
 import type { Column } from "@/ui/table/column"
 
 function Counterparty({ voucher }: { voucher: Voucher }): ReactNode {
-	const marks = joinFacts((voucher.deleted || !voucher.confirmed) && statusOf(voucher).label, warningsOf(voucher))
+	const marks = compact([(voucher.deleted || !voucher.confirmed) && statusOf(voucher).label, ...warningsOf(voucher)])
 
 	return (
 		<View className="flex-1">
 			<Text
 				variant="small"
 				tone={voucher.counterparty === null ? "muted" : "ink"}
-				numberOfLines={1}
+				numberOfLines={2}
 			>
 				{voucher.counterparty ?? voucher.name}
 			</Text>
-			{marks !== "" && (
-				<Text
-					variant="caption"
-					tone="warning"
-				>
-					{marks}
-				</Text>
-			)}
+			{/* Each is a text of its own, since Japanese would break in the middle of one. */}
+			<View className="flex-row flex-wrap gap-x-2">
+				{marks.map(mark => (
+					<Text
+						key={mark}
+						variant="caption"
+						tone="warning"
+					>
+						{mark}
+					</Text>
+				))}
+			</View>
 		</View>
 	)
 }

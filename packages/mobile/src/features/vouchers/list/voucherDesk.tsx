@@ -1,5 +1,5 @@
 import type { Voucher } from "@bcs/shared/api/vouchers"
-import { type ReactNode, useRef } from "react"
+import { type ReactNode, useEffect, useEffectEvent, useRef } from "react"
 import { useWindowDimensions, View } from "react-native"
 import { WaitingScans } from "@/features/transfers/components/waitingScans"
 import { VoucherPane } from "@/features/vouchers/components/voucherPane"
@@ -17,8 +17,10 @@ import { useKeys } from "@/ui/controls/useKeys"
 import { EmptyState, type EmptyStateProps } from "@/ui/feedback/emptyState"
 import { PagedList } from "@/ui/lists/pagedList"
 import type { Selection } from "@/ui/lists/useSelection"
+import { ScreenHeader } from "@/ui/screen/screenHeader"
 import { TableHeader } from "@/ui/table/tableHeader"
 import { TableRow } from "@/ui/table/tableRow"
+import { useWideLayout } from "@/ui/theme"
 
 type Props = {
 	list: PagedItems<Voucher>
@@ -26,6 +28,7 @@ type Props = {
 	empty: EmptyStateProps
 	/** Above the table only, as the picture and the three fields need the window's whole height. */
 	summary: ReactNode
+	onEdited: (isEdited: boolean) => void
 }
 
 /** Widths of the window, from which the picture stands beside the form, and the table has another column. */
@@ -47,18 +50,24 @@ function NothingChosen({ onStart }: { onStart: () => unknown }): ReactNode {
 	)
 }
 
-/** On a wide screen: the table beside the chosen voucher's picture and form, worked through by keyboard. */
-export function VoucherDesk({ list, selection, empty, summary }: Props): ReactNode {
+/** On a wide screen: the table beside the chosen voucher's picture and form, worked through by keyboard. A narrow one has the form alone. */
+export function VoucherDesk({ list, selection, empty, summary, onEdited }: Props): ReactNode {
 	const { items = [] } = list
 	const { mayCheckVouchers } = useMe()
 	const { filter, order } = useVoucherSearch()
 	const { width } = useWindowDimensions()
+	const wide = useWideLayout()
 	const current = useCurrentVoucher(list)
 	const desk = useRef<View>(null)
 	const editor = useRef<VoucherEditor>(null)
 	const columns = voucherColumns(width >= ROOMY_FROM)
 	const hasNoVouchers = list.items?.length === 0 && Object.keys(filter).length === 0 && !current.id
 	const isAllSelected = !list.hasMore && items.every(({ id }) => selection.ids?.has(id))
+
+	const closeUnlessEdited = useEffectEvent(() => editor.current?.isDirty || current.show(undefined))
+
+	// In another search or order the voucher may have no row, and working on from its old place would pass over others.
+	useEffect(() => void closeUnlessEdited(), [filter, order])
 
 	/** Takes the keyboard from a row or a field, which would answer Enter itself. */
 	function takeKeyboard(): void {
@@ -112,38 +121,48 @@ export function VoucherDesk({ list, selection, empty, summary }: Props): ReactNo
 			tabIndex={-1}
 			className="flex-1 flex-row web:outline-none"
 		>
-			<View className={hasNoVouchers ? "flex-1" : "w-2/5 min-w-122 border-r border-separator/60"}>
-				{summary}
-				<PagedList
-					list={list}
-					keyOf={voucher => voucher.id}
-					keepInView={current.index}
-					header={<WaitingScans />}
-					empty={empty}
-					tableHeader={
-						<TableHeader
-							columns={columns}
-							order={order}
-							onSort={setVoucherOrder}
-							selectAll={
-								mayCheckVouchers
-									? { checked: isAllSelected, onPress: isAllSelected ? selection.stop : () => selection.selectAll(list) }
-									: undefined
-							}
-						/>
-					}
-					renderItem={voucher => (
-						<TableRow
-							item={voucher}
-							name={voucher.counterparty ?? voucher.name}
-							columns={columns}
-							current={voucher.id === current.id}
-							selecting={mayCheckVouchers ? { selection, list: items } : undefined}
-							onOpen={open}
-						/>
-					)}
+			{wide ? (
+				<View className={hasNoVouchers ? "flex-1" : "w-2/5 min-w-122 border-r border-separator/60"}>
+					{summary}
+					<PagedList
+						list={list}
+						keyOf={voucher => voucher.id}
+						keepInView={current.index}
+						header={<WaitingScans />}
+						empty={empty}
+						tableHeader={
+							<TableHeader
+								columns={columns}
+								order={order}
+								onSort={setVoucherOrder}
+								selectAll={
+									mayCheckVouchers
+										? {
+												checked: isAllSelected,
+												onPress: isAllSelected ? selection.stop : () => selection.selectAll(list)
+											}
+										: undefined
+								}
+							/>
+						}
+						renderItem={voucher => (
+							<TableRow
+								item={voucher}
+								name={voucher.counterparty ?? voucher.name}
+								columns={columns}
+								current={voucher.id === current.id}
+								selecting={mayCheckVouchers ? { selection, list: items } : undefined}
+								onOpen={open}
+							/>
+						)}
+					/>
+				</View>
+			) : (
+				<ScreenHeader
+					title={t("vouchers.title")}
+					onCancel={async () => (await editor.current?.mayLeave()) && current.show(undefined)}
 				/>
-			</View>
+			)}
 			{current.id ? (
 				<View className="flex-1">
 					<VoucherPane
@@ -155,6 +174,7 @@ export function VoucherDesk({ list, selection, empty, summary }: Props): ReactNo
 							<AcceptBar
 								editor={shown}
 								onNext={moveOn}
+								onEdited={onEdited}
 							/>
 						)}
 					/>

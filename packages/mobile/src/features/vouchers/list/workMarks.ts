@@ -1,7 +1,7 @@
 import type { Voucher, VoucherFilter } from "@bcs/shared/api/vouchers"
 import { isIncomplete } from "@bcs/shared/rules/vouchers"
+import { compact } from "es-toolkit/array/compact"
 import { omitBy } from "es-toolkit/object/omitBy"
-import { joinFacts } from "@/lib/i18n/format"
 import { t } from "@/lib/i18n/i18n"
 
 /** What can need work, by the name of its count in the totals: the filter's parameter and value that find it. */
@@ -28,10 +28,10 @@ export function withoutWork(filter: VoucherFilter): VoucherFilter {
 }
 
 /** A row's warnings, in the words of their filters. Fields that recognition may yet fill are not called empty. */
-export function warningsOf(voucher: Voucher): string {
-	return joinFacts(
+export function warningsOf(voucher: Voucher): string[] {
+	return compact([
 		isIncomplete(voucher) && voucher.ocrStatus !== "queued" && t("monthEnd.marks.incomplete"),
 		voucher.duplicate && t("monthEnd.marks.duplicate"),
 		voucher.keepPaper.length > 0 && t("monthEnd.marks.keepPaper")
-	)
+	])
 }

@@ -1,8 +1,9 @@
-import { type ReactNode, useEffect } from "react"
+import { type ReactNode, useEffect, useState } from "react"
 import { WaitingScans } from "@/features/transfers/components/waitingScans"
 import { ListSummary } from "@/features/vouchers/components/listSummary"
 import { OtherSpellings } from "@/features/vouchers/components/otherSpellings"
 import { VoucherRow } from "@/features/vouchers/components/voucherRow"
+import { isEditable } from "@/features/vouchers/list/checking"
 import { ListHeader, scanAction, SelectionHeader } from "@/features/vouchers/list/listHeader"
 import { VoucherDesk } from "@/features/vouchers/list/voucherDesk"
 import { isBeingRead, useVouchers } from "@/features/vouchers/vouchers.queries"
@@ -29,6 +30,8 @@ export function VouchersScreen(): ReactNode {
 	const list = useVouchers({ ...search.filter, ...search.order })
 	const selection = useSelection()
 	const wide = useWideLayout()
+	// The form stays when a window is narrowed or a tablet turned, or what was typed in it would be lost.
+	const [isEdited, setEdited] = useState(false)
 	const conditions = conditionsOf(search)
 	const empty = emptyList(conditions.length > 0)
 	const { stop: stopSelecting } = selection
@@ -42,28 +45,32 @@ export function VouchersScreen(): ReactNode {
 				filter={search.filter}
 				conditions={conditions}
 				hasRows={Boolean(list.items?.length)}
+				mayConfirm={list.items?.some(isEditable) ?? false}
 				beingRead={list.items?.filter(isBeingRead).length ?? 0}
 			/>
 			<OtherSpellings />
 		</>
 	)
 
+	const header = (wide ? selection.ids?.size || selection.loading : selection.ids) ? (
+		<SelectionHeader
+			list={list}
+			selection={selection}
+		/>
+	) : (
+		<ListHeader selection={selection} />
+	)
+
 	return (
 		<>
-			{(wide ? selection.ids?.size || selection.loading : selection.ids) ? (
-				<SelectionHeader
-					list={list}
-					selection={selection}
-				/>
-			) : (
-				<ListHeader selection={selection} />
-			)}
-			{!wide && summary}
-			{wide ? (
+			{(wide || !isEdited) && header}
+			{!wide && !isEdited && summary}
+			{wide || isEdited ? (
 				<VoucherDesk
 					list={list}
 					selection={selection}
 					summary={summary}
+					onEdited={setEdited}
 					empty={empty}
 				/>
 			) : (
