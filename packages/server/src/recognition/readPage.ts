@@ -10,7 +10,7 @@ import { scannedDensityOf } from "./scannedImage"
 function isLegible(rows: Row[]): boolean {
 	const count = (pattern: RegExp): number => sumBy(rows, row => row.text.match(pattern)?.length ?? 0)
 
-	return count(/\d|[のはをに]|\bthe\b/g) >= 3 && count(/[\p{Co}\p{Cc}\ufffd]/gu) < 0.1 * count(/\S/gu)
+	return count(/\d|[のはをに年月日円]|\bthe\b/g) >= 3 && count(/[\p{Co}\p{Cc}\ufffd]/gu) < 0.1 * count(/\S/gu)
 }
 
 /** What a PDF states is exact. Null for a page that has to be recognised: a scanner's hidden text is not trusted over its picture. */

@@ -3,7 +3,16 @@ import { groupBy, median, sumBy, uniq, uniqBy } from "es-toolkit"
 import type { Row } from "@/recognition/layout/rows"
 import { columnsOf, isStated } from "@/recognition/layout/statedText"
 import type { Role } from "./amountLabels"
-import { containsItsTax, isBeforeTax, isFollowedByCash, isSumOfItems, totalsFromCash, totalsFromSubtotals, valuesOf } from "./arithmetic"
+import {
+	containsItsTax,
+	isBeforeTax,
+	isFollowedByCash,
+	isPartOfTotal,
+	isSumOfItems,
+	totalsFromCash,
+	totalsFromSubtotals,
+	valuesOf
+} from "./arithmetic"
 import { choose, type Choice } from "./choice"
 import { isInThousands, isInYuan, isMostlyForeign } from "./currency"
 import { figuresIn, type Figure } from "./figures"
@@ -86,6 +95,7 @@ export function findAmount(rows: Row[]): Choice<number> & { label: "billed" | "t
 			!isSum && !fromCash.includes(value) && !fromSubtotals.includes(value) && isLikelyMisread(figures, value) ? -3.5 : 0,
 			// What is billed differs from 合計 by tax withheld or a balance carried over.
 			billed.length > 0 && !billed.includes(value) ? -3 : 0,
+			isPartOfTotal(figures, value) ? -3 : 0,
 			isBeforeTax(figures, value) ? -7 : 0,
 			value === 0 || (value < 10 && !seen.some(figure => figure.hasYenSign)) ? -6 : 0
 		]

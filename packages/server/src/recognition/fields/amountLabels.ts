@@ -8,8 +8,9 @@ const KEI = "(?:計|言十|[針訂討許封升十])"
 const ROLES: [Role, RegExp][] = [
 	[
 		"aside",
-		/点数|個数|数量|人数|残高|残額|前[回月]|繰越|(?<!投)入金|累計|獲得|付与|番号|単価|距離|時間|限度|資本金|収入印紙|No\.?$|TEL|FAX|[@〒×]$/i
+		/点数|個数|数量|人数|残高|残額|前[回月]|先月|繰越|(?<!投)入金|累計|獲得|付与|番号|単価|距離|時間|限度|資本金|収入印紙|No\.?$|TEL|FAX|[@〒×]$/i
 	],
+	["aside", /上限|賠償|違約金/],
 	["aside", /previous|forward|unitprice|qty|quantity/i],
 	["change", /釣|[鉤約鈞]銭?.?$|つり|返金|(?<!ex)change|refund/i],
 	["tendered", /預|あずかり|投入|受取金$|tender/i],
@@ -28,6 +29,9 @@ const ROLES: [Role, RegExp][] = [
 	],
 	["price", /金額|料金|運賃|代金|品代|会費|amount|fare/i]
 ]
+
+/** What the payer keeps back from the total. */
+export const DEDUCTION = /源泉|振込手数料|withh/i
 
 const WITH_TAX =
 	/\((消費)?税[^抜別技)]{0,3}\)|\([^)]*(込|含|incl)[^)]*\)|税込み?|税[遅辺入送達認](?=.)|incl(\.|uding)?tax|taxincl(\.|uded)?/gi

@@ -78,3 +78,11 @@ export function containsItsTax(figures: Figure[], total: number): boolean {
 		parts.some(part => parts.includes(total - part) && isTaxIn(part, 10) && isTaxIn(total - part, 8))
 	)
 }
+
+/** The sum for one tax rate has its own subtotal and tax, as a total does. With the other rate's sum it makes the labelled total. */
+export function isPartOfTotal(figures: Figure[], value: number): boolean {
+	const totals = valuesOf(figures, "billed", "total")
+	const items = valuesOf(figures, "item")
+
+	return !totals.includes(value) && items.includes(value) && totals.some(total => total > value && items.includes(total - value))
+}

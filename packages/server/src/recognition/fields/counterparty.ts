@@ -5,7 +5,7 @@ import { agreedIn, choose, type Choice } from "./choice"
 import { compact } from "./labels"
 import { nameLinesIn, type NameLine } from "./nameLines"
 import { coreOf, LEGAL_FORM, spellingIn, unmarked } from "./names"
-import { endsInBranch, isBranchAlone } from "./nameWords"
+import { endsInBranch, isBranchAlone, TRADE_NAME } from "./nameWords"
 import { isMarkedAsAddressee, isOwnCompany, isUnder } from "./parties"
 import { readName, spellingOf, type Name } from "./readName"
 
@@ -31,6 +31,7 @@ function echoOf(found: Name, names: Name[]): Name | undefined {
 const SIGNS: ((found: Name, scene: Scene) => number | false)[] = [
 	({ name }, { isTill }) => LEGAL_FORM.test(name) && (isTill ? 2.5 : 6),
 	({ isInHeading, index, size }, { isTill }) => isTill && isInHeading && 2.5 - 0.3 * index + 2 * clamp(Math.log2(size), -0.5, 1),
+	({ name }, { isAddressed }) => isAddressed && !LEGAL_FORM.test(name) && TRADE_NAME.test(name) && 2,
 	// Addressees are candidates only on the company's own documents.
 	({ isAddressee }) => isAddressee && 4,
 	({ contact }, { isTill }) => (isTill ? Math.min(contact, 1.5) : 1.5 * contact),

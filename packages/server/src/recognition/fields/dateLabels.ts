@@ -14,7 +14,7 @@ const LABELS: [RegExp, Ranks][] = [
 	[/期限|期日|有効|失効|納期|期間|予定|希望|指定日|前回|次回|生年|設立|登録(年月)?日|改[定訂]|満了|開始|終了/, { other: NEVER }],
 	[/入[庫館場能]|開催|公演|搭乗|出発|到着|宿泊|チェックイン/, { other: NEVER }],
 	[/due|until|expir|valid|period|deadline|next|renew|start|since|check-?in|arriv|depart|pay(able|ment)?(by|before)/i, { other: NEVER }],
-	[/請求書?(年月)?日|(invoice|bill(ing)?|statement)date|dateofinvoice/i, { invoice: OWN, other: 5 }],
+	[/請求書?(年月)?日|(invoice|bill(ing)?|statement)date|dateofinvoice|(billed|invoiced)on/i, { invoice: OWN, other: 5 }],
 	[/見積書?(年月)?日|(quot(e|ation)|estimate)date/i, { quote: OWN, other: NEVER }],
 	[/(契約|締結)(年月)?日/, { contract: OWN, other: NEVER }],
 	[/((?<!検)収|受領)(年月)?日|receiptdate/i, { invoice: 3, other: OWN }],
@@ -22,14 +22,16 @@ const LABELS: [RegExp, Ranks][] = [
 		/(支.?|決済|入金.?.?|振.|振替|引き?落と?し?|納付)(年月)?日|paid|paymentdate|dateofpayment|charged/i,
 		{ receipt: 8.5, invoice: NEVER, other: 3 }
 	],
-	[/(取[引扱]|利用|買.?上.?|購入|売上|乗車)(年月)?日|精算|出庫|(transaction|purchase)date|dateofpurchase/i, { invoice: 3, other: 8 }],
+	[/(取[引扱]|利用|買.?上.?|購入|売上)(年月)?日|精算|出庫|(transaction|purchase)date|dateofpurchase/i, { invoice: 3, other: 8 }],
+	[/乗車(年月)?日/, { invoice: 3, other: 7.5 }],
 	[/(注文|発注|受注|申込み?)(年月)?日|注文確定|order(date|placed|ed)|dateoforder/i, { order: OWN, receipt: 7.25, other: 2 }],
 	[
 		/(納品|納入|出荷|発送|届け?)(年月)?日|(deliver(y|ed)|ship(ping|ped)?)(date|on)/i,
 		{ delivery: OWN, order: NEVER, quote: NEVER, other: 2.75 }
 	],
 	[/発行|行日|作成(年月)?日|issue/i, { other: RANKS.issued }],
-	[/締|チェックアウト|check-?out/i, { other: 2.75 }],
+	[/締/, { invoice: 3.5, other: 2.75 }],
+	[/チェックアウト|check-?out/i, { other: 2.75 }],
 	[/日付|日時|年月日|(^|[^a-z])dated?:?$/i, { other: 5.5 }]
 ]
 

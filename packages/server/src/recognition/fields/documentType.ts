@@ -6,7 +6,7 @@ import { compact } from "./labels"
 /** Delivery notes and orders are filed as "other", but have dates of their own. */
 export type Form = DocumentType | "delivery" | "order"
 
-const MAX_TITLE_LENGTH = 16
+const MAX_TITLE_LENGTH = 18
 
 /** The first that matches decides. The number weighs a title against the others on its page. */
 const TITLES: [Form, RegExp, number][] = [

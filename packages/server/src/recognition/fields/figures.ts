@@ -1,6 +1,6 @@
 import type { Piece, Row } from "@/recognition/layout/rows"
 import { isStated } from "@/recognition/layout/statedText"
-import { roleOf, type Role } from "./amountLabels"
+import { DEDUCTION, roleOf, type Role } from "./amountLabels"
 import { FOREIGN_AFTER, FOREIGN_BEFORE } from "./currency"
 import { mentionsOfDates } from "./dateMentions"
 import { compact, labelNear, pieceAt } from "./labels"
@@ -48,10 +48,10 @@ function roleInRow(words: string): Role {
 	return role === "billed" ? role : roleOf(compact(words))
 }
 
-/** A heading labels the figure under it, but in a table of items it is the column's, not the document's total. */
+/** A heading labels the figure under it, but in a table of items or of tax rates it is the column's, not the document's total. */
 function roleFromNearby(rows: Row[], rowIndex: number, piece: Piece): Role {
 	const role = roleOf(labelNear(rows, rowIndex, piece))
-	const isItem = rows[rowIndex]?.pieces.some(other => other.right < piece.left && /\p{L}{2}/u.test(other.text))
+	const isItem = rows[rowIndex]?.pieces.some(other => other.right < piece.left && /\p{L}{2}|%$/u.test(other.text))
 
 	return isItem && (role === "total" || role === "price") ? "item" : role
 }
@@ -80,7 +80,7 @@ function figuresInRow(rows: Row[], rowIndex: number): Figure[] {
 		// In 合計(うち消費税 ¥760) ¥8,360 the label is what stands before the brackets.
 		const words = /^ ?\) *$/.test(since) ? before.replace(/\([^(]*$/, "") : since
 		const label = compact(words)
-		const isAfterKin = /(^|[^\p{L}]|券)金$/u.test(label)
+		const isAfterKin = /(^|[^\p{L}]|[券一])金$/u.test(label)
 		const hasYenSign = Boolean(sign) || isAfterKin || YEN_AFTER.test(after)
 		const looksLikeMoney = hasYenSign || /\D/.test(written) || (isStated(piece) && piece.text === written)
 		const hasLabel = /\p{L}/u.test(label)
@@ -112,5 +112,13 @@ function figuresInRow(rows: Row[], rowIndex: number): Figure[] {
 }
 
 export function figuresIn(rows: Row[]): Figure[] {
-	return withPlainFigures(rows).flatMap((_, index, plain) => figuresInRow(plain, index))
+	const plain = withPlainFigures(rows)
+	const byRow = plain.map((_, index) => figuresInRow(plain, index))
+	const isDeduction = (index: number): boolean =>
+		DEDUCTION.test(compact(plain[index]?.text ?? "")) && byRow[index]?.at(-1)?.role === "discount"
+
+	// The total straight after a deduction is what changes hands, whatever it is called.
+	return byRow.flatMap((figures, index) =>
+		figures.map(figure => (figure.role === "total" && isDeduction(index - 1) ? { ...figure, role: "billed" } : figure))
+	)
 }

@@ -1,10 +1,11 @@
 import { median, sumBy, takeWhile } from "es-toolkit"
 import type { CloseReading, Piece, Row } from "@/recognition/layout/rows"
+import { isStated } from "@/recognition/layout/statedText"
 import { mentionsOfDates } from "./dateMentions"
 import { phoneNumbersIn } from "./identifiers"
 import { compact } from "./labels"
 import { ADDRESS, coreOf, LEGAL_FORM_HINT, tidyName } from "./names"
-import { isOtherText, THIRD_PARTY } from "./nameWords"
+import { isOtherText, THIRD_PARTY, TRADE_NAME } from "./nameWords"
 import { isAddressee, isUnder } from "./parties"
 
 /** `size` is the height of its print against the document's usual. `contact` grows with what stands just under it. */
@@ -109,6 +110,7 @@ export function nameLinesIn(found: Row[]): NameLine[] {
 		...lines.filter(({ piece }) => LEGAL_FORM_HINT.test(piece.text)).slice(0, MAX_COMPANIES),
 		...lines.filter(({ piece, index }) => index < headingEnd && isWorthReading(piece)),
 		...lines.filter(({ piece, row, contact }) => contact > 0 && isWorthReading(piece) && !(isSale(row) && piece === row.pieces[0])),
+		...lines.filter(({ piece }) => isStated(piece) && TRADE_NAME.test(piece.text)),
 		...lines.filter(({ piece }) => /御中|[^客名]様$/.test(piece.text) && coreOf(piece.text).length > 3)
 	])
 

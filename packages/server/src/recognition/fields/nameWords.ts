@@ -6,14 +6,14 @@ function anyOf(...tables: string[]): string {
 }
 
 const TITLES = String.raw`^領 領.?収 収[書証] ^\p{Script=Han}{1,3}[書証票]$ 請求 見積 納品 受領[書証] 注文 発注 契約書 計算書 レシート 明細 証明 売上票 買上 控え?\)?$
-	^(?:e?receipt|eipt$|(?:tax)?invoice|quot(?:e|ation)$|estimate$)`
+	^(?:e?receipt|eipt$|(?:tax)?invoice|quot(?:e|ation)$|estimate$) (?:invoice|receipt|quotation|statement|(?:credit|delivery)note)$`
 
 const LABELS = String.raw`営業時間 定休 年中無休 [番香]号 年月日 ^\p{Script=Han}{2,5}[日額]$ 担当 責任 取[引扱] 伝票 印紙 税(?!理士) 合計 小計 金額 但し 件名 発行 日付 時刻 事業者 カード会社 加盟店
 	^(?:会社|店舗?|氏|品|商品)名?$ ^(?:住所|所在地|電話|レジ|端末|内容|摘要|備考|数量|単価|現金|以上|拝啓|敬具|様) 代表(?:取締|者|社員) テー[ブプ]ル 精算機 券売機 人数 点数 曜日 会員 支払
 	No[.:] ^(?:tel|fax|date|total|subtotal|description|registration|terms|order|page\d)`
 
 const SENTENCES = String.raw`ありがと 有難 ござい ください 下さい ます ませ です いらっしゃ ようこそ 毎度 またの ご?来店 利用 上記 下記 問い?合 募集 クーポン ポイント
-	キャンペーン アプリ 実施中 受付中 。 [!]$ を [のとで]\P{Script=Hiragana}{2,}[のとで]\P{Script=Hiragana}{2,}[のとで] ^(?:thank|welcome|please)`
+	キャンペーン アプリ 実施中 受付中 。 [!]$ を [のとで]\P{Script=Hiragana}{2,}[のとで]\P{Script=Hiragana}{2,}[のとで] ^(?:thank|welcome|please|your(?:invoice|receipt|order|payment))`
 
 const CODES = String.raw`(?<![A-Z\d])\d{5} \d[時:]\d \d{3}-\d{3} 金\d{3} ^[ぁ-ん]{2}$ # ¥ http www @ \.jp \.com`
 
@@ -39,6 +39,9 @@ const BRANCH = /(?:店|店舗|営業所|販売所|案内所|所内|駅前?|[東�
 
 /** These end like a branch, and are names. */
 const FIRM = /(?:[商書酒肉花茶理門食物貨子具器品転車琲務服]|パン|カメラ)店$/
+
+/** How the name of a practice or a family firm ends, which has no legal form. */
+export const TRADE_NAME = /..(?:事務所|商店会?|商会|工務店|製作所|工房|印房|医院|クリニック)$/
 
 /** A bank, a card company or a landlord, who is named on others' documents. */
 export const THIRD_PARTY = /カード|振込|口座|名義|銀行.*支店|信用金庫|提供|商標|決済|ペイメント|powered|\bbank\b/i

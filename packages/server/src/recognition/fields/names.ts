@@ -3,12 +3,15 @@ import { minBy, range } from "es-toolkit"
 import { distance } from "fastest-levenshtein"
 import { compact } from "./labels"
 
-const FORMS = String.raw`株式会社|有限会社|合同会社|合資会社|合名会社|\([株有同]\)|(?:一般|公益)[社財]団法人|(?:医療|学校|宗教|社会福祉|独立行政|特定非営利活動|NPO|税理士|弁護士|司法書士|監査)法人|協同組合`
+const FORMS = String.raw`株式会社|有限会社|合同会社|合資会社|合名会社|\([株有同]\)|(?:一般|公益)[社財]団法人|(?:医療|学校|宗教|社会福祉|独立行政|特定非営利活動|NPO|税理士|弁護士|司法書士|監査)法人|協同組合|有限公司`
 
-export const LEGAL_FORM = new RegExp(String.raw`${FORMS}|(?<=\S[ ,.]*)\b(?:Co\.?,? ?Ltd|Inc|LLC|Ltd|Corp|Corporation|K\.K|G\.K)\b`, "i")
+export const LEGAL_FORM = new RegExp(
+	String.raw`${FORMS}|(?<=\S[ ,.]*)\b(?:Co\.?,? ?Ltd|Inc|LLC|LLP|GmbH|Ltd|Corp|Corporation|K\.K|G\.K)\b`,
+	"i"
+)
 
 /** How the fast engine misreads a legal form such as 株式会社. A match has the line read again by the Japanese engine. */
-export const LEGAL_FORM_HINT = /株|[式限同]会|会社|法人|組合|\(有\)|Ltd|Inc\b|LLC|Corp|K\.K/i
+export const LEGAL_FORM_HINT = /株|[式限同]会|会社|法人|組合|\(有\)|Ltd|Inc\b|LL[CP]|GmbH|公司|Corp|K\.K/i
 
 export const ADDRESS =
 	/〒|丁目\d|番地|号室|(?:ビル|ハイツ|マンション|コーポ)[\dA-Z ]*$|^T?\d{3}-\d{4}(?!-)|\d[-ー]\d+[-ー]\d|-(?:ku|shi|cho)\b|^\p{Script=Han}{2,7}[市郡]\p{Script=Han}{1,4}[区町村](?!店|役)|^(?:東京都|北海道|京都府|大阪府|.{2,3}県).{1,6}[市区郡町村]|[市区郡町村].*\d+(?:丁[目自](?!店)|番|号(?!店)|-\d)|^\D{1,4}[市区]\D{1,6}[区町]\D*\d|\d ?(?:階|F)$/u
@@ -16,8 +19,14 @@ export const ADDRESS =
 const JAPANESE = String.raw`[\p{Script=Han}ぁ-ヿ]`
 
 const MENDS: [RegExp, string][] = [
+	// A mail's sender introduces itself, and a contract is signed with the address and the name on one line.
 	[
-		/^.*?(?:(?:事業者|会社|店舗|加盟店)名称?[^\p{L}(]*|(?:事業者|発行[元者]|販売[元者]|運営(?:会社)?|店名|請求[元者]|差出人)(?:[ :;]+|(?=[株有合(])))/u,
+		/^(?:.*。)?([^。、はがを]*(?:株式|有限|合同)会社[^。、はがを]*?)(?:の\p{Script=Han}{1,4})?(?:です|でございます|と申します)。.*$/u,
+		"$1"
+	],
+	[/^.*[市区町村]\D*\d+(?:-\d+)+ ?(?=\D*(?:株式|有限|合同)会社)/, ""],
+	[
+		/^.*?(?:(?:事業者|会社|店舗|加盟店)名称?[^\p{L}(]*|(?:事業者|発行[元者]|販売[元者]|運営(?:会社)?|店名|請求[元者]|賃?貸[人主]|差出人)(?:[ :;]+|(?=[株有合(])))/u,
 		""
 	],
 	[/^(?:(?:from|seller|supplier|vendor|issued by|sold by) ?:|\(?[甲乙]\)?[ :]|\([甲乙]\))/i, ""],

@@ -5,7 +5,7 @@ import { coreOf, LEGAL_FORM, LEGAL_FORM_HINT, unmarked } from "./names"
 
 const HONORIFIC = /御中|(?<![客皆名仕同])[様殿]\)?$/
 
-const ADDRESSEE_WORDS = String.raw`[ごお御]?(?:請求|届け?|納品|送付|配送|得意|見積|取引|宛)先名?|宛名|お?客様名|顧客名|(?:ご?購入|ご?注文|発注|契約)者名?|(?:bill(?:ed)?|sold|ship|invoice|issued) ?to|customer|client|buyer|attn|to(?= ?:|$)`
+const ADDRESSEE_WORDS = String.raw`[ごお御]?(?:請求|届け?|納品|送付|配送|得意|見積|取引|宛)先名?|宛名|賃?借[人主]|お?客様名|顧客名|(?:ご?購入|ご?注文|発注|契約)者名?|(?:bill(?:ed)?|sold|ship|invoice|issued) ?to|customer|client|buyer|attn|attention|to(?= ?:|$)`
 
 /** A label by itself, or before the name. お客様名 is one, and "Customer service" is not. */
 const ADDRESSEE_LABEL = new RegExp(String.raw`^[【[(■●◆]?(?:${ADDRESSEE_WORDS})[】\])]?(?: ?:| ?$|(?<=[^a-z]|to) |(?<=[】\])]))`, "i")

@@ -41,14 +41,15 @@ function centreOf({ left, right }: Piece): number {
 	return (left + right) / 2
 }
 
-/** How many of the pieces, from the first on, are single digits at an even pitch. */
-function countBoxes(pieces: Piece[]): number {
+/** How many of the pieces, from the first on, are single digits at an even pitch. A box of ¥ before them allows wider boxes. */
+function countBoxes(pieces: Piece[], before: Piece | undefined): number {
+	const widest = before?.text === "¥" || pieces[0]?.text.startsWith("¥") ? 14 : 7
 	const pitchAt = (index: number): number => centreOf(pieces[index] as Piece) - centreOf(pieces[index - 1] as Piece)
 
 	const end = pieces.findIndex(
 		({ text, height }, index) =>
 			!(index === 0 ? /^¥? ?\d,?$/ : /^,?\d,? ?[円-]?$/).test(text) ||
-			(index > 0 && (pitchAt(index) > 7 * height || Math.abs(pitchAt(index) - pitchAt(1)) > 0.35 * pitchAt(1)))
+			(index > 0 && (pitchAt(index) > widest * height || Math.abs(pitchAt(index) - pitchAt(1)) > 0.35 * pitchAt(1)))
 	)
 
 	return end < 0 ? pieces.length : end
@@ -58,7 +59,7 @@ function joinBoxes(pieces: Piece[]): Piece[] {
 	const joined: Piece[] = []
 
 	for (let index = 0; index < pieces.length;) {
-		const count = countBoxes(pieces.slice(index, index + 13))
+		const count = countBoxes(pieces.slice(index, index + 13), pieces[index - 1])
 		const boxes = pieces.slice(index, index + (count >= 3 ? count : 1))
 		const [first, last] = [boxes[0], boxes.at(-1)] as [Piece, Piece]
 		const text = boxes.length > 1 ? boxes.map(box => box.text.replace(/[ ,]/g, "")).join("") : first.text

@@ -44,3 +44,18 @@ test("mail that is nested past the limit is refused, and deep HTML is read as fa
 	await expect(read(Buffer.from(`From: a@example.com\r\nSubject: x\r\n${parts.join("")}`))).rejects.toThrow(/nesting/i)
 	expect(await read(await mailOf({ html: `合計 7,150円${"<div>".repeat(20_000)}` }))).toMatchObject({ amountYen: 7150 })
 })
+
+test("an attached invoice in dollars gives its date and issuer, and no amount", async () => {
+	const invoice = await mailOf({ text: "Invoice\nNorthgale Software, Inc.\nDate of issue: August 1, 2026\nAmount due: $1,200.00" })
+	const attachments = [{ content: invoice, contentType: "message/rfc822", contentDisposition: "attachment" as const }]
+
+	expect(await read(await mailOf({ text: "Your invoice is attached.", attachments }))).toMatchObject({
+		txDate: "2026-08-01",
+		amountYen: null,
+		counterparty: "Northgale Software, Inc."
+	})
+})
+
+test("a long run of tabs does not hold up the reading", async () => {
+	expect(await read(await mailOf({ text: `${RECEIPT}${"\t".repeat(190_000)}.` }))).toMatchObject(READ)
+})

@@ -33,7 +33,7 @@ const textOfHtml = compile({
 /** The day of sending dates a receipt that names no day. For any other mail it is only offered. */
 async function readBody({ text = "", html = "", subject = "", date = "" }: Email, options: ReadingOptions): Promise<VoucherReading> {
 	const bodies = [text.slice(0, MAX_TEXT_LENGTH), textOfHtml(html.slice(0, MAX_MAIL_HTML_LENGTH))]
-	const readings = bodies.filter(body => body.trim() !== "").map(body => rowsOfText(body.replace(/^(> ?)+|\t+$/gm, "")))
+	const readings = bodies.filter(body => body.trim() !== "").map(body => rowsOfText(body.replace(/^(> ?)+|(?<!\t)\t+$/gm, "")))
 	const read = await voucherFieldsIn(readings, options)
 	const docType = read.docType ?? findDocumentType(rowsOfText(subject.replace(/[【】[\]\s]|の/g, "\n")))
 	const sent = Number.isNaN(Date.parse(date)) || FORWARD_OR_REPLY.test(subject) ? [] : [dateInJapan(new Date(date))]
@@ -57,15 +57,19 @@ export async function readMail(
 ): Promise<VoucherReading> {
 	const mail = await PostalMime.parse(bytes, MAIL_LIMITS)
 	const body = await readBody(mail, options)
-	const attached: VoucherReading[] = []
+	const vouchers: VoucherReading[] = []
 
 	for (const { content } of mail.attachments.filter(isEnclosure).slice(0, MAX_ATTACHMENTS_READ)) {
 		const reading = await readAttachment(Buffer.from(content as ArrayBuffer))
 
-		if (reading?.docType && reading.amountYen !== null) {
-			attached.push(reading)
+		if (reading?.docType) {
+			vouchers.push(reading)
 		}
 	}
+
+	// A voucher in another currency has no amount, and still says more than a letter that has none.
+	const inYen = vouchers.filter(reading => reading.amountYen !== null)
+	const attached = inYen.length > 0 || body.amountYen !== null ? inYen : vouchers.filter(reading => reading.txDate !== null)
 
 	const [first] = attached
 	const amounts = uniq(attached.flatMap(reading => reading.amountYen ?? []))
@@ -77,7 +81,7 @@ export async function readMail(
 	const voucher = { ...first, txDate: first.txDate ?? body.txDate, counterparty: first.counterparty ?? body.counterparty }
 	const dates = uniq(attached.flatMap(reading => reading.txDate ?? []))
 
-	return amounts.length === 1
+	return amounts.length === 1 || (amounts.length === 0 && dates.length === 1)
 		? voucher
 		: { ...voucher, txDate: null, amountYen: null, alternatives: { ...first.alternatives, txDate: dates, amountYen: amounts } }
 }
