@@ -31,7 +31,10 @@ const ROLES: [Role, RegExp][] = [
 ]
 
 /** What the payer keeps back from the total. */
-export const DEDUCTION = /源泉|振込手数料|withh/i
+export const DEDUCTION = /源泉|振込手数料|前受|内金|手付|withh/i
+
+/** Elsewhere than under a deduction, this is a balance carried over. */
+export const REMAINDER = /^差引/
 
 const WITH_TAX =
 	/\((消費)?税[^抜別技)]{0,3}\)|\([^)]*(込|含|incl)[^)]*\)|税込み?|税[遅辺入送達認](?=.)|incl(\.|uding)?tax|taxincl(\.|uded)?/gi

@@ -12,6 +12,10 @@ const read = (text: string) => fieldsIn(rowsOfText(text.replaceAll(" / ", "\n").
 
 test.each([
 	["tax withheld", "原稿料|80,000 / 消費税|8,000 / 合計|88,000 / 源泉税|-8,168 / お振込額|79,832", 79_832],
+	["a deposit taken off", "合計|330,000 / 前受金|-110,000 / 差引残額|220,000", 220_000],
+	["its total in baht", "ご請求金額 12,000バーツ", null],
+	["its total in Taiwan dollars", "ご請求金額 3,000台湾ドル", null],
+	["its currency in a note", "請求書 / (単位:米ドル) / 合計|1,200", null],
 	["a transfer fee kept back", "仕入合計|220,000 / 振込手数料|-880 / お振込金額|219,120", 219_120],
 	["a sum for each tax rate", "税率|対象額|消費税|合計 / 10%|5,000|500|5,500 / 8%|9,982|798|10,780 / 総合計|||16,280", 16_280],
 	["formal numerals after 一金", "領収證 / 一金 参拾弐萬円也", 320_000],

@@ -1,6 +1,6 @@
 import type { Piece, Row } from "@/recognition/layout/rows"
 import { isStated } from "@/recognition/layout/statedText"
-import { DEDUCTION, roleOf, type Role } from "./amountLabels"
+import { DEDUCTION, REMAINDER, roleOf, type Role } from "./amountLabels"
 import { FOREIGN_AFTER, FOREIGN_BEFORE } from "./currency"
 import { mentionsOfDates } from "./dateMentions"
 import { compact, labelNear, pieceAt } from "./labels"
@@ -114,11 +114,13 @@ function figuresInRow(rows: Row[], rowIndex: number): Figure[] {
 export function figuresIn(rows: Row[]): Figure[] {
 	const plain = withPlainFigures(rows)
 	const byRow = plain.map((_, index) => figuresInRow(plain, index))
-	const isDeduction = (index: number): boolean =>
-		DEDUCTION.test(compact(plain[index]?.text ?? "")) && byRow[index]?.at(-1)?.role === "discount"
+	const textOf = (index: number): string => compact(plain[index]?.text ?? "")
+	const isDeduction = (index: number): boolean => DEDUCTION.test(textOf(index)) && byRow[index]?.at(-1)?.role === "discount"
 
 	// The total straight after a deduction is what changes hands, whatever it is called.
 	return byRow.flatMap((figures, index) =>
-		figures.map(figure => (figure.role === "total" && isDeduction(index - 1) ? { ...figure, role: "billed" } : figure))
+		figures.map(figure =>
+			isDeduction(index - 1) && (figure.role === "total" || REMAINDER.test(textOf(index))) ? { ...figure, role: "billed" } : figure
+		)
 	)
 }
