@@ -51,6 +51,7 @@ test.each([
 	[`業務委託契約書 / 甲 東京都中央区銀座1-1-1 ${OURS} / 乙 横浜市西区北幸2-2-2 株式会社ミナモ技研`, "株式会社ミナモ技研"],
 	["Harrowgate Legal LLP / TAX INVOICE / Attention: Sakura Shoji Co., Ltd.", "Harrowgate Legal LLP"],
 	["Falkenried Messtechnik GmbH / COMMERCIAL INVOICE", "Falkenried Messtechnik GmbH"],
+	["領収書 / 決済代行はペイ株式会社です。 / 山川商店 / TEL 03-5550-0123", "山川商店"],
 	["Payment Receipt / Total|¥3,300", null],
 	["Your invoice is attached.", null]
 ])("the counterparty of %s is %s", async (text, name) => {

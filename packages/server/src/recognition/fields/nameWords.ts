@@ -52,7 +52,7 @@ export function mayBeName(name: string): boolean {
 	}
 
 	return LEGAL_FORM.test(name)
-		? compact(coreOf(name)).length > 1 && !/ます|ください|。/.test(name)
+		? compact(coreOf(name)).length > 1 && !/ます|です$|ください|。/.test(name)
 		: !isOtherText(name) && !DESCRIPTION.test(name)
 }
 
