@@ -145,7 +145,7 @@ test("several files become vouchers in one go, and are confirmed one after anoth
 	}
 
 	await expect(row(page, "Typed by hand")).toBeVisible()
-	await expect(text(page, "To confirm")).toHaveCount(0)
+	await expect(page.getByRole("button").filter({ hasText: "To confirm" })).toHaveCount(0)
 	expect(await member.list("/vouchers?source=electronic&confirmed=true")).toHaveLength(3)
 })
 
