@@ -150,6 +150,7 @@ test("the screen names the originals that a ZIP lacks, also when it is retried f
 
 	await rewriteReplies(page, /\/vouchers\/missing/, () => ({ count: 3, originals }))
 	await openAs(page, member, "vouchers")
+	await expect(text(page, /^1 voucher/)).toBeVisible()
 	await button(page, "More actions").click()
 	await Promise.all([page.waitForEvent("download"), menuItem(page, /^Download as ZIP/).click()])
 	await expect(dialog(page)).toContainText(/3 originals are missing.*lost\.txt • Version 1 • ¥5,500.*and 2 more/s)

@@ -113,6 +113,7 @@ test("Select all takes in the pages not yet shown, in a folder and in the trash"
 
 	await Promise.all(range(250).map(number => member.upload(folder, `${number}.txt`)))
 	await openAs(page, member, `folder/${folder.id}`)
+	await expect(row(page, "0.txt")).toBeVisible()
 	await fromMenu(page, "Select")
 	await fromMenu(page, "Select all")
 

@@ -2,7 +2,7 @@ import { spawn } from "node:child_process"
 import { once } from "node:events"
 import { availableParallelism } from "node:os"
 import { parseArgs } from "node:util"
-import { limitAsync, partition } from "es-toolkit"
+import { limitAsync } from "es-toolkit"
 
 const { values } = parseArgs({ options: { with: { type: "string", multiple: true, default: [] } } })
 
@@ -12,7 +12,8 @@ const SCRIPTS = ["test:e2e", "test:server", ...values.with, "bundles", "test:app
 // Each keeps about two cores busy.
 const AT_ONCE = Math.max(1, Math.floor(availableParallelism() / 2))
 
-async function run(script: string): Promise<{ script: string; passed: boolean; seconds: number; output: string }> {
+/** Prints a script's output in one piece when it ends. */
+async function run(script: string): Promise<{ script: string; passed: boolean; seconds: number; printed: string }> {
 	const started = Date.now()
 	const child = spawn("npm", ["run", "--silent", script], { stdio: ["ignore", "pipe", "pipe"] })
 	const output: Buffer[] = []
@@ -24,17 +25,21 @@ async function run(script: string): Promise<{ script: string; passed: boolean; s
 	}
 
 	const [status] = await once(child, "close")
+	const printed = Buffer.concat(output).toString()
 
-	console.log(`${status === 0 ? "Passed" : "FAILED"}  ${script}`)
+	console.log(`\n── npm run ${script} ──\n${printed}`)
 
-	return { script, passed: status === 0, seconds: Math.round((Date.now() - started) / 1000), output: Buffer.concat(output).toString() }
+	return { script, passed: status === 0, seconds: Math.round((Date.now() - started) / 1000), printed }
 }
 
 const results = await Promise.all(SCRIPTS.map(limitAsync(run, AT_ONCE)))
 
-// Failures come last, as CI may keep only the end of a log.
-for (const { script, output } of partition(results, ({ passed }) => passed).flat()) {
-	console.log(`\n── npm run ${script} ──\n${output}`)
+// What failed is named again, as CI may keep only the end of a log.
+for (const { script, printed } of results.filter(({ passed }) => !passed)) {
+	const lines = printed.trimEnd().split("\n")
+	const failures = lines.filter(line => /^\s*(✘|FAIL |●|\w*Error:)/.test(line))
+
+	console.log(`\n── ${script} failed ──\n${(failures.length > 0 ? failures : lines).slice(-12).join("\n")}\n`)
 }
 
 for (const { script, passed, seconds } of results) {
