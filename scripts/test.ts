@@ -1,7 +1,7 @@
 import { spawn } from "node:child_process"
 import { once } from "node:events"
 import { availableParallelism } from "node:os"
-import { parseArgs } from "node:util"
+import { parseArgs, stripVTControlCharacters } from "node:util"
 import { limitAsync } from "es-toolkit"
 
 const { values } = parseArgs({ options: { with: { type: "string", multiple: true, default: [] } } })
@@ -36,7 +36,7 @@ const results = await Promise.all(SCRIPTS.map(limitAsync(run, AT_ONCE)))
 
 // What failed is named again, as CI may keep only the end of a log.
 for (const { script, printed } of results.filter(({ passed }) => !passed)) {
-	const lines = printed.trimEnd().split("\n")
+	const lines = stripVTControlCharacters(printed).trimEnd().split("\n")
 	const failures = lines.filter(line => /^\s*(✘|FAIL |●|\w*Error:)/.test(line))
 
 	console.log(`\n── ${script} failed ──\n${(failures.length > 0 ? failures : lines).slice(-12).join("\n")}\n`)
