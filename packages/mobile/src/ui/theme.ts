@@ -4,6 +4,20 @@ import { useCSSVariable } from "uniwind"
 export type Tone = "ink" | "muted" | "action" | "danger" | "success" | "warning"
 export type Color = Tone | "page" | "card" | "selected" | "separator" | "folder" | `${Exclude<Tone, "ink" | "muted">}-fill`
 
+export const TEXT_COLORS = {
+	ink: "text-ink",
+	muted: "text-muted",
+	action: "text-action",
+	danger: "text-danger",
+	success: "text-success",
+	warning: "text-warning",
+	folder: "text-folder",
+	white: "text-white",
+	black: "text-black"
+}
+
+export type TextColor = keyof typeof TEXT_COLORS
+
 const WIDE_FROM = 900
 
 /** A colour of the stylesheet, for props that take no class. */

@@ -1,21 +1,20 @@
 import Ionicons from "@expo/vector-icons/Ionicons"
 import type { ReactNode } from "react"
-import { type Color, useColor } from "@/ui/theme"
+import { withUniwind } from "uniwind"
+import { TEXT_COLORS, type TextColor } from "@/ui/theme"
 
 export type IconName = keyof typeof Ionicons.glyphMap
 
-type IconProps = { name: IconName; size?: number; tone?: Color | "white" }
+const Glyph = withUniwind(Ionicons)
 
 /** Always decorative: the control or text beside it carries the meaning. */
-export function Icon({ name, size = 22, tone = "ink" }: IconProps): ReactNode {
-	const color = useColor(tone === "white" ? "ink" : tone)
-
+export function Icon({ name, size = 22, tone = "ink" }: { name: IconName; size?: number; tone?: TextColor }): ReactNode {
 	return (
-		<Ionicons
+		<Glyph
 			aria-hidden
 			name={name}
 			size={size}
-			color={tone === "white" ? "white" : color}
+			className={TEXT_COLORS[tone]}
 		/>
 	)
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react"
 import { Icon, type IconName } from "@/ui/display/icon"
-import type { Color } from "@/ui/theme"
+import type { TextColor } from "@/ui/theme"
 
-const BY_EXTENSION: [RegExp, IconName, Color][] = [
+const BY_EXTENSION: [RegExp, IconName, TextColor][] = [
 	[/\.pdf$/i, "document-text-outline", "danger"],
 	[/\.(xlsx?|xlsm|csv|tsv|ods|numbers)$/i, "grid-outline", "success"],
 	[/\.(docx?|odt|rtf|pages)$/i, "document-text-outline", "action"],

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react"
 import { Text as NativeText, type TextProps } from "react-native"
 import { breakableAtPhrases } from "@/lib/i18n/phrases"
-import { classes, type Tone } from "@/ui/theme"
+import { classes, TEXT_COLORS, type TextColor } from "@/ui/theme"
 
 const VARIANTS = {
 	title: "text-3xl font-bold",
@@ -13,18 +13,7 @@ const VARIANTS = {
 	caption: "text-xs"
 }
 
-const TONES = {
-	ink: "text-ink",
-	muted: "text-muted",
-	action: "text-action",
-	danger: "text-danger",
-	success: "text-success",
-	warning: "text-warning",
-	white: "text-white",
-	black: "text-black"
-}
-
-type Props = TextProps & { variant?: keyof typeof VARIANTS; tone?: Tone | "white" | "black" }
+type Props = TextProps & { variant?: keyof typeof VARIANTS; tone?: TextColor }
 
 /** Size comes from `variant` and colour from `tone`; `className` is for layout. */
 export function Text({ variant = "body", tone = "ink", className, children, ...props }: Props): ReactNode {
@@ -33,7 +22,7 @@ export function Text({ variant = "body", tone = "ink", className, children, ...p
 
 	return (
 		<NativeText
-			className={classes(VARIANTS[variant], TONES[tone], isHeading && "web:wrap-anywhere web:break-keep", className)}
+			className={classes(VARIANTS[variant], TEXT_COLORS[tone], isHeading && "web:wrap-anywhere web:break-keep", className)}
 			{...props}
 		>
 			{isHeading ? breakableAtPhrases(children) : children}
