@@ -23,7 +23,3 @@ export async function statedRowsOf(page: Page): Promise<Row[] | null> {
 export async function recognisedRowsOf(page: Page, treatment: Treatment): Promise<Row[]> {
 	return readPicture(await loadEngines(), page, treatment)
 }
-
-export async function readPage(page: Page): Promise<Row[]> {
-	return (await statedRowsOf(page)) ?? recognisedRowsOf(page, "plain")
-}

@@ -81,6 +81,14 @@ test("a business card is read", async () => {
 	})
 })
 
+test("a card's address keeps its thin letters and dots in a proportional font", async () => {
+	const email = "kimiji.ito@fuji-shoji.co.jp"
+	const card = `<svg xmlns="http://www.w3.org/2000/svg" width="900" height="540"><rect width="900" height="540" fill="white"/>
+		<text x="60" y="420" font-family="sans-serif" font-size="22">Email: ${email}</text></svg>`
+
+	expect(await decoder.readCard(await sharp(Buffer.from(card)).jpeg().toBuffer())).toMatchObject({ email })
+})
+
 test("a picture of nothing gives nothing, and a locked PDF is unreadable", async () => {
 	const dot = await sharp({ create: { width: 1, height: 1, channels: 3, background: "white" } })
 		.png()

@@ -7,13 +7,13 @@ import { pixelsOf, restored, sharpOf } from "./pixels"
 import { readStrip } from "./readStrip"
 import { rowsOf, type Piece, type Row } from "./rows"
 
-/** "restored" is slower, and is for print that could not be read as it is. */
-export type Treatment = "plain" | "restored"
+/** "restored" is slower, and is for print that could not be read as it is. "exact" narrows no line, for text that no sum can check. */
+export type Treatment = "plain" | "restored" | "exact"
 
 type CutOut = (quad: Quad) => Image
 
 const READING_PIXELS = 3_000_000
-const FINDING_PIXELS: Record<Treatment, number> = { plain: 500_000, restored: 900_000 }
+const FINDING_PIXELS: Record<Treatment, number> = { plain: 500_000, exact: 500_000, restored: 900_000 }
 
 // A receipt that fills its picture has print large enough to be found at half the pixels, in half the time.
 const COARSE_PIXELS = 250_000
@@ -65,7 +65,7 @@ async function turnUpright(engines: Engines, cutOut: CutOut, block: Quad[]): Pro
 	return lead > 0 ? block.map(quad => turned(turned(quad))) : block
 }
 
-async function readBlock(engines: Engines, cutOut: CutOut, block: Quad[]): Promise<Row[]> {
+async function readBlock(engines: Engines, cutOut: CutOut, block: Quad[], treatment: Treatment): Promise<Row[]> {
 	const direction = directionOf(block)
 
 	const placed = block.map(quad => {
@@ -81,7 +81,7 @@ async function readBlock(engines: Engines, cutOut: CutOut, block: Quad[]): Promi
 	downThePage.splice(MAX_PIECES / 2, Math.max(0, placed.length - MAX_PIECES))
 
 	for (const { quad, ...place } of downThePage) {
-		pieces.push({ ...place, ...(await readStrip(engines, cutOut(quad))), height: heightOf(quad) })
+		pieces.push({ ...place, ...(await readStrip(engines, cutOut(quad), { narrowed: treatment !== "exact" })), height: heightOf(quad) })
 	}
 
 	return rowsOf(pieces)
@@ -95,7 +95,7 @@ export async function readPicture(engines: Engines, page: Page, treatment: Treat
 	const rows: Row[] = []
 
 	for (const block of blocksOf(await findText(engines, picture, treatment))) {
-		rows.push(...(await readBlock(engines, cutOut, await turnUpright(engines, cutOut, block))))
+		rows.push(...(await readBlock(engines, cutOut, await turnUpright(engines, cutOut, block), treatment)))
 	}
 
 	return rows
