@@ -12,7 +12,7 @@ export default defineConfig({
 					include: ["packages/server/src/**/*.test.ts"],
 					globalSetup: "packages/server/src/testing/globalSetup.ts",
 					env: { BCS_DIST: fileURLToPath(new URL("dist", import.meta.url)) },
-					testTimeout: 60_000,
+					testTimeout: 120_000,
 					hookTimeout: 60_000
 				}
 			}

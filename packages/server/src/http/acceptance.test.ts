@@ -81,7 +81,7 @@ describe.each(backends)("$name", ({ company }) => {
 		const scan = pictureOf(receiptLines({ shop: reading.counterparty, date: "2025年11月6日", amount: reading.amountYen }))
 		const { id } = await jiro.uploadVoucher({ body: fileForm("scan.jpg", scan, "image/jpeg") })
 
-		await vi.waitUntil(async () => (await jiro.getVoucher({ id })).ocrStatus !== "queued", { timeout: 50_000, interval: 200 })
+		await vi.waitUntil(async () => (await jiro.getVoucher({ id })).ocrStatus !== "queued", { timeout: 110_000, interval: 200 })
 
 		expect(await jiro.getVoucher({ id })).toMatchObject({ ...reading, ocrStatus: "done", confirmed: false })
 

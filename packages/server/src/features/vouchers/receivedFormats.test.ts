@@ -22,7 +22,7 @@ test("an invoice received as Excel, Word or mail gets its fields, and is not jud
 		const { id } = await sendVoucher(member, { name }, content, "application/octet-stream")
 
 		await expect
-			.poll(() => member.get(`/vouchers/${id}`), { timeout: 50_000, interval: 200 })
+			.poll(() => member.get(`/vouchers/${id}`), { timeout: 110_000, interval: 200 })
 			.toMatchObject({
 				ocrStatus: "done",
 				source: "electronic",

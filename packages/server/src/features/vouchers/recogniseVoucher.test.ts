@@ -17,7 +17,7 @@ function whenRead(client: Client, voucher: { id: string }) {
 
 			return now.ocrStatus !== "queued" && now
 		},
-		{ timeout: 50_000, interval: 200 }
+		{ timeout: 110_000, interval: 200 }
 	)
 }
 

@@ -14,7 +14,7 @@ export const BOUNDS = {
 	links: { total: 2, perCompany: 1, waiting: 100 },
 	/** A file is read into memory only when its turn has come. */
 	decoders: { total: PREVIEW_PROCESSES, perCompany: 1, perMember: 1, waiting: 100 },
-	/** Each holds about 4 MB, for as long as its client takes. */
+	/** Each holds about 6 MB, for as long as its client takes. */
 	transfers: { total: 192, perCompany: 96, perMember: 32, waiting: 256, maxWaitMs: 10_000 },
 	exports: { total: 16, perCompany: 6, perMember: 2, waiting: 10, maxWaitMs: 10_000 },
 	exportPieces: { total: 4, perCompany: 1, waiting: Infinity }
