@@ -1,7 +1,8 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type NavigationState, type Theme } from "@react-navigation/native"
 import { useQuery } from "@tanstack/react-query"
 import { type ReactNode, useRef } from "react"
-import { useColorScheme, View } from "react-native"
+import { View } from "react-native"
+import { useUniwind } from "uniwind"
 import { signOutUnlessUploading } from "@/features/accounts/signOut"
 import { errorText } from "@/lib/api/errorText"
 import { t, useLanguage } from "@/lib/i18n/i18n"
@@ -23,7 +24,8 @@ import { useColor, useWideLayout } from "@/ui/theme"
 const CHECK_EVERY_MS = 15_000
 
 function useNavigationTheme(): Theme {
-	const base = useColorScheme() === "dark" ? DarkTheme : DefaultTheme
+	// Not `useColorScheme`: it reads the media query at each render, and Chromium reports no change that has been read already.
+	const base = useUniwind().theme === "dark" ? DarkTheme : DefaultTheme
 	const page = useColor("page")
 	const ink = useColor("ink")
 

@@ -77,7 +77,11 @@ jest.doMock("expo-device", () => ({ deviceName: "Hanako's phone", modelName: "Te
 jest.doMock("expo-localization", () => ({ getLocales: () => [{ languageCode: "en" }] }))
 jest.doMock("burnt", () => ({ toast: () => {} }))
 jest.doMock("@react-native-community/datetimepicker", () => ({ __esModule: true, default: () => null }))
-jest.doMock("uniwind", () => ({ useCSSVariable: () => "#000000", withUniwind: component => component }))
+jest.doMock("uniwind", () => ({
+	useCSSVariable: () => "#000000",
+	useUniwind: () => ({ theme: "light" }),
+	withUniwind: component => component
+}))
 
 jest.doMock("@react-native-community/netinfo", () => ({
 	configure: () => {},
